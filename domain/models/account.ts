@@ -1,0 +1,58 @@
+import {z} from 'zod';
+import {
+  certLevel,
+  countryCode,
+  id,
+  requiredText,
+  text,
+  timestamp,
+} from './common';
+
+export const ROLES = ['diver', 'operator', 'editor'] as const;
+export const role = z.enum(ROLES);
+export type Role = z.infer<typeof role>;
+
+export const UNITS = ['metric', 'imperial'] as const;
+export const units = z.enum(UNITS);
+export type Units = z.infer<typeof units>;
+
+export const email = text(254)
+  .toLowerCase()
+  .regex(/^[^\s@]+@[^\s@]+$/, 'email');
+
+export const MIN_PASSWORD_LENGTH = 8;
+export const password = z.string().min(1, 'required').max(200);
+export const newPassword = password.min(MIN_PASSWORD_LENGTH);
+
+export const user = z.object({
+  id,
+  email: z.string(),
+  role,
+  displayName: z.string(),
+  country: z.string(),
+  units,
+  /** The highest level among the account's certifications. */
+  certLevel,
+  operatorId: id.nullable(),
+  createdAt: timestamp,
+  deletionRequestedAt: timestamp.nullable(),
+});
+export type User = z.infer<typeof user>;
+
+export const credentials = z.object({email, password});
+export type Credentials = z.infer<typeof credentials>;
+
+export const profile = z.object({
+  displayName: requiredText(80),
+  country: countryCode,
+});
+export type Profile = z.infer<typeof profile>;
+
+export const signInRequest = credentials.extend(profile.partial().shape);
+export type SignInRequest = z.infer<typeof signInRequest>;
+
+export const signedIn = z.object({token: z.string(), user});
+export type SignedIn = z.infer<typeof signedIn>;
+
+export const profileChange = profile.extend({units}).partial();
+export type ProfileChange = z.infer<typeof profileChange>;

@@ -1,0 +1,86 @@
+import {z} from 'zod';
+
+/**
+ * A check's message is a translation key under `validation`, so that one
+ * schema words its errors for the form and for the API alike.
+ */
+export const id = z.guid().toLowerCase();
+
+export const idParams = z.object({id});
+
+const CONTROL_OR_BROKEN_CHARACTER = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
+
+/** Trimmed text that PostgreSQL can store; may be empty. */
+export function text(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(maxLength)
+    .refine(value => !CONTROL_OR_BROKEN_CHARACTER.test(value), 'characters');
+}
+
+export function requiredText(maxLength: number): z.ZodString {
+  return text(maxLength).min(1, 'required');
+}
+
+const hasUsableYear = (value: string): boolean =>
+  value >= '1900' && value < '2200';
+
+/** A calendar day, `YYYY-MM-DD`, in the zone of whatever it belongs to. */
+export const localDate = z.iso.date().refine(hasUsableYear, 'date');
+
+/** A wall-clock time, `HH:mm`. */
+export const localTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'time');
+
+/** An instant in a request. */
+export const instant = z.iso
+  .datetime({offset: true})
+  .refine(hasUsableYear, 'date');
+
+/** An instant in a reply, with its destination's offset where it has one. */
+export const timestamp = z.string().meta({format: 'date-time'});
+
+export const MAX_PRICE = 100_000_000_000;
+
+/** A price that someone enters, in minor units. */
+export const price = z.int().min(0).max(MAX_PRICE);
+
+export const phone = text(32).regex(/^\+?[\d\s()./-]{3,}$/, 'phone');
+
+export const countryCode = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{2}$/, 'country');
+
+export const CERT_LEVELS = [
+  'none',
+  'open_water',
+  'advanced',
+  'rescue',
+  'pro',
+] as const;
+export const certLevel = z.enum(CERT_LEVELS);
+export type CertLevel = z.infer<typeof certLevel>;
+
+export const MAX_PAGE_SIZE = 100;
+
+export const pageQuery = z.object({
+  cursor: text(500).optional(),
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(20),
+});
+export type PageQuery = z.infer<typeof pageQuery>;
+
+export interface Page<Item> {
+  items: Item[];
+  next: string | null;
+}
+
+export function page<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{items: z.ZodArray<Item>; next: z.ZodNullable<z.ZodString>}> {
+  return z.object({items: z.array(item), next: z.string().nullable()});
+}
+
+export const done = z.object({ok: z.literal(true)});
+export type Done = z.infer<typeof done>;

@@ -1,0 +1,1 @@
+export const gearMessages = [] as const;

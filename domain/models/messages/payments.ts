@@ -1,0 +1,1 @@
+export const paymentsMessages = ['refund_made'] as const;

@@ -1,0 +1,36 @@
+import {z} from 'zod';
+import {accountsRefusals} from './refusals/accounts';
+import {bookingRefusals} from './refusals/booking';
+import {conditionsRefusals} from './refusals/conditions';
+import {gearRefusals} from './refusals/gear';
+import {generalRefusals} from './refusals/general';
+import {guideRefusals} from './refusals/guide';
+import {logbookRefusals} from './refusals/logbook';
+import {paymentsRefusals} from './refusals/payments';
+import {walletRefusals} from './refusals/wallet';
+
+/** Every refusal's code, with its HTTP status. */
+export const REFUSAL_STATUS = {
+  ...generalRefusals,
+  ...accountsRefusals,
+  ...bookingRefusals,
+  ...paymentsRefusals,
+  ...gearRefusals,
+  ...guideRefusals,
+  ...logbookRefusals,
+  ...conditionsRefusals,
+  ...walletRefusals,
+} as const;
+
+export type RefusalCode = keyof typeof REFUSAL_STATUS;
+
+export const refusalBody = z.looseObject({
+  code: z.string(),
+  message: z.string(),
+});
+
+export interface RefusalBody {
+  code: RefusalCode;
+  message: string;
+  [detail: string]: unknown;
+}

@@ -1,0 +1,12 @@
+export const paymentsRefusals = {
+  /** With `error`, one of `DECLINE_REASONS`. The hold is kept. */
+  DECLINED: 402,
+  HOLD_EXPIRED: 409,
+  /** An earlier charge is still open: ask `GET /payments/status`. */
+  PAYMENT_PENDING: 409,
+  /** The charge went through after the hold was lost, and is being refunded. */
+  PAYMENT_REFUNDED: 409,
+  ALREADY_PAID: 409,
+  MIXED_CENTRES: 422,
+  CARD_REQUIRED: 422,
+} as const;

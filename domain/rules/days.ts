@@ -1,0 +1,27 @@
+import moment from 'moment';
+
+const DAY_FORMAT = 'YYYY-MM-DD';
+
+export function addDays(date: string, days: number): string {
+  return moment.utc(date).add(days, 'days').locale('en').format(DAY_FORMAT);
+}
+
+/** Counts both ends: 3 to 5 May is three days. */
+export function countDays(from: string, to: string): number {
+  return moment.utc(to).diff(moment.utc(from), 'days') + 1;
+}
+
+/** 1 is Monday. */
+export function weekdayOf(date: string): number {
+  return moment.utc(date).isoWeekday();
+}
+
+/** The day that a reply's timestamp falls on where it happens. */
+export function dayOf(timestamp: string): string {
+  return timestamp.slice(0, 10);
+}
+
+/** The wall-clock time of a reply's timestamp where it happens. */
+export function clockOf(timestamp: string): string {
+  return timestamp.slice(11, 16);
+}

@@ -1,0 +1,10 @@
+const MINUTE_MS = 60_000;
+
+export const HOLD_MS = 15 * MINUTE_MS;
+/** A hold lasts at least this long after its first payment starts. */
+export const PAYMENT_GRACE_MS = 2 * MINUTE_MS;
+export const MAX_LIVE_HOLDS = 5;
+
+export function holdExpiry(now: Date): Date {
+  return new Date(now.getTime() + HOLD_MS);
+}
