@@ -1,0 +1,2 @@
+// Browsers have Intl.PluralRules, so the polyfill stays out of their bundle.
+export {};

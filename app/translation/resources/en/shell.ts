@@ -1,0 +1,77 @@
+export const shell = {
+  app: {
+    name: 'Dive Community',
+    pageTitle: '{{page}} · Dive Community',
+    back: 'Back',
+  },
+  tabs: {
+    home: 'Home',
+    packages: 'Packages',
+    gear: 'Gear',
+    guide: 'Guide',
+    trips: 'Trips',
+  },
+  home: {
+    logbook: 'Logbook',
+    wallet: 'Wallet',
+    profile: 'Profile',
+    inbox: 'Inbox',
+    cart: 'Cart',
+    centreConsole: 'My centre',
+    editorConsole: 'Editor console',
+  },
+  signIn: {
+    title: 'Sign in',
+    tagline: 'Book dives, rent gear and know the site before you go.',
+    email: 'Email',
+    password: 'Password',
+    submit: 'Sign in or create account',
+    retry: 'Try again',
+    recover: 'Forgot your password?',
+    expired:
+      'You were signed out. Sign in again to carry on: your saved data is still on this device.',
+    newAccount: 'Create your account',
+    unknownAddress:
+      'There is no account for {{email}} yet. Check the address, then tell us who you are.',
+    displayName: 'Display name',
+    country: 'Home country',
+    create: 'Create account',
+    changeAddress: 'Use another address',
+  },
+  signOut: {
+    action: 'Sign out',
+    unsyncedTitle: 'Sign out and lose changes?',
+    unsynced_one:
+      '{{count}} change has not reached the server yet. Signing out deletes it from this device.',
+    unsynced_other:
+      '{{count}} changes have not reached the server yet. Signing out deletes them from this device.',
+    stay: 'Stay signed in',
+  },
+  problem: {
+    notFoundTitle: 'Page not found',
+    notFound: 'There is nothing at this address.',
+    forbidden: 'Your account cannot open this page.',
+    crashed: 'This screen could not be shown.',
+    notSaved:
+      'Changes could not be saved on this device. Free some storage space.',
+    retry: 'Try again',
+    home: 'Go to Home',
+  },
+  refusals: {
+    NETWORK: 'The server cannot be reached. Check your signal and try again.',
+    TIMEOUT: 'The server took too long to answer. Try again.',
+    UNAUTHENTICATED: 'Sign in again to carry on.',
+    FORBIDDEN: 'Your account is not allowed to do this.',
+    NOT_FOUND: 'This could not be found. It may have been removed.',
+    STATUS: 'Its status has changed, so this step is no longer possible.',
+    STALE: 'Someone else changed this in the meantime. Open it again.',
+    TOO_LARGE: 'This is too large to send.',
+    INVALID: 'Some details are not valid. Check them and try again.',
+    KEY_REUSED: 'This was already sent with other details. Check your trips.',
+    RATE_LIMIT: 'Too many attempts. Wait a minute and try again.',
+    INTERNAL: 'Something went wrong on the server. Try again.',
+    UNAVAILABLE: 'The server is busy. Try again in a moment.',
+    WRONG_PASSWORD: 'That password is not right.',
+    PROFILE_REQUIRED: 'Enter your name and country to create an account.',
+  },
+};
