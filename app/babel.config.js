@@ -1,0 +1,31 @@
+/** Writes DIVE_SERVER_URL into the bundle, and stops a release that would talk in the clear. */
+function inlineServerAddress({types}, {release}) {
+  const address = process.env.DIVE_SERVER_URL ?? '';
+  return {
+    visitor: {
+      MemberExpression(path) {
+        if (!path.matchesPattern('process.env.DIVE_SERVER_URL')) return;
+        if (
+          release &&
+          !(address.startsWith('https://') && URL.canParse(address))
+        ) {
+          throw new Error(
+            'A release build needs DIVE_SERVER_URL set to an https:// address.',
+          );
+        }
+        path.replaceWith(types.stringLiteral(address));
+      },
+    },
+  };
+}
+
+module.exports = api => ({
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // zod uses `export * as`, which React Native's preset leaves alone.
+    '@babel/plugin-transform-export-namespace-from',
+    ...(api.env('test')
+      ? []
+      : [[inlineServerAddress, {release: !api.env('development')}]]),
+  ],
+});
