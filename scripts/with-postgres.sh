@@ -1,0 +1,38 @@
+#!/usr/bin/env bash
+# Runs a command with TEST_DATABASE_URL set. Unless it is set already, that is a
+# throwaway PostgreSQL on a free loopback port, removed when the command ends.
+set -euo pipefail
+[ -z "${TEST_DATABASE_URL:-}" ] || exec "$@"
+
+# Debian keeps the server's programs off the PATH.
+for programs in /usr/lib/postgresql/*/bin; do PATH=$programs:$PATH; done
+if ! command -v initdb >/dev/null; then
+  echo 'Install PostgreSQL 15 or later, or set TEST_DATABASE_URL.' >&2
+  exit 1
+fi
+
+folder=$(mktemp -d /tmp/dive-postgres.XXXXXX)
+owner=(env)
+if [ "$(id -u)" = 0 ]; then
+  # PostgreSQL refuses to run as root.
+  chown postgres "$folder"
+  owner=(setpriv --reuid postgres --regid postgres --init-groups)
+fi
+as_owner() { (cd "$folder" && "${owner[@]}" "$@"); }
+clean_up() {
+  as_owner pg_ctl stop --silent --pgdata data --mode immediate || true
+  rm -rf "$folder"
+}
+trap clean_up EXIT
+
+port=$(node -e "const probe = net.createServer().listen(0, '127.0.0.1', () => {
+  process.stdout.write(String(probe.address().port));
+  probe.close();
+})")
+as_owner initdb --pgdata data --username postgres --auth trust \
+  --encoding UTF8 --locale C.UTF-8 --no-sync >/dev/null
+as_owner pg_ctl start --silent --wait --pgdata data --log log \
+  --options "-h 127.0.0.1 -p $port -k $folder -c max_connections=200 -c fsync=off" ||
+  { cat "$folder/log" >&2; exit 1; }
+
+TEST_DATABASE_URL=postgres://postgres@127.0.0.1:$port/postgres "$@"
