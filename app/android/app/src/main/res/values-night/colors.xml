@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#3FB9F2</color>
+</resources>
