@@ -1,0 +1,97 @@
+import axios, {AxiosError, isAxiosError} from 'axios';
+import {type ApiError, errorFromReply, isUnreachable} from './apiError';
+import {serverAddress} from './serverAddress';
+import {noteServerTime} from './serverClock';
+
+export interface ApiRequest {
+  url: string;
+  method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  /** Undefined and null values are left out. */
+  params?: object;
+  body?: unknown;
+  headers?: Record<string, string>;
+  /** The reply is an ArrayBuffer rather than JSON. */
+  binary?: boolean;
+  timeoutMs?: number;
+  signal?: AbortSignal;
+}
+
+export type ApiResult<Data> =
+  {data: Data; error?: undefined} | {data?: undefined; error: ApiError};
+
+export const http = axios.create({
+  baseURL: serverAddress,
+  timeout: 15_000,
+  // The token must never follow a URL to another host.
+  allowAbsoluteUrls: false,
+  paramsSerializer: {indexes: null},
+  transitional: {clarifyTimeoutError: true},
+  validateStatus: null,
+});
+
+export interface Bearer {
+  token: string;
+  /** Called when the server no longer accepts the token. */
+  onRejected: () => void;
+}
+
+let bearer: Bearer | null = null;
+
+export function setBearer(next: Bearer | null): void {
+  bearer = next;
+}
+
+async function sendOnce<Data>(call: ApiRequest): Promise<ApiResult<Data>> {
+  try {
+    const {status, data, headers} = await http.request<Data>({
+      url: call.url,
+      method: call.method,
+      params: call.params,
+      data: call.body,
+      headers: {
+        // Without this axios declares a form for a POST that has no body.
+        ...(call.body === undefined && {'Content-Type': false}),
+        ...(bearer && {Authorization: `Bearer ${bearer.token}`}),
+        ...call.headers,
+      },
+      responseType: call.binary ? 'arraybuffer' : undefined,
+      timeout: call.timeoutMs,
+      signal: call.signal,
+    });
+    noteServerTime(String(headers.date));
+    if (status >= 300) {
+      return {error: errorFromReply(status, data)};
+    }
+    if (typeof data === 'string' && data !== '') {
+      // A Wi-Fi login page answers 200 in place of the server.
+      return {error: {code: 'NETWORK', message: 'The reply is not JSON'}};
+    }
+    return {data};
+  } catch (error) {
+    if (!isAxiosError(error)) {
+      throw error;
+    }
+    const code = error.code === AxiosError.ETIMEDOUT ? 'TIMEOUT' : 'NETWORK';
+    return {error: {code, message: error.message}};
+  }
+}
+
+/** Calls the API. A failure is a value; only reads are retried, once. */
+export async function request<Data>(
+  call: ApiRequest,
+): Promise<ApiResult<Data>> {
+  const sender = bearer;
+  const isRead = (call.method ?? 'GET') === 'GET';
+  let result = await sendOnce<Data>(call);
+  if (isRead && isUnreachable(result.error) && bearer === sender) {
+    result = await sendOnce<Data>(call);
+  }
+  if (bearer !== sender) {
+    // A late reply must not reach, or sign out, whoever is signed in now.
+    return {error: {code: 'UNAUTHENTICATED', message: 'The sign-in changed'}};
+  }
+  if (result.error?.code === 'UNAUTHENTICATED') {
+    sender?.onRejected();
+  }
+  return result;
+}

@@ -1,0 +1,36 @@
+import {type ApiRequest, type ApiResult, request} from '../apiClient';
+import {deviceFiles} from './deviceFiles';
+import type {LocalFile, SaveOutcome} from './types';
+
+/** Ten megabytes don't cross a weak signal in the usual 15 seconds. */
+const TRANSFER_TIMEOUT_MS = 120_000;
+
+export function uploadRequest(url: string, file: LocalFile): ApiRequest {
+  return {
+    url,
+    method: 'POST',
+    body: deviceFiles.toForm(file),
+    headers: {'Content-Type': 'multipart/form-data'},
+    timeoutMs: TRANSFER_TIMEOUT_MS,
+  };
+}
+
+export interface Download extends Pick<ApiRequest, 'url' | 'params'> {
+  fileName: string;
+  type: string;
+}
+
+export function fetchBytes(
+  source: Pick<ApiRequest, 'url' | 'params'>,
+): Promise<ApiResult<ArrayBuffer>> {
+  return request({...source, binary: true, timeoutMs: TRANSFER_TIMEOUT_MS});
+}
+
+export async function saveDownload({
+  fileName,
+  type,
+  ...source
+}: Download): Promise<ApiResult<SaveOutcome>> {
+  const {data, error} = await fetchBytes(source);
+  return error ? {error} : {data: await deviceFiles.save(fileName, type, data)};
+}

@@ -1,0 +1,36 @@
+export interface LocalFile {
+  /** Can be shown in an `Image`. */
+  uri: string;
+  name: string;
+  type: string;
+  size: number;
+}
+
+export type FileChoice =
+  | {outcome: 'chosen'; file: LocalFile}
+  | {outcome: 'cancelled'}
+  /** Camera or photo permission. iOS reports a denied camera as cancelled. */
+  | {outcome: 'denied'}
+  /** No camera, or a file that can't be read as what was asked for. */
+  | {outcome: 'failed'};
+
+export type SaveOutcome = 'saved' | 'cancelled' | 'failed';
+
+export type DocumentKind = 'pdf' | 'any';
+export type PhotoSource = 'camera' | 'library';
+
+export interface DeviceFiles {
+  /** Use `any` for CSV or JSON, which devices label inconsistently. */
+  chooseDocument(kind: DocumentKind): Promise<FileChoice>;
+  /** A JPEG of at most `maxBytes`. */
+  choosePhoto(source: PhotoSource, maxBytes: number): Promise<FileChoice>;
+  readText(file: LocalFile): Promise<string>;
+  /** A multipart body with the file in a field named `file`. */
+  toForm(file: LocalFile): FormData;
+  /** Lets the user keep the bytes as a file. */
+  save(name: string, type: string, bytes: ArrayBuffer): Promise<SaveOutcome>;
+  /** Deletes the working copies of everything chosen or saved. */
+  discardCopies(): Promise<void>;
+  /** Opens the app's permissions; null where the app can't. */
+  openSettings: (() => Promise<void>) | null;
+}

@@ -1,0 +1,22 @@
+import {localStore} from './localStore';
+
+const VERSION = 'device/version';
+
+export type LocalMigration = () => Promise<void>;
+
+/**
+ * Append one whenever a release changes the shape of stored data; its number
+ * is its place in the list. It runs again if the app is killed halfway.
+ */
+const MIGRATIONS: LocalMigration[] = [];
+
+export async function migrateLocalStore(
+  migrations = MIGRATIONS,
+): Promise<void> {
+  let version = (await localStore.read<number>(VERSION)) ?? 0;
+  for (const migrate of migrations.slice(version)) {
+    await migrate();
+    version += 1;
+    await localStore.write(VERSION, version);
+  }
+}

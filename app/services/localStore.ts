@@ -1,0 +1,91 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+
+/** Android can't read a row above 2 MB, and a character takes up to 3 bytes. */
+const ROW_LENGTH = 400_000;
+const EXTRA_ROW = '\n';
+
+const storage = createAsyncStorage('dive-community');
+
+let lastJob: Promise<unknown> = Promise.resolve();
+
+/** Jobs run in the order asked, so a late write can't undo a later wipe. */
+function inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
+  const result = lastJob.then(job, job);
+  lastJob = result;
+  return result;
+}
+
+const rowKey = (key: string, index: number): string =>
+  index === 0 ? key : `${key}${EXTRA_ROW}${index}`;
+
+function toRows(key: string, json: string): Record<string, string> {
+  const rows: Record<string, string> = {};
+  let index = 0;
+  for (let start = 0; start < json.length; index += 1) {
+    let end = start + ROW_LENGTH;
+    // Half an emoji would not survive the trip to native code.
+    end += (json.codePointAt(end - 1) ?? 0) > 0xffff ? 1 : 0;
+    rows[rowKey(key, index)] = json.slice(start, end);
+    start = end;
+  }
+  if (json.length >= ROW_LENGTH) {
+    // Ends the value, in case rows of a longer one remain.
+    rows[rowKey(key, index)] = '';
+  }
+  return rows;
+}
+
+function fromRows(key: string, rows: Record<string, string | null>): unknown {
+  let row = rows[key] ?? '';
+  let json = row;
+  for (let index = 1; row.length >= ROW_LENGTH; index += 1) {
+    row = rows[rowKey(key, index)] ?? '';
+    json += row;
+  }
+  return JSON.parse(json);
+}
+
+async function rowKeys(belongs: (key: string) => boolean): Promise<string[]> {
+  const all = await storage.getAllKeys();
+  return all.filter(row => belongs(row.split(EXTRA_ROW)[0] ?? row));
+}
+
+function readWhere<Value>(
+  belongs: (key: string) => boolean,
+): Promise<[string, Value][]> {
+  return inTurn(async () => {
+    const rows = await storage.getMany(await rowKeys(belongs));
+    return Object.keys(rows)
+      .filter(key => !key.includes(EXTRA_ROW))
+      .map(key => [key, fromRows(key, rows) as Value]);
+  });
+}
+
+function removeWhere(belongs: (key: string) => boolean): Promise<void> {
+  return inTurn(async () => storage.removeMany(await rowKeys(belongs)));
+}
+
+/** JSON values of any size. Keys start with `device/` or `accountPrefix`. */
+export const localStore = {
+  async read<Value>(key: string): Promise<Value | undefined> {
+    const [entry] = await readWhere<Value>(other => other === key);
+    return entry?.[1];
+  },
+  /** Every value under a prefix, by the rest of its key. */
+  async readAll<Value>(prefix: string): Promise<Record<string, Value>> {
+    const entries = await readWhere<Value>(key => key.startsWith(prefix));
+    return Object.fromEntries(
+      entries.map(([key, value]) => [key.slice(prefix.length), value]),
+    );
+  },
+  write: (key: string, value: NonNullable<unknown> | null): Promise<void> =>
+    inTurn(() => storage.setMany(toRows(key, JSON.stringify(value)))),
+  remove: (key: string): Promise<void> => removeWhere(other => other === key),
+  removeAll: (prefix: string): Promise<void> =>
+    removeWhere(key => key.startsWith(prefix)),
+};
+
+/** Everything under it is wiped when the account signs out. */
+export function accountPrefix(accountId: string): string {
+  return `account/${accountId}/`;
+}

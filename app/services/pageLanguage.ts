@@ -1,0 +1,2 @@
+/** Only a web page has a language to declare. */
+export const setPageLanguage: (language: string) => void = () => {};

@@ -1,0 +1,35 @@
+import type {AppThunk, RootState} from './slices';
+
+/** What an area does for the signed-in account outside its screens. */
+export interface AccountWork {
+  /** Runs at launch, sign-in, reconnection and return to the foreground. */
+  sync?: AppThunk<unknown>;
+  /** Changes that exist only on this device; sign-out asks before losing them. */
+  countUnsynced?: (state: RootState) => number;
+  /** Removes what the area keeps outside the local store, at sign-out. */
+  cleanUp?: (accountId: string) => Promise<void>;
+}
+
+const areas: AccountWork[] = [];
+
+/** Call it from a module that the feature's index imports, so it always runs. */
+export function addAccountWork(work: AccountWork): void {
+  areas.push(work);
+}
+
+export const syncAreas: AppThunk = (dispatch, getState) => {
+  if (getState().session.user) {
+    areas.forEach(({sync}) => sync && dispatch(sync));
+  }
+};
+
+export function selectUnsyncedCount(state: RootState): number {
+  return areas.reduce(
+    (count, area) => count + (area.countUnsynced?.(state) ?? 0),
+    0,
+  );
+}
+
+export function cleanUpAreas(accountId: string): Promise<void>[] {
+  return areas.map(async area => area.cleanUp?.(accountId));
+}

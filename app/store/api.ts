@@ -1,0 +1,85 @@
+import {createAction} from '@reduxjs/toolkit';
+import {
+  type BaseQueryFn,
+  type CombinedState,
+  createApi,
+} from '@reduxjs/toolkit/query/react';
+import {type ApiRequest, request} from '../services/apiClient';
+import {type ApiError, isUnreachable} from '../services/apiError';
+import {recheckOnline} from '../services/connectivity';
+import {idempotencyKeyFor, settleSubmission} from './idempotency';
+
+/** Shared by all areas, so that one can refresh what another shows. */
+const TAGS = [
+  'Booking',
+  'Centre',
+  'Certification',
+  'Conditions',
+  'DeletionRequest',
+  'Destination',
+  'DiveLog',
+  'GearItem',
+  'GearOrder',
+  'Inbox',
+  'Ledger',
+  'Me',
+  'Medical',
+  'Package',
+  'Session',
+  'Site',
+  'Staff',
+  'Trip',
+  'Waitlist',
+] as const;
+
+export interface EndpointRequest extends ApiRequest {
+  /** Sends an Idempotency-Key. Set it on whatever holds or moves money. */
+  idempotent?: boolean;
+}
+
+export interface EndpointOptions {
+  /** Keeps the latest replies on the device: true, or how many. */
+  offline?: true | number;
+}
+
+const baseQuery: BaseQueryFn<
+  string | EndpointRequest,
+  unknown,
+  ApiError,
+  EndpointOptions
+> = async (target, {signal}) => {
+  const call = typeof target === 'string' ? {url: target} : target;
+  const key = call.idempotent ? idempotencyKeyFor(call) : undefined;
+  const {data, error} = await request({
+    ...call,
+    headers: {...call.headers, ...(key && {'Idempotency-Key': key})},
+    signal,
+  });
+  if (error) {
+    if (isUnreachable(error)) {
+      recheckOnline();
+    }
+    return {error};
+  }
+  if (key) {
+    settleSubmission(call, key);
+  }
+  return {data};
+};
+
+type ApiState = CombinedState<{}, (typeof TAGS)[number], 'api'>;
+
+export const repliesRestored = createAction<object>('offline/repliesRestored');
+
+/** Each area adds its own endpoints with `api.injectEndpoints`. */
+export const api = createApi({
+  baseQuery,
+  tagTypes: TAGS,
+  keepUnusedDataFor: 30 * 60,
+  refetchOnMountOrArgChange: true,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  extractRehydrationInfo: action =>
+    repliesRestored.match(action) ? (action.payload as ApiState) : undefined,
+  endpoints: () => ({}),
+});

@@ -1,0 +1,46 @@
+import {configureStore, type Store} from '@reduxjs/toolkit';
+import {setupListeners} from '@reduxjs/toolkit/query';
+import {watchForeground, watchOnline} from '../services/connectivity';
+import {syncAreas} from './accountWork';
+import {api} from './api';
+import {keepReplies} from './offlineReplies';
+import {type AppDispatch, rootReducer, type RootState} from './slices';
+import {storeSlices} from './storedSlices';
+
+export type AppStore = Store<RootState> & {dispatch: AppDispatch};
+
+export function createAppStore(): AppStore {
+  return configureStore({
+    reducer: rootReducer,
+    // Actions carry card numbers and medical records.
+    devTools: false,
+    middleware: defaults =>
+      // Both checks walk the whole state, a full logbook included, per action.
+      defaults({immutableCheck: false, serializableCheck: false}).concat(
+        api.middleware,
+        keepReplies,
+        storeSlices,
+      ),
+  });
+}
+
+/** Refetches and syncs on reconnection and return. Returns how to stop. */
+export function watchDevice({dispatch}: AppStore): () => void {
+  return setupListeners(dispatch, (_dispatch, actions) => {
+    const stops = [
+      watchOnline(online => {
+        dispatch(online ? actions.onOnline() : actions.onOffline());
+        if (online) {
+          dispatch(syncAreas);
+        }
+      }),
+      watchForeground(inFront => {
+        dispatch(inFront ? actions.onFocus() : actions.onFocusLost());
+        if (inFront) {
+          dispatch(syncAreas);
+        }
+      }),
+    ];
+    return () => stops.forEach(stop => stop());
+  });
+}

@@ -1,0 +1,31 @@
+import type {ProfileChange, User} from '@dive/domain/models/account';
+import {api} from './api';
+import {updateUser} from './session';
+import type {AppDispatch} from './slices';
+
+interface Lifecycle {
+  dispatch: AppDispatch;
+  queryFulfilled: Promise<{data: User}>;
+}
+
+async function adoptUser(_arg: unknown, call: Lifecycle): Promise<void> {
+  // A failed call is reported by its hook.
+  const reply = await call.queryFulfilled.catch(() => null);
+  if (reply) {
+    await call.dispatch(updateUser(reply.data));
+  }
+}
+
+export const {useMeQuery, useChangeProfileMutation} = api.injectEndpoints({
+  endpoints: build => ({
+    me: build.query<User, void>({
+      query: () => '/me',
+      providesTags: ['Me'],
+      onQueryStarted: adoptUser,
+    }),
+    changeProfile: build.mutation<User, ProfileChange>({
+      query: body => ({url: '/me', method: 'PATCH', body}),
+      onQueryStarted: adoptUser,
+    }),
+  }),
+});

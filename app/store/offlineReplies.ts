@@ -1,0 +1,136 @@
+import type {Middleware, UnknownAction} from '@reduxjs/toolkit';
+import {accountPrefix, localStore} from '../services/localStore';
+import {api, type EndpointOptions, repliesRestored} from './api';
+import type {RootState} from './slices';
+
+const REPLIES_PER_ENDPOINT = 30;
+const MAX_PAGES = 5;
+const MAX_REPLY_LENGTH = 400_000;
+
+interface SavedReply {
+  endpointName: string;
+  originalArgs: unknown;
+  data: unknown;
+  fulfilledTimeStamp: number;
+  tags: unknown;
+}
+
+/** By RTK Query's cache key. */
+export type SavedReplies = Record<string, SavedReply>;
+
+let saved: SavedReplies = {};
+
+const prefix = (accountId: string): string =>
+  `${accountPrefix(accountId)}reply/`;
+
+export function readSavedReplies(accountId: string): Promise<SavedReplies> {
+  return localStore.readAll(prefix(accountId));
+}
+
+function restore(replies: SavedReplies): UnknownAction {
+  const queries: Record<string, object> = {};
+  const keys: Record<string, unknown> = {};
+  for (const [key, {tags, ...entry}] of Object.entries(replies)) {
+    queries[key] = {...entry, status: 'fulfilled', requestId: key};
+    keys[key] = tags;
+  }
+  return repliesRestored({queries, mutations: {}, provided: {keys}});
+}
+
+/** Makes these the account's replies. Dispatch the result to show them. */
+export function adoptSavedReplies(replies: SavedReplies): UnknownAction {
+  saved = replies;
+  return restore(replies);
+}
+
+function repliesToKeep(endpointName: string): number {
+  let options: EndpointOptions | undefined;
+  // This is RTK Query's one public way to an endpoint's definition.
+  api.enhanceEndpoints({
+    endpoints: {
+      [endpointName]: (definition?: {extraOptions?: EndpointOptions}) => {
+        options = definition?.extraOptions;
+      },
+    },
+  });
+  const offline = options?.offline ?? 0;
+  return offline === true ? REPLIES_PER_ENDPOINT : offline;
+}
+
+function firstPages(data: unknown): unknown {
+  const list = data as {pages: unknown[]; pageParams?: unknown[]} | null;
+  return list?.pageParams
+    ? {
+        pages: list.pages.slice(0, MAX_PAGES),
+        pageParams: list.pageParams.slice(0, MAX_PAGES),
+      }
+    : data;
+}
+
+const logFailure = (error: unknown): void =>
+  console.warn('A reply could not be kept for offline use', error);
+
+function forget(accountId: string, key: string): void {
+  if (saved[key]) {
+    delete saved[key];
+    localStore.remove(prefix(accountId) + key).catch(logFailure);
+  }
+}
+
+function keep(accountId: string, key: string, cache: RootState['api']): void {
+  const entry = cache.queries[key];
+  const limit = entry?.endpointName ? repliesToKeep(entry.endpointName) : 0;
+  if (limit === 0 || !entry?.fulfilledTimeStamp) {
+    return;
+  }
+  const reply: SavedReply = {
+    endpointName: entry.endpointName,
+    originalArgs: entry.originalArgs,
+    data: firstPages(entry.data),
+    fulfilledTimeStamp: entry.fulfilledTimeStamp,
+    tags: Reflect.get(cache.provided.keys, key) ?? [],
+  };
+  if (JSON.stringify(reply).length > MAX_REPLY_LENGTH) {
+    forget(accountId, key);
+    return;
+  }
+  saved[key] = reply;
+  localStore.write(prefix(accountId) + key, reply).catch(logFailure);
+  Object.entries(saved)
+    .filter(([, other]) => other.endpointName === reply.endpointName)
+    .sort(([, a], [, b]) => b.fulfilledTimeStamp - a.fulfilledTimeStamp)
+    .slice(limit)
+    .forEach(([oldKey]) => forget(accountId, oldKey));
+}
+
+interface CacheAction {
+  type: string;
+  meta?: {arg?: {queryCacheKey?: string}};
+  payload?: {queryCacheKey?: string; code?: string};
+}
+
+/** Keeps the replies of endpoints marked `offline`, and brings them back. */
+export const keepReplies: Middleware<{}, RootState> =
+  ({getState, dispatch}) =>
+  next =>
+  action => {
+    const {type, meta, payload} = action as CacheAction;
+    const key = meta?.arg?.queryCacheKey ?? payload?.queryCacheKey;
+    const accountId = getState().session.user?.id;
+    if (!key || !accountId) {
+      return next(action);
+    }
+    const reply = saved[key];
+    const isCached = getState().api.queries[key]?.data !== undefined;
+    if (type.endsWith('/pending') && reply && !isCached) {
+      // RTK Query drops entries that are unused or invalidated.
+      dispatch(restore({[key]: reply}));
+    }
+    const result = next(action);
+    if (type.endsWith('/fulfilled') || type.endsWith('/queryResultPatched')) {
+      keep(accountId, key, getState().api);
+    } else if (payload?.code === 'NOT_FOUND' || payload?.code === 'FORBIDDEN') {
+      forget(accountId, key);
+    }
+    return result;
+  };

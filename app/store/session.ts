@@ -1,0 +1,124 @@
+import type {SignedIn, SignInRequest, User} from '@dive/domain/models/account';
+import {request, setBearer} from '../services/apiClient';
+import {deviceFiles} from '../services/files/deviceFiles';
+import {restoreLanguage} from '../services/language';
+import {migrateLocalStore} from '../services/localMigrations';
+import {accountPrefix, localStore} from '../services/localStore';
+import {savedSignIn} from '../services/savedSignIn';
+import {cleanUpAreas, syncAreas} from './accountWork';
+import {api} from './api';
+import {forgetSubmissions} from './idempotency';
+import {adoptSavedReplies, readSavedReplies} from './offlineReplies';
+import {accountSwitched, userChanged} from './sessionSlice';
+import type {AppThunk} from './slices';
+import {readStoredSlices} from './storedSlices';
+
+type AsyncThunk = AppThunk<Promise<void>>;
+
+let token: string | null = null;
+
+function closeAccount(status: 'expired' | 'signedOut'): AsyncThunk {
+  return dispatch => {
+    token = null;
+    setBearer(null);
+    forgetSubmissions();
+    dispatch(accountSwitched({status, user: null}));
+    dispatch(api.util.resetApiState());
+    dispatch(adoptSavedReplies({}));
+    return savedSignIn.remove();
+  };
+}
+
+function adoptToken(next: string): AppThunk {
+  return dispatch => {
+    token = next;
+    // The account's stored data stays, so unsynced work survives a 401.
+    setBearer({token, onRejected: () => dispatch(closeAccount('expired'))});
+  };
+}
+
+function showAccount(signedIn: SignedIn): AsyncThunk {
+  return async dispatch => {
+    const {user} = signedIn;
+    const stored = await readStoredSlices(user.id);
+    const replies = await readSavedReplies(user.id);
+    dispatch(adoptToken(signedIn.token));
+    dispatch(api.util.resetApiState());
+    dispatch(adoptSavedReplies(replies));
+    dispatch(accountSwitched({status: 'signedIn', user, stored}));
+    dispatch(syncAreas);
+  };
+}
+
+/** Needs no network: the saved user goes straight in. */
+export const startApp: AsyncThunk = async dispatch => {
+  try {
+    await migrateLocalStore();
+    const [saved] = await Promise.all([savedSignIn.read(), restoreLanguage()]);
+    if (saved) {
+      await dispatch(showAccount(saved));
+    } else {
+      dispatch(accountSwitched({status: 'anonymous', user: null}));
+    }
+  } catch (error) {
+    console.error('The app could not start', error);
+    dispatch(accountSwitched({status: 'failed', user: null}));
+  }
+};
+
+/** Takes any reply that issues a token, also a new one for the same account. */
+export function openAccount(signedIn: SignedIn): AsyncThunk {
+  return async (dispatch, getState) => {
+    if (getState().session.user?.id === signedIn.user.id) {
+      dispatch(adoptToken(signedIn.token));
+      await dispatch(updateUser(signedIn.user));
+    } else {
+      await savedSignIn.write(signedIn);
+      await dispatch(showAccount(signedIn));
+    }
+  };
+}
+
+/** Rejects with an `ApiError`. */
+export function signIn(body: SignInRequest): AsyncThunk {
+  return async dispatch => {
+    const {data, error} = await request<SignedIn>({
+      url: '/auth/session',
+      method: 'POST',
+      body,
+    });
+    if (error) {
+      throw error;
+    }
+    await dispatch(openAccount(data));
+  };
+}
+
+export function updateUser(user: User): AsyncThunk {
+  return async (dispatch, getState) => {
+    if (token && getState().session.user?.id === user.id) {
+      dispatch(userChanged(user));
+      await savedSignIn.write({token, user});
+    }
+  };
+}
+
+/** Wipes the account from this device, without waiting for the server. */
+export const signOut: AsyncThunk = async (dispatch, getState) => {
+  const accountId = getState().session.user?.id;
+  if (!accountId) {
+    return;
+  }
+  request({url: '/auth/session', method: 'DELETE'});
+  const steps = await Promise.allSettled([
+    dispatch(closeAccount('signedOut')),
+    localStore.removeAll(accountPrefix(accountId)),
+    deviceFiles.discardCopies(),
+    ...cleanUpAreas(accountId),
+  ]);
+  for (const step of steps) {
+    if (step.status === 'rejected') {
+      console.error('Sign-out left data behind', step.reason);
+    }
+  }
+};
