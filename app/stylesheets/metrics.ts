@@ -1,3 +1,5 @@
+import {Platform} from 'react-native';
+
 export const space = {none: 0, xs: 4, s: 8, m: 12, l: 16, xl: 24} as const;
 export type Space = keyof typeof space;
 
@@ -23,3 +25,9 @@ export const typeScale = {
   body: {fontSize: 14, lineHeight: 20, fontWeight: '400'},
   small: {fontSize: 12, lineHeight: 17, fontWeight: '400'},
 } as const;
+
+/** For text inside drawings, which a browser would set in a serif. */
+export const SYSTEM_FONT =
+  Platform.OS === 'web'
+    ? '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif'
+    : undefined;

@@ -1,0 +1,57 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {column, space} from '../../stylesheets/metrics';
+import {themedStyles} from '../../stylesheets/theme';
+import {ErrorNotice} from './ErrorNotice';
+import {Row, Stack} from './Layout';
+import {Text} from './Text';
+
+interface Props {
+  total?: string;
+  detail?: string;
+  error?: unknown;
+  children: ReactNode;
+}
+
+export function ActionBar({
+  total,
+  detail,
+  error,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const hasWords = Boolean(total || detail);
+  return (
+    <View style={styles.bar}>
+      <Stack style={styles.content}>
+        <ErrorNotice error={error} />
+        <Row wrap>
+          {hasWords && (
+            <View aria-live="polite" style={styles.words}>
+              {total ? <Text variant="row">{total}</Text> : null}
+              {detail ? (
+                <Text variant="small" tone="muted">
+                  {detail}
+                </Text>
+              ) : null}
+            </View>
+          )}
+          <Stack grow={!hasWords} style={styles.buttons}>
+            {children}
+          </Stack>
+        </Row>
+      </Stack>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  bar: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.hairline,
+    backgroundColor: colors.page,
+  },
+  content: {...column, paddingHorizontal: space.m, paddingVertical: 10},
+  words: {flexGrow: 1, flexShrink: 1, flexBasis: 110},
+  buttons: {minWidth: 132, maxWidth: '100%'},
+}));

@@ -1,0 +1,110 @@
+import {type ReactElement, useContext, useRef, useState} from 'react';
+import {ActivityIndicator} from 'react-native';
+import {RADIUS, space, TOUCH_SIZE} from '../../stylesheets/metrics';
+import {themedStyles, useColors} from '../../stylesheets/theme';
+import {Icon} from './Icon';
+import type {IconName} from './iconPaths';
+import {Text} from './Text';
+import {OnSkyContext} from './tone';
+import {Touchable} from './Touchable';
+
+export interface Action {
+  label: string;
+  onPress: () => unknown;
+}
+
+interface Props extends Action {
+  kind?: keyof typeof TONES;
+  icon?: IconName;
+  busy?: boolean;
+  disabled?: boolean;
+  'aria-label'?: string;
+  testID?: string;
+}
+
+const TONES = {
+  primary: 'onSky',
+  secondary: 'accent',
+  danger: 'danger',
+  link: 'accent',
+} as const;
+
+/** While a promise from `onPress` is open, further taps are ignored. */
+export function Button({
+  label,
+  onPress,
+  kind = 'primary',
+  icon,
+  busy,
+  ...rest
+}: Props): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const onSky = useContext(OnSkyContext);
+  // A ref as well, because a second tap can arrive before the next render.
+  const running = useRef(false);
+  const [waiting, setWaiting] = useState(false);
+  const working = busy || waiting;
+  const tone = TONES[kind];
+
+  async function press(): Promise<void> {
+    if (running.current || busy) {
+      return;
+    }
+    const result = onPress();
+    if (result instanceof Promise) {
+      running.current = true;
+      setWaiting(true);
+      await result.finally(() => {
+        running.current = false;
+        setWaiting(false);
+      });
+    }
+  }
+
+  return (
+    <OnSkyContext value={onSky && kind === 'link'}>
+      <Touchable
+        {...rest}
+        aria-busy={working}
+        onPress={press}
+        style={[
+          styles.button,
+          styles[kind],
+          onSky && kind === 'primary' && styles.primaryOnSky,
+        ]}>
+        {working && <ActivityIndicator aria-hidden color={colors[tone]} />}
+        {icon && !working && <Icon name={icon} tone={tone} size={20} />}
+        <Text
+          variant={kind === 'link' ? 'label' : 'row'}
+          bold={kind !== 'link'}
+          center={kind !== 'link'}
+          tone={tone}
+          style={onSky && kind === 'link' && styles.underlined}>
+          {label}
+        </Text>
+      </Touchable>
+    </OnSkyContext>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  button: {
+    minHeight: TOUCH_SIZE,
+    minWidth: TOUCH_SIZE,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.s,
+    paddingHorizontal: space.l,
+    paddingVertical: space.xs,
+    borderRadius: RADIUS,
+  },
+  primary: {backgroundColor: colors.sky},
+  primaryOnSky: {backgroundColor: colors.white},
+  secondary: {backgroundColor: colors.panel},
+  danger: {borderWidth: 1, borderColor: colors.danger},
+  link: {alignSelf: 'flex-start', paddingHorizontal: 0, gap: space.xs},
+  underlined: {textDecorationLine: 'underline'},
+}));

@@ -1,0 +1,134 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import {space, TOUCH_SIZE} from '../../stylesheets/metrics';
+import {themedStyles} from '../../stylesheets/theme';
+import {toggled} from './aria';
+import {Icon} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+interface Props {
+  label: string;
+  selected?: boolean;
+  /** Struck out, as a size that is sold out. */
+  struck?: boolean;
+  disabled?: boolean;
+  onPress?: () => unknown;
+  onRemove?: () => unknown;
+  'aria-label'?: string;
+}
+
+/** The pill is slim, but what can be tapped around it is a full target. */
+export function Chip({
+  label,
+  selected,
+  struck,
+  disabled,
+  onPress,
+  onRemove,
+  'aria-label': spokenLabel,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const restingTone = struck ? 'muted' : 'text';
+  const tone = selected ? 'onSky' : restingTone;
+  const pill = (
+    <View
+      style={[
+        styles.pill,
+        selected && styles.selected,
+        onRemove && styles.removable,
+      ]}>
+      <Text variant="label" tone={tone} center style={struck && styles.struck}>
+        {label}
+      </Text>
+    </View>
+  );
+  return (
+    <View style={styles.chip}>
+      {onPress ? (
+        <Touchable
+          aria-label={spokenLabel}
+          {...toggled(selected)}
+          disabled={disabled}
+          onPress={() => onPress()}
+          style={styles.target}>
+          {pill}
+        </Touchable>
+      ) : (
+        <View style={styles.target}>{pill}</View>
+      )}
+      {onRemove && (
+        <Touchable
+          aria-label={t('common.removeNamed', {label})}
+          hitSlop={{right: space.s}}
+          onPress={() => onRemove()}
+          style={styles.target}>
+          <View
+            style={[styles.pill, styles.cross, selected && styles.selected]}>
+            <Icon name="close" tone={tone} size={16} />
+          </View>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+export function ChipRow({
+  scroll,
+  children,
+}: {
+  scroll?: boolean;
+  children: ReactNode;
+}): ReactElement {
+  const styles = useStyles();
+  return scroll ? (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.scrolled}>
+      {children}
+    </ScrollView>
+  ) : (
+    <View style={styles.wrapped}>{children}</View>
+  );
+}
+
+const PILL_HEIGHT = 34;
+const MARGIN = (TOUCH_SIZE - PILL_HEIGHT) / 2;
+
+const useStyles = themedStyles(colors => ({
+  chip: {flexDirection: 'row', maxWidth: '100%', marginVertical: -3},
+  target: {flexShrink: 1, paddingVertical: MARGIN, borderRadius: TOUCH_SIZE},
+  pill: {
+    flexGrow: 1,
+    minHeight: PILL_HEIGHT,
+    minWidth: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.m,
+    borderRadius: PILL_HEIGHT / 2,
+    backgroundColor: colors.panel,
+  },
+  selected: {backgroundColor: colors.sky},
+  struck: {textDecorationLine: 'line-through'},
+  removable: {
+    minWidth: 0,
+    paddingRight: 0,
+    borderTopRightRadius: 0,
+    borderBottomRightRadius: 0,
+  },
+  cross: {
+    minWidth: 36,
+    marginLeft: -1,
+    paddingHorizontal: 0,
+    borderTopLeftRadius: 0,
+    borderBottomLeftRadius: 0,
+  },
+  wrapped: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
+  scroller: {flexGrow: 0, marginHorizontal: -space.m, marginVertical: -3},
+  scrolled: {gap: 6, paddingHorizontal: space.m, paddingVertical: 3},
+}));

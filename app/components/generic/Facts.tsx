@@ -1,0 +1,73 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {space} from '../../stylesheets/metrics';
+import {Text} from './Text';
+import type {Tone} from './tone';
+import {Touchable} from './Touchable';
+
+export interface Fact {
+  label: string;
+  value: ReactNode;
+  /** Takes both columns. */
+  wide?: boolean;
+  tone?: Tone;
+  onPress?: () => void;
+}
+
+type MaybeFact = Fact | false | '' | 0 | null | undefined;
+
+function hasValue(fact: MaybeFact): fact is Fact {
+  return fact ? Boolean(fact.value) || fact.value === 0 : false;
+}
+
+export function Facts({
+  items,
+  columns = 1,
+}: {
+  items: readonly MaybeFact[];
+  columns?: 1 | 2;
+}): ReactElement | null {
+  const {t} = useTranslation();
+  const {width, fontScale} = useWindowDimensions();
+  const paired = columns === 2 && width / fontScale >= 300;
+  const facts = items.filter(hasValue);
+  if (facts.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.facts}>
+      {facts.map(({label, value, wide, tone, onPress}, index) => {
+        const cell = paired && !wide ? styles.half : styles.whole;
+        const line = (
+          <Text>
+            <Text tone="accent">{t('common.label', {label})}</Text>{' '}
+            <Text tone={tone} style={onPress && styles.link}>
+              {value}
+            </Text>
+          </Text>
+        );
+        return onPress ? (
+          <Touchable
+            key={index}
+            onPress={onPress}
+            hitSlop={space.m}
+            style={cell}>
+            {line}
+          </Touchable>
+        ) : (
+          <View key={index} style={cell}>
+            {line}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: {flexDirection: 'row', flexWrap: 'wrap', marginVertical: -3},
+  whole: {width: '100%', paddingVertical: 3},
+  half: {width: '50%', paddingVertical: 3, paddingRight: space.s},
+  link: {textDecorationLine: 'underline'},
+});

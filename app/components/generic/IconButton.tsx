@@ -1,0 +1,54 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {RADIUS, TOUCH_SIZE} from '../../stylesheets/metrics';
+import {toggled} from './aria';
+import {Badge} from './Badge';
+import type {Action} from './Button';
+import {Icon} from './Icon';
+import type {IconName} from './iconPaths';
+import type {Tone} from './tone';
+import {Touchable} from './Touchable';
+
+interface Props extends Action {
+  icon: IconName;
+  tone?: Tone;
+  badge?: number;
+  filled?: boolean;
+  selected?: boolean;
+  disabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  tone,
+  badge,
+  filled,
+  selected,
+  disabled,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Touchable
+      aria-label={badge ? t('common.labelled', {label, value: badge}) : label}
+      {...toggled(selected)}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.button}>
+      <Icon name={icon} tone={tone} filled={filled ?? selected} />
+      <Badge count={badge} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: TOUCH_SIZE,
+    height: TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS,
+  },
+});

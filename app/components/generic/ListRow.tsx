@@ -1,0 +1,118 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {space, TOUCH_SIZE} from '../../stylesheets/metrics';
+import {themedStyles} from '../../stylesheets/theme';
+import {Row, Stack} from './Layout';
+import {Text} from './Text';
+import type {Tone} from './tone';
+import {Touchable} from './Touchable';
+
+interface Props {
+  title: string;
+  subtitle?: ReactNode;
+  detail?: ReactNode;
+  thumb?: ReactNode;
+  figure?: ReactNode;
+  note?: ReactNode;
+  noteTone?: Tone;
+  onPress?: () => unknown;
+  /** `trailing` and `footer` lie outside the pressed area, so may hold buttons. */
+  trailing?: ReactNode;
+  footer?: ReactNode;
+  children?: ReactNode;
+  testID?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  detail,
+  thumb,
+  figure,
+  note,
+  noteTone = 'muted',
+  onPress,
+  trailing,
+  footer,
+  children,
+  testID,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const hasFigure = Boolean(figure) || figure === 0;
+  const content = (
+    <>
+      {thumb ? <View style={styles.thumb}>{thumb}</View> : null}
+      <View style={styles.middle}>
+        <View style={styles.words}>
+          <Text variant="row">{title}</Text>
+          {subtitle ? <Text>{subtitle}</Text> : null}
+          {detail ? (
+            <Text variant="small" tone="muted">
+              {detail}
+            </Text>
+          ) : null}
+          {children}
+        </View>
+        {hasFigure || note ? (
+          <View style={styles.figures}>
+            {hasFigure && (
+              <Text variant="row" style={styles.right}>
+                {figure}
+              </Text>
+            )}
+            {note ? (
+              <Text variant="small" tone={noteTone} style={styles.note}>
+                {note}
+              </Text>
+            ) : null}
+          </View>
+        ) : null}
+      </View>
+    </>
+  );
+  return (
+    <View testID={testID} style={styles.row}>
+      <Row gap="xs">
+        {onPress ? (
+          <Touchable onPress={() => onPress()} style={styles.content}>
+            {content}
+          </Touchable>
+        ) : (
+          <View style={styles.content}>{content}</View>
+        )}
+        {trailing}
+      </Row>
+      {footer ? <Stack style={styles.footer}>{footer}</Stack> : null}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  row: {
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.hairline,
+  },
+  content: {
+    flex: 1,
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingVertical: 10,
+  },
+  thumb: {alignSelf: 'flex-start'},
+  // Where there is no room beside the words, the figures wrap below them.
+  middle: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.s,
+  },
+  words: {flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 1},
+  figures: {alignItems: 'flex-end', maxWidth: '100%'},
+  right: {textAlign: 'right'},
+  note: {textAlign: 'right', maxWidth: 120},
+  footer: {paddingBottom: 10},
+}));

@@ -1,0 +1,67 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {space} from '../../stylesheets/metrics';
+import {themedStyles} from '../../stylesheets/theme';
+import type {Action} from './Button';
+import {CountPill} from './CountPill';
+import {Icon} from './Icon';
+import type {IconName} from './iconPaths';
+import {Stack} from './Layout';
+import {Text} from './Text';
+import type {Tone} from './tone';
+import {Touchable} from './Touchable';
+
+interface Props extends Action {
+  icon?: IconName;
+  detail?: string;
+  value?: string;
+  count?: number;
+  tone?: Tone;
+}
+
+export function MenuRow({
+  label,
+  onPress,
+  icon,
+  detail,
+  value,
+  count,
+  tone,
+}: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      {icon && <Icon name={icon} tone={tone} />}
+      <Stack grow gap="none">
+        <Text variant="row" tone={tone}>
+          {label}
+        </Text>
+        {detail ? (
+          <Text variant="small" tone="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </Stack>
+      {value ? (
+        <Text tone="muted" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {count !== undefined && <CountPill count={count} />}
+      <Icon name="forward" tone="muted" size={16} />
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingVertical: space.s,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.hairline,
+  },
+  value: {maxWidth: '45%', textAlign: 'right'},
+}));

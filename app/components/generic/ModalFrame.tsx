@@ -1,0 +1,86 @@
+import type {ReactElement, ReactNode} from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {COLUMN_WIDTH, RADIUS, space} from '../../stylesheets/metrics';
+import {themedStyles} from '../../stylesheets/theme';
+import {OnSkyContext} from './tone';
+
+interface Props {
+  label: string;
+  /** Otherwise it rises from the bottom of a phone. */
+  centred?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Modal traps and restores the focus, and reports Escape and Android's back. */
+export function ModalFrame({
+  label,
+  centred,
+  onClose,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const floating = useWindowDimensions().width > COLUMN_WIDTH || centred;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={onClose}>
+      <OnSkyContext value={false}>
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+          style={styles.scrim}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[
+            styles.stage,
+            floating && styles.middle,
+            {paddingTop: insets.top + space.xl},
+          ]}>
+          <View
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.card,
+              floating ? styles.floating : {paddingBottom: insets.bottom},
+            ]}>
+            {children}
+          </View>
+        </KeyboardAvoidingView>
+      </OnSkyContext>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  scrim: {position: 'absolute', inset: 0, backgroundColor: colors.scrim},
+  stage: {flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none'},
+  middle: {justifyContent: 'center', alignItems: 'center'},
+  card: {
+    flexShrink: 1,
+    borderTopLeftRadius: 2 * RADIUS,
+    borderTopRightRadius: 2 * RADIUS,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.hairline,
+    backgroundColor: colors.page,
+  },
+  floating: {
+    width: '90%',
+    maxWidth: 480,
+    marginBottom: space.xl,
+    borderRadius: 2 * RADIUS,
+  },
+}));

@@ -1,0 +1,49 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useAnnouncement} from './aria';
+import {type Action, Button} from './Button';
+import {Icon} from './Icon';
+import type {IconName} from './iconPaths';
+import {Panel, Row, Stack} from './Layout';
+import {Text} from './Text';
+
+const ICONS = {
+  success: 'check',
+  warning: 'warning',
+  danger: 'warning',
+  info: 'info',
+} as const;
+
+export type NoticeTone = keyof typeof ICONS;
+
+interface Props {
+  tone?: NoticeTone;
+  icon?: IconName;
+  boxed?: boolean;
+  action?: Action;
+  children: ReactNode;
+}
+
+export function Notice({
+  tone = 'info',
+  icon = ICONS[tone],
+  boxed,
+  action,
+  children,
+}: Props): ReactElement {
+  const urgent = tone === 'danger';
+  useAnnouncement(urgent && children);
+  const line = (
+    <Row align="start">
+      <Icon name={icon} tone={tone === 'info' ? 'accent' : tone} size={20} />
+      <Stack grow gap="none">
+        <Text
+          role={urgent ? 'alert' : undefined}
+          aria-live={urgent ? 'assertive' : undefined}>
+          {children}
+        </Text>
+        {action && <Button kind="link" {...action} />}
+      </Stack>
+    </Row>
+  );
+  return boxed ? <Panel>{line}</Panel> : line;
+}

@@ -1,0 +1,42 @@
+import type {ReactElement, ReactNode} from 'react';
+import {Platform, ScrollView} from 'react-native';
+import {
+  type FrameProps,
+  PageFrame,
+  pageStyles,
+  usePullToRefresh,
+} from './PageFrame';
+import {PageTitle} from './PageTitle';
+
+interface Props extends FrameProps {
+  title?: string;
+  /** Stands at the right of the title. */
+  action?: ReactNode;
+  onRefresh?: () => unknown;
+}
+
+/** A page with nothing to press must still scroll from a browser's keyboard. */
+export const SCROLL_PROPS = {
+  keyboardShouldPersistTaps: 'handled',
+  tabIndex: Platform.OS === 'web' ? 0 : undefined,
+} as const;
+
+export function Page({
+  title,
+  action,
+  onRefresh,
+  children,
+  ...frame
+}: Props): ReactElement {
+  return (
+    <PageFrame {...frame}>
+      <ScrollView
+        {...SCROLL_PROPS}
+        refreshControl={usePullToRefresh(onRefresh)}
+        contentContainerStyle={[pageStyles.content, pageStyles.spaced]}>
+        {title ? <PageTitle action={action}>{title}</PageTitle> : null}
+        {children}
+      </ScrollView>
+    </PageFrame>
+  );
+}

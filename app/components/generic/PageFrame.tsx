@@ -1,0 +1,107 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useRef,
+  useState,
+} from 'react';
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  type RefreshControlProps,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {column, space} from '../../stylesheets/metrics';
+import {useColors} from '../../stylesheets/theme';
+import {OnSkyContext} from './tone';
+
+export interface FrameProps {
+  /** A strip under the header, which stays in view. */
+  banner?: ReactNode;
+  /** Stays in view at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** A sky-blue page with no header above it. */
+  sky?: boolean;
+  children?: ReactNode;
+}
+
+/** Keeps a scrolling child clear of the notch, the home bar and the keyboard. */
+export function PageFrame({
+  banner,
+  footer,
+  sky = false,
+  children,
+}: FrameProps): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const frame = useRef<ComponentRef<typeof View>>(null);
+  const [top, setTop] = useState(0);
+  const surface = {
+    backgroundColor: sky ? colors.sky : colors.page,
+    paddingTop: sky ? insets.top : space.none,
+    paddingBottom: aboveTabBar ? space.none : insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  return (
+    <OnSkyContext value={sky}>
+      <View
+        ref={frame}
+        onLayout={() => frame.current?.measureInWindow((_x, y) => setTop(y))}
+        style={[pageStyles.fill, surface]}>
+        {/* Android draws edge to edge, so it no longer resizes by itself. */}
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={top}
+          style={pageStyles.fill}>
+          {banner}
+          {children}
+          {footer}
+        </KeyboardAvoidingView>
+      </View>
+    </OnSkyContext>
+  );
+}
+
+/** Spins only for a pull, not for a refresh in the background. */
+export function usePullToRefresh(
+  onRefresh: (() => unknown) | undefined,
+): ReactElement<RefreshControlProps> | undefined {
+  const {accent} = useColors();
+  const [refreshing, setRefreshing] = useState(false);
+  async function refresh(): Promise<void> {
+    setRefreshing(true);
+    try {
+      await onRefresh?.();
+    } finally {
+      setRefreshing(false);
+    }
+  }
+  return (
+    onRefresh && (
+      <RefreshControl
+        refreshing={refreshing}
+        onRefresh={refresh}
+        tintColor={accent}
+        colors={[accent]}
+      />
+    )
+  );
+}
+
+export const pageStyles = StyleSheet.create({
+  fill: {flex: 1},
+  content: {
+    ...column,
+    flexGrow: 1,
+    paddingHorizontal: space.m,
+    paddingTop: space.l,
+    paddingBottom: space.xl,
+  },
+  spaced: {gap: space.m},
+});

@@ -1,0 +1,55 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {space} from '../../stylesheets/metrics';
+import {heading} from './aria';
+import {type Action, Button} from './Button';
+import {CountPill} from './CountPill';
+import {Row, Stack} from './Layout';
+import {Text} from './Text';
+
+interface Props {
+  title: string;
+  hint?: string;
+  count?: number;
+  action?: Action;
+  children?: ReactNode;
+}
+
+export function Section({
+  title,
+  hint,
+  count,
+  action,
+  children,
+}: Props): ReactElement {
+  return (
+    <Stack style={styles.section}>
+      <Row>
+        <Row grow wrap gap="none" style={styles.words}>
+          <Text variant="section" {...heading(2)}>
+            {title}
+          </Text>
+          {count !== undefined && <CountPill count={count} />}
+          {hint ? (
+            <Text variant="small" tone="muted" style={styles.hint}>
+              {hint}
+            </Text>
+          ) : null}
+        </Row>
+        {action && (
+          <View style={styles.action}>
+            <Button kind="link" {...action} />
+          </View>
+        )}
+      </Row>
+      {children}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: {marginTop: space.xs},
+  words: {columnGap: space.s},
+  hint: {paddingTop: space.xs},
+  action: {marginVertical: -space.m, maxWidth: '45%'},
+});

@@ -1,0 +1,70 @@
+import {type ReactElement, type ReactNode, useEffect, useId} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
+import {space} from '../../stylesheets/metrics';
+import {heading} from './aria';
+import {IconButton} from './IconButton';
+import {Row, Stack} from './Layout';
+import {ModalFrame} from './ModalFrame';
+import {OverlayHost} from './OverlayHost';
+import {useOverlayControls} from './overlays';
+import {Text} from './Text';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** Stays in view above the scrolling children. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+function OpenSheet({
+  title,
+  onClose,
+  header,
+  footer,
+  children,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const id = useId();
+  const {addHost} = useOverlayControls();
+  useEffect(() => addHost(id), [addHost, id]);
+  return (
+    <ModalFrame label={title} onClose={onClose}>
+      <Row spread style={styles.title}>
+        <Text variant="section" {...heading(2)}>
+          {title}
+        </Text>
+        <IconButton
+          icon="close"
+          tone="muted"
+          label={t('common.close')}
+          onPress={onClose}
+        />
+      </Row>
+      {header ? <Stack style={styles.header}>{header}</Stack> : null}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      {footer ? <Stack style={styles.footer}>{footer}</Stack> : null}
+      <OverlayHost id={id} />
+    </ModalFrame>
+  );
+}
+
+export function Sheet({
+  visible,
+  ...props
+}: Props & {visible: boolean}): ReactElement | null {
+  return visible ? <OpenSheet {...props} /> : null;
+}
+
+const styles = StyleSheet.create({
+  title: {padding: space.xs, paddingLeft: space.l},
+  header: {paddingHorizontal: space.l, paddingBottom: space.xs},
+  content: {padding: space.l, paddingTop: space.xs, gap: space.m},
+  footer: {padding: space.l, paddingTop: space.xs},
+});

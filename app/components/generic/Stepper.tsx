@@ -1,0 +1,65 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {RADIUS} from '../../stylesheets/metrics';
+import {themedStyles} from '../../stylesheets/theme';
+import {IconButton} from './IconButton';
+import {Row} from './Layout';
+import {Text} from './Text';
+
+interface Props {
+  label: string;
+  value: number;
+  min: number;
+  max: number;
+  onChange: (value: number) => void;
+  hideLabel?: boolean;
+}
+
+export function Stepper({
+  label,
+  value,
+  min,
+  max,
+  onChange,
+  hideLabel,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  return (
+    <Row spread>
+      {!hideLabel && <Text variant="section">{label}</Text>}
+      <Row gap="none" role="group" aria-label={label}>
+        <View style={styles.step}>
+          <IconButton
+            icon="minus"
+            label={t('common.decrease', {label})}
+            disabled={value <= min}
+            onPress={() => onChange(Math.max(min, Math.min(value - 1, max)))}
+          />
+        </View>
+        <Text
+          variant="figure"
+          tone="text"
+          center
+          aria-live="polite"
+          style={styles.value}>
+          {value}
+        </Text>
+        <View style={styles.step}>
+          <IconButton
+            icon="plus"
+            label={t('common.increase', {label})}
+            disabled={value >= max}
+            onPress={() => onChange(value + 1)}
+          />
+        </View>
+      </Row>
+    </Row>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  step: {borderWidth: 1, borderColor: colors.fieldBorder, borderRadius: RADIUS},
+  value: {minWidth: 44},
+}));

@@ -1,0 +1,38 @@
+import {type ReactElement, useState} from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+interface Props extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The keyboard's focus ring is the platform's own. */
+export function Touchable({style, disabled, ...rest}: Props): ReactElement {
+  const [hovered, setHovered] = useState(false);
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      onHoverIn={() => setHovered(true)}
+      onHoverOut={() => setHovered(false)}
+      {...rest}
+      style={({pressed}) => [
+        style,
+        hovered && styles.hovered,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  hovered: {opacity: 0.93},
+  pressed: {opacity: 0.6},
+  disabled: {opacity: 0.45},
+});

@@ -1,0 +1,5 @@
+import {type OverlayControls, useOverlayControls} from './overlays';
+
+export function useConfirm(): OverlayControls['confirm'] {
+  return useOverlayControls().confirm;
+}

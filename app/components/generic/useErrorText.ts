@@ -1,0 +1,55 @@
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import {type Failure, isFailure} from './query';
+
+/** For keys that arrive at run time, from a schema or from the server. */
+export type TranslateKey = (
+  key: string,
+  fallback: string,
+  values?: Record<string, unknown>,
+) => string;
+
+export function useTranslateKey(): TranslateKey {
+  const {t} = useTranslation();
+  return useCallback(
+    (key, fallback, values = {}) => {
+      const count = typeof values.count === 'number' ? values.count : undefined;
+      const text = t(key, {defaultValue: '', replace: values, count});
+      return text && text !== key ? text : fallback;
+    },
+    [t],
+  );
+}
+
+/** The plural follows `count`, or else the refusal's first number. */
+function countOf(failure: Failure): unknown {
+  return (
+    failure.count ??
+    Object.entries(failure).find(
+      ([name, value]) => name !== 'status' && typeof value === 'number',
+    )?.[1]
+  );
+}
+
+export function useErrorText(): (error: unknown) => string {
+  const {t} = useTranslation();
+  const translate = useTranslateKey();
+  return useCallback(
+    error => {
+      if (!isFailure(error)) {
+        return t('common.unexpected');
+      }
+      const reason = translate(
+        `refusals.${error.code}`,
+        error.message || t('common.unexpected'),
+        {...error, count: countOf(error)},
+      );
+      const issues = (error.issues ?? []).map(({path, message}) => {
+        const value = translate(`validation.${message}`, message);
+        return path ? t('common.labelled', {label: path, value}) : value;
+      });
+      return [reason, ...issues].join('\n');
+    },
+    [t, translate],
+  );
+}

@@ -1,0 +1,5 @@
+import {type OverlayControls, useOverlayControls} from './overlays';
+
+export function useToast(): OverlayControls['toast'] {
+  return useOverlayControls().toast;
+}

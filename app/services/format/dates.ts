@@ -1,0 +1,101 @@
+import moment from 'moment';
+import {clockOf, weekdayOf} from '@dive/domain/rules/days';
+
+export type NameWidth = 'long' | 'short' | 'narrow';
+
+const names = new Map<string, string>();
+
+/** 2024 began on a Monday, so its first days name the weekdays. */
+function nameIn2024(
+  locale: string,
+  options: Intl.DateTimeFormatOptions,
+  month: number,
+  day: number,
+): string {
+  const key = JSON.stringify([locale, options, month, day]);
+  const name =
+    names.get(key) ??
+    new Intl.DateTimeFormat(locale, {...options, timeZone: 'UTC'}).format(
+      Date.UTC(2024, month - 1, day),
+    );
+  names.set(key, name);
+  return name;
+}
+
+/** The moment in the phone's own zone, shaped like an API timestamp. */
+export function onThisPhone(instant: number | string | Date): string {
+  return moment(instant).locale('en').format();
+}
+
+export function today(): string {
+  return onThisPhone(Date.now()).slice(0, 10);
+}
+
+type DateText = (date: string) => string;
+
+export interface DateFormat {
+  /** 1 is January. */
+  month: (month: number, width?: NameWidth) => string;
+  /** 1 is Monday. */
+  weekday: (weekday: number, width?: NameWidth) => string;
+  dayOfMonth: DateText;
+  monthOf: DateText;
+  weekdayOf: (date: string, width?: NameWidth) => string;
+  monthAndYear: DateText;
+  shortDay: DateText;
+  day: DateText;
+  fullDay: DateText;
+  clock: DateText;
+  dayAndClock: DateText;
+  dayRange: (from: string, to: string) => string;
+}
+
+/**
+ * Dates are read from the text of a day or timestamp and never pass through
+ * the phone's zone, so a dive shows the wall time of the place it happens.
+ * All six languages put the day before the month.
+ */
+export function dateFormat(locale: string): DateFormat {
+  const ordinalMark = locale.startsWith('de') ? '.' : '';
+  const month = (number: number, width: NameWidth = 'long'): string =>
+    nameIn2024(locale, {month: width}, number, 1);
+  const weekday = (number: number, width: NameWidth = 'long'): string =>
+    nameIn2024(locale, {weekday: width}, 1, number);
+  const yearOf: DateText = date => date.slice(0, 4);
+  const monthNumber = (date: string): number => Number(date.slice(5, 7));
+  const dayOfMonth: DateText = date => String(Number(date.slice(8, 10)));
+  const monthOf: DateText = date => month(monthNumber(date), 'short');
+  const weekdayName = (date: string, width: NameWidth = 'short'): string =>
+    weekday(weekdayOf(date.slice(0, 10)), width);
+  const shortDay: DateText = date =>
+    `${dayOfMonth(date)}${ordinalMark} ${monthOf(date)}`;
+  const day: DateText = date => `${weekdayName(date)} ${shortDay(date)}`;
+  const fullDay: DateText = date => `${shortDay(date)} ${yearOf(date)}`;
+
+  function dayRange(from: string, to: string): string {
+    if (yearOf(from) !== yearOf(to)) {
+      return `${fullDay(from)} – ${fullDay(to)}`;
+    }
+    if (monthNumber(from) !== monthNumber(to)) {
+      return `${shortDay(from)} – ${shortDay(to)}`;
+    }
+    return dayOfMonth(from) === dayOfMonth(to)
+      ? shortDay(to)
+      : `${dayOfMonth(from)}${ordinalMark}–${shortDay(to)}`;
+  }
+
+  return {
+    month,
+    weekday,
+    dayOfMonth,
+    monthOf,
+    weekdayOf: weekdayName,
+    monthAndYear: date => `${month(monthNumber(date))} ${yearOf(date)}`,
+    shortDay,
+    day,
+    fullDay,
+    clock: clockOf,
+    dayAndClock: date => `${day(date)}, ${clockOf(date)}`,
+    dayRange,
+  };
+}

@@ -1,0 +1,57 @@
+import type {Units} from '@dive/domain/models/account';
+
+interface Scale {
+  symbol: string;
+  /** Shown decimals. */
+  decimals: number;
+  /** How many stored units make one of these. */
+  size: number;
+  /** The reading at which the stored value is zero. */
+  zero: number;
+}
+
+function scale(symbol: string, decimals: number, size = 1, zero = 0): Scale {
+  return {symbol, decimals, size, zero};
+}
+
+const FOOT = 0.3048;
+const MILE = 1.609344;
+const POUND = 0.45359237;
+
+const SCALES = {
+  depth: {metric: scale('m', 1), imperial: scale('ft', 0, FOOT)},
+  height: {metric: scale('m', 1), imperial: scale('ft', 1, FOOT)},
+  temperature: {metric: scale('°C', 1), imperial: scale('°F', 0, 5 / 9, 32)},
+  speed: {metric: scale('km/h', 0), imperial: scale('mph', 0, MILE)},
+  distance: {metric: scale('km', 1), imperial: scale('mi', 1, MILE)},
+  weight: {metric: scale('kg', 1), imperial: scale('lb', 1, POUND)},
+} satisfies Record<string, Record<Units, Scale>>;
+
+export type Measure = keyof typeof SCALES;
+
+export function scaleOf(measure: Measure, units: Units): Scale {
+  return SCALES[measure][units];
+}
+
+/** Six decimals keep what was typed and drop the noise of binary fractions. */
+function tidy(value: number): number {
+  return Number(value.toFixed(6));
+}
+
+export function toShown(
+  stored: number,
+  measure: Measure,
+  units: Units,
+): number {
+  const {size, zero} = scaleOf(measure, units);
+  return tidy(stored / size + zero);
+}
+
+export function toStored(
+  shown: number,
+  measure: Measure,
+  units: Units,
+): number {
+  const {size, zero} = scaleOf(measure, units);
+  return tidy((shown - zero) * size);
+}
