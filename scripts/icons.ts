@@ -31,5 +31,9 @@ for (const [density, scale] of Object.entries(densities)) {
 const catalogue = 'ios/DiveCommunity/Images.xcassets';
 await draw(square, 1024, `${catalogue}/AppIcon.appiconset/icon.png`);
 for (const scale of [2, 3]) {
-  await draw(mark, 216 * scale, `${catalogue}/LaunchMark.imageset/mark@${scale}x.png`);
+  await draw(
+    mark,
+    216 * scale,
+    `${catalogue}/LaunchMark.imageset/mark@${scale}x.png`,
+  );
 }

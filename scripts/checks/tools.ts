@@ -31,3 +31,13 @@ export function scratchFolder(): string {
   afterAll(() => rmSync(folder, {recursive: true, force: true}));
   return folder;
 }
+
+/** Runs React Native's command line on the app. */
+export function reactNative(
+  parameters: string[],
+  settings?: NodeJS.ProcessEnv,
+): Promise<string> {
+  const cli = path.join(root, 'node_modules/react-native/cli.js');
+  const app = path.join(root, 'app');
+  return outputOf(process.execPath, [cli, ...parameters], app, settings);
+}

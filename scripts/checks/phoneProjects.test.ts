@@ -1,0 +1,136 @@
+// What can be checked of the iOS and Android projects without their SDKs.
+import {existsSync, readFileSync} from 'node:fs';
+import path from 'node:path';
+import {expect, test} from 'vitest';
+import {reactNative, root, scratchFolder} from './tools';
+
+const generated = scratchFolder();
+const read = (...parts: string[]) =>
+  readFileSync(path.resolve(root, ...parts), 'utf8');
+const captured = (text: string, pattern: RegExp) =>
+  [...text.matchAll(pattern)].map(match => match[1]);
+
+const nativeLibraries = Object.keys(
+  JSON.parse(read('app/package.json')).dependencies,
+).filter(name => existsSync(path.join(root, 'node_modules', name, 'android')));
+
+test('autolinking finds every native library for both platforms', async () => {
+  const {project, dependencies} = JSON.parse(await reactNative(['config']));
+  expect(project.android.applicationId).toBe('org.divecommunity.app');
+  expect(project.ios.xcodeProject.name).toMatch(/^DiveCommunity\./);
+  expect(Object.keys(dependencies).sort()).toEqual(nativeLibraries.toSorted());
+  for (const name of nativeLibraries) {
+    expect(dependencies[name].platforms, name).toMatchObject({
+      ios: {podspecPath: expect.any(String)},
+      android: {packageInstance: expect.any(String)},
+    });
+  }
+});
+
+test('codegen writes the bindings of every library that declares some', async () => {
+  await reactNative([
+    'codegen',
+    '--platform',
+    'all',
+    '--outputPath',
+    generated,
+  ]);
+  const ios = path.join(generated, 'build/generated/ios/ReactCodegen');
+  const android = path.join(
+    generated,
+    'android/app/build/generated/source/codegen/jni',
+  );
+  const names = nativeLibraries.flatMap(
+    name =>
+      JSON.parse(read('node_modules', name, 'package.json')).codegenConfig
+        ?.name ?? [],
+  );
+  expect(names).toContain('rnscreens');
+  for (const name of names) {
+    expect(existsSync(path.join(android, `${name}.h`)), name).toBe(true);
+    const forms = [name, `react/renderer/components/${name}`];
+    expect(
+      forms.some(form => existsSync(path.join(ios, form))),
+      name,
+    ).toBe(true);
+  }
+  // With this provider the date picker is reported to crash iOS at launch.
+  expect(read(ios, 'RCTModuleProviders.mm')).not.toContain('RNDatePicker');
+});
+
+test('the skeleton library is patched for this React Native', () => {
+  expect(
+    read(
+      'node_modules/react-native-skeleton-placeholder/lib/skeleton-placeholder.js',
+    ),
+  ).not.toContain('absoluteFillObject');
+});
+
+test.each([
+  ['app/android/settings.gradle', /["'](\.\.\/[^"']+)["']/g, 'app/android'],
+  [
+    'app/android/app/build.gradle',
+    /file\("(\.\.\/[^"]+)"\)/g,
+    'app/android/app',
+  ],
+  [
+    'app/ios/DiveCommunity.xcodeproj/project.pbxproj',
+    /path = (DiveCommunity\/[^;]+);/g,
+    'app/ios',
+  ],
+])('every path in %s exists', (file, pattern, base) => {
+  const paths = captured(read(file), pattern);
+  expect(paths).not.toEqual([]);
+  expect(paths.filter(to => !existsSync(path.join(root, base, to)))).toEqual(
+    [],
+  );
+});
+
+test('both projects start the component that the app registers', () => {
+  const {name} = JSON.parse(read('app/app.json'));
+  expect(read('app/ios/DiveCommunity/AppDelegate.swift')).toContain(
+    `withModuleName: "${name}"`,
+  );
+  expect(
+    read('app/android/app/src/main/java/org/divecommunity/app/MainActivity.kt'),
+  ).toContain(`getMainComponentName(): String = "${name}"`);
+});
+
+test('Android is asked only for the network and the unlock prompt', () => {
+  const ours = read('app/android/app/src/main/AndroidManifest.xml');
+  const theirs = nativeLibraries
+    .map(name =>
+      path.join(
+        root,
+        'node_modules',
+        name,
+        'android/src/main/AndroidManifest.xml',
+      ),
+    )
+    .filter(file => existsSync(file))
+    .map(file => read(file));
+  const asked = captured(
+    [ours, ...theirs].join(''),
+    /<uses-permission\s+android:name="android\.permission\.(\w+)"/g,
+  );
+  const removed = captured(ours, /\.(\w+)" tools:node="remove"/g);
+  expect(new Set(asked.filter(name => !removed.includes(name)))).toEqual(
+    new Set([
+      'INTERNET',
+      'ACCESS_NETWORK_STATE',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
+    ]),
+  );
+});
+
+test.each(['en', 'de', 'fr', 'it', 'nl', 'es'])(
+  'iOS explains each permission in %s',
+  language => {
+    const folder = 'app/ios/DiveCommunity';
+    const texts = read(folder, `${language}.lproj/InfoPlist.strings`);
+    expect(captured(texts, /^"(\w+)" = ".+";$/gm)).toEqual(
+      captured(read(folder, 'Info.plist'), /<key>(\w+UsageDescription)</g),
+    );
+  },
+);
