@@ -47,12 +47,12 @@ test('codegen writes the bindings of every library that declares some', async ()
   );
   expect(names).toContain('rnscreens');
   for (const name of names) {
-    expect(existsSync(path.join(android, `${name}.h`)), name).toBe(true);
-    const forms = [name, `react/renderer/components/${name}`];
-    expect(
-      forms.some(form => existsSync(path.join(ios, form))),
-      name,
-    ).toBe(true);
+    // A library has a module, components, or both.
+    const components = `react/renderer/components/${name}`;
+    const hasAny = (folder: string, module: string) =>
+      [module, components].some(file => existsSync(path.join(folder, file)));
+    expect(hasAny(android, `${name}.h`), `${name} on Android`).toBe(true);
+    expect(hasAny(ios, name), `${name} on iOS`).toBe(true);
   }
   // With this provider the date picker is reported to crash iOS at launch.
   expect(read(ios, 'RCTModuleProviders.mm')).not.toContain('RNDatePicker');
