@@ -29,6 +29,7 @@ export const DECLINE_REASONS = [
   'insufficient_funds',
   'expired_card',
   'not_a_test_card',
+  'not_charged',
 ] as const;
 export type DeclineReason = (typeof DECLINE_REASONS)[number];
 

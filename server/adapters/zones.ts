@@ -1,0 +1,29 @@
+import moment from 'moment-timezone';
+
+export function isTimeZone(name: string): boolean {
+  return moment.tz.zone(name)?.name === name;
+}
+
+const pad = (value: number): string => String(value).padStart(2, '0');
+
+/** An instant as the API sends it: "2027-05-03T06:30:00+08:00". */
+export function zonedTimestamp(instant: Date, zone: string): string {
+  const minutesWest = moment.tz.zone(zone)?.utcOffset(instant.getTime());
+  if (minutesWest === undefined) {
+    throw new RangeError(`Unknown time zone ${zone}`);
+  }
+  const offset = -Math.round(minutesWest);
+  const wall = new Date(instant.getTime() + offset * 60_000).toISOString();
+  const size = Math.abs(offset);
+  const sign = offset < 0 ? '-' : '+';
+  return `${wall.slice(0, 19)}${sign}${pad(Math.floor(size / 60))}:${pad(size % 60)}`;
+}
+
+export function localDateAt(instant: Date, zone: string): string {
+  return zonedTimestamp(instant, zone).slice(0, 10);
+}
+
+/** A time that a clock change skips moves forward; a repeated one is the first. */
+export function instantAt(date: string, time: string, zone: string): Date {
+  return moment.tz(`${date}T${time}`, zone).toDate();
+}

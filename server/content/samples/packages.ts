@@ -1,0 +1,7 @@
+import type {Context} from '../../context';
+import type {SampleWorld} from './world';
+
+export async function installSamplePackages(
+  _context: Context,
+  _world: SampleWorld,
+): Promise<void> {}

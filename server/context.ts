@@ -1,0 +1,72 @@
+import type {PayableKind} from '@dive/domain/models/payment';
+import type {Logger} from 'pino';
+import type {Cipher} from './adapters/cipher';
+import type {Clock} from './adapters/clock';
+import type {PaymentGateway} from './adapters/paymentGateway';
+import type {Database} from './database/database';
+import type {Api} from './http/api';
+
+/** What every use case is given. */
+export interface Context extends Database {
+  clock: Clock;
+  gateway: PaymentGateway;
+  cipher: Cipher;
+  log: Logger;
+  features: Feature[];
+}
+
+/** How a feature plugs into the server, and hears from those it builds on. */
+export interface Feature {
+  routes?: (api: Api, context: Context) => void;
+  jobs?: Job[];
+  payables?: Payable[];
+  personalData?: PersonalData;
+  /** Runs in the transaction that cancels the booking. */
+  onBookingEnded?: (context: Context, ended: EndedBooking) => Promise<void>;
+}
+
+/** Runs in one process at a time, and must be harmless to repeat. */
+export interface Job {
+  name: string;
+  everyMs: number;
+  run: (context: Context) => Promise<void>;
+}
+
+export interface EndedBooking {
+  bookingId: string;
+  reason: 'diver' | 'operator' | 'weather' | 'expired' | 'moved';
+  movedToId?: string;
+}
+
+export interface PersonalData {
+  /** Sections of "Download my data", by name. */
+  collect: (
+    context: Context,
+    userId: string,
+  ) => Promise<Record<string, unknown>>;
+  /** Runs in the deletion's transaction, before the account's row goes. */
+  erase?: (context: Context, userId: string) => Promise<void>;
+}
+
+export interface Claim {
+  operatorId: string;
+  currency: string;
+  total: number;
+  /** Still awaiting payment, with time left on its hold. */
+  live: boolean;
+}
+
+/** Something that is held and then paid for. Both steps run in a transaction. */
+export interface Payable {
+  kind: PayableKind;
+  /** Finds the account's own record and gives a live hold its grace, once. */
+  claim: (
+    context: Context,
+    target: {id: string; userId: string; now: Date},
+  ) => Promise<Claim | undefined>;
+  /** False if what was held is lost or its total changed: it is then refunded. */
+  markPaid: (
+    context: Context,
+    target: {id: string; total: number; paymentRef: string; now: Date},
+  ) => Promise<boolean>;
+}

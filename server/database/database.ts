@@ -1,0 +1,25 @@
+import type {PgDatabase, PgQueryResultHKT} from 'drizzle-orm/pg-core';
+
+interface RowsOf<Row> {
+  rows: Row[];
+}
+
+interface Rows extends PgQueryResultHKT {
+  type: RowsOf<this['row']>;
+}
+
+/** Its queries join the current transaction, if there is one. */
+export type Db = Omit<PgDatabase<Rows>, 'transaction'>;
+
+export interface Database {
+  db: Db;
+  /** A call inside another joins it. */
+  transaction: <Result>(work: () => Promise<Result>) => Promise<Result>;
+  /** Runs once the current transaction commits, before its caller goes on. */
+  afterCommit: (work: () => Promise<void>) => void;
+}
+
+export interface OpenDatabase extends Database {
+  embedded: boolean;
+  close: () => Promise<void>;
+}

@@ -1,0 +1,75 @@
+import {drizzle} from 'drizzle-orm/node-postgres';
+import {migrate} from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import type {Db, OpenDatabase} from './database';
+import {MIGRATIONS} from './migrations';
+import {trackTransactions} from './transactions';
+
+const MIGRATION_LOCK = 4_170_001;
+
+// Amounts and counts stay far below 2^53, and the embedded driver gives numbers.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+async function migrateOnce(connectionString: string): Promise<void> {
+  const client = new pg.Client({
+    connectionString,
+    connectionTimeoutMillis: 10_000,
+  });
+  await client.connect();
+  try {
+    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    await migrate(drizzle({client}), MIGRATIONS);
+  } finally {
+    await client.end();
+  }
+}
+
+// A lost connection fails its own query, and the pool then replaces it.
+const ignoreLostConnection = (): void => {};
+
+export async function openPostgres(
+  connectionString: string,
+): Promise<OpenDatabase> {
+  await migrateOnce(connectionString);
+  const pool = new pg.Pool({
+    connectionString,
+    max: 16,
+    connectionTimeoutMillis: 10_000,
+    idleTimeoutMillis: 300_000,
+    statement_timeout: 30_000,
+    lock_timeout: 10_000,
+    // Compiling a plan takes longer than any of our queries runs.
+    options: '-c jit=off -c TimeZone=UTC',
+  });
+  pool.on('error', ignoreLostConnection);
+  pool.on('connect', client => client.on('error', ignoreLostConnection));
+
+  const {current, ...transactions} = trackTransactions<pg.PoolClient>(
+    async work => {
+      const client = await pool.connect();
+      let broken = false;
+      try {
+        await client.query('begin');
+        const result = await work(client);
+        await client.query('commit');
+        return result;
+      } catch (error) {
+        await client.query('rollback').catch(() => (broken = true));
+        throw error;
+      } finally {
+        client.release(broken);
+      }
+    },
+  );
+  const client = {
+    query: (config: pg.QueryConfig, values: unknown[]) =>
+      (current() ?? pool).query(config, values),
+  } as pg.Pool;
+
+  return {
+    ...transactions,
+    db: drizzle({client, casing: 'snake_case'}) as unknown as Db,
+    embedded: false,
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,76 @@
+import {type Placeholder, type SQL, sql} from 'drizzle-orm';
+import {PgDialect} from 'drizzle-orm/pg-core';
+import type {Db} from './database';
+
+type Placeholders<Params> = {[Name in keyof Params]-?: Placeholder};
+
+interface Prepared<Result> {
+  execute(params: Record<string, unknown>): Promise<Result>;
+}
+
+export type Statement<Params, Result> = (
+  db: Db,
+  params: Params,
+) => Promise<Result>;
+
+const placeholders = new Proxy(
+  {},
+  {get: (_, name: string) => sql.placeholder(name)},
+);
+
+/**
+ * A query that is built and planned once, which is three times as fast.
+ * Call it as `prepared<Params>()(name, build)`, so that its rows are inferred.
+ */
+export function prepared<Params extends object>(): <Result>(
+  name: string,
+  build: (
+    db: Db,
+    params: Placeholders<Params>,
+  ) => {prepare(name: string): Prepared<Result>},
+) => Statement<Params, Result> {
+  return (name, build) => {
+    const built = new WeakMap<
+      Db,
+      ReturnType<ReturnType<typeof build>['prepare']>
+    >();
+    return (db, params) => {
+      const query =
+        built.get(db) ??
+        build(db, placeholders as Placeholders<Params>).prepare(name);
+      built.set(db, query);
+      return query.execute(params as Record<string, unknown>);
+    };
+  };
+}
+
+const dialect = new PgDialect({casing: 'snake_case'});
+
+/** `prepared` for SQL that the builder cannot say. Instants come back as text. */
+export function statement<Params extends object, Row = never>(
+  name: string,
+  write: (params: Placeholders<Params>) => SQL,
+): Statement<Params, Row[]> {
+  const run = prepared<Params>()(name, (db, params) => ({
+    prepare: () =>
+      db._.session.prepareQuery<{
+        execute: {rows: Row[]};
+        all: unknown;
+        values: unknown;
+      }>(dialect.sqlToQuery(write(params)), undefined, name, false),
+  }));
+  return async (db, params) => (await run(db, params)).rows;
+}
+
+/** The row of a statement that always gives one. */
+export function only<Row>([row]: Row[]): Row {
+  if (row === undefined) {
+    throw new Error('Expected a row');
+  }
+  return row;
+}
+
+/** A LIKE pattern that finds `text` literally, anywhere. */
+export function containing(text: string): string {
+  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+}

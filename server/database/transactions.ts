@@ -1,0 +1,41 @@
+import {AsyncLocalStorage} from 'node:async_hooks';
+import type {Database} from './database';
+
+interface Scope<Connection> {
+  connection: Connection;
+  afterCommit: (() => Promise<void>)[];
+}
+
+export interface Transactions<Connection> extends Omit<Database, 'db'> {
+  current: () => Connection | undefined;
+}
+
+/** Keeps the open transaction out of every signature, for either driver. */
+export function trackTransactions<Connection>(
+  begin: <Result>(
+    work: (connection: Connection) => Promise<Result>,
+  ) => Promise<Result>,
+): Transactions<Connection> {
+  const scopes = new AsyncLocalStorage<Scope<Connection>>();
+  return {
+    current: () => scopes.getStore()?.connection,
+    async transaction(work) {
+      if (scopes.getStore()) {
+        return work();
+      }
+      const afterCommit: Scope<Connection>['afterCommit'] = [];
+      const result = await begin(connection =>
+        scopes.run({connection, afterCommit}, work),
+      );
+      await Promise.all(afterCommit.map(step => step()));
+      return result;
+    },
+    afterCommit(work) {
+      const scope = scopes.getStore();
+      if (!scope) {
+        throw new Error('afterCommit needs a transaction');
+      }
+      scope.afterCommit.push(work);
+    },
+  };
+}

@@ -1,0 +1,17 @@
+import type {User} from '@dive/domain/models/account';
+import type {users} from './tables';
+
+export function presentUser(row: typeof users.$inferSelect): User {
+  return {
+    id: row.id,
+    email: row.email,
+    role: row.role,
+    displayName: row.displayName,
+    country: row.country,
+    units: row.units,
+    certLevel: row.certLevel,
+    operatorId: row.operatorId,
+    createdAt: row.createdAt.toISOString(),
+    deletionRequestedAt: row.deletionRequestedAt?.toISOString() ?? null,
+  };
+}

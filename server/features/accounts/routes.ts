@@ -1,0 +1,55 @@
+import {
+  profileChange,
+  signedIn,
+  signInRequest,
+  user,
+} from '@dive/domain/models/account';
+import {done} from '@dive/domain/models/common';
+import type {Context} from '../../context';
+import {bearerToken, PUBLIC} from '../../http/access';
+import type {Api} from '../../http/api';
+import {changeProfile} from './profile';
+import {signIn} from './signIn';
+import {revokeToken} from './tokens';
+
+export function accountRoutes(api: Api, context: Context): void {
+  api.post(
+    '/auth/session',
+    {
+      config: PUBLIC,
+      schema: {
+        summary: 'Sign in, or make an account',
+        body: signInRequest,
+        response: {200: signedIn},
+      },
+    },
+    request => signIn(context, request.body),
+  );
+
+  api.delete(
+    '/auth/session',
+    {schema: {summary: 'Sign out', response: {200: done}}},
+    async request => {
+      await revokeToken(context, bearerToken(request));
+      return {ok: true as const};
+    },
+  );
+
+  api.get(
+    '/me',
+    {schema: {summary: 'The signed-in account', response: {200: user}}},
+    async request => request.user,
+  );
+
+  api.patch(
+    '/me',
+    {
+      schema: {
+        summary: 'Change the name, country or units',
+        body: profileChange,
+        response: {200: user},
+      },
+    },
+    request => changeProfile(context, request.user, request.body),
+  );
+}

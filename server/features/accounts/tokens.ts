@@ -1,0 +1,51 @@
+import type {User} from '@dive/domain/models/account';
+import {eq} from 'drizzle-orm';
+import {digest, newToken} from '../../adapters/secrets';
+import type {Context} from '../../context';
+import {prepared} from '../../database/statements';
+import {presentUser} from './present';
+import {tokens, users} from './tables';
+
+const DAY_MS = 86_400_000;
+const UNUSED_LIFETIME_MS = 90 * DAY_MS;
+
+const userByToken = prepared<{digest: string}>()('user_by_token', (db, p) =>
+  db
+    .select({user: users, usedAt: tokens.usedAt})
+    .from(tokens)
+    .innerJoin(users, eq(users.id, tokens.userId))
+    .where(eq(tokens.digest, p.digest)),
+);
+
+export async function issueToken(
+  {db, clock}: Context,
+  userId: string,
+): Promise<string> {
+  const token = newToken();
+  await db
+    .insert(tokens)
+    .values({digest: digest(token), userId, usedAt: clock.now()});
+  return token;
+}
+
+export async function userOfToken(
+  {db, clock}: Context,
+  token: string,
+): Promise<User | undefined> {
+  const key = digest(token);
+  const [row] = await userByToken(db, {digest: key});
+  const now = clock.now();
+  const unusedMs = row ? now.getTime() - row.usedAt.getTime() : Infinity;
+  if (!row || unusedMs > UNUSED_LIFETIME_MS) {
+    return undefined;
+  }
+  // Once a day is enough, and keeps a write off every request.
+  if (unusedMs > DAY_MS) {
+    await db.update(tokens).set({usedAt: now}).where(eq(tokens.digest, key));
+  }
+  return presentUser(row.user);
+}
+
+export async function revokeToken({db}: Context, token: string): Promise<void> {
+  await db.delete(tokens).where(eq(tokens.digest, digest(token)));
+}

@@ -1,0 +1,31 @@
+import {index, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
+import {instant} from '../../database/columns';
+import {users} from '../accounts/tables';
+
+/** Facts about the installation, such as whether it is a demo. */
+export const installation = pgTable('installation', {
+  name: text().primaryKey(),
+  value: text().notNull(),
+});
+
+export const jobRuns = pgTable('job_runs', {
+  name: text().primaryKey(),
+  dueAt: instant().notNull(),
+});
+
+export const idempotencyKeys = pgTable(
+  'idempotency_keys',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, {onDelete: 'cascade'}),
+    key: text().notNull(),
+    requestDigest: text().notNull(),
+    resultId: uuid(),
+    createdAt: instant().notNull(),
+  },
+  table => [
+    primaryKey({columns: [table.userId, table.key]}),
+    index().on(table.createdAt),
+  ],
+);

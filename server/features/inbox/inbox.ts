@@ -1,0 +1,95 @@
+import type {PageQuery} from '@dive/domain/models/common';
+import type {
+  InboxMessage,
+  InboxPage,
+  ReadRequest,
+} from '@dive/domain/models/inbox';
+import {and, desc, eq, inArray, isNull, lt} from 'drizzle-orm';
+import {z} from 'zod';
+import type {Context} from '../../context';
+import {readCursor, toPage} from '../../database/paging';
+import {messages} from './tables';
+
+export type Notice = Pick<
+  InboxMessage,
+  'kind' | 'subject' | 'subjectId' | 'facts'
+> & {
+  /** Null for a walk-in or a deleted account, who has no inbox. */
+  userId: string | null;
+};
+
+export async function notify(
+  {db, clock}: Context,
+  ...notices: Notice[]
+): Promise<void> {
+  const createdAt = clock.now();
+  const rows = notices.flatMap(({userId, ...notice}) =>
+    userId ? [{...notice, userId, createdAt}] : [],
+  );
+  if (rows.length > 0) {
+    await db.insert(messages).values(rows);
+  }
+}
+
+export function presentMessage(
+  row: typeof messages.$inferSelect,
+): InboxMessage {
+  return {
+    id: row.id,
+    kind: row.kind,
+    subject: row.subject,
+    subjectId: row.subjectId,
+    facts: row.facts,
+    createdAt: row.createdAt.toISOString(),
+    readAt: row.readAt?.toISOString() ?? null,
+  };
+}
+
+export async function listMessages(
+  {db}: Context,
+  userId: string,
+  {cursor, limit}: PageQuery,
+): Promise<InboxPage> {
+  const before = readCursor(cursor, z.int());
+  const own = eq(messages.userId, userId);
+  const [rows, unread] = await Promise.all([
+    db
+      .select()
+      .from(messages)
+      .where(and(own, before ? lt(messages.position, before) : undefined))
+      .orderBy(desc(messages.position))
+      .limit(limit + 1),
+    db.$count(messages, and(own, isNull(messages.readAt))),
+  ]);
+  return {...toPage(rows, limit, row => row.position, presentMessage), unread};
+}
+
+export async function markRead(
+  {db, clock}: Context,
+  userId: string,
+  {ids, subjectId}: ReadRequest,
+): Promise<void> {
+  await db
+    .update(messages)
+    .set({readAt: clock.now()})
+    .where(
+      and(
+        eq(messages.userId, userId),
+        isNull(messages.readAt),
+        ids && inArray(messages.id, ids),
+        subjectId ? eq(messages.subjectId, subjectId) : undefined,
+      ),
+    );
+}
+
+export async function collectMessages(
+  {db}: Context,
+  userId: string,
+): Promise<{inbox: InboxMessage[]}> {
+  const rows = await db
+    .select()
+    .from(messages)
+    .where(eq(messages.userId, userId))
+    .orderBy(messages.position);
+  return {inbox: rows.map(presentMessage)};
+}

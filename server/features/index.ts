@@ -1,0 +1,31 @@
+import type {Feature} from '../context';
+import {accountsFeature} from './accounts';
+import {bookingsFeature} from './bookings';
+import {centresFeature} from './centres';
+import {conditionsFeature} from './conditions';
+import {gearFeature} from './gear';
+import {guideFeature} from './guide';
+import {housekeepingFeature} from './housekeeping';
+import {inboxFeature} from './inbox';
+import {logbookFeature} from './logbook';
+import {packagesFeature} from './packages';
+import {paymentsFeature} from './payments';
+import {photosFeature} from './photos';
+import {walletFeature} from './wallet';
+
+/** Each builds on those above it, so a deletion erases from the last up. */
+export const FEATURES: Feature[] = [
+  housekeepingFeature,
+  accountsFeature,
+  centresFeature,
+  photosFeature,
+  inboxFeature,
+  paymentsFeature,
+  guideFeature,
+  packagesFeature,
+  bookingsFeature,
+  gearFeature,
+  logbookFeature,
+  conditionsFeature,
+  walletFeature,
+];

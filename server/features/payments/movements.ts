@@ -1,0 +1,66 @@
+import type {MoneyMovement} from '@dive/domain/models/payment';
+import {eq, type SQL, sql, type SQLWrapper} from 'drizzle-orm';
+import {zonedTimestamp} from '../../adapters/zones';
+import type {Context} from '../../context';
+import {statement} from '../../database/statements';
+import {ledger, payments, refunds} from './tables';
+
+export type TargetMovement = MoneyMovement & {targetId: string};
+
+/** A column for a select: what is refunded or on its way back. */
+export function refundedOf(targetId: SQLWrapper): SQL<number> {
+  return sql<number>`(
+    select coalesce(sum(r.amount), 0)::bigint from ${refunds} r
+    where r.target_id = ${sql`${targetId}`})`;
+}
+
+const movements = statement<{targetIds: string[]}, TargetMovement>(
+  'movements',
+  p => sql`
+    select m.target_id as "targetId", m.kind, m.amount, m.at, m.pending,
+      p.id as "paymentRef", p.method, p.currency, p.test
+    from (
+      select target_id, payment_id, kind, amount, at, position, false as pending
+      from ${ledger} where target_id = any(${p.targetIds}::uuid[])
+      union all
+      select target_id, payment_id, 'refund', -amount, created_at, null, true
+      from ${refunds}
+      where target_id = any(${p.targetIds}::uuid[]) and retry_at is not null
+    ) m join ${payments} p on p.id = m.payment_id
+    order by m.at, m.position`,
+);
+
+/** Payments and refunds, oldest first, each in the zone of its target. */
+export async function movementsOf(
+  {db}: Context,
+  targets: {id: string; timeZone: string}[],
+): Promise<TargetMovement[]> {
+  const zones = new Map(targets.map(({id, timeZone}) => [id, timeZone]));
+  const rows = await movements(db, {targetIds: [...zones.keys()]});
+  return rows.map(row => ({
+    ...row,
+    at: zonedTimestamp(new Date(row.at), zones.get(row.targetId) ?? 'UTC'),
+  }));
+}
+
+export async function collectPayments(
+  {db}: Context,
+  userId: string,
+): Promise<Record<string, unknown>> {
+  return {
+    payments: await db
+      .select({
+        paymentRef: payments.id,
+        for: ledger.targetKind,
+        id: ledger.targetId,
+        kind: ledger.kind,
+        amount: ledger.amount,
+        currency: payments.currency,
+        at: ledger.at,
+      })
+      .from(payments)
+      .innerJoin(ledger, eq(ledger.paymentId, payments.id))
+      .where(eq(payments.userId, userId))
+      .orderBy(ledger.position),
+  };
+}

@@ -1,0 +1,69 @@
+import type {PayableKind, PaymentMethod} from '@dive/domain/models/payment';
+import {eq, sql} from 'drizzle-orm';
+import {prepared, statement} from '../../database/statements';
+import {operators} from '../centres/tables';
+import {allocations, ledger, payments} from './tables';
+
+export interface Share {
+  kind: PayableKind;
+  id: string;
+  total: number;
+}
+
+export interface NewPayment {
+  id: string;
+  userId: string | null;
+  operatorId: string;
+  method: PaymentMethod;
+  amount: number;
+  currency: string;
+  test: boolean;
+  key: string | null;
+  now: Date;
+  /** `Share[]` as JSON. */
+  shares: string;
+}
+
+export const openPayment = statement<NewPayment, {payoutAccountRef: string}>(
+  'open_payment',
+  p => sql`
+    with payment as (
+      insert into ${payments} (id, user_id, operator_id, method, state, amount,
+        currency, test, idempotency_key, created_at)
+      values (${p.id}, ${p.userId}, ${p.operatorId}, ${p.method}, 'open',
+        ${p.amount}, ${p.currency}, ${p.test}, ${p.key}, ${p.now})
+    ), shares as (
+      insert into ${allocations} (target_id, target_kind, payment_id, remaining)
+      select id, kind, ${p.id}, total
+      from json_to_recordset(${p.shares}::text::json)
+        as share (id uuid, kind text, total bigint)
+    )
+    select payout_account_ref as "payoutAccountRef"
+    from ${operators} where id = ${p.operatorId}`,
+);
+
+/** Gives nothing unless the payment was still open, so it is entered once. */
+export const enterCharge = statement<{id: string; now: Date}, Share>(
+  'enter_charge',
+  p => sql`
+    with payment as (
+      update ${payments} set state = 'paid'
+      where id = ${p.id} and state = 'open'
+      returning id, operator_id
+    )
+    insert into ${ledger} (operator_id, payment_id, target_id, target_kind,
+      kind, amount, at)
+    select operator_id, id, target_id, target_kind, 'charge', remaining, ${p.now}
+    from payment join ${allocations} on payment_id = id
+    returning target_kind as kind, target_id as id, amount as total`,
+);
+
+export const paymentOfTarget = prepared<{targetId: string}>()(
+  'payment_of_target',
+  (db, p) =>
+    db
+      .select({payment: payments, remaining: allocations.remaining})
+      .from(allocations)
+      .innerJoin(payments, eq(payments.id, allocations.paymentId))
+      .where(eq(allocations.targetId, p.targetId)),
+);

@@ -1,0 +1,139 @@
+import {and, eq, isNotNull, lte} from 'drizzle-orm';
+import type {Context} from '../../context';
+import {only} from '../../database/statements';
+import {notify} from '../inbox/inbox';
+import {GATEWAY_PATIENCE_MS, within} from './patience';
+import {allocations, ledger, payments, refunds} from './tables';
+
+const FIRST_RETRY_MS = 15_000;
+const LONGEST_RETRY_MS = 3_600_000;
+/** How long a cancellation's reply waits to be able to say "refunded". */
+const REPLY_PATIENCE_MS = 3000;
+
+type Refund = typeof refunds.$inferSelect;
+type Payment = typeof payments.$inferSelect;
+
+function nextTry(now: Date, tries: number): Date {
+  const pause = Math.min(FIRST_RETRY_MS * 2 ** tries, LONGEST_RETRY_MS);
+  return new Date(now.getTime() + pause);
+}
+
+async function enterRefund(context: Context, due: Refund): Promise<void> {
+  const {db, clock} = context;
+  const [payment] = await db
+    .update(refunds)
+    .set({retryAt: null})
+    .from(payments)
+    .where(
+      and(
+        eq(refunds.id, due.id),
+        isNotNull(refunds.retryAt),
+        eq(payments.id, refunds.paymentId),
+      ),
+    )
+    .returning({
+      operatorId: payments.operatorId,
+      userId: payments.userId,
+      currency: payments.currency,
+    });
+  if (!payment) {
+    return;
+  }
+  const {paymentId, targetId, targetKind, amount} = due;
+  await db.insert(ledger).values({
+    operatorId: payment.operatorId,
+    paymentId,
+    targetId,
+    targetKind,
+    kind: 'refund',
+    amount: -amount,
+    at: clock.now(),
+  });
+  // An extension has no page of its own, and its order's refund tells the diver.
+  if (targetKind !== 'gear_extension') {
+    await notify(context, {
+      userId: payment.userId,
+      kind: 'refund_made',
+      subject: targetKind,
+      subjectId: targetId,
+      facts: {amount, currency: payment.currency},
+    });
+  }
+}
+
+async function send(
+  context: Context,
+  due: Refund,
+  {currency}: Payment,
+): Promise<void> {
+  try {
+    const {id, paymentId: chargeId, amount} = due;
+    await context.gateway.refund({id, chargeId, amount, currency});
+    await context.transaction(() => enterRefund(context, due));
+  } catch (err) {
+    context.log.warn({err, refundId: due.id}, 'refund will be tried again');
+  }
+}
+
+/**
+ * Refunds `upTo`, or all that is left, of what was paid for a booking, order
+ * or extension, and gives the amount. Call it in the transaction that cancels:
+ * the gateway is asked after the commit, and again until it agrees.
+ */
+export async function refund(
+  context: Context,
+  targetId: string,
+  upTo = Infinity,
+): Promise<number> {
+  const {db, clock} = context;
+  const [row] = await db
+    .select({share: allocations, payment: payments})
+    .from(allocations)
+    .innerJoin(payments, eq(payments.id, allocations.paymentId))
+    .where(and(eq(allocations.targetId, targetId), eq(payments.state, 'paid')))
+    .for('no key update', {of: allocations});
+  const amount = Math.min(upTo, row?.share.remaining ?? 0);
+  if (!row || amount <= 0) {
+    return 0;
+  }
+  const {share, payment} = row;
+  await db
+    .update(allocations)
+    .set({remaining: share.remaining - amount})
+    .where(eq(allocations.targetId, targetId));
+  const now = clock.now();
+  const due = only(
+    await db
+      .insert(refunds)
+      .values({...share, amount, createdAt: now, retryAt: nextTry(now, 0)})
+      .returning(),
+  );
+  if (payment.method === 'counter') {
+    await enterRefund(context, due);
+  } else {
+    context.afterCommit(() =>
+      within(REPLY_PATIENCE_MS, send(context, due, payment)),
+    );
+  }
+  return amount;
+}
+
+export async function retryRefunds(context: Context): Promise<void> {
+  const {db, clock} = context;
+  const now = clock.now();
+  const rows = await db
+    .select({due: refunds, payment: payments})
+    .from(refunds)
+    .innerJoin(payments, eq(payments.id, refunds.paymentId))
+    .where(lte(refunds.retryAt, now))
+    .orderBy(refunds.retryAt)
+    .limit(100);
+  const tries = rows.map(async ({due, payment}) => {
+    await db
+      .update(refunds)
+      .set({tries: due.tries + 1, retryAt: nextTry(now, due.tries + 1)})
+      .where(and(eq(refunds.id, due.id), isNotNull(refunds.retryAt)));
+    await within(GATEWAY_PATIENCE_MS, send(context, due, payment));
+  });
+  await Promise.all(tries);
+}

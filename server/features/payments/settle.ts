@@ -1,0 +1,94 @@
+import {and, eq, lt} from 'drizzle-orm';
+import type {Context} from '../../context';
+import {GATEWAY_PATIENCE_MS, within} from './patience';
+import {payablesOf} from './payables';
+import {enterCharge} from './queries';
+import {refund} from './refunds';
+import {allocations, payments} from './tables';
+
+/** After this, an open payment's own request is taken to have died. */
+const ABANDONED_AFTER_MS = 30_000;
+
+class HoldLost extends Error {}
+
+export type Settled = 'paid' | 'returned';
+
+async function stateOf({db}: Context, id: string): Promise<Settled> {
+  const [row] = await db.select().from(payments).where(eq(payments.id, id));
+  return row?.state === 'paid' ? 'paid' : 'returned';
+}
+
+async function keepCharge(context: Context, id: string): Promise<Settled> {
+  const now = context.clock.now();
+  const shares = await enterCharge(context.db, {id, now});
+  for (const {kind, markPaid} of payablesOf(context)) {
+    const share = shares.find(candidate => candidate.kind === kind);
+    if (share && !(await markPaid(context, {...share, paymentRef: id, now}))) {
+      throw new HoldLost();
+    }
+  }
+  return shares.length > 0 ? 'paid' : stateOf(context, id);
+}
+
+async function returnCharge(context: Context, id: string): Promise<Settled> {
+  const {db, clock} = context;
+  const shares = await enterCharge(db, {id, now: clock.now()});
+  if (shares.length === 0) {
+    return stateOf(context, id);
+  }
+  for (const share of shares) {
+    await refund(context, share.id);
+  }
+  // Whichever hold is still live can be paid for afresh.
+  await db.delete(allocations).where(eq(allocations.paymentId, id));
+  await db
+    .update(payments)
+    .set({state: 'returned', idempotencyKey: null})
+    .where(eq(payments.id, id));
+  return 'returned';
+}
+
+/** Records an approved charge: everything it was for is paid, or all is refunded. */
+export async function settle(context: Context, id: string): Promise<Settled> {
+  try {
+    return await context.transaction(() => keepCharge(context, id));
+  } catch (error) {
+    if (error instanceof HoldLost) {
+      return context.transaction(() => returnCharge(context, id));
+    }
+    throw error;
+  }
+}
+
+export async function discard({db}: Context, id: string): Promise<void> {
+  await db
+    .delete(payments)
+    .where(and(eq(payments.id, id), eq(payments.state, 'open')));
+}
+
+/** Asks the gateway what became of an open payment, and finishes it. */
+export async function finishOpenPayment(
+  context: Context,
+  {id, amount}: {id: string; amount: number},
+): Promise<void> {
+  try {
+    const charged =
+      amount === 0 || (await context.gateway.resolve(id)) === 'approved';
+    await (charged ? settle(context, id) : discard(context, id));
+  } catch (err) {
+    context.log.warn({err, paymentRef: id}, 'payment is still open');
+  }
+}
+
+export async function finishAbandonedPayments(context: Context): Promise<void> {
+  const before = new Date(context.clock.now().getTime() - ABANDONED_AFTER_MS);
+  const open = await context.db
+    .select()
+    .from(payments)
+    .where(and(eq(payments.state, 'open'), lt(payments.createdAt, before)))
+    .limit(500);
+  await within(
+    GATEWAY_PATIENCE_MS,
+    Promise.all(open.map(payment => finishOpenPayment(context, payment))),
+  );
+}

@@ -1,0 +1,112 @@
+import {
+  LEDGER_KINDS,
+  type PayableKind,
+  PAYMENT_METHODS,
+} from '@dive/domain/models/payment';
+import {sql} from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {instant, money, sequence} from '../../database/columns';
+import {users} from '../accounts/tables';
+import {operators} from '../centres/tables';
+
+/** Recorded before the gateway is called. One that charged nothing is deleted. */
+export const payments = pgTable(
+  'payments',
+  {
+    /** The `paymentRef`, and the charge's id at the gateway. */
+    id: uuid().primaryKey(),
+    userId: uuid().references(() => users.id, {onDelete: 'set null'}),
+    operatorId: uuid()
+      .notNull()
+      .references(() => operators.id),
+    method: text({enum: PAYMENT_METHODS}).notNull(),
+    state: text({enum: ['open', 'paid', 'returned']}).notNull(),
+    amount: money().notNull(),
+    currency: text().notNull(),
+    test: boolean().notNull(),
+    idempotencyKey: text(),
+    createdAt: instant().notNull(),
+  },
+  table => [
+    uniqueIndex('payments_key').on(table.userId, table.idempotencyKey),
+    index('payments_open')
+      .on(table.createdAt)
+      .where(sql`${table.state} = 'open'`),
+  ],
+);
+
+/** The part of a payment that belongs to one booking, order or extension. */
+export const allocations = pgTable(
+  'allocations',
+  {
+    /** As the key, it lets nothing be paid for twice. */
+    targetId: uuid().primaryKey(),
+    targetKind: text().$type<PayableKind>().notNull(),
+    paymentId: uuid()
+      .notNull()
+      .references(() => payments.id, {onDelete: 'cascade'}),
+    /** What has been neither refunded nor transferred. */
+    remaining: money().notNull(),
+  },
+  table => [
+    index().on(table.paymentId),
+    check('allocations_remaining', sql`${table.remaining} >= 0`),
+  ],
+);
+
+export const refunds = pgTable(
+  'refunds',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    paymentId: uuid()
+      .notNull()
+      .references(() => payments.id),
+    targetId: uuid().notNull(),
+    targetKind: text().$type<PayableKind>().notNull(),
+    amount: money().notNull(),
+    createdAt: instant().notNull(),
+    tries: integer().notNull().default(0),
+    /** When to ask the gateway again; null once the refund is made. */
+    retryAt: instant(),
+  },
+  table => [
+    index().on(table.targetId),
+    index().on(table.paymentId),
+    index('refunds_due')
+      .on(table.retryAt)
+      .where(sql`${table.retryAt} is not null`),
+    check('refunds_amount', sql`${table.amount} > 0`),
+  ],
+);
+
+/** Money that has moved. A trigger refuses updates and deletes. */
+export const ledger = pgTable(
+  'ledger',
+  {
+    position: sequence().primaryKey(),
+    operatorId: uuid().notNull(),
+    paymentId: uuid()
+      .notNull()
+      .references(() => payments.id),
+    targetId: uuid().notNull(),
+    targetKind: text().$type<PayableKind>().notNull(),
+    kind: text({enum: LEDGER_KINDS}).notNull(),
+    /** Negative when money leaves the target. */
+    amount: money().notNull(),
+    at: instant().notNull(),
+  },
+  table => [
+    index().on(table.operatorId, table.at, table.position),
+    index().on(table.targetId),
+    index().on(table.paymentId),
+  ],
+);

@@ -1,0 +1,53 @@
+import type {User} from '@dive/domain/models/account';
+import type {FastifyRequest} from 'fastify';
+import type {Context} from '../context';
+import {userOfToken} from '../features/accounts/tokens';
+import {Refusal} from '../refusal';
+import type {Api} from './api';
+
+export type Access = 'public' | 'account' | 'operator' | 'editor';
+export type Staff = User & {operatorId: string};
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Defaults to `account`: any signed-in user. */
+    access?: Access;
+  }
+  interface FastifyRequest {
+    /** Not set on public routes. */
+    user: User;
+  }
+}
+
+export const PUBLIC = {access: 'public'} as const;
+export const OPERATORS = {access: 'operator'} as const;
+export const EDITORS = {access: 'editor'} as const;
+
+export function bearerToken(request: FastifyRequest): string {
+  return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+}
+
+export function staffOf({user}: {user: User}): Staff {
+  if (user.role !== 'operator' || !user.operatorId) {
+    throw new Refusal('FORBIDDEN', "This is for a centre's staff.");
+  }
+  return {...user, operatorId: user.operatorId};
+}
+
+export function guardRoutes(api: Api, context: Context): void {
+  api.decorateRequest('user');
+  api.addHook('onRequest', async request => {
+    const {access = 'account'} = request.routeOptions.config;
+    if (access === 'public' || request.is404) {
+      return;
+    }
+    const user = await userOfToken(context, bearerToken(request));
+    if (!user) {
+      throw new Refusal('UNAUTHENTICATED', 'Sign in first.');
+    }
+    if (access !== 'account' && user.role !== access) {
+      throw new Refusal('FORBIDDEN', `This is for ${access}s.`);
+    }
+    request.user = user;
+  });
+}

@@ -1,0 +1,57 @@
+import type {FastifyError} from 'fastify';
+import {hasZodFastifySchemaValidationErrors} from 'fastify-type-provider-zod';
+import {isDatabaseUnavailable} from '../database/errors';
+import {Refusal} from '../refusal';
+import type {Api} from './api';
+
+const MAX_ISSUES = 20;
+
+function asRefusal(error: FastifyError): Refusal {
+  if (error instanceof Refusal) {
+    return error;
+  }
+  if (hasZodFastifySchemaValidationErrors(error)) {
+    const issues = error.validation.slice(0, MAX_ISSUES).map(issue => ({
+      path: issue.instancePath.slice(1).replaceAll('/', '.'),
+      message: issue.message,
+    }));
+    const summary = issues
+      .map(({path, message}) => `${path || 'body'} (${message})`)
+      .join(', ');
+    return new Refusal('INVALID', `Check ${summary}.`, {issues});
+  }
+  if (isDatabaseUnavailable(error)) {
+    return new Refusal('UNAVAILABLE', 'The server is busy. Try again shortly.');
+  }
+  switch (error.statusCode ?? 500) {
+    case 413:
+      return new Refusal('TOO_LARGE', 'The request is too large.');
+    case 429:
+      return new Refusal('RATE_LIMIT', error.message);
+    case 400:
+    case 406:
+    case 415:
+      return new Refusal('INVALID', error.message, {issues: []});
+    case 403:
+    case 404:
+      return new Refusal('NOT_FOUND', 'No such address.');
+    default:
+      return new Refusal('INTERNAL', 'Something went wrong on the server.');
+  }
+}
+
+export function answerErrors(api: Api): void {
+  api.setErrorHandler<FastifyError>((error, request, reply) => {
+    const {status, code, message, details} = asRefusal(error);
+    if (status >= 500) {
+      request.log.error({err: error}, 'request failed');
+    }
+    return reply
+      .status(status)
+      .type('application/json')
+      .send(JSON.stringify({...details, code, message}));
+  });
+  api.setNotFoundHandler(() => {
+    throw new Refusal('NOT_FOUND', 'No such address.');
+  });
+}
