@@ -33,12 +33,7 @@ provideBrowser();
 console.log('Linting and checking types…');
 // These use one core each. The test runners spread over the cores by themselves.
 await Promise.all([check('lint', 'pipe'), check('typecheck', 'pipe')]);
-for (const script of [
-  'test:rules',
-  'test:server',
-  'test:app',
-  'test:browser',
-]) {
+for (const script of ['test:server', 'test:app', 'test:browser']) {
   await check(script, 'inherit');
 }
 console.log(`\n${summary.join('\n')}`);

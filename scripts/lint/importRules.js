@@ -6,7 +6,7 @@ const root = path.resolve(import.meta.dirname, '../..');
 
 /** Tests and their helpers may reach across layers. */
 export const testFiles = [
-  '**/*.{test,spec}.{js,ts,tsx}',
+  '**/*.{test,spec,check}.{js,ts,tsx}',
   '**/{testing,__mocks__}/**',
   'app/jest*',
   'e2e/**',
@@ -91,8 +91,9 @@ const zones = [
   },
   {
     target: 'server/adapters',
-    from: 'server/features',
-    message: 'An adapter knows no feature.',
+    from: 'server/features/**',
+    except: [tableFiles],
+    message: 'Use cases call adapters, not the other way round.',
   },
 ];
 

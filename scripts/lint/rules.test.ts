@@ -9,7 +9,7 @@ import {
 import path from 'node:path';
 import {ESLint} from 'eslint';
 import {beforeAll, expect, test} from 'vitest';
-import {root, scratchFolder} from './tools';
+import {root, scratchFolder} from '../checks/tools';
 
 const layers = 'import-x/no-restricted-paths';
 const library = 'no-restricted-imports';
