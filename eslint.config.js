@@ -59,6 +59,11 @@ export default defineConfig(
     files: ['app/**/*.{js,cjs}', ...testFiles],
     rules: {'@typescript-eslint/no-require-imports': 'off'},
   },
+  {
+    // Redux's types say "nothing added" with `{}`.
+    files: ['app/store/**/*.ts'],
+    rules: {'@typescript-eslint/no-empty-object-type': 'off'},
+  },
   importRules,
   appRules,
 );

@@ -53,7 +53,12 @@ export const appRules = [
   },
   {
     files: ['app/**/*.{ts,tsx}'],
-    ignores: [...testFiles, 'app/stylesheets/**'],
+    ignores: [
+      ...testFiles,
+      'app/stylesheets/**',
+      // Our name is the same in every language.
+      'app/components/generic/Wordmark.tsx',
+    ],
     rules: {
       'no-restricted-syntax': [
         'error',
