@@ -36,6 +36,9 @@ export const user = z.object({
   operatorId: id.nullable(),
   createdAt: timestamp,
   deletionRequestedAt: timestamp.nullable(),
+  /** The password came from the host, who therefore knows it. */
+  mustChangePassword: z.boolean(),
+  hasRecoveryCode: z.boolean(),
 });
 export type User = z.infer<typeof user>;
 
@@ -56,3 +59,20 @@ export type SignedIn = z.infer<typeof signedIn>;
 
 export const profileChange = profile.extend({units}).partial();
 export type ProfileChange = z.infer<typeof profileChange>;
+
+export const passwordCheck = z.object({password});
+export type PasswordCheck = z.infer<typeof passwordCheck>;
+
+export const passwordChange = passwordCheck
+  .extend({newPassword})
+  .refine(change => change.newPassword !== change.password, {
+    message: 'samePassword',
+    path: ['newPassword'],
+  });
+export type PasswordChange = z.infer<typeof passwordChange>;
+
+export const recoveryCode = z.object({code: z.string()});
+export type RecoveryCode = z.infer<typeof recoveryCode>;
+
+export const recovery = z.object({email, code: requiredText(60), newPassword});
+export type Recovery = z.infer<typeof recovery>;

@@ -2,6 +2,7 @@ CREATE EXTENSION IF NOT EXISTS pg_trgm;--> statement-breakpoint
 CREATE TABLE "tokens" (
 	"digest" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
+	"place_digest" text,
 	"used_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -9,6 +10,8 @@ CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
 	"password_hash" text NOT NULL,
+	"must_change_password" boolean DEFAULT false NOT NULL,
+	"recovery_digest" text,
 	"role" text DEFAULT 'diver' NOT NULL,
 	"display_name" text NOT NULL,
 	"country" text NOT NULL,
@@ -20,11 +23,33 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "wrong_guesses" (
+	"digest" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"until" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "applications" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"operator_id" uuid NOT NULL,
+	CONSTRAINT "applications_operator" UNIQUE("operator_id")
+);
+--> statement-breakpoint
+CREATE TABLE "invitations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"digest" text NOT NULL,
+	"ending" text NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "invitations_digest" UNIQUE("digest")
+);
+--> statement-breakpoint
 CREATE TABLE "operators" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
 	"destination_id" uuid NOT NULL,
 	"status" text NOT NULL,
+	"status_reason" text DEFAULT '' NOT NULL,
 	"shop_address_text" text NOT NULL,
 	"payout_account_ref" text DEFAULT '' NOT NULL,
 	"currency" text NOT NULL,
@@ -149,6 +174,9 @@ CREATE TABLE "test_refunds" (
 --> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "operators" ADD CONSTRAINT "operators_destination_id_destinations_id_fk" FOREIGN KEY ("destination_id") REFERENCES "public"."destinations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sites" ADD CONSTRAINT "sites_destination_id_destinations_id_fk" FOREIGN KEY ("destination_id") REFERENCES "public"."destinations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -160,7 +188,11 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_operator_id_operators_id_fk" FOR
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "tokens_user_id_index" ON "tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_operator_id_index" ON "users" USING btree ("operator_id");--> statement-breakpoint
-CREATE INDEX "operators_destination_id_index" ON "operators" USING btree ("destination_id");--> statement-breakpoint
+CREATE INDEX "users_editors" ON "users" USING btree ("id") WHERE "users"."role" = 'editor';--> statement-breakpoint
+CREATE INDEX "users_leaving" ON "users" USING btree ("deletion_requested_at","id") WHERE "users"."deletion_requested_at" is not null;--> statement-breakpoint
+CREATE INDEX "invitations_operator_id_index" ON "invitations" USING btree ("operator_id");--> statement-breakpoint
+CREATE INDEX "operators_destination_id_name_id_index" ON "operators" USING btree ("destination_id","name","id");--> statement-breakpoint
+CREATE INDEX "operators_status_name_id_index" ON "operators" USING btree ("status","name","id");--> statement-breakpoint
 CREATE INDEX "sites_destination_id_index" ON "sites" USING btree ("destination_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "messages_user_id_position_index" ON "messages" USING btree ("user_id","position");--> statement-breakpoint

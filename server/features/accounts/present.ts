@@ -13,5 +13,7 @@ export function presentUser(row: typeof users.$inferSelect): User {
     operatorId: row.operatorId,
     createdAt: row.createdAt.toISOString(),
     deletionRequestedAt: row.deletionRequestedAt?.toISOString() ?? null,
+    mustChangePassword: row.mustChangePassword,
+    hasRecoveryCode: row.recoveryDigest !== null,
   };
 }

@@ -1,6 +1,14 @@
 import {ROLES, UNITS} from '@dive/domain/models/account';
 import {CERT_LEVELS} from '@dive/domain/models/common';
-import {index, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {isNotNull, sql} from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import {instant} from '../../database/columns';
 import {operators} from '../centres/tables';
 
@@ -10,6 +18,8 @@ export const users = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     email: text().notNull().unique('users_email'),
     passwordHash: text().notNull(),
+    mustChangePassword: boolean().notNull().default(false),
+    recoveryDigest: text(),
     role: text({enum: ROLES}).notNull().default('diver'),
     displayName: text().notNull(),
     country: text().notNull(),
@@ -20,8 +30,18 @@ export const users = pgTable(
     createdAt: instant().notNull(),
     deletionRequestedAt: instant(),
   },
-  table => [index().on(table.operatorId)],
+  table => [
+    index().on(table.operatorId),
+    index('users_editors')
+      .on(table.id)
+      .where(sql`${table.role} = 'editor'`),
+    index('users_leaving')
+      .on(table.deletionRequestedAt, table.id)
+      .where(isNotNull(table.deletionRequestedAt)),
+  ],
 );
+
+export type UserRow = typeof users.$inferSelect;
 
 export const tokens = pgTable(
   'tokens',
@@ -30,7 +50,16 @@ export const tokens = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, {onDelete: 'cascade'}),
+    /** Of the account and the network address that it signed in from. */
+    placeDigest: text(),
     usedAt: instant().notNull(),
   },
   table => [index().on(table.userId)],
 );
+
+/** Wrong passwords and codes, counted here so that every process sees them. */
+export const wrongGuesses = pgTable('wrong_guesses', {
+  digest: text().primaryKey(),
+  count: integer().notNull(),
+  until: instant().notNull(),
+});

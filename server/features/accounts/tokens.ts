@@ -1,5 +1,5 @@
 import type {User} from '@dive/domain/models/account';
-import {eq} from 'drizzle-orm';
+import {and, eq, lt, ne} from 'drizzle-orm';
 import {digest, newToken} from '../../adapters/secrets';
 import type {Context} from '../../context';
 import {prepared} from '../../database/statements';
@@ -48,4 +48,20 @@ export async function userOfToken(
 
 export async function revokeToken({db}: Context, token: string): Promise<void> {
   await db.delete(tokens).where(eq(tokens.digest, digest(token)));
+}
+
+/** Signs out every device, but for the one that holds `kept`. */
+export async function revokeTokens(
+  {db}: Context,
+  userId: string,
+  kept = '',
+): Promise<void> {
+  await db
+    .delete(tokens)
+    .where(and(eq(tokens.userId, userId), ne(tokens.digest, digest(kept))));
+}
+
+export async function forgetDeadTokens({db, clock}: Context): Promise<void> {
+  const oldest = new Date(clock.now().getTime() - UNUSED_LIFETIME_MS);
+  await db.delete(tokens).where(lt(tokens.usedAt, oldest));
 }

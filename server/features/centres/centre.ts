@@ -1,3 +1,4 @@
+import type {CentreDetails} from '@dive/domain/models/centre';
 import {eq, getTableColumns} from 'drizzle-orm';
 import type {Context} from '../../context';
 import {prepared} from '../../database/statements';
@@ -5,17 +6,46 @@ import {found} from '../../refusal';
 import {destinations} from '../guide/tables';
 import {operators} from './tables';
 
-export type Centre = typeof operators.$inferSelect & {timeZone: string};
+export type Centre = typeof operators.$inferSelect & {
+  timeZone: string;
+  destinationName: string;
+};
+
+export const centreColumns = {
+  ...getTableColumns(operators),
+  timeZone: destinations.timeZone,
+  destinationName: destinations.name,
+};
+
+export const atItsDestination = eq(destinations.id, operators.destinationId);
 
 const centreById = prepared<{id: string}>()('centre_by_id', (db, p) =>
   db
-    .select({...getTableColumns(operators), timeZone: destinations.timeZone})
+    .select(centreColumns)
     .from(operators)
-    .innerJoin(destinations, eq(destinations.id, operators.destinationId))
+    .innerJoin(destinations, atItsDestination)
     .where(eq(operators.id, p.id)),
 );
 
 export async function centreOf({db}: Context, id: string): Promise<Centre> {
   const [centre] = await centreById(db, {id});
   return found(centre, 'centre');
+}
+
+/** Changes to one centre's status or staff take turns. Lock it before any account. */
+export async function lockCentre(
+  context: Context,
+  id: string,
+): Promise<Centre> {
+  await context.db
+    .select({id: operators.id})
+    .from(operators)
+    .where(eq(operators.id, id))
+    .for('no key update');
+  return centreOf(context, id);
+}
+
+/** A route's reply schema drops what its caller may not see. */
+export function presentCentre(centre: Centre): CentreDetails {
+  return {...centre, createdAt: centre.createdAt.toISOString()};
 }

@@ -1,3 +1,4 @@
 import type {Feature} from '../../context';
+import {applicationRoutes} from './applicationRoutes';
 
-export const centresFeature: Feature = {};
+export const centresFeature: Feature = {routes: applicationRoutes};

@@ -1,3 +1,4 @@
+import {CENTRE_STATUSES} from '@dive/domain/models/centre';
 import {index, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 import {instant} from '../../database/columns';
 import {destinations} from '../guide/tables';
@@ -10,9 +11,8 @@ export const operators = pgTable(
     destinationId: uuid()
       .notNull()
       .references(() => destinations.id),
-    status: text({
-      enum: ['pending', 'approved', 'suspended', 'declined'],
-    }).notNull(),
+    status: text({enum: CENTRE_STATUSES}).notNull(),
+    statusReason: text().notNull().default(''),
     shopAddressText: text().notNull(),
     payoutAccountRef: text().notNull().default(''),
     currency: text().notNull(),
@@ -21,5 +21,8 @@ export const operators = pgTable(
     terms: text().notNull().default(''),
     createdAt: instant().notNull(),
   },
-  table => [index().on(table.destinationId)],
+  table => [
+    index().on(table.destinationId, table.name, table.id),
+    index().on(table.status, table.name, table.id),
+  ],
 );

@@ -1,0 +1,125 @@
+import {z} from 'zod';
+import {
+  id,
+  page,
+  pageQuery,
+  phone,
+  requiredText,
+  text,
+  timestamp,
+} from './common';
+import {currency} from './currency';
+
+export const CENTRE_STATUSES = [
+  'pending',
+  'approved',
+  'suspended',
+  'declined',
+] as const;
+export const centreStatus = z.enum(CENTRE_STATUSES);
+export type CentreStatus = z.infer<typeof centreStatus>;
+
+/** What any diver may know of a centre. */
+export const listedCentre = z.object({
+  id,
+  name: z.string(),
+  destinationId: id,
+  destinationName: z.string(),
+  status: centreStatus,
+  shopAddressText: z.string(),
+  currency: z.string(),
+  phone: z.string(),
+  terms: z.string(),
+});
+export type ListedCentre = z.infer<typeof listedCentre>;
+
+/** For its applicant, its staff and editors. */
+export const centre = listedCentre.extend({
+  payoutAccountRef: z.string(),
+  /** Why an editor declined or suspended it. */
+  statusReason: z.string(),
+  createdAt: timestamp,
+});
+export type CentreDetails = z.infer<typeof centre>;
+
+export const ownCentre = centre.extend({
+  /** The date at the centre. */
+  today: z.string(),
+  /** True once anything has a price in it. */
+  currencyFixed: z.boolean(),
+});
+export type OwnCentre = z.infer<typeof ownCentre>;
+
+export const centreProfile = z.object({
+  name: requiredText(120),
+  shopAddressText: requiredText(300),
+  phone,
+  currency,
+  payoutAccountRef: text(120),
+  terms: text(5000),
+});
+export type CentreProfile = z.infer<typeof centreProfile>;
+
+export const centreChange = centreProfile.partial();
+export type CentreChange = z.infer<typeof centreChange>;
+
+export const centreApplication = centreProfile.omit({terms: true}).extend({
+  destinationId: id,
+  payoutAccountRef: centreProfile.shape.payoutAccountRef.nullish(),
+});
+export type CentreApplication = z.infer<typeof centreApplication>;
+
+export const ownApplication = z.object({centre: centre.nullable()});
+export type OwnApplication = z.infer<typeof ownApplication>;
+
+export const statusReason = z.object({reason: requiredText(500)});
+export type StatusReason = z.infer<typeof statusReason>;
+
+export const listedCentresQuery = pageQuery.extend({
+  destination: id.optional(),
+});
+export type ListedCentresQuery = z.infer<typeof listedCentresQuery>;
+
+export const reviewQuery = pageQuery.extend({
+  status: centreStatus.default('pending'),
+  q: text(100).optional(),
+});
+export type ReviewQuery = z.infer<typeof reviewQuery>;
+
+export const colleague = z.object({
+  id,
+  displayName: z.string(),
+  email: z.string(),
+});
+export type Colleague = z.infer<typeof colleague>;
+
+export const centreInReview = centre.extend({
+  /** Only while the centre is pending or declined. */
+  applicant: colleague.nullable(),
+});
+export type CentreInReview = z.infer<typeof centreInReview>;
+
+export const reviewPage = page(centreInReview);
+
+export const INVITATION_DAYS = 7;
+
+export const invitation = z.object({
+  id,
+  /** The code's last group, which tells one invitation from another. */
+  ending: z.string(),
+  expiresAt: timestamp,
+});
+export type Invitation = z.infer<typeof invitation>;
+
+/** The code is shown this once. */
+export const newInvitation = invitation.extend({code: z.string()});
+export type NewInvitation = z.infer<typeof newInvitation>;
+
+export const team = z.object({
+  staff: z.array(colleague),
+  invitations: z.array(invitation),
+});
+export type Team = z.infer<typeof team>;
+
+export const joinRequest = z.object({code: requiredText(60)});
+export type JoinRequest = z.infer<typeof joinRequest>;

@@ -1,0 +1,40 @@
+import {eq} from 'drizzle-orm';
+import type {Context} from '../../context';
+import {found} from '../../refusal';
+import {type UserRow, users} from './tables';
+
+export async function accountOf({db}: Context, id: string): Promise<UserRow> {
+  const [row] = await db.select().from(users).where(eq(users.id, id));
+  return found(row, 'account');
+}
+
+export async function accountWithEmail(
+  {db}: Context,
+  email: string,
+): Promise<UserRow | undefined> {
+  const [row] = await db.select().from(users).where(eq(users.email, email));
+  return row;
+}
+
+/** Reads the account afresh, and keeps its role as it is until the commit. */
+export async function lockAccount({db}: Context, id: string): Promise<UserRow> {
+  const [row] = await db
+    .select()
+    .from(users)
+    .where(eq(users.id, id))
+    .for('no key update');
+  return found(row, 'account');
+}
+
+export async function changeAccount(
+  {db}: Context,
+  id: string,
+  change: Partial<UserRow>,
+): Promise<UserRow> {
+  const [row] = await db
+    .update(users)
+    .set(change)
+    .where(eq(users.id, id))
+    .returning();
+  return found(row, 'account');
+}

@@ -1,0 +1,70 @@
+import {email} from '@dive/domain/models/account';
+import {hashPassword, readableCode} from '../../adapters/secrets';
+import type {Context} from '../../context';
+import {found, invalidField, Refusal} from '../../refusal';
+import {accountWithEmail, changeAccount} from './account';
+import {users} from './tables';
+import {revokeTokens} from './tokens';
+
+/** ISO 3166 leaves this code unassigned; the editor picks theirs in Profile. */
+const UNKNOWN_COUNTRY = 'ZZ';
+
+function readEmail(typed: string): string {
+  const {data} = email.safeParse(typed);
+  if (!data) {
+    throw invalidField('email', 'email', 'That is not an email address.');
+  }
+  return data;
+}
+
+const oneTimePassword = (): string => readableCode(4, 4);
+
+/** An address proves nothing, so an existing account is never promoted. */
+export async function addEditor(
+  {db, clock}: Context,
+  typedEmail: string,
+): Promise<string> {
+  const password = oneTimePassword();
+  const added = await db
+    .insert(users)
+    .values({
+      email: readEmail(typedEmail),
+      passwordHash: await hashPassword(password),
+      mustChangePassword: true,
+      role: 'editor',
+      displayName: 'Editor',
+      country: UNKNOWN_COUNTRY,
+      createdAt: clock.now(),
+    })
+    .onConflictDoNothing()
+    .returning();
+  if (added.length === 0) {
+    throw new Refusal(
+      'EMAIL_TAKEN',
+      'An account already has this address. An editor needs a new one.',
+    );
+  }
+  return password;
+}
+
+/** Also voids the recovery code, which an intruder may have made. */
+export async function resetAccount(
+  context: Context,
+  typedEmail: string,
+): Promise<string> {
+  const {id} = found(
+    await accountWithEmail(context, readEmail(typedEmail)),
+    'account',
+  );
+  const password = oneTimePassword();
+  const passwordHash = await hashPassword(password);
+  await context.transaction(async () => {
+    await changeAccount(context, id, {
+      passwordHash,
+      mustChangePassword: true,
+      recoveryDigest: null,
+    });
+    await revokeTokens(context, id);
+  });
+  return password;
+}
