@@ -15,6 +15,7 @@ interface Props {
   label: string;
   /** Otherwise it rises from the bottom of a phone. */
   centred?: boolean;
+  tall?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -23,6 +24,7 @@ interface Props {
 export function ModalFrame({
   label,
   centred,
+  tall,
   onClose,
   children,
 }: Props): ReactElement {
@@ -55,6 +57,7 @@ export function ModalFrame({
             onAccessibilityEscape={onClose}
             style={[
               styles.card,
+              tall && styles.tall,
               floating ? styles.floating : {paddingBottom: insets.bottom},
             ]}>
             {children}
@@ -77,6 +80,7 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.hairline,
     backgroundColor: colors.page,
   },
+  tall: {height: 640},
   floating: {
     width: '90%',
     maxWidth: 480,

@@ -16,6 +16,8 @@ interface Props {
   /** Stays in view above the scrolling children. */
   header?: ReactNode;
   footer?: ReactNode;
+  /** Keeps its height while a search shortens its list. */
+  tall?: boolean;
   children: ReactNode;
 }
 
@@ -24,6 +26,7 @@ function OpenSheet({
   onClose,
   header,
   footer,
+  tall,
   children,
 }: Props): ReactElement {
   const {t} = useTranslation();
@@ -31,7 +34,7 @@ function OpenSheet({
   const {addHost} = useOverlayControls();
   useEffect(() => addHost(id), [addHost, id]);
   return (
-    <ModalFrame label={title} onClose={onClose}>
+    <ModalFrame label={title} tall={tall} onClose={onClose}>
       <Row spread style={styles.title}>
         <Text variant="section" {...heading(2)}>
           {title}

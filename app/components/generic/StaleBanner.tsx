@@ -1,10 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {dayOf} from '@dive/domain/rules/days';
+import {isUnreachable} from '../../services/apiError';
 import {onThisPhone, today} from '../../services/format/dates';
 import {useFormat} from '../../services/format/useFormat';
 import {Banner} from './Banner';
-import {dataToShow, isUnreachable, type Query} from './query';
+import {dataToShow, type Query} from './query';
 
 /** Says how old the data is when it could not be fetched again. */
 export function StaleBanner({

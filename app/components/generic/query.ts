@@ -1,10 +1,4 @@
-/** What the API layer rejects with. */
-export interface Failure {
-  code: string;
-  message: string;
-  issues?: {path: string; message: string}[];
-  [detail: string]: unknown;
-}
+import {isApiError, isUnreachable} from '../../services/apiError';
 
 /** The parts of an RTK Query result that pages need. */
 export interface Query<Data> {
@@ -17,20 +11,11 @@ export interface Query<Data> {
   fulfilledTimeStamp?: number;
 }
 
-const UNREACHABLE = ['NETWORK', 'TIMEOUT', 'UNAVAILABLE'];
-const PASSING = [...UNREACHABLE, 'INTERNAL', 'RATE_LIMIT'];
-
-export function isFailure(error: unknown): error is Failure {
+function isPassing(error: unknown): boolean {
   return (
-    typeof error === 'object' &&
-    error !== null &&
-    'code' in error &&
-    typeof error.code === 'string'
+    isUnreachable(error) ||
+    (isApiError(error) && ['INTERNAL', 'RATE_LIMIT'].includes(error.code))
   );
-}
-
-export function isUnreachable(error: unknown): boolean {
-  return isFailure(error) && UNREACHABLE.includes(error.code);
 }
 
 /**
@@ -41,7 +26,7 @@ export function dataToShow<Data>(query: Query<Data>): Data | undefined {
   if (!query.error) {
     return query.data;
   }
-  if (!isFailure(query.error) || !PASSING.includes(query.error.code)) {
+  if (!isPassing(query.error)) {
     return undefined;
   }
   return 'currentData' in query ? query.currentData : query.data;

@@ -1,6 +1,6 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {type Failure, isFailure} from './query';
+import {type ApiError, isApiError} from '../../services/apiError';
 
 /** For keys that arrive at run time, from a schema or from the server. */
 export type TranslateKey = (
@@ -21,8 +21,12 @@ export function useTranslateKey(): TranslateKey {
   );
 }
 
+export function issuesOf(error: unknown): {path: string; message: string}[] {
+  return isApiError(error) && Array.isArray(error.issues) ? error.issues : [];
+}
+
 /** The plural follows `count`, or else the refusal's first number. */
-function countOf(failure: Failure): unknown {
+function countOf(failure: ApiError): unknown {
   return (
     failure.count ??
     Object.entries(failure).find(
@@ -36,7 +40,7 @@ export function useErrorText(): (error: unknown) => string {
   const translate = useTranslateKey();
   return useCallback(
     error => {
-      if (!isFailure(error)) {
+      if (!isApiError(error)) {
         return t('common.unexpected');
       }
       const reason = translate(
@@ -44,7 +48,7 @@ export function useErrorText(): (error: unknown) => string {
         error.message || t('common.unexpected'),
         {...error, count: countOf(error)},
       );
-      const issues = (error.issues ?? []).map(({path, message}) => {
+      const issues = issuesOf(error).map(({path, message}) => {
         const value = translate(`validation.${message}`, message);
         return path ? t('common.labelled', {label: path, value}) : value;
       });

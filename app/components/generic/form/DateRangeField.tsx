@@ -1,0 +1,96 @@
+import type {ReactElement} from 'react';
+import type {Control, FieldPath, FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Columns, Stack} from '../Layout';
+import {Text} from '../Text';
+import {DateInput} from './DateField';
+import {
+  latestEnd,
+  type OpenRange,
+  type RangeLimits,
+  withStart,
+} from './dayRange';
+import {useField} from './useField';
+
+interface Wording extends RangeLimits {
+  /** Names the pair for a screen reader; each end shows its own label. */
+  label: string;
+  fromLabel?: string;
+  toLabel?: string;
+  hint?: string;
+}
+
+interface Props extends Wording {
+  value: OpenRange | null | undefined;
+  onChange: (range: OpenRange) => void;
+  fromError?: string;
+  error?: string;
+}
+
+export function DateRangeInput({
+  label,
+  fromLabel,
+  toLabel,
+  hint,
+  value,
+  onChange,
+  fromError,
+  error,
+  ...limits
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const range = value ?? {};
+  return (
+    <Stack gap="xs" role="group" aria-label={label}>
+      <Columns min={150}>
+        <DateInput
+          label={fromLabel ?? t('common.from')}
+          value={range.from}
+          min={limits.min}
+          max={limits.max}
+          error={fromError}
+          onChange={from => onChange(withStart(range, from))}
+        />
+        <DateInput
+          label={toLabel ?? t('common.to')}
+          value={range.to}
+          min={range.from ?? limits.min}
+          max={latestEnd(range.from, limits)}
+          error={error}
+          onChange={to => onChange({from: range.from, to})}
+        />
+      </Columns>
+      {hint ? (
+        <Text variant="small" tone="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}
+
+export function DateRangeField<Values extends FieldValues, Output>({
+  control,
+  fromName,
+  toName,
+  ...props
+}: Wording & {
+  control: Control<Values, unknown, Output>;
+  fromName: FieldPath<Values>;
+  toName: FieldPath<Values>;
+}): ReactElement {
+  const from = useField<string, Values, Output>(control, fromName);
+  const to = useField<string, Values, Output>(control, toName);
+  return (
+    <DateRangeInput
+      {...props}
+      value={{from: from.value, to: to.value}}
+      fromError={from.error}
+      error={to.error}
+      onChange={range => {
+        from.onChange(range.from ?? null);
+        to.onChange(range.to ?? null);
+      }}
+    />
+  );
+}

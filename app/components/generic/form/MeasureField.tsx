@@ -1,0 +1,62 @@
+import type {ReactElement} from 'react';
+import type {FieldValues} from 'react-hook-form';
+import {readNumber} from '@dive/domain/rules/numbers';
+import {
+  type Measure,
+  toShown,
+  toStored,
+} from '../../../services/format/measures';
+import {withDecimalMark} from '../../../services/format/numbers';
+import {useFormat} from '../../../services/format/useFormat';
+import {NumericBox, type NumericProps} from './NumericBox';
+import {type InForm, useField} from './useField';
+
+interface Props extends Omit<NumericProps, 'unit'> {
+  measure: Measure;
+  signed?: boolean;
+}
+
+/** Shows the user's units and holds a metric value. */
+export function MeasureInput({
+  measure,
+  signed = measure === 'temperature',
+  ...props
+}: Props): ReactElement {
+  const {locale, units, unit} = useFormat();
+  return (
+    <NumericBox
+      {...props}
+      kind={signed ? 'signed' : 'decimal'}
+      unit={unit(measure)}
+      read={typed => {
+        const number = readNumber(typed);
+        return number.ok
+          ? {ok: true, value: toStored(number.value, measure, units)}
+          : number;
+      }}
+      write={stored => {
+        const shown = Number(toShown(stored, measure, units).toFixed(2));
+        return withDecimalMark(String(shown), locale);
+      }}
+    />
+  );
+}
+
+export function MeasureField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: InForm<Props, Values, Output>): ReactElement {
+  const format = useFormat();
+  const field = useField<number, Values, Output>(
+    control,
+    name,
+    (limit, upper) => {
+      // Rounded inwards, so that typing the limit as it is named is accepted.
+      const tenths = 10 * toShown(limit, props.measure, format.units);
+      const named = (upper ? Math.floor(tenths) : Math.ceil(tenths)) / 10;
+      return `${format.number(named)} ${format.unit(props.measure)}`;
+    },
+  );
+  return <MeasureInput {...props} {...field} />;
+}

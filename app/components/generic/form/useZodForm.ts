@@ -1,0 +1,128 @@
+import {toNestErrors} from '@hookform/resolvers';
+import {useRef, useState} from 'react';
+import {
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  type Resolver,
+  useForm,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type {z} from 'zod';
+import {isApiError} from '../../../services/apiError';
+import {issuesOf, useTranslateKey} from '../useErrorText';
+import {checkValues} from './checkValues';
+import {wordProblem} from './problems';
+import {fieldFor, type ProblemError} from './useField';
+
+/** A form may start with any of its values missing. */
+export type Draft<Value> = Value extends object
+  ? {[Key in keyof Value]?: Draft<Value[Key]> | null}
+  : Value;
+
+export interface FormOutcome {
+  /** Why the last save failed, where no field says so. */
+  failure: unknown;
+  /** Problems at paths that have no field on screen. */
+  unplaced: string[];
+  isSaving: () => boolean;
+}
+
+export type ZodForm<Input extends FieldValues, Output = Input> = UseFormReturn<
+  Input,
+  unknown,
+  Output
+> &
+  FormOutcome & {
+    /** `save` may return false to say that it did not save after all. */
+    submit: (save: (values: Output) => unknown) => () => Promise<void>;
+  };
+
+const WHOLE_FORM = 'wholeForm';
+
+export function useZodForm<Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues?: NoInfer<Draft<Input>>,
+): ZodForm<Input, Output> {
+  const translate = useTranslateKey();
+  const [failure, setFailure] = useState<unknown>();
+  const [unplaced, setUnplaced] = useState<string[]>([]);
+  const saving = useRef(false);
+
+  const resolver: Resolver<Input, unknown, Output> = (entered, _, options) => {
+    const checked = checkValues(schema, entered);
+    const errors: Record<string, ProblemError> = {};
+    const withoutField: string[] = [];
+    for (const [path, problem] of checked.ok ? [] : checked.problems) {
+      const field = fieldFor(form.control, path);
+      const message = wordProblem(problem, translate, String);
+      errors[field ?? (path || WHOLE_FORM)] ??= {
+        type: 'schema',
+        message,
+        problem,
+      };
+      if (!field) {
+        withoutField.push(message);
+      }
+    }
+    setUnplaced(shown =>
+      shown.join() === withoutField.join() ? shown : withoutField,
+    );
+    return checked.ok
+      ? {values: checked.values, errors: {}}
+      : {values: {}, errors: toNestErrors<Input>(errors, options)};
+  };
+  const form = useForm<Input, unknown, Output>({
+    resolver,
+    defaultValues: defaultValues as DefaultValues<Input>,
+  });
+
+  function showRefusal(error: unknown): void {
+    const issues = issuesOf(error);
+    const elsewhere = issues.filter(({path}) => !fieldFor(form.control, path));
+    for (const {path, message} of issues) {
+      const field = fieldFor(form.control, path);
+      if (field) {
+        form.setError(field as FieldPath<Input>, {
+          message: translate(`validation.${message}`, message),
+        });
+      }
+    }
+    if (!isApiError(error)) {
+      console.error(error);
+      setFailure(error);
+    } else if (issues.length === 0 || elsewhere.length > 0) {
+      setFailure({...error, issues: elsewhere});
+    }
+  }
+
+  const submit: ZodForm<Input, Output>['submit'] = save => async () => {
+    if (saving.current) {
+      return;
+    }
+    saving.current = true;
+    setFailure(undefined);
+    try {
+      await form.handleSubmit(async values => {
+        try {
+          if ((await save(values)) !== false) {
+            // What was saved is no longer a change that could be lost.
+            form.reset(form.getValues(), {keepValues: true});
+          }
+        } catch (error) {
+          showRefusal(error);
+        }
+      })();
+    } finally {
+      saving.current = false;
+    }
+  };
+
+  // Added to the form itself, whose identity effects may depend on.
+  return Object.assign(form, {
+    submit,
+    failure,
+    unplaced,
+    isSaving: () => saving.current,
+  });
+}
