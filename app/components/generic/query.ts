@@ -13,8 +13,7 @@ export interface Query<Data> {
 
 function isPassing(error: unknown): boolean {
   return (
-    isUnreachable(error) ||
-    (isApiError(error) && ['INTERNAL', 'RATE_LIMIT'].includes(error.code))
+    isUnreachable(error) || (isApiError(error) && error.code === 'RATE_LIMIT')
   );
 }
 

@@ -30,7 +30,7 @@ function countOf(failure: ApiError): unknown {
   return (
     failure.count ??
     Object.entries(failure).find(
-      ([name, value]) => name !== 'status' && typeof value === 'number',
+      ([name, value]) => name !== 'httpStatus' && typeof value === 'number',
     )?.[1]
   );
 }
