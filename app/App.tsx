@@ -1,7 +1,20 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
+import {StatusBar} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Provider} from 'react-redux';
+import {Screens} from './components';
+import {createAppStore, runStore} from './store';
 import './translation';
 
-export function App(): ReactElement {
-  return <SafeAreaProvider />;
+export function App({startAt}: {startAt?: string}): ReactElement {
+  const [store] = useState(createAppStore);
+  useEffect(() => runStore(store), [store]);
+  return (
+    <Provider store={store}>
+      <SafeAreaProvider>
+        <StatusBar barStyle="dark-content" />
+        <Screens startAt={startAt} />
+      </SafeAreaProvider>
+    </Provider>
+  );
 }

@@ -67,7 +67,11 @@ const baseQuery: BaseQueryFn<
   return {data};
 };
 
-type ApiState = CombinedState<{}, (typeof TAGS)[number], 'api'>;
+type ApiState = CombinedState<
+  Record<never, never>,
+  (typeof TAGS)[number],
+  'api'
+>;
 
 export const repliesRestored = createAction<object>('offline/repliesRestored');
 

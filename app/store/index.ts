@@ -4,6 +4,7 @@ import {watchForeground, watchOnline} from '../services/connectivity';
 import {syncAreas} from './accountWork';
 import {api} from './api';
 import {keepReplies} from './offlineReplies';
+import {startApp} from './session';
 import {type AppDispatch, rootReducer, type RootState} from './slices';
 import {storeSlices} from './storedSlices';
 
@@ -21,11 +22,13 @@ export function createAppStore(): AppStore {
         keepReplies,
         storeSlices,
       ),
+    // The default waits for a frame, which a hidden app doesn't get.
+    enhancers: defaults => defaults({autoBatch: {type: 'tick'}}),
   });
 }
 
 /** Refetches and syncs on reconnection and return. Returns how to stop. */
-export function watchDevice({dispatch}: AppStore): () => void {
+function watchDevice({dispatch}: AppStore): () => void {
   return setupListeners(dispatch, (_dispatch, actions) => {
     const stops = [
       watchOnline(online => {
@@ -43,4 +46,14 @@ export function watchDevice({dispatch}: AppStore): () => void {
     ];
     return () => stops.forEach(stop => stop());
   });
+}
+
+/** Opens the saved account and keeps it fresh. Returns how to stop. */
+export function runStore(store: AppStore): () => void {
+  store.dispatch(startApp);
+  const stopWatching = watchDevice(store);
+  return () => {
+    stopWatching();
+    store.dispatch(api.util.resetApiState());
+  };
 }

@@ -110,7 +110,7 @@ interface CacheAction {
 }
 
 /** Keeps the replies of endpoints marked `offline`, and brings them back. */
-export const keepReplies: Middleware<{}, RootState> =
+export const keepReplies: Middleware<object, RootState> =
   ({getState, dispatch}) =>
   next =>
   action => {

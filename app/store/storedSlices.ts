@@ -13,7 +13,7 @@ export function readStoredSlices(
 }
 
 /** Writes each stored slice as it changes, and reports a failure to do so. */
-export const storeSlices: Middleware<{}, RootState> =
+export const storeSlices: Middleware<object, RootState> =
   ({getState, dispatch}) =>
   next =>
   action => {

@@ -1,6 +1,7 @@
 import {fileURLToPath} from 'node:url';
 import react from '@vitejs/plugin-react';
 import {defineConfig} from 'vite';
+import {VitePWA} from 'vite-plugin-pwa';
 
 const here = (path: string): string =>
   fileURLToPath(new URL(path, import.meta.url));
@@ -14,7 +15,25 @@ export default defineConfig(({mode}) => ({
   root: here('.'),
   base: '/app/',
   cacheDir: here('../../.cache/vite'),
-  plugins: [react()],
+  plugins: [
+    react(),
+    {
+      // After a failed build, VitePWA throws an error that hides the real one.
+      name: 'show-build-error',
+      buildEnd: error => error && console.error(error.message),
+    },
+    // Keeps the app's own files for a reload with no signal, never API replies.
+    VitePWA({
+      injectRegister: false,
+      manifest: false,
+      workbox: {
+        globPatterns: ['**/*.{html,js,css,svg,png}'],
+        clientsClaim: true,
+        skipWaiting: true,
+        inlineWorkboxRuntime: true,
+      },
+    }),
+  ],
   define: {
     global: 'globalThis',
     __DEV__: JSON.stringify(mode === 'development'),

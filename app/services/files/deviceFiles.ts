@@ -99,7 +99,8 @@ export const deviceFiles: DeviceFiles = {
 
   toForm({uri, name, type}) {
     const form = new FormData();
-    form.append('file', {uri, name, type});
+    // React Native reads the file from `uri` as it sends.
+    form.append('file', {uri, name, type} as unknown as Blob);
     return form;
   },
 

@@ -35,6 +35,7 @@ export const shell = {
       'There is no account for {{email}} yet. Check the address, then tell us who you are.',
     displayName: 'Display name',
     country: 'Home country',
+    longerPassword: 'A new password needs at least {{length}} characters.',
     create: 'Create account',
     changeAddress: 'Use another address',
   },
@@ -50,8 +51,9 @@ export const shell = {
   problem: {
     notFoundTitle: 'Page not found',
     notFound: 'There is nothing at this address.',
+    forbiddenTitle: 'No access',
     forbidden: 'Your account cannot open this page.',
-    crashed: 'This screen could not be shown.',
+    notStarted: 'The data on this device could not be read.',
     notSaved:
       'Changes could not be saved on this device. Free some storage space.',
     retry: 'Try again',

@@ -1,0 +1,38 @@
+import {centreScreens} from './centre';
+import {centreBookingsScreens} from './centreBookings';
+import {centreGearScreens} from './centreGear';
+import {checkoutScreens} from './checkout';
+import {conditionsScreens} from './conditions';
+import {editorScreens} from './editor';
+import {editorGuideScreens} from './editorGuide';
+import {gearScreens} from './gear';
+import {guideScreens} from './guide';
+import {homeScreens} from './home';
+import {inboxScreens} from './inbox';
+import {logbookScreens} from './logbook';
+import type {DeclaredScreen} from './navigation';
+import {packagesScreens} from './packages';
+import {profileScreens} from './profile';
+import {signInScreens} from './signIn';
+import {tripsScreens} from './trips';
+import {walletScreens} from './wallet';
+
+export const allScreens: DeclaredScreen[] = [
+  ...centreScreens,
+  ...centreBookingsScreens,
+  ...centreGearScreens,
+  ...checkoutScreens,
+  ...conditionsScreens,
+  ...editorScreens,
+  ...editorGuideScreens,
+  ...gearScreens,
+  ...guideScreens,
+  ...homeScreens,
+  ...inboxScreens,
+  ...logbookScreens,
+  ...packagesScreens,
+  ...profileScreens,
+  ...signInScreens,
+  ...tripsScreens,
+  ...walletScreens,
+];

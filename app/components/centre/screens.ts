@@ -1,0 +1,1 @@
+export {CentreConsoleScreen} from './CentreConsoleScreen';

@@ -1,0 +1,3 @@
+import type {DeclaredScreen} from '../navigation';
+
+export const centreBookingsScreens: DeclaredScreen[] = [];

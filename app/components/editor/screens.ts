@@ -1,0 +1,1 @@
+export {EditorConsoleScreen} from './EditorConsoleScreen';

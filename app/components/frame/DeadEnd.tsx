@@ -1,0 +1,29 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../generic/EmptyState';
+import {Page} from '../generic/Page';
+import {type DeclaredScreen, useGo} from '../navigation';
+
+export function DeadEnd({
+  reason,
+}: {
+  reason: 'notFound' | 'forbidden';
+}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  return (
+    <Page title={t(`problem.${reason}Title`)}>
+      <EmptyState
+        message={t(`problem.${reason}`)}
+        action={{label: t('problem.home'), onPress: () => go.to('Home')}}
+      />
+    </Page>
+  );
+}
+
+export const notFoundScreen: DeclaredScreen = {
+  name: 'NotFound',
+  path: '*',
+  title: 'problem.notFoundTitle',
+  Content: () => <DeadEnd reason="notFound" />,
+};

@@ -1,0 +1,55 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {column, space, TOUCH_SIZE} from '../../stylesheets/metrics';
+import {themedStyles} from '../../stylesheets/theme';
+import {IconButton} from '../generic/IconButton';
+import {Wordmark} from '../generic/Wordmark';
+import {type DeclaredScreen, isTab, useGo} from '../navigation';
+
+export function Header({screen}: {screen: DeclaredScreen}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const styles = useStyles();
+  const {top, left, right} = useSafeAreaInsets();
+  const {HeaderLeft, HeaderRight} = screen;
+  return (
+    <View
+      role="banner"
+      style={[
+        styles.bar,
+        {paddingTop: top, paddingLeft: left, paddingRight: right},
+      ]}>
+      <View style={styles.row}>
+        <View style={styles.side}>
+          {!isTab(screen.name) && (
+            <IconButton
+              icon="back"
+              tone="onSky"
+              label={t('app.back')}
+              onPress={go.back}
+            />
+          )}
+          {HeaderLeft && <HeaderLeft />}
+        </View>
+        <Wordmark />
+        <View style={[styles.side, styles.end]}>
+          {HeaderRight && <HeaderRight />}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  bar: {backgroundColor: colors.sky},
+  row: {
+    ...column,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH_SIZE + space.s,
+  },
+  side: {flex: 1, flexDirection: 'row'},
+  end: {justifyContent: 'flex-end'},
+}));

@@ -1,0 +1,45 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useAppDispatch} from '../../store/hooks';
+import {startApp} from '../../store/session';
+import {space} from '../../stylesheets/metrics';
+import {themedStyles} from '../../stylesheets/theme';
+import {Button} from '../generic/Button';
+import {Text} from '../generic/Text';
+import {Wordmark} from '../generic/Wordmark';
+
+/** Shown while the device's storage is read, and if that fails. */
+export function Starting({failed}: {failed: boolean}): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const styles = useStyles();
+  return (
+    <View style={styles.page}>
+      <Wordmark large />
+      {failed && (
+        <>
+          <Text tone="onSky" center role="alert">
+            {t('problem.notStarted')}
+          </Text>
+          <Button
+            kind="secondary"
+            label={t('problem.retry')}
+            onPress={() => dispatch(startApp)}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  page: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.l,
+    padding: space.l,
+    backgroundColor: colors.sky,
+  },
+}));

@@ -1,0 +1,72 @@
+import {
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+import {Platform} from 'react-native';
+import {type DeclaredScreen, isTab} from '../navigation';
+import {ScreenFrame} from './ScreenFrame';
+import {TabBar} from './TabBar';
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+// Each screen draws its own header, so it is the same on every platform.
+const NO_HEADER = {headerShown: false};
+
+const renderTabBar = (props: BottomTabBarProps): ReactElement => (
+  <TabBar {...props} />
+);
+
+function framed(
+  screen: DeclaredScreen,
+): (props: {route: {params?: object}}) => ReactElement {
+  return ({route}) => <ScreenFrame screen={screen} params={route.params} />;
+}
+
+function stackScreen(screen: DeclaredScreen): ReactElement {
+  return (
+    <Stack.Screen
+      key={screen.name}
+      name={screen.name}
+      component={framed(screen)}
+      options={{animation: screen.slideUp ? 'slide_from_bottom' : 'default'}}
+    />
+  );
+}
+
+export function signedOutNavigator(screens: DeclaredScreen[]): ReactElement {
+  return (
+    <Stack.Navigator initialRouteName="SignIn" screenOptions={NO_HEADER}>
+      {screens.map(stackScreen)}
+    </Stack.Navigator>
+  );
+}
+
+/** The tabs, with every other screen stacked above them. */
+export function signedInNavigator(screens: DeclaredScreen[]): ReactElement {
+  const tabs = (
+    <Tabs.Navigator
+      initialRouteName="Home"
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'initialRoute'}
+      screenOptions={NO_HEADER}
+      tabBar={renderTabBar}>
+      {screens
+        .filter(screen => isTab(screen.name))
+        .map(screen => (
+          <Tabs.Screen
+            key={screen.name}
+            name={screen.name}
+            component={framed(screen)}
+          />
+        ))}
+    </Tabs.Navigator>
+  );
+  return (
+    <Stack.Navigator screenOptions={NO_HEADER}>
+      <Stack.Screen name="Tabs">{() => tabs}</Stack.Screen>
+      {screens.filter(screen => !isTab(screen.name)).map(stackScreen)}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,2 @@
+export {GearScreen} from './GearScreen';
+export {CartScreen} from './CartScreen';

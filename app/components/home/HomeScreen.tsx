@@ -1,0 +1,51 @@
+import type {Role} from '@dive/domain/models/account';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useUser} from '../../store/hooks';
+import {ErrorBoundary} from '../generic/ErrorBoundary';
+import {Page} from '../generic/Page';
+import {TileGrid} from '../generic/TileGrid';
+import {useGo} from '../navigation';
+import {AccountReminders} from '../profile';
+import {NextTrip} from '../trips';
+
+const TILES = [
+  {screen: 'Packages', icon: 'boat', label: 'tabs.packages'},
+  {screen: 'Gear', icon: 'tank', label: 'tabs.gear'},
+  {screen: 'Logbook', icon: 'logbook', label: 'home.logbook'},
+  {screen: 'Guide', icon: 'compass', label: 'tabs.guide'},
+  {screen: 'Wallet', icon: 'wallet', label: 'home.wallet'},
+] as const;
+
+const CONSOLE_TILES = {
+  diver: [],
+  operator: [
+    {screen: 'CentreConsole', icon: 'console', label: 'home.centreConsole'},
+  ],
+  editor: [
+    {screen: 'EditorConsole', icon: 'edit', label: 'home.editorConsole'},
+  ],
+} as const satisfies Record<Role, unknown>;
+
+export function HomeScreen(): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const {role} = useUser();
+  return (
+    <Page>
+      <ErrorBoundary>
+        <NextTrip />
+      </ErrorBoundary>
+      <TileGrid
+        tiles={[...TILES, ...CONSOLE_TILES[role]].map(tile => ({
+          icon: tile.icon,
+          label: t(tile.label),
+          onPress: () => go.to(tile.screen),
+        }))}
+      />
+      <ErrorBoundary>
+        <AccountReminders />
+      </ErrorBoundary>
+    </Page>
+  );
+}

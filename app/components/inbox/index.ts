@@ -1,0 +1,13 @@
+import {declareScreens} from '../navigation';
+
+declare global {
+  interface ScreenParams {
+    Inbox: object;
+  }
+}
+
+export const inboxScreens = declareScreens(() => import('./screens'), {
+  Inbox: {path: 'inbox', title: 'home.inbox'},
+});
+
+export {InboxButton} from './InboxButton';

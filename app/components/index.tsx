@@ -1,0 +1,55 @@
+import {type ReactElement, useRef} from 'react';
+import {useAppSelector} from '../store/hooks';
+import {useMeQuery} from '../store/me';
+import {allScreens} from './allScreens';
+import {AccountNavigation} from './frame/AccountNavigation';
+import {notFoundScreen} from './frame/DeadEnd';
+import {buildLinking} from './frame/linking';
+import {signedInNavigator, signedOutNavigator} from './frame/navigators';
+import {Starting} from './frame/Starting';
+import {OverlayProvider} from './generic/OverlayProvider';
+import {UnitsContext} from '../services/format/useFormat';
+
+const outside = allScreens.filter(({access}) => access === 'signedOut');
+const inside = [
+  ...allScreens.filter(({access}) => access !== 'signedOut'),
+  notFoundScreen,
+];
+const linking = buildLinking(outside, inside);
+
+const SIGNED_OUT = {
+  screens: outside,
+  linking: linking.signedOut,
+  navigator: signedOutNavigator(outside),
+};
+const SIGNED_IN = {
+  screens: inside,
+  linking: linking.signedIn,
+  navigator: signedInNavigator(inside),
+};
+
+/** `startAt` overrides the address that opened the app. */
+export function Screens({startAt}: {startAt?: string}): ReactElement {
+  const status = useAppSelector(state => state.session.status);
+  const user = useAppSelector(state => state.session.user);
+  const address = useRef(startAt);
+  // Keeps the saved user fresh, and notices a revoked token at launch.
+  useMeQuery(undefined, {skip: !user});
+  if (status === 'starting' || status === 'failed') {
+    return <Starting failed={status === 'failed'} />;
+  }
+  return (
+    <UnitsContext key={user?.id} value={user?.units ?? 'metric'}>
+      <OverlayProvider>
+        <AccountNavigation
+          {...(user ? SIGNED_IN : SIGNED_OUT)}
+          // A lost sign-in comes back to its place; a sign-out doesn't.
+          getStart={() => (status === 'signedOut' ? '' : address.current)}
+          onAddress={next => {
+            address.current = next;
+          }}
+        />
+      </OverlayProvider>
+    </UnitsContext>
+  );
+}

@@ -1,0 +1,36 @@
+import type {ComponentType} from 'react';
+import {Page} from '../generic/Page';
+import {Skeleton} from '../generic/Skeleton';
+import {lazyPart} from './lazyPart';
+import type {
+  DeclaredScreen,
+  ScreenName,
+  ScreenOptions,
+  ScreenProps,
+} from './screenTypes';
+
+type ScreenModule<Name extends ScreenName> = {
+  [Each in Name as `${Each}Screen`]: ComponentType<ScreenProps<Each>>;
+};
+
+const loadingPage = (
+  <Page>
+    <Skeleton />
+  </Page>
+);
+
+/** `load` gives a module that exports `CartScreen` for `Cart`, and so on. */
+export function declareScreens<Name extends ScreenName>(
+  load: () => Promise<ScreenModule<NoInfer<Name>>>,
+  screens: Record<Name, ScreenOptions>,
+): DeclaredScreen[] {
+  return (Object.keys(screens) as Name[]).map(name => ({
+    ...screens[name],
+    name,
+    Content: lazyPart(
+      async () =>
+        Reflect.get(await load(), `${name}Screen`) as DeclaredScreen['Content'],
+      loadingPage,
+    ),
+  }));
+}

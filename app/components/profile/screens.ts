@@ -1,0 +1,2 @@
+export {ProfileScreen} from './ProfileScreen';
+export {RecoverScreen} from './RecoverScreen';

@@ -1,0 +1,71 @@
+import {type Credentials, credentials} from '@dive/domain/models/account';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {isApiError, isUnreachable} from '../../services/apiError';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {signIn} from '../../store/session';
+import {Button} from '../generic/Button';
+import {FormError} from '../generic/form/FormError';
+import {TextField} from '../generic/form/TextField';
+import {useZodForm} from '../generic/form/useZodForm';
+import {Notice} from '../generic/Notice';
+import {PageTitle} from '../generic/PageTitle';
+import {useGo} from '../navigation';
+
+interface Props {
+  typed: Credentials;
+  onUnknownAddress: (values: Credentials) => void;
+}
+
+export function CredentialsStep({
+  typed,
+  onUnknownAddress,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const dispatch = useAppDispatch();
+  const expired = useAppSelector(state => state.session.status === 'expired');
+  const [isRetry, setIsRetry] = useState(false);
+  const form = useZodForm(credentials, typed);
+  const submit = form.submit(async values => {
+    try {
+      await dispatch(signIn(values));
+    } catch (error) {
+      setIsRetry(isUnreachable(error));
+      if (!isApiError(error) || error.code !== 'PROFILE_REQUIRED') {
+        throw error;
+      }
+      onUnknownAddress(values);
+    }
+  });
+  return (
+    <>
+      <PageTitle>{t('signIn.title')}</PageTitle>
+      {expired && <Notice tone="info">{t('signIn.expired')}</Notice>}
+      <TextField
+        control={form.control}
+        name="email"
+        kind="email"
+        label={t('signIn.email')}
+      />
+      <TextField
+        control={form.control}
+        name="password"
+        kind="password"
+        label={t('signIn.password')}
+        onSubmit={submit}
+      />
+      <FormError form={form} />
+      <Button
+        label={isRetry ? t('signIn.retry') : t('signIn.submit')}
+        busy={form.formState.isSubmitting}
+        onPress={submit}
+      />
+      <Button
+        kind="link"
+        label={t('signIn.recover')}
+        onPress={() => go.to('Recover')}
+      />
+    </>
+  );
+}
