@@ -1,0 +1,28 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  cacheDirectory: '<rootDir>/../.cache/jest',
+  setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
+  testMatch: ['**/*.test.ts?(x)'],
+  // The first test of a run also pays for compiling React Native.
+  testTimeout: 120_000,
+  transform: {
+    '\\.(m?js|tsx?)$': [
+      'babel-jest',
+      {
+        configFile: require.resolve('./babel.config.js'),
+        plugins: [require.resolve('babel-plugin-dynamic-import-node')],
+      },
+    ],
+  },
+  transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+};

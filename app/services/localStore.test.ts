@@ -1,0 +1,37 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {migrateLocalStore} from './localMigrations';
+import {localStore} from './localStore';
+
+const storage = createAsyncStorage('dive-community');
+
+test('values of any size come back, also after a longer one', async () => {
+  for (const length of [1_000_000, 799_998, 399_998, 399_997, 3]) {
+    const value = 'x'.repeat(length);
+    await localStore.write('account/a/logs', value);
+    expect((await localStore.read('account/a/logs')) === value).toBe(true);
+  }
+  await localStore.remove('account/a/logs');
+  expect(await storage.getAllKeys()).toEqual([]);
+});
+
+test('a large value is stored in rows that Android can read', async () => {
+  const value = '🐠'.repeat(700_000);
+  await localStore.write('account/a/logs', value);
+  const rows = await storage.getMany(await storage.getAllKeys());
+  for (const row of Object.values(rows)) {
+    const bytes = Buffer.from(row!);
+    expect(bytes.length).toBeLessThan(1_500_000);
+    expect(bytes.toString() === row).toBe(true);
+  }
+  expect((await localStore.read('account/a/logs')) === value).toBe(true);
+});
+
+test('migrations run once each, and resume after a failure', async () => {
+  const first = jest.fn();
+  const second = jest.fn().mockRejectedValueOnce(new Error('Killed'));
+  await expect(migrateLocalStore([first, second])).rejects.toThrow('Killed');
+  await migrateLocalStore([first, second]);
+  await migrateLocalStore([first, second]);
+  expect(first).toHaveBeenCalledTimes(1);
+  expect(second).toHaveBeenCalledTimes(2);
+});

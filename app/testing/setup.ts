@@ -1,0 +1,34 @@
+import {configure} from '@testing-library/react-native';
+import {setBearer} from '../services/apiClient';
+import {localStore} from '../services/localStore';
+import '../translation';
+import {keystore} from './device';
+import {resetStandIn, startStandIn, stopStandIn} from './standIn';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-community/netinfo', () => require('./device').netInfo);
+jest.mock('react-native-date-picker', () => 'DatePicker');
+jest.mock('react-native-localize', () => require('react-native-localize/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-skeleton-placeholder', () => 'SkeletonPlaceholder');
+jest.mock('../services/files/deviceFiles', () => require('./device'));
+jest.mock('../services/secureStore', () => require('./device'));
+
+// Lazy screens are compiled when first opened, which is slow on a cold cache.
+configure({asyncUtilTimeout: 30_000});
+
+beforeAll(startStandIn);
+afterAll(stopStandIn);
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  setBearer(null);
+  resetStandIn();
+  keystore.clear();
+  await localStore.removeAll('');
+});

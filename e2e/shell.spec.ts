@@ -1,0 +1,122 @@
+import type {Page} from '@playwright/test';
+import {
+  expect,
+  expectAccessible,
+  freshEmail,
+  openAs,
+  PASSWORD,
+  test,
+} from './support';
+
+const tab = (page: Page, name: string) =>
+  page.getByRole('tab', {name, exact: true});
+const button = (page: Page, name: string) =>
+  page.getByRole('button', {name, exact: true});
+
+async function submitCredentials(page: Page, email: string) {
+  await page.getByLabel('Email').fill(email);
+  await page.getByLabel('Password', {exact: true}).fill(PASSWORD);
+  await button(page, 'Sign in or create account').click();
+}
+
+test('a newcomer creates an account, signs out and signs in again', async ({
+  page,
+}) => {
+  const email = freshEmail();
+  await page.goto('/');
+  await expect(page).toHaveTitle('Sign in · Dive Community');
+  await submitCredentials(page, email);
+  await expect(page.getByText(email)).toBeVisible();
+  await expectAccessible(page);
+  await page.getByLabel('Display name').fill('New Diver');
+  await page.getByRole('button', {name: /Home country/}).click();
+  await page.getByRole('dialog').getByText('Albania').click();
+  await button(page, 'Create account').click();
+  await expect(tab(page, 'Home')).toHaveAttribute('aria-selected', 'true');
+  await expect(page).toHaveURL('/app/');
+  await expectAccessible(page);
+
+  await button(page, 'Profile').click();
+  await button(page, 'Sign out').click();
+  await expect(page).toHaveURL('/app/sign-in');
+  await submitCredentials(page, email);
+  await expect(page).toHaveURL('/app/');
+});
+
+test('a link opens after sign-in, with a way back', async ({page, diver}) => {
+  await page.goto('/app/logbook');
+  await expect(page).toHaveURL(/sign-in/);
+  await page.reload();
+  await submitCredentials(page, diver.user.email);
+  await expect(page).toHaveURL('/app/logbook');
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL('/app/');
+});
+
+test("the browser's Back and Forward follow tabs and screens", async ({
+  page,
+  diver,
+}) => {
+  await openAs(page, diver);
+  await tab(page, 'Guide').click();
+  await expect(page).toHaveURL('/app/guide');
+  await tab(page, 'Gear').click();
+  await page.getByRole('button', {name: /^Cart/}).click();
+  await expect(page).toHaveTitle('Cart · Dive Community');
+  await expect(page.getByRole('main')).toHaveCount(1);
+  await page.goBack();
+  await expect(page).toHaveTitle('Gear · Dive Community');
+  await page.goBack();
+  await expect(page).toHaveTitle('Guide · Dive Community');
+  await page.goForward();
+  await expect(page).toHaveTitle('Gear · Dive Community');
+});
+
+test('unknown and forbidden addresses lead back to Home', async ({
+  page,
+  diver,
+}) => {
+  await openAs(page, diver, '/editor');
+  await expect(
+    page.getByText('Your account cannot open this page.'),
+  ).toBeVisible();
+  await page.goto('/app/no/such/page');
+  await expect(
+    page.getByText('There is nothing at this address.'),
+  ).toBeVisible();
+  await button(page, 'Go to Home').click();
+  await expect(page).toHaveURL('/app/');
+});
+
+test('a revoked token returns to Sign-in', async ({page, diver}) => {
+  await diver.delete('/auth/session');
+  await openAs(page, diver, '/trips');
+  await expect(page.getByText(/You were signed out/)).toBeVisible();
+  await submitCredentials(page, diver.user.email);
+  await expect(page).toHaveURL('/app/trips');
+});
+
+test.describe('with the service worker', () => {
+  test.use({serviceWorkers: 'allow'});
+
+  test('the app reloads with no signal, from its own files only', async ({
+    page,
+    context,
+    diver,
+  }) => {
+    await openAs(page, diver);
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await context.setOffline(true);
+    await page.reload();
+    await button(page, 'Profile').click();
+    await expect(button(page, 'Sign out')).toBeVisible();
+    const cached = await page.evaluate(async () => {
+      const opened = await Promise.all(
+        (await caches.keys()).map(name => caches.open(name)),
+      );
+      const requests = await Promise.all(opened.map(cache => cache.keys()));
+      return requests.flat().map(request => new URL(request.url).pathname);
+    });
+    expect(cached.filter(path => !path.startsWith('/app/'))).toEqual([]);
+  });
+});

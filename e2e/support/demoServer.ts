@@ -1,0 +1,96 @@
+import {spawn} from 'node:child_process';
+import {randomBytes} from 'node:crypto';
+import {once} from 'node:events';
+import {mkdtemp, rm} from 'node:fs/promises';
+import {type AddressInfo, createServer} from 'node:net';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {setTimeout as pause} from 'node:timers/promises';
+import pg from 'pg';
+
+const START_LIMIT_MS = 180_000;
+
+async function freePort(): Promise<number> {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const {port} = probe.address() as AddressInfo;
+  await once(probe.close(), 'close');
+  return port;
+}
+
+async function administer(serverUrl: string, statement: string): Promise<void> {
+  const client = new pg.Client(serverUrl);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** A new database on TEST_DATABASE_URL; with none set, the embedded one. */
+async function freshDatabase(): Promise<{
+  url?: string;
+  drop?: () => Promise<void>;
+}> {
+  const serverUrl = process.env.TEST_DATABASE_URL;
+  if (!serverUrl) {
+    return {};
+  }
+  const name = `browser_test_${randomBytes(6).toString('hex')}`;
+  await administer(serverUrl, `CREATE DATABASE ${name}`);
+  return {
+    url: new URL(`/${name}`, serverUrl).href,
+    drop: () => administer(serverUrl, `DROP DATABASE ${name} WITH (FORCE)`),
+  };
+}
+
+const isHealthy = (origin: string): Promise<boolean> =>
+  fetch(`${origin}/health`).then(
+    reply => reply.ok,
+    () => false,
+  );
+
+/** Runs the real demo for all tests, which find it at DEMO_ORIGIN. */
+export default async function startDemo(): Promise<() => Promise<void>> {
+  const port = await freePort();
+  const folder = await mkdtemp(join(tmpdir(), 'dive-browser-test-'));
+  const database = await freshDatabase();
+  const server = spawn(
+    process.execPath,
+    ['--import', 'tsx', 'server/cli.ts', 'demo'],
+    {
+      env: {
+        ...process.env,
+        HOST: '127.0.0.1',
+        PORT: String(port),
+        DATA_DIR: folder,
+        DATABASE_URL: database.url,
+        RATE_LIMITS: 'off',
+      },
+      stdio: ['ignore', 'pipe', 'inherit'],
+    },
+  );
+  server.stdout.on('data', lines => {
+    // Pino's levels 50 and 60 are errors; the rest would drown the report.
+    if (/"level":[56]0/.test(lines)) {
+      process.stderr.write(lines);
+    }
+  });
+  const exited = once(server, 'exit');
+  const stop = async (): Promise<void> => {
+    server.kill();
+    await exited;
+    await database.drop?.();
+    await rm(folder, {recursive: true, force: true});
+  };
+
+  // WebAuthn works on localhost, but not on 127.0.0.1.
+  const origin = `http://localhost:${port}`;
+  const deadline = Date.now() + START_LIMIT_MS;
+  while (!(await isHealthy(origin))) {
+    if (server.exitCode !== null || Date.now() > deadline) {
+      await stop();
+      throw new Error('The demo server did not start');
+    }
+    await pause(200);
+  }
+  process.env.DEMO_ORIGIN = origin;
+  return stop;
+}

@@ -1,0 +1,58 @@
+import {AxeBuilder} from '@axe-core/playwright';
+import type {SignedIn} from '@dive/domain/models/account';
+import {test as base, expect, type Page} from '@playwright/test';
+import {type Account, type Centre, newCentre, newDiver} from './accounts';
+
+export * from './accounts';
+export {expect};
+
+/** Opens an address under /app/ signed in, in place of whoever was. */
+export async function openAs(
+  page: Page,
+  {token, user}: SignedIn,
+  address = '/',
+): Promise<void> {
+  await page.goto('/health');
+  await page.evaluate(
+    saved => localStorage.setItem('dive-community.sign-in', saved),
+    JSON.stringify({token, user}),
+  );
+  await page.goto(`/app${address}`);
+}
+
+/** Checks what is showing against WCAG 2.1 AA. */
+export async function expectAccessible(page: Page): Promise<void> {
+  const {violations} = await new AxeBuilder({page})
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+    .setLegacyMode()
+    .analyze();
+  expect(
+    violations.flatMap(({id, nodes}) =>
+      nodes.map(node => `${id}: ${node.html}`),
+    ),
+  ).toEqual([]);
+}
+
+interface Fixtures {
+  diver: Account;
+  operator: Centre;
+}
+
+/** Fails on an uncaught page error, or a request to any other host. */
+export const test = base.extend<Fixtures>({
+  baseURL: ({}, provide) => provide(process.env.DEMO_ORIGIN),
+  diver: async ({}, provide) => provide(await newDiver()),
+  operator: async ({}, provide) => provide(await newCentre()),
+  context: async ({context, baseURL}, provide) => {
+    const faults: string[] = [];
+    context.on('weberror', fault => faults.push(String(fault.error().stack)));
+    context.on('request', request => {
+      const url = new URL(request.url());
+      if (url.protocol !== 'data:' && url.origin !== baseURL) {
+        faults.push(`Request to another host: ${url}`);
+      }
+    });
+    await provide(context);
+    expect(faults).toEqual([]);
+  },
+});

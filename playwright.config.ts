@@ -1,0 +1,22 @@
+import {defineConfig} from '@playwright/test';
+import {findChromium} from './e2e/support/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/demoServer.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 90_000,
+  expect: {timeout: 15_000},
+  reporter: 'list',
+  use: {
+    viewport: {width: 390, height: 844},
+    locale: 'en-GB',
+    // Filling the worker's cache would slow every test; one test turns it on.
+    serviceWorkers: 'block',
+    screenshot: 'only-on-failure',
+    actionTimeout: 15_000,
+    launchOptions: {executablePath: findChromium()},
+  },
+});
