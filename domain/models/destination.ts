@@ -1,0 +1,106 @@
+import {z} from 'zod';
+import {countryCode, localDate, phone, requiredText, text} from './common';
+import {
+  basedOnVersion,
+  placeDetails,
+  placeFields,
+  placeSummary,
+  webAddress,
+} from './place';
+import {site, siteSummary} from './site';
+
+const MAX_REGULATIONS_LENGTH = 10_000;
+
+export const localRule = z.object({
+  text: requiredText(MAX_REGULATIONS_LENGTH),
+  /** A rule without one is shown as unsourced. */
+  source: webAddress.nullish(),
+  /** The source is the authority that makes the rule. */
+  official: z.boolean().nullish(),
+  note: text(500).nullish(),
+  checkedOn: localDate.nullish(),
+});
+export type LocalRule = z.infer<typeof localRule>;
+
+const waterTempC = z.number().min(-3).max(40);
+
+export const destinationFields = placeFields.extend({
+  country: countryCode,
+  timeZone: requiredText(64),
+  overview: text(10_000).nullish(),
+  /** The rules as plain text, one to a line. Send this or `rules`. */
+  regulations: text(MAX_REGULATIONS_LENGTH).nullish(),
+  rules: z.array(localRule).max(100).nullish(),
+  waterTempMinC: waterTempC.nullish(),
+  waterTempMaxC: waterTempC.nullish(),
+  emergencyNumber: phone.nullish(),
+  emergencyNote: text(500).nullish(),
+});
+
+export function temperaturesInOrder({
+  waterTempMinC: min,
+  waterTempMaxC: max,
+}: {
+  waterTempMinC?: number | null;
+  waterTempMaxC?: number | null;
+}): boolean {
+  return (min ?? -Infinity) <= (max ?? Infinity);
+}
+
+export const newDestination = destinationFields.refine(temperaturesInOrder, {
+  path: ['waterTempMaxC'],
+  message: 'temperatureOrder',
+});
+export type NewDestination = z.infer<typeof newDestination>;
+
+export const destinationChange = destinationFields
+  .partial()
+  .extend(basedOnVersion);
+export type DestinationChange = z.infer<typeof destinationChange>;
+
+export const destinationSummary = placeSummary.extend({
+  country: z.string(),
+  timeZone: z.string(),
+  overview: z.string(),
+  regulations: z.string(),
+  waterTempMinC: z.number().nullable(),
+  waterTempMaxC: z.number().nullable(),
+  /** Published sites only. */
+  siteCount: z.int(),
+});
+export type DestinationSummary = z.infer<typeof destinationSummary>;
+
+export const destination = destinationSummary
+  .extend(placeDetails.shape)
+  .extend({
+    rules: z.array(
+      z.object({
+        text: z.string(),
+        source: z.string().nullish(),
+        official: z.boolean().nullish(),
+        note: z.string().nullish(),
+        checkedOn: z.string().nullish(),
+      }),
+    ),
+    emergencyNumber: z.string().nullable(),
+    emergencyNote: z.string(),
+  });
+export type Destination = z.infer<typeof destination>;
+
+export const SITES_ON_DESTINATION_PAGE = 100;
+
+export const destinationPage = destination.extend({
+  /** The first hundred, by area. `GET /sites?destination=` has them all. */
+  sites: z.array(siteSummary),
+});
+export type DestinationPage = z.infer<typeof destinationPage>;
+
+/** One part of a download; `next` is the cursor of the following part. */
+export const destinationPart = z.object({
+  destination,
+  /** What its country is called in each of the app's languages. */
+  countryNames: z.array(z.string()),
+  items: z.array(site),
+  next: z.string().nullable(),
+});
+export type DestinationPart = z.infer<typeof destinationPart>;

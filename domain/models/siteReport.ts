@@ -1,0 +1,72 @@
+import {z} from 'zod';
+import {id, localDate, page, requiredText, text, timestamp} from './common';
+import {animal, animalName} from './site';
+
+export const MAX_RATING = 5;
+
+export const reportFields = z.object({
+  date: localDate,
+  rating: z.int('rating').min(1, 'rating').max(MAX_RATING),
+  visibilityM: z.number().min(0).max(100).nullish(),
+  animals: z.array(animalName).max(30).nullish(),
+  tip: text(600).nullish(),
+});
+export type ReportFields = z.infer<typeof reportFields>;
+
+export const siteReport = z.object({
+  id,
+  siteId: id,
+  authorName: z.string(),
+  mine: z.boolean(),
+  /** Its author had a booking at this site, through the app. */
+  booked: z.boolean(),
+  date: z.string(),
+  rating: z.int(),
+  visibilityM: z.number().nullable(),
+  animals: z.array(animal),
+  tip: z.string(),
+  editedAt: timestamp.nullable(),
+});
+export type SiteReport = z.infer<typeof siteReport>;
+
+export const reportPage = page(siteReport).extend({
+  count: z.int(),
+  averageRating: z.number().nullable(),
+});
+export type ReportPage = z.infer<typeof reportPage>;
+
+export const FLAG_REASONS = ['wrong', 'unsafe', 'abusive', 'spam'] as const;
+export const flagReason = z.enum(FLAG_REASONS);
+export type FlagReason = z.infer<typeof flagReason>;
+
+export const flagRequest = z.object({reason: flagReason});
+
+/** `id` names the hiding, so that no account's id is given out. */
+export const hiddenAuthor = z.object({id, name: z.string()});
+export type HiddenAuthor = z.infer<typeof hiddenAuthor>;
+
+export const correctionFields = z.object({text: requiredText(2000)});
+export type CorrectionFields = z.infer<typeof correctionFields>;
+
+export const queueItem = z.object({
+  id,
+  kind: z.enum(['flag', 'correction']),
+  destinationId: id,
+  siteId: id.nullable(),
+  placeName: z.string(),
+  /** The correction, or the flagged report's tip. */
+  text: z.string(),
+  reason: flagReason.nullable(),
+  /** Who wrote `text`; null once their account is deleted. */
+  authorName: z.string().nullable(),
+  /** The animals that a flagged report names. */
+  animals: z.array(z.string()),
+  createdAt: timestamp,
+});
+export type QueueItem = z.infer<typeof queueItem>;
+
+export const queueCount = z.object({waiting: z.int()});
+export type QueueCount = z.infer<typeof queueCount>;
+
+/** Accepting a flag takes the report down; either outcome closes all its flags. */
+export const queueDecision = z.object({accepted: z.boolean()});
