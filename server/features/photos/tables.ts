@@ -1,0 +1,16 @@
+import {index, pgTable, uuid} from 'drizzle-orm/pg-core';
+import {bytes, instant} from '../../database/columns';
+
+/** Public pictures of packages, gear and places. Wallet files are never here. */
+export const photos = pgTable(
+  'photos',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** The centre that uploaded it; null for the guide's. */
+    operatorId: uuid(),
+    thumb: bytes().notNull(),
+    full: bytes().notNull(),
+    createdAt: instant().notNull(),
+  },
+  table => [index().on(table.operatorId)],
+);
