@@ -10,6 +10,21 @@ export const generalRefusals = {
   /** With `issues: [{path, message}]`. */
   INVALID: 422,
   KEY_REUSED: 422,
+  FILE_REQUIRED: 422,
+  BAD_IMAGE: 422,
+  /** With `megapixels`. */
+  IMAGE_TOO_LARGE: 413,
+  SHEET_ENCODING: 422,
+  /** With `columns`, the headings that were not found. */
+  SHEET_HEADER: 422,
+  /** With `column`. */
+  SHEET_COLUMN_TWICE: 422,
+  /** With `line`. */
+  SHEET_QUOTES: 422,
+  /** With `line`. */
+  SHEET_EXTRA_CELLS: 422,
+  /** With `max`. */
+  SHEET_TOO_LONG: 413,
   RATE_LIMIT: 429,
   INTERNAL: 500,
   UNAVAILABLE: 503,

@@ -1,3 +1,4 @@
 import type {Feature} from '../../context';
+import {photoRoutes} from './routes';
 
-export const photosFeature: Feature = {};
+export const photosFeature: Feature = {routes: photoRoutes};

@@ -1,0 +1,33 @@
+import type {FastifyRequest} from 'fastify';
+import {Refusal} from '../refusal';
+
+const fileRequired = (): Refusal =>
+  new Refusal('FILE_REQUIRED', 'Send one file, in a multipart field "file".');
+
+export async function readUpload(
+  request: FastifyRequest,
+  maxBytes: number,
+): Promise<Buffer> {
+  const tooLarge = new Refusal(
+    'TOO_LARGE',
+    `A file may be up to ${Math.round(maxBytes / 2 ** 20)} MB.`,
+  );
+  // The margin is for the multipart wrapping.
+  if (Number(request.headers['content-length']) > maxBytes + 65_536) {
+    throw tooLarge;
+  }
+  try {
+    const part = await request.file({
+      limits: {fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1000},
+    });
+    if (part?.fieldname === 'file') {
+      return await part.toBuffer();
+    }
+  } catch (error) {
+    // Whatever else the parser rejects is a broken or abandoned upload.
+    if ((error as {statusCode?: number}).statusCode === 413) {
+      throw tooLarge;
+    }
+  }
+  throw fileRequired();
+}
