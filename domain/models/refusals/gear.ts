@@ -1,1 +1,19 @@
-export const gearRefusals = {} as const;
+export const gearRefusals = {
+  /** With `gearItemId`, `available`, `name` and `size`. */
+  STOCK: 409,
+  /** With `gearItemId` and `name`: archived, or not offered in that mode. */
+  GEAR_WITHDRAWN: 409,
+  /** With `total` and `currency`. */
+  GEAR_PRICE_CHANGED: 409,
+  GEAR_SHOP_CLOSED: 409,
+  /** With `limit`. */
+  GEAR_HOLD_LIMIT: 409,
+  GEAR_TOO_LATE: 409,
+  /** With `shortages`, until the body has `acceptShort`. */
+  GEAR_LEAVES_SHORT: 409,
+  GEAR_MIXED_CENTRES: 422,
+  GEAR_DELIVERY_SITE: 422,
+  GEAR_HANDOVER_TIME: 422,
+  /** With `hours`. */
+  GEAR_NOTICE: 422,
+} as const;

@@ -1,0 +1,197 @@
+import {z} from 'zod';
+import {
+  id,
+  localDate,
+  page,
+  pageQuery,
+  phone,
+  requiredText,
+  text,
+} from './common';
+import {
+  acceptShort,
+  gearOffer,
+  gearProduct,
+  hasPrice,
+  MAX_SIZES,
+  NEEDS_PRICE,
+  productFields,
+  sizeFields,
+} from './gearItem';
+import {
+  cartLines,
+  expectedTotal,
+  gearOrder,
+  gearStatus,
+  gearStep,
+  MAX_LINE_QTY,
+  MAX_ORDER_LINES,
+} from './gearOrder';
+import {shopSettings} from './gearShop';
+import {gearCategory} from './gearSizes';
+
+export const sizeDraft = z
+  .object({
+    id: id.optional(),
+    ...sizeFields,
+    /** Left out, it stays as it is, so an open form undoes no sale. */
+    stock: sizeFields.stock.optional(),
+  })
+  .refine(hasPrice, NEEDS_PRICE);
+export type SizeDraft = z.infer<typeof sizeDraft>;
+
+/** A product with all of its sizes. Those left out are archived. */
+export const productDraft = z.object({
+  ...productFields,
+  sizes: z.array(sizeDraft).min(1).max(MAX_SIZES),
+  acceptShort,
+});
+export type ProductDraft = z.infer<typeof productDraft>;
+
+export const serviceRequest = z
+  .object({
+    qty: z.int().min(1).max(MAX_LINE_QTY),
+    /** Defaults to today. */
+    startDate: localDate.optional(),
+    /** The last day away. Without it, until it is put back. */
+    endDate: localDate.nullish(),
+    note: text(500).optional(),
+    acceptShort,
+  })
+  .refine(
+    ({startDate, endDate}) => !startDate || !endDate || startDate <= endDate,
+    {message: 'gearDateRange', path: ['endDate']},
+  );
+export type ServiceRequest = z.infer<typeof serviceRequest>;
+
+export const serviceSpell = z.object({
+  id,
+  qty: z.int(),
+  startDate: z.string(),
+  endDate: z.string().nullable(),
+  note: z.string(),
+});
+export type ServiceSpell = z.infer<typeof serviceSpell>;
+
+export const stockedSize = gearOffer.extend({
+  /** With customers now. */
+  out: z.int(),
+  /** Sold, and counted in `stock` until handed over. */
+  sold: z.int(),
+  service: z.array(serviceSpell),
+});
+export type StockedSize = z.infer<typeof stockedSize>;
+
+export const stockedProduct = gearProduct.extend({sizes: z.array(stockedSize)});
+export type StockedProduct = z.infer<typeof stockedProduct>;
+
+export const stockPage = page(stockedProduct).extend({
+  currency: z.string(),
+  today: z.string(),
+});
+export type StockPage = z.infer<typeof stockPage>;
+
+/** Units that a paid order will lack. Earlier orders are served first. */
+export const shortage = z.object({
+  orderId: id,
+  reference: z.string(),
+  customerName: z.string(),
+  lineId: id,
+  name: z.string(),
+  size: z.string().nullable(),
+  date: z.string(),
+  missing: z.int(),
+});
+export type Shortage = z.infer<typeof shortage>;
+
+export const centreGearOrder = gearOrder.extend({
+  nextSteps: z.array(gearStep),
+  shortages: z.array(shortage),
+});
+export type CentreGearOrder = z.infer<typeof centreGearOrder>;
+
+export const OPEN_GEAR_STATUSES = [
+  'paid',
+  'confirmed',
+  'ready',
+  'dispatched',
+  'returned',
+] as const;
+
+export const gearQueueQuery = pageQuery.extend({
+  /** An open status is listed soonest first; anything else latest first. */
+  status: gearStatus.exclude(['pending_payment']).optional(),
+  /** A reference or a name. */
+  q: text(100).optional(),
+  date: localDate.optional(),
+});
+export type GearQueueQuery = z.infer<typeof gearQueueQuery>;
+
+export const gearQueue = page(centreGearOrder).extend({
+  counts: z.record(z.enum(OPEN_GEAR_STATUSES), z.int()),
+});
+export type GearQueue = z.infer<typeof gearQueue>;
+
+const units = z.int().min(0).max(MAX_LINE_QTY);
+
+export const returnedLine = z.object({
+  lineId: id,
+  /** All that is accounted for so far, so that a repeat changes nothing. */
+  returnedQty: units,
+  /** Of those newly accounted for: units to take out for service. */
+  damaged: units.optional(),
+  /** Of those newly accounted for: units to write off. */
+  lost: units.optional(),
+  damageNote: text(500).optional(),
+});
+export type ReturnedLine = z.infer<typeof returnedLine>;
+
+/** Without `lines`, everything is back and sound. */
+export const returnRequest = z
+  .object({
+    lines: z.array(returnedLine).min(1).max(MAX_ORDER_LINES).optional(),
+  })
+  .nullish();
+
+export const counterOrder = z.object({
+  customerName: requiredText(120),
+  phone: phone.or(z.literal('')).optional(),
+  lines: cartLines,
+  expectedTotal,
+});
+export type CounterOrder = z.infer<typeof counterOrder>;
+
+export const gearDayQuery = z.object({date: localDate.optional()});
+
+export const gearDay = z.object({
+  date: z.string(),
+  today: z.string(),
+  packing: z.array(
+    z.object({
+      gearItemId: id,
+      name: z.string(),
+      size: z.string().nullable(),
+      category: gearCategory,
+      qty: z.int(),
+    }),
+  ),
+  /** By site, then time. */
+  deliveries: z.array(centreGearOrder),
+  pickups: z.array(centreGearOrder),
+  dueBack: z.array(centreGearOrder),
+  overdue: z.array(centreGearOrder),
+  threatened: z.array(shortage),
+  /** A list was cut short; the queue has the rest. */
+  truncated: z.boolean(),
+});
+export type GearDay = z.infer<typeof gearDay>;
+
+export const shopSetup = z.object({
+  settings: shopSettings,
+  /** False while the defaults apply. */
+  saved: z.boolean(),
+  currency: z.string(),
+  /** Every published site of the centre's destination. */
+  sites: z.array(z.object({id, name: z.string()})),
+});
+export type ShopSetup = z.infer<typeof shopSetup>;

@@ -1,0 +1,231 @@
+import {z} from 'zod';
+import {countDays} from '../rules/days';
+import {id, localDate, pageQuery, phone, text, timestamp} from './common';
+import {dateRange, gearMode, MAX_RENTAL_DAYS} from './gearItem';
+import {fulfilment, gearShop, handoverChoice, returnMethod} from './gearShop';
+import {gearCategory} from './gearSizes';
+import {moneyMovement} from './payment';
+
+export const GEAR_STATUSES = [
+  'pending_payment',
+  'paid',
+  'confirmed',
+  'ready',
+  'dispatched',
+  'returned',
+  'completed',
+  'cancelled',
+] as const;
+export const gearStatus = z.enum(GEAR_STATUSES);
+export type GearStatus = z.infer<typeof gearStatus>;
+
+/** What a centre can do to an order. Each is `POST /gear-orders/{id}/<step>`. */
+export const gearStep = z.enum([
+  'confirm',
+  'ready',
+  'dispatch',
+  'return',
+  'complete',
+  'cancel',
+]);
+export type GearStep = z.infer<typeof gearStep>;
+
+export const GEAR_CANCEL_REASONS = [
+  'diver',
+  'operator',
+  'weather',
+  'expired',
+] as const;
+export type GearCancelReason = (typeof GEAR_CANCEL_REASONS)[number];
+
+export const MAX_ORDER_LINES = 60;
+export const MAX_LINE_QTY = 10_000;
+
+export const cartLine = z
+  .object({
+    gearItemId: id,
+    mode: gearMode,
+    qty: z.int().min(1).max(MAX_LINE_QTY),
+    startDate: localDate.nullish(),
+    endDate: localDate.nullish(),
+    /** Which of the booking's divers it is for, from 0. Their size is kept. */
+    seat: z.int().min(0).max(5).nullish(),
+  })
+  .superRefine(({mode, startDate, endDate}, context) => {
+    const report = (field: string, message: string): void =>
+      context.addIssue({code: 'custom', path: [field], message});
+    if (mode === 'buy') {
+      return;
+    }
+    if (!startDate || !endDate) {
+      report(startDate ? 'endDate' : 'startDate', 'required');
+    } else if (
+      endDate < startDate ||
+      countDays(startDate, endDate) > MAX_RENTAL_DAYS
+    ) {
+      report('endDate', 'gearRentalDays');
+    }
+  });
+export type CartLine = z.infer<typeof cartLine>;
+
+export const cartLines = z.array(cartLine).min(1).max(MAX_ORDER_LINES);
+
+/** The total that was shown. Any other is refused with `GEAR_PRICE_CHANGED`. */
+export const expectedTotal = z.int().min(0).nullish();
+
+export const newGearOrder = z
+  .object({
+    fulfilment,
+    deliverySiteId: id.nullish(),
+    lines: cartLines,
+    handover: handoverChoice.nullish(),
+    meetingNote: text(500).nullish(),
+    phone: phone.or(z.literal('')).nullish(),
+    returnMethod: returnMethod.nullish(),
+    bookingId: id.nullish(),
+    /** An unpaid order of the same diver, dropped if this one is held. */
+    replaces: id.nullish(),
+    expectedTotal,
+  })
+  .refine(order => order.fulfilment === 'pickup' || order.deliverySiteId, {
+    message: 'required',
+    path: ['deliverySiteId'],
+  });
+export type NewGearOrder = z.infer<typeof newGearOrder>;
+
+export const gearOrderLine = z.object({
+  id,
+  orderId: id,
+  gearItemId: id,
+  name: z.string(),
+  size: z.string().nullable(),
+  category: gearCategory,
+  mode: gearMode,
+  qty: z.int(),
+  startDate: z.string().nullable(),
+  endDate: z.string().nullable(),
+  /** Per day for a rental. Frozen at the hold. */
+  unitPrice: z.int(),
+  lineTotal: z.int(),
+  seat: z.int().nullable(),
+  forName: z.string().nullable(),
+  /** Refunded with the trip that it was for, while the rest of the order stands. */
+  cancelled: z.boolean(),
+  returnedQty: z.int(),
+  /** Units that have left the shop and must come back. */
+  outQty: z.int(),
+  damageNote: z.string(),
+});
+export type GearOrderLine = z.infer<typeof gearOrderLine>;
+
+export const extensionRequest = z.object({
+  endDate: localDate,
+  /** Without it, every rental that ends earlier. */
+  lineIds: z.array(id).min(1).max(MAX_ORDER_LINES).optional(),
+});
+export type ExtensionRequest = z.infer<typeof extensionRequest>;
+
+const extendedLine = z.object({lineId: id, days: z.int(), amount: z.int()});
+export type ExtendedLine = z.infer<typeof extendedLine>;
+
+export const extensionQuote = z.object({
+  endDate: z.string(),
+  total: z.int(),
+  currency: z.string(),
+  possible: z.boolean(),
+  /** The last day that stock allows for all of these lines, if any. */
+  latestEndDate: z.string().nullable(),
+  lines: z.array(extendedLine.extend({available: z.int()})),
+});
+export type ExtensionQuote = z.infer<typeof extensionQuote>;
+
+/** Held extra days. Pay for them with `gearExtensionId`. */
+export const gearExtension = z.object({
+  id,
+  orderId: id,
+  endDate: z.string(),
+  total: z.int(),
+  currency: z.string(),
+  lines: z.array(extendedLine),
+  holdExpiresAt: timestamp,
+  holdSecondsLeft: z.int(),
+});
+export type GearExtension = z.infer<typeof gearExtension>;
+
+/** Shifts every rental by the same number of days, at the price paid. */
+export const moveRequest = z.object({
+  startDate: localDate,
+  /** Without it, the time nearest to the old one, or the trip's own. */
+  time: handoverChoice.shape.time.optional(),
+});
+export type MoveRequest = z.infer<typeof moveRequest>;
+
+export const gearCancelRequest = z
+  .object({note: text(500).optional()})
+  .nullish();
+
+export const gearOrder = z.object({
+  id,
+  reference: z.string(),
+  userId: id.nullable(),
+  operatorId: id,
+  status: gearStatus,
+  cancelReason: z.enum(GEAR_CANCEL_REASONS).nullable(),
+  cancelNote: z.string(),
+  createdAt: timestamp,
+  holdExpiresAt: timestamp.nullable(),
+  holdSecondsLeft: z.int().nullable(),
+  lines: z.array(gearOrderLine),
+  deliveryFee: z.int(),
+  /** Lines and fee, with paid extensions. */
+  total: z.int(),
+  currency: z.string(),
+  paymentRef: z.string().nullable(),
+  refunded: z.int(),
+  movements: z.array(moneyMovement),
+  shop: gearShop,
+  fulfilment,
+  deliverySiteId: id.nullable(),
+  deliverySiteName: z.string().nullable(),
+  /** The handover's day, or else the first rental day, or else the day ordered. */
+  day: z.string(),
+  /** `to` ends a delivery window, and is null for a pickup. */
+  handover: z
+    .object({date: z.string(), from: z.string(), to: z.string().nullable()})
+    .nullable(),
+  meetingNote: z.string(),
+  customerName: z.string(),
+  phone: z.string(),
+  counter: z.boolean(),
+  returnMethod: returnMethod.nullable(),
+  /** The next day that something is due, by the shop's closing time if it opens. */
+  dueBack: z
+    .object({
+      date: z.string(),
+      time: z.string().nullable(),
+      overdue: z.boolean(),
+    })
+    .nullable(),
+  /** Steps taken have a time; those to come have none. */
+  timeline: z.array(z.object({status: gearStatus, at: timestamp.nullable()})),
+  /** The end of the diver's free cancellation; null if it lasts until dispatch. */
+  cancelBefore: timestamp.nullable(),
+  canCancel: z.boolean(),
+  canMove: z.boolean(),
+  canExtend: z.boolean(),
+  /** Whether it belongs under "Upcoming". */
+  upcoming: z.boolean(),
+  bookingId: id.nullable(),
+  /** What became of its booking, while the diver should decide about the gear. */
+  tripChange: z.enum(['cancelled', 'moved']).nullable(),
+  /** For a moved trip: the dates to offer. */
+  moveTo: dateRange.nullable(),
+});
+export type GearOrder = z.infer<typeof gearOrder>;
+
+export const gearOrderQuery = pageQuery.extend({
+  /** Upcoming is soonest first; otherwise latest first. */
+  when: z.enum(['upcoming', 'past']).optional(),
+  booking: id.optional(),
+});
+export type GearOrderQuery = z.infer<typeof gearOrderQuery>;

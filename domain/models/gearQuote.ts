@@ -1,0 +1,132 @@
+import {z} from 'zod';
+import {id, timestamp} from './common';
+import {dateRange, gearMode, gearProduct} from './gearItem';
+import {cartLines} from './gearOrder';
+import {
+  fulfilment,
+  gearShopDetail,
+  handoverChoice,
+  handoverDay,
+} from './gearShop';
+import {gearCategory, gearSizes} from './gearSizes';
+
+export const quoteRequest = z.object({
+  lines: cartLines,
+  fulfilment: fulfilment.nullish(),
+  deliverySiteId: id.nullish(),
+  handover: handoverChoice.nullish(),
+  bookingId: id.nullish(),
+  /** The diver's own unpaid order, whose units count as free. */
+  replaces: id.nullish(),
+});
+export type QuoteRequest = z.infer<typeof quoteRequest>;
+
+export const lineProblem = z.enum(['withdrawn', 'past', 'stock']);
+export type LineProblem = z.infer<typeof lineProblem>;
+
+export const quotedLine = z.object({
+  gearItemId: id,
+  productId: id,
+  name: z.string(),
+  size: z.string().nullable(),
+  category: gearCategory,
+  photoId: id.nullable(),
+  mode: gearMode,
+  qty: z.int(),
+  startDate: z.string().nullable(),
+  endDate: z.string().nullable(),
+  /** Null once it is no longer offered in this mode. */
+  unitPrice: z.int().nullable(),
+  lineTotal: z.int(),
+  /** Free for this line, after the lines above it. */
+  available: z.int(),
+  problem: lineProblem.nullable(),
+  /** For a line that is short: later dates and other sizes with enough. */
+  nextFree: dateRange.nullable(),
+  otherSizes: z.array(
+    z.object({
+      gearItemId: id,
+      size: z.string().nullable(),
+      unitPrice: z.int(),
+      available: z.int(),
+    }),
+  ),
+});
+export type QuotedLine = z.infer<typeof quotedLine>;
+
+export const gearQuote = z.object({
+  shop: gearShopDetail,
+  /** In the order asked. */
+  lines: z.array(quotedLine),
+  deliveryFee: z.int(),
+  total: z.int(),
+  currency: z.string(),
+  /** The first rental day alone, or two weeks of days for purchases. */
+  handoverDays: z.array(handoverDay),
+  /** Why the chosen site or time would be refused. */
+  handoverProblem: z.enum(['site', 'time', 'notice']).nullable(),
+  /** The last rental day, with the shop's closing time if it opens then. */
+  dueBack: z.object({date: z.string(), time: z.string().nullable()}).nullable(),
+  cancelBefore: timestamp.nullable(),
+  /** False when free cancellation will already have ended. */
+  cancellable: z.boolean(),
+  /** No line and no choice has a problem. */
+  ok: z.boolean(),
+});
+export type GearQuote = z.infer<typeof gearQuote>;
+
+export const kitRequest = z.object({
+  bookingId: id,
+  /** Sizes to use instead of the saved ones, by seat. */
+  sizes: z.array(gearSizes).max(6).optional(),
+  replaces: id.nullish(),
+});
+export type KitRequest = z.infer<typeof kitRequest>;
+
+export const kitPick = z.object({
+  category: gearCategory,
+  gearItemId: id.nullable(),
+  /** Why nothing is proposed. A size is never guessed. */
+  gap: z.enum(['size_unknown', 'size_not_stocked', 'none_free']).nullable(),
+});
+export type KitPick = z.infer<typeof kitPick>;
+
+export const kitProposal = dateRange.extend({
+  bookingId: id,
+  shop: gearShopDetail,
+  /** Left out, because the package includes them. */
+  included: z.array(gearCategory),
+  people: z.array(
+    z.object({
+      seat: z.int(),
+      name: z.string(),
+      sizes: gearSizes,
+      /** Left out, because an order for this booking already has them. */
+      ordered: z.array(gearCategory),
+      picks: z.array(kitPick),
+    }),
+  ),
+  /** What the centre rents, with availability on the trip's dates. */
+  products: z.array(gearProduct),
+  /** The proposal as a body for `POST /gear-orders`; it may have no lines. */
+  order: z.object({
+    bookingId: id,
+    fulfilment,
+    deliverySiteId: id.nullable(),
+    handover: z.object({date: z.string(), time: z.string()}).nullable(),
+    lines: z.array(
+      dateRange.extend({
+        gearItemId: id,
+        mode: z.literal('rent'),
+        qty: z.int(),
+        seat: z.int(),
+      }),
+    ),
+  }),
+  handoverDays: z.array(handoverDay),
+  /** The centre's notice period leaves no handover before the trip. */
+  tooLate: z.boolean(),
+  deliveryFee: z.int(),
+  total: z.int(),
+});
+export type KitProposal = z.infer<typeof kitProposal>;

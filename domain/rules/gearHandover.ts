@@ -1,0 +1,161 @@
+import type {
+  Fulfilment,
+  HandoverChoice,
+  HandoverDay,
+  OpeningSpan,
+  ShopSettings,
+  TimeWindow,
+} from '../models/gearShop';
+import {addDays, clockOf, dayOf, weekdayOf} from './days';
+
+const PICKUP_STEP_MIN = 30;
+const TRIP_WINDOW_MIN = 30;
+const PURCHASE_DAYS = 14;
+
+/** What decides when an order can be handed over. Times are the centre's. */
+export interface HandoverTerms {
+  settings: ShopSettings;
+  /** Now plus the notice period, as a local timestamp. */
+  earliest: string;
+  /** Rented gear is handed over on its first day. */
+  firstRentalDay: string | null;
+  /** The start of the diver's trip, if the gear is delivered to its site. */
+  tripStartAt: string | null;
+}
+
+function minutesOf(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+function timeOf(minutes: number): string {
+  const pad = (value: number): string => String(value).padStart(2, '0');
+  return `${pad(Math.floor(minutes / 60))}:${pad(minutes % 60)}`;
+}
+
+/** Null if the centre does not deliver to this site of its destination. */
+export function deliveryFeeTo(
+  {deliversTo, deliveryFee, sites}: ShopSettings,
+  siteId: string,
+): number | null {
+  const listed = sites.find(site => site.siteId === siteId);
+  return deliversTo === 'all' || (deliversTo === 'listed' && listed)
+    ? (listed?.fee ?? deliveryFee)
+    : null;
+}
+
+function hoursOn(hours: OpeningSpan[], date: string): OpeningSpan[] {
+  const weekday = weekdayOf(date);
+  return hours.filter(span => span.weekday === weekday);
+}
+
+export function closingTime(hours: OpeningSpan[], date: string): string | null {
+  const ends = hoursOn(hours, date).map(span => span.to);
+  return ends.sort().pop() ?? null;
+}
+
+/** The centre runs the trip, so it can always meet it, open or not. */
+function windowsOn(terms: HandoverTerms, date: string): TimeWindow[] {
+  const {settings, tripStartAt} = terms;
+  const usual =
+    hoursOn(settings.openingHours, date).length > 0
+      ? settings.deliveryWindows
+      : [];
+  if (!tripStartAt || dayOf(tripStartAt) !== date) {
+    return usual;
+  }
+  const to = clockOf(tripStartAt);
+  const from = timeOf(Math.max(0, minutesOf(to) - TRIP_WINDOW_MIN));
+  return [{from, to}, ...usual.filter(window => window.from !== from)];
+}
+
+function respectsNotice(earliest: string, date: string, time: string): boolean {
+  return `${date}T${time}` >= earliest.slice(0, 16);
+}
+
+function handoverDay(terms: HandoverTerms, date: string): HandoverDay {
+  const times = new Set<string>();
+  for (const {from, to} of hoursOn(terms.settings.openingHours, date)) {
+    for (let at = minutesOf(from); at < minutesOf(to); at += PICKUP_STEP_MIN) {
+      times.add(timeOf(at));
+    }
+  }
+  const isInTime = (time: string): boolean =>
+    respectsNotice(terms.earliest, date, time);
+  return {
+    date,
+    pickupTimes: [...times].filter(isInTime).sort(),
+    deliveryWindows: windowsOn(terms, date)
+      .filter(window => isInTime(window.from))
+      .sort((a, b) => minutesOf(a.from) - minutesOf(b.from)),
+  };
+}
+
+export function handoverDays(terms: HandoverTerms): HandoverDay[] {
+  if (terms.firstRentalDay) {
+    return [handoverDay(terms, terms.firstRentalDay)];
+  }
+  return Array.from({length: PURCHASE_DAYS}, (_, index) =>
+    handoverDay(terms, addDays(dayOf(terms.earliest), index)),
+  ).filter(day => day.pickupTimes.length + day.deliveryWindows.length > 0);
+}
+
+export type CheckedHandover =
+  {problem: 'time' | 'notice'} | {problem: null; windowEnd: string | null};
+
+/** With no time chosen, only a first day wholly inside the notice is refused. */
+export function checkHandover(
+  terms: HandoverTerms,
+  fulfilment: Fulfilment,
+  choice: HandoverChoice | null | undefined,
+): CheckedHandover {
+  const {settings, earliest, firstRentalDay} = terms;
+  if (!choice) {
+    return firstRentalDay && firstRentalDay < dayOf(earliest)
+      ? {problem: 'notice'}
+      : {problem: null, windowEnd: null};
+  }
+  const {date, time} = choice;
+  const span =
+    fulfilment === 'pickup'
+      ? hoursOn(settings.openingHours, date).find(
+          ({from, to}) => from <= time && time < to,
+        )
+      : windowsOn(terms, date).find(({from}) => from === time);
+  if (!span || (firstRentalDay && date !== firstRentalDay)) {
+    return {problem: 'time'};
+  }
+  return respectsNotice(earliest, date, time)
+    ? {problem: null, windowEnd: fulfilment === 'pickup' ? null : span.to}
+    : {problem: 'notice'};
+}
+
+export function timesFor(day: HandoverDay, fulfilment: Fulfilment): string[] {
+  return fulfilment === 'pickup'
+    ? day.pickupTimes
+    : day.deliveryWindows.map(window => window.from);
+}
+
+/** The last time that still leaves half an hour before the trip. */
+export function timeBeforeTrip(
+  times: string[],
+  tripStartAt: string,
+): string | undefined {
+  const latest = Math.max(0, minutesOf(clockOf(tripStartAt)) - TRIP_WINDOW_MIN);
+  return times.filter(time => minutesOf(time) <= latest).pop();
+}
+
+export function nearestTime(times: string[], to: string): string | undefined {
+  const distance = (time: string): number =>
+    Math.abs(minutesOf(time) - minutesOf(to));
+  return [...times].sort((a, b) => distance(a) - distance(b))[0];
+}
+
+/** When the 48-hour rule counts from; null for purchases with no time. */
+export function orderStart(
+  handover: HandoverChoice | null | undefined,
+  firstRentalDay: string | null,
+): HandoverChoice | null {
+  return (
+    handover ?? (firstRentalDay ? {date: firstRentalDay, time: '00:00'} : null)
+  );
+}

@@ -1,0 +1,46 @@
+import {foldText} from './text';
+
+const LETTER_SIZES =
+  'xxxs xxs xs s st sm ms m mt ml ls l lt xls xl xlt xxl xxxl xxxxl'.split(' ');
+
+const SPELLED_OUT: Record<string, string> = {
+  extra: 'x',
+  small: 's',
+  medium: 'm',
+  large: 'l',
+  tall: 't',
+};
+
+/** One spelling for "2XL" and "xx-large", or for "M" and "Medium". */
+export function sizeKey(size: string | null | undefined): string {
+  return foldText(size ?? '')
+    .replace(/extra|small|medium|large|tall/g, word => SPELLED_OUT[word] ?? '')
+    .replace(/^([2-5]) ?x(?= ?[sl]$)/, (_, count) => 'x'.repeat(Number(count)))
+    .replace(/ (?=\D)|(\D) /g, '$1');
+}
+
+/** A fin of "42–43" fits a foot of 42, 42.5 or 43. */
+export function sizeFits(label: string, wanted: string): boolean {
+  const range = /^(\d+)\s*[-–/]\s*(\d+)$/.exec(label);
+  const number = Number(wanted.replace(',', '.'));
+  return (
+    sizeKey(label) === sizeKey(wanted) ||
+    (range !== null && Number(range[1]) <= number && number <= Number(range[2]))
+  );
+}
+
+function rankOf(size: string | null): number {
+  const key = sizeKey(size);
+  const letter = LETTER_SIZES.indexOf(key);
+  const number = parseFloat(key);
+  return letter >= 0
+    ? letter - LETTER_SIZES.length
+    : Number.isNaN(number)
+      ? Number.MAX_SAFE_INTEGER
+      : number;
+}
+
+/** Letters from small to large, then numbers, then any other label. */
+export function compareSizes(a: string | null, b: string | null): number {
+  return rankOf(a) - rankOf(b) || (a ?? '').localeCompare(b ?? '');
+}

@@ -1,0 +1,63 @@
+import type {GearStatus, GearStep} from '../models/gearOrder';
+import {isBeforeCancellationDeadline} from './cancellation';
+
+export const STATUS_AFTER = {
+  confirm: 'confirmed',
+  ready: 'ready',
+  dispatch: 'dispatched',
+  return: 'returned',
+  complete: 'completed',
+  cancel: 'cancelled',
+} as const satisfies Record<GearStep, GearStatus>;
+
+const STEPS_FROM: Record<GearStatus, GearStep[]> = {
+  pending_payment: ['cancel'],
+  paid: ['confirm', 'cancel'],
+  confirmed: ['ready', 'cancel'],
+  ready: ['dispatch', 'cancel'],
+  dispatched: ['return', 'complete', 'cancel'],
+  returned: ['complete'],
+  completed: [],
+  // What had left the shop still has to come back.
+  cancelled: ['return'],
+};
+
+/** Paid for, and not yet out of the shop. */
+export const IN_SHOP_STATUSES = ['paid', 'confirmed', 'ready'] as const;
+
+export function isInShop(status: GearStatus): boolean {
+  return IN_SHOP_STATUSES.some(inShop => inShop === status);
+}
+
+/** The centre's valid next steps. With nothing to return, that step is skipped. */
+export function nextGearSteps(order: {
+  status: GearStatus;
+  lines: {outQty: number}[];
+}): GearStep[] {
+  const skipped = order.lines.some(line => line.outQty > 0)
+    ? 'complete'
+    : 'return';
+  return STEPS_FROM[order.status].filter(step => step !== skipped);
+}
+
+/** `start` is null for purchases with no handover time. */
+export function diverCanCancel(
+  status: GearStatus,
+  start: Date | null,
+  now: Date,
+): boolean {
+  return (
+    status === 'pending_payment' ||
+    (isInShop(status) &&
+      (start === null || isBeforeCancellationDeadline(start, now)))
+  );
+}
+
+/** The statuses that the order page lists, from paid onwards. */
+export function timelineOf(hasRental: boolean): GearStatus[] {
+  return [
+    ...IN_SHOP_STATUSES,
+    'dispatched',
+    hasRental ? 'returned' : 'completed',
+  ];
+}

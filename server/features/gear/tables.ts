@@ -1,0 +1,240 @@
+import {GEAR_MODES} from '@dive/domain/models/gearItem';
+import {
+  type ExtendedLine,
+  GEAR_CANCEL_REASONS,
+  GEAR_STATUSES,
+} from '@dive/domain/models/gearOrder';
+import {
+  FULFILMENTS,
+  RETURN_METHODS,
+  type ShopSettings,
+} from '@dive/domain/models/gearShop';
+import {GEAR_CATEGORIES} from '@dive/domain/models/gearSizes';
+import {sql} from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {instant, money, sequence} from '../../database/columns';
+import {users} from '../accounts/tables';
+import {operators} from '../centres/tables';
+import {sites} from '../guide/tables';
+import {photos} from '../photos/tables';
+
+/** A centre with no row has the default settings. */
+export const gearShops = pgTable('gear_shops', {
+  operatorId: uuid()
+    .primaryKey()
+    .references(() => operators.id),
+  settings: jsonb().$type<ShopSettings>().notNull(),
+});
+
+/** What the sizes of one piece of gear share. */
+export const gearProducts = pgTable(
+  'gear_products',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    operatorId: uuid()
+      .notNull()
+      .references(() => operators.id),
+    name: text().notNull(),
+    category: text({enum: GEAR_CATEGORIES}).notNull(),
+    description: text().notNull().default(''),
+    photoId: uuid().references(() => photos.id),
+    /** Category and folded name: the catalogue's order, and what groups sizes. */
+    sortKey: text().notNull(),
+    searchText: text().notNull(),
+  },
+  table => [
+    uniqueIndex('gear_products_name').on(table.operatorId, table.sortKey),
+    index().on(table.sortKey, table.id),
+    index().on(table.category, table.sortKey, table.id),
+    index().on(table.photoId),
+    index('gear_products_search').using(
+      'gin',
+      table.searchText.op('gin_trgm_ops'),
+    ),
+  ],
+);
+
+export const gearItems = pgTable(
+  'gear_items',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    productId: uuid()
+      .notNull()
+      .references(() => gearProducts.id),
+    size: text(),
+    rentPerDay: money(),
+    salePrice: money(),
+    /** Units that the centre owns. A sale lowers it on leaving the shop. */
+    stock: integer().notNull(),
+    active: boolean().notNull().default(true),
+  },
+  table => [
+    index().on(table.productId, table.id),
+    check('gear_items_stock', sql`${table.stock} >= 0`),
+  ],
+);
+
+export const gearOrders = pgTable(
+  'gear_orders',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    position: sequence(),
+    reference: text().notNull(),
+    userId: uuid().references(() => users.id, {onDelete: 'set null'}),
+    operatorId: uuid()
+      .notNull()
+      .references(() => operators.id),
+    bookingId: uuid(),
+    /** Set when its booking ends, until the diver has decided about the gear. */
+    tripChange: text({enum: ['cancelled', 'moved']}),
+    status: text({enum: GEAR_STATUSES}).notNull(),
+    cancelReason: text({enum: GEAR_CANCEL_REASONS}),
+    cancelNote: text().notNull().default(''),
+    fulfilment: text({enum: FULFILMENTS}).notNull(),
+    deliverySiteId: uuid().references(() => sites.id),
+    /** The handover's day, or else the first rental day, or else the day ordered. */
+    day: date().notNull(),
+    handoverFrom: text(),
+    handoverTo: text(),
+    returnMethod: text({enum: RETURN_METHODS}),
+    meetingNote: text().notNull().default(''),
+    customerName: text().notNull(),
+    phone: text().notNull().default(''),
+    /** The reference and the folded name. */
+    searchText: text().notNull(),
+    counter: boolean().notNull().default(false),
+    deliveryFee: money().notNull(),
+    total: money().notNull(),
+    currency: text().notNull(),
+    paymentRef: uuid(),
+    /** Set only while it awaits payment. */
+    holdExpiresAt: instant(),
+    graceGiven: boolean().notNull().default(false),
+    createdAt: instant().notNull(),
+    paidAt: instant(),
+    confirmedAt: instant(),
+    readyAt: instant(),
+    dispatchedAt: instant(),
+    returnedAt: instant(),
+    completedAt: instant(),
+    cancelledAt: instant(),
+  },
+  table => [
+    index().on(table.userId, table.day, table.position),
+    index().on(table.operatorId, table.status, table.day, table.position),
+    index().on(table.operatorId, table.day, table.position),
+    index('gear_orders_booking')
+      .on(table.bookingId)
+      .where(sql`${table.bookingId} is not null`),
+    index('gear_orders_site')
+      .on(table.deliverySiteId)
+      .where(sql`${table.deliverySiteId} is not null`),
+    index('gear_orders_held')
+      .on(table.userId, table.holdExpiresAt)
+      .where(sql`${table.holdExpiresAt} is not null`),
+  ],
+);
+
+export const gearOrderLines = pgTable(
+  'gear_order_lines',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    orderId: uuid()
+      .notNull()
+      .references(() => gearOrders.id),
+    position: integer().notNull(),
+    gearItemId: uuid()
+      .notNull()
+      .references(() => gearItems.id),
+    name: text().notNull(),
+    size: text(),
+    category: text({enum: GEAR_CATEGORIES}).notNull(),
+    mode: text({enum: GEAR_MODES}).notNull(),
+    qty: integer().notNull(),
+    startDate: date(),
+    endDate: date(),
+    unitPrice: money().notNull(),
+    lineTotal: money().notNull(),
+    seat: integer(),
+    forName: text(),
+    cancelled: boolean().notNull().default(false),
+    /** Whether it has left the shop. */
+    dispatched: boolean().notNull().default(false),
+    returnedQty: integer().notNull().default(0),
+    damageNote: text().notNull().default(''),
+  },
+  table => [
+    index().on(table.orderId),
+    check(
+      'gear_order_lines_qty',
+      sql`${table.qty} > 0 and ${table.returnedQty} between 0 and ${table.qty}`,
+    ),
+  ],
+);
+
+export const gearExtensions = pgTable(
+  'gear_extensions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    orderId: uuid()
+      .notNull()
+      .references(() => gearOrders.id),
+    status: text({enum: ['pending_payment', 'paid', 'dropped']}).notNull(),
+    endDate: date().notNull(),
+    lines: jsonb().$type<ExtendedLine[]>().notNull(),
+    total: money().notNull(),
+    holdExpiresAt: instant().notNull(),
+    graceGiven: boolean().notNull().default(false),
+  },
+  table => [index().on(table.orderId)],
+);
+
+/**
+ * Units that are spoken for. Availability reads nothing else, and a row goes
+ * when its units are free again, so the table holds no history.
+ */
+export const gearClaims = pgTable(
+  'gear_claims',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    itemId: uuid()
+      .notNull()
+      .references(() => gearItems.id),
+    /** The order or the unpaid extension; null for service and rest. */
+    holderId: uuid(),
+    lineId: uuid(),
+    kind: text({enum: ['rent', 'buy', 'service', 'rest']}).notNull(),
+    qty: integer().notNull(),
+    startDate: date().notNull(),
+    endDate: date(),
+    out: boolean().notNull().default(false),
+    /** Null once it is paid for. */
+    heldUntil: instant(),
+    note: text().notNull().default(''),
+    /** After this day and its turnaround, the claim cannot matter. */
+    horizon: date()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`case when "out" or end_date is null then 'infinity'::date else end_date end`,
+      ),
+  },
+  table => [
+    index().on(table.itemId, table.horizon),
+    index().on(table.holderId),
+    index('gear_claims_held')
+      .on(table.itemId, table.heldUntil)
+      .where(sql`${table.heldUntil} is not null`),
+    check('gear_claims_qty', sql`${table.qty} > 0`),
+  ],
+);
