@@ -1,1 +1,22 @@
-export const bookingMessages = [] as const;
+/** What a centre tells everyone on a session. It sees who has not read these. */
+export const newsMessages = [
+  /** With `note`. */
+  'session_notice',
+  /** With `site` and `note`. */
+  'site_swapped',
+  /** These two with `note` and `nextDates`, up to three timestamps. */
+  'weather_cancelled',
+  'session_cancelled',
+] as const;
+
+/** All have the facts `title` and `startAt`. */
+export const bookingMessages = [
+  'booking_confirmed',
+  /** By the centre, with `note`. */
+  'booking_cancelled',
+  /** With `count` and `sessionId`. Its subject is the package. */
+  'seats_freed',
+  /** The session that was waited for is off. Its subject is the package. */
+  'waitlist_closed',
+  ...newsMessages,
+] as const;

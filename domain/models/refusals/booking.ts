@@ -1,1 +1,29 @@
-export const bookingRefusals = {} as const;
+export const bookingRefusals = {
+  /** With `seatsLeft`. */
+  SEATS: 409,
+  /** With `warnings`, and `alternatives` (package cards) after `CERT_LEVEL`. */
+  CONFIRM: 409,
+  SESSION_STARTED: 409,
+  SESSION_CANCELLED: 409,
+  /** The package's cut-off has passed. */
+  BOOKING_CLOSED: 409,
+  NOT_ON_SALE: 409,
+  /** With `limit`. */
+  TOO_MANY_HOLDS: 409,
+  /** 48 hours or less are left, so only the centre can cancel. */
+  CANCELLATION_CLOSED: 409,
+  /** The only diver cannot be dropped: cancel the booking. */
+  LAST_DIVER: 409,
+  /** There is no need to wait. With `seatsLeft`. */
+  SEATS_FREE: 409,
+  /** With `limit`. */
+  TOO_MANY_WAITLISTS: 409,
+  /** With `limit`. */
+  TOO_MANY_COMPANIONS: 409,
+  /** With `limit`. */
+  TOO_MANY_NOTICES: 409,
+  /** Its time cannot change, nor can it be removed, while divers are on it. */
+  SESSION_BOOKED: 409,
+  /** With `seatsTaken`, below which the capacity cannot drop. */
+  CAPACITY: 409,
+} as const;

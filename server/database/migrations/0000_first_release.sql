@@ -29,6 +29,67 @@ CREATE TABLE "wrong_guesses" (
 	"until" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reference" text NOT NULL,
+	"user_id" uuid,
+	"session_id" uuid NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"start_at" timestamp with time zone NOT NULL,
+	"end_at" timestamp with time zone NOT NULL,
+	"status" text NOT NULL,
+	"divers" integer NOT NULL,
+	"seats" jsonb NOT NULL,
+	"booker_dives" boolean DEFAULT true NOT NULL,
+	"flight_at" timestamp with time zone,
+	"price_per_diver" bigint NOT NULL,
+	"total" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"terms" text DEFAULT '' NOT NULL,
+	"payment_ref" uuid,
+	"walk_in" boolean DEFAULT false NOT NULL,
+	"walk_in_phone" text,
+	"search_text" text DEFAULT '' NOT NULL,
+	"hold_expires_at" timestamp with time zone,
+	"hold_extended" boolean DEFAULT false NOT NULL,
+	"hold_slot" integer,
+	"idempotency_key" text,
+	"request_digest" text,
+	"created_at" timestamp with time zone NOT NULL,
+	"paid_at" timestamp with time zone,
+	"confirmed_at" timestamp with time zone,
+	"drops" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"cancelled_at" timestamp with time zone,
+	"cancel_reason" text,
+	"cancel_note" text DEFAULT '' NOT NULL,
+	"moved_from_id" uuid,
+	"moved_to_id" uuid,
+	CONSTRAINT "bookings_total" CHECK ("bookings"."divers" > 0 and "bookings"."total" = "bookings"."price_per_diver" * "bookings"."divers")
+);
+--> statement-breakpoint
+CREATE TABLE "companions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"cert_level" text NOT NULL,
+	"birth_date" date,
+	"gear_sizes" jsonb DEFAULT '{}'::jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "diver_details" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"birth_date" date,
+	"phone" text,
+	"gear_sizes" jsonb DEFAULT '{}'::jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "waitlist" (
+	"session_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"divers" integer NOT NULL,
+	CONSTRAINT "waitlist_session_id_user_id_pk" PRIMARY KEY("session_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "applications" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"operator_id" uuid NOT NULL,
@@ -340,6 +401,52 @@ CREATE TABLE "messages" (
 	"read_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "packages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"destination_id" uuid NOT NULL,
+	"site_id" uuid,
+	"other_site_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"photo_id" uuid,
+	"type" text NOT NULL,
+	"title" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"price_per_diver" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"required_cert_level" text DEFAULT 'none' NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"included" text DEFAULT '' NOT NULL,
+	"included_gear" text[] DEFAULT '{}' NOT NULL,
+	"dives" integer,
+	"planned_depth_m" double precision,
+	"min_age" integer,
+	"meeting_point" text DEFAULT '' NOT NULL,
+	"meet_before_min" integer DEFAULT 0 NOT NULL,
+	"cutoff_min" integer DEFAULT 0 NOT NULL,
+	"search_text" text DEFAULT '' NOT NULL,
+	CONSTRAINT "packages_price" CHECK ("packages"."price_per_diver" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"package_id" uuid NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"schedule_id" uuid,
+	"swapped_site_id" uuid,
+	"day" date NOT NULL,
+	"start_at" timestamp with time zone NOT NULL,
+	"end_at" timestamp with time zone NOT NULL,
+	"meetings" jsonb,
+	"capacity" integer NOT NULL,
+	"seats_taken" integer DEFAULT 0 NOT NULL,
+	"cancelled_at" timestamp with time zone,
+	"removed" boolean DEFAULT false NOT NULL,
+	"news" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "sessions_seats" CHECK ("sessions"."seats_taken" between 0 and "sessions"."capacity"),
+	CONSTRAINT "sessions_span" CHECK ("sessions"."start_at" < "sessions"."end_at")
+);
+--> statement-breakpoint
 CREATE TABLE "allocations" (
 	"target_id" uuid PRIMARY KEY NOT NULL,
 	"target_kind" text NOT NULL,
@@ -406,6 +513,12 @@ CREATE TABLE "photos" (
 --> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "companions" ADD CONSTRAINT "companions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "diver_details" ADD CONSTRAINT "diver_details_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "waitlist" ADD CONSTRAINT "waitlist_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "waitlist" ADD CONSTRAINT "waitlist_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -437,6 +550,12 @@ ALTER TABLE "sites" ADD CONSTRAINT "sites_photo_id_photos_id_fk" FOREIGN KEY ("p
 ALTER TABLE "sites" ADD CONSTRAINT "sites_destination_id_destinations_id_fk" FOREIGN KEY ("destination_id") REFERENCES "public"."destinations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "packages" ADD CONSTRAINT "packages_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "packages" ADD CONSTRAINT "packages_destination_id_destinations_id_fk" FOREIGN KEY ("destination_id") REFERENCES "public"."destinations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "packages" ADD CONSTRAINT "packages_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "packages" ADD CONSTRAINT "packages_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_package_id_packages_id_fk" FOREIGN KEY ("package_id") REFERENCES "public"."packages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_swapped_site_id_sites_id_fk" FOREIGN KEY ("swapped_site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "allocations" ADD CONSTRAINT "allocations_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger" ADD CONSTRAINT "ledger_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -446,6 +565,14 @@ CREATE INDEX "tokens_user_id_index" ON "tokens" USING btree ("user_id");--> stat
 CREATE INDEX "users_operator_id_index" ON "users" USING btree ("operator_id");--> statement-breakpoint
 CREATE INDEX "users_editors" ON "users" USING btree ("id") WHERE "users"."role" = 'editor';--> statement-breakpoint
 CREATE INDEX "users_leaving" ON "users" USING btree ("deletion_requested_at","id") WHERE "users"."deletion_requested_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "bookings_key" ON "bookings" USING btree ("user_id","idempotency_key") WHERE "bookings"."idempotency_key" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "bookings_hold_slot" ON "bookings" USING btree ("user_id","hold_slot") WHERE status = 'pending_payment';--> statement-breakpoint
+CREATE INDEX "bookings_holds" ON "bookings" USING btree ("session_id","hold_expires_at") WHERE status = 'pending_payment';--> statement-breakpoint
+CREATE INDEX "bookings_session_id_index" ON "bookings" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "bookings_user_id_end_at_start_at_index" ON "bookings" USING btree ("user_id","end_at","start_at");--> statement-breakpoint
+CREATE INDEX "bookings_operator_id_status_start_at_id_index" ON "bookings" USING btree ("operator_id","status","start_at","id");--> statement-breakpoint
+CREATE INDEX "companions_user_id_index" ON "companions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "waitlist_user_id_index" ON "waitlist" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "invitations_operator_id_index" ON "invitations" USING btree ("operator_id");--> statement-breakpoint
 CREATE INDEX "operators_destination_id_name_id_index" ON "operators" USING btree ("destination_id","name","id");--> statement-breakpoint
 CREATE INDEX "operators_status_name_id_index" ON "operators" USING btree ("status","name","id");--> statement-breakpoint
@@ -483,6 +610,17 @@ CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btr
 CREATE INDEX "messages_user_id_position_index" ON "messages" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "messages_unread" ON "messages" USING btree ("user_id") WHERE "messages"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "messages_subject_id_index" ON "messages" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "packages_operator_id_title_id_index" ON "packages" USING btree ("operator_id","title","id");--> statement-breakpoint
+CREATE INDEX "packages_destination_id_index" ON "packages" USING btree ("destination_id");--> statement-breakpoint
+CREATE INDEX "packages_site_id_index" ON "packages" USING btree ("site_id");--> statement-breakpoint
+CREATE INDEX "packages_photo_id_index" ON "packages" USING btree ("photo_id");--> statement-breakpoint
+CREATE INDEX "packages_currency_price_per_diver_id_index" ON "packages" USING btree ("currency","price_per_diver","id");--> statement-breakpoint
+CREATE INDEX "packages_other_site_ids_index" ON "packages" USING gin ("other_site_ids");--> statement-breakpoint
+CREATE INDEX "packages_search_text_index" ON "packages" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "sessions_package_id_start_at_id_index" ON "sessions" USING btree ("package_id","start_at","id");--> statement-breakpoint
+CREATE INDEX "sessions_in_time_order" ON "sessions" USING btree ("start_at","package_id","day") WHERE "sessions"."cancelled_at" is null;--> statement-breakpoint
+CREATE INDEX "sessions_operator_id_day_start_at_id_index" ON "sessions" USING btree ("operator_id","day","start_at","id");--> statement-breakpoint
+CREATE INDEX "sessions_swapped_site_id_index" ON "sessions" USING btree ("swapped_site_id") WHERE "sessions"."swapped_site_id" is not null;--> statement-breakpoint
 CREATE INDEX "allocations_payment_id_index" ON "allocations" USING btree ("payment_id");--> statement-breakpoint
 CREATE INDEX "ledger_operator_id_at_position_index" ON "ledger" USING btree ("operator_id","at","position");--> statement-breakpoint
 CREATE INDEX "ledger_target_id_index" ON "ledger" USING btree ("target_id");--> statement-breakpoint

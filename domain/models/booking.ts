@@ -1,0 +1,176 @@
+import {z} from 'zod';
+import {certLevel, id, instant, page, pageQuery, timestamp} from './common';
+import {gearSizes} from './gearSizes';
+import {
+  centreContact,
+  diverCount,
+  includedGear,
+  MAX_DIVERS,
+  packageType,
+} from './package';
+import {moneyMovement} from './payment';
+import {meeting, named, newsText, sessionNews} from './session';
+import {acknowledged, concern} from './warning';
+
+export const BOOKING_STATUSES = [
+  'pending_payment',
+  'paid',
+  'confirmed',
+  'completed',
+  'cancelled',
+] as const;
+export const bookingStatus = z.enum(BOOKING_STATUSES);
+export type BookingStatus = z.infer<typeof bookingStatus>;
+
+export const CANCEL_REASONS = [
+  'diver',
+  'operator',
+  'weather',
+  'expired',
+  'moved',
+] as const;
+export type CancelReason = (typeof CANCEL_REASONS)[number];
+
+export const DIVER_ACTIONS = ['pay', 'cancel', 'drop', 'move', 'name'] as const;
+export type DiverAction = (typeof DIVER_ACTIONS)[number];
+
+export const attendance = z.enum(['checked_in', 'no_show']).nullable();
+export type Attendance = z.infer<typeof attendance>;
+
+export const seatNumber = z.int().min(1).max(MAX_DIVERS);
+
+export const seat = z.object({
+  /** Stays the same when another seat is dropped. */
+  number: z.int(),
+  /** A guest is someone whom the centre named at its counter. */
+  who: z.enum(['booker', 'companion', 'guest', 'unnamed']),
+  companionId: id.nullable(),
+  name: z.string().nullable(),
+  certLevel: certLevel.nullable(),
+  /** On the day of the dive. */
+  age: z.int().nullable(),
+  gearSizes,
+  /** What was warned of, and confirmed. */
+  warnings: z.array(concern),
+  attendance,
+});
+export type Seat = z.infer<typeof seat>;
+
+export const timelineEntry = z.object({
+  kind: z.enum([
+    'held',
+    'paid',
+    'moved_here',
+    'confirmed',
+    'diver_dropped',
+    'completed',
+    'cancelled',
+  ]),
+  at: timestamp,
+});
+export type TimelineEntry = z.infer<typeof timelineEntry>;
+
+/** Whole in itself, so that a stored list reads offline. */
+export const booking = z.object({
+  id,
+  reference: z.string(),
+  /** Null for a walk-in, and after the account's deletion. */
+  userId: id.nullable(),
+  sessionId: id,
+  packageId: id,
+  operatorId: id,
+  destinationId: id,
+  status: bookingStatus,
+  cancelReason: z.enum(CANCEL_REASONS).nullable(),
+  cancelNote: z.string(),
+  /** Paid, but the session began without the centre's confirmation. */
+  neverConfirmed: z.boolean(),
+  movedToId: id.nullable(),
+  walkIn: z.boolean(),
+  bookerName: z.string(),
+  bookerPhone: z.string().nullable(),
+  divers: z.int(),
+  seats: z.array(seat),
+  flightAt: timestamp.nullable(),
+  pricePerDiver: z.int(),
+  total: z.int(),
+  currency: z.string(),
+  paymentRef: z.string().nullable(),
+  refunded: z.int(),
+  movements: z.array(moneyMovement),
+  title: z.string(),
+  type: packageType,
+  requiredCertLevel: certLevel,
+  plannedDepthM: z.number().nullable(),
+  included: z.string(),
+  includedGear,
+  site: named.nullable(),
+  operator: centreContact,
+  /** The centre's terms as they stood when the seats were held. */
+  terms: z.string(),
+  startAt: timestamp,
+  endAt: timestamp,
+  meetings: z.array(meeting),
+  meetAt: timestamp,
+  meetingPoint: z.string(),
+  /** The first instant at which the diver can no longer cancel or change. */
+  cancelBy: timestamp,
+  /** Set while it awaits payment. */
+  holdExpiresAt: timestamp.nullable(),
+  /** What the booker may do at `now`. */
+  actions: z.array(z.enum(DIVER_ACTIONS)),
+  timeline: z.array(timelineEntry),
+  news: z.array(sessionNews),
+  createdAt: timestamp,
+  /** The server's clock, for countdowns. */
+  now: timestamp,
+});
+export type Booking = z.infer<typeof booking>;
+
+export const bookingPage = page(booking);
+
+/** Who dives. The seats that are left over stay unnamed. */
+export const partyChoice = z.object({
+  /** Taken to be true if left out, unless companions fill every seat. */
+  bookerDives: z.boolean().nullish(),
+  companionIds: z.array(id).max(MAX_DIVERS).nullish(),
+  /** The party's next flight. */
+  flightAt: instant.nullish(),
+  acknowledged,
+});
+export type PartyChoice = z.infer<typeof partyChoice>;
+
+export const bookingRequest = partyChoice.extend({
+  sessionId: id,
+  divers: diverCount,
+});
+export type BookingRequest = z.infer<typeof bookingRequest>;
+
+export const dropRequest = z.object({seat: seatNumber});
+export type DropRequest = z.infer<typeof dropRequest>;
+
+export const moveRequest = z.object({sessionId: id, acknowledged});
+export type MoveRequest = z.infer<typeof moveRequest>;
+
+/** The note is the centre's, for the diver. */
+export const cancelRequest = z.object({note: newsText.nullish()});
+export type CancelRequest = z.infer<typeof cancelRequest>;
+
+export const tripsQuery = pageQuery.extend({
+  /** `upcoming` is soonest first; `past` includes what was cancelled. */
+  when: z.enum(['upcoming', 'past']).optional(),
+});
+export type TripsQuery = z.infer<typeof tripsQuery>;
+
+export const waitlistRequest = z.object({divers: diverCount.default(1)});
+export type WaitlistRequest = z.infer<typeof waitlistRequest>;
+
+export const waitlistEntry = z.object({
+  sessionId: id,
+  packageId: id,
+  title: z.string(),
+  startAt: timestamp,
+  divers: z.int(),
+  seatsLeft: z.int(),
+});
+export type WaitlistEntry = z.infer<typeof waitlistEntry>;

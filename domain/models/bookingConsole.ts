@@ -1,0 +1,95 @@
+import {z} from 'zod';
+import {attendance, booking, bookingStatus, seatNumber} from './booking';
+import {
+  certLevel,
+  localDate,
+  page,
+  pageQuery,
+  phone,
+  requiredText,
+  text,
+} from './common';
+import {MAX_DIVERS} from './package';
+import {centreSession, named, sessionNews} from './session';
+import {acknowledged} from './warning';
+
+/** Counts stop here, and read "99+". */
+export const COUNT_CAP = 100;
+
+/** What needs the centre's attention comes first. */
+export const QUEUE_ORDER = [
+  'paid',
+  'confirmed',
+  'pending_payment',
+  'completed',
+  'cancelled',
+] as const;
+
+export const queueQuery = pageQuery.extend({
+  /** A reference, or part of a name. */
+  q: text(100).optional(),
+  date: localDate.optional(),
+  status: bookingStatus.optional(),
+});
+export type QueueQuery = z.infer<typeof queueQuery>;
+
+export const queueEntry = booking.pick({
+  id: true,
+  reference: true,
+  sessionId: true,
+  status: true,
+  cancelReason: true,
+  neverConfirmed: true,
+  walkIn: true,
+  bookerName: true,
+  bookerPhone: true,
+  divers: true,
+  seats: true,
+  total: true,
+  currency: true,
+  title: true,
+  startAt: true,
+});
+export type QueueEntry = z.infer<typeof queueEntry>;
+
+export const bookingQueue = page(queueEntry).extend({
+  /** For the search and the date, whatever the status asked for. */
+  counts: z.record(bookingStatus, z.int()),
+});
+export type BookingQueue = z.infer<typeof bookingQueue>;
+
+export const guest = z.object({
+  name: requiredText(80),
+  certLevel: certLevel.nullish(),
+  birthDate: localDate.nullish(),
+});
+export type Guest = z.infer<typeof guest>;
+
+export const walkInRequest = z.object({
+  /** One for each seat. The booking is in the first one's name. */
+  guests: z.array(guest).min(1, 'required').max(MAX_DIVERS),
+  phone: phone.nullish(),
+  acknowledged,
+});
+export type WalkInRequest = z.infer<typeof walkInRequest>;
+
+export const attendanceRequest = z.object({seat: seatNumber, attendance});
+export type AttendanceRequest = z.infer<typeof attendanceRequest>;
+
+export const manifestEntry = queueEntry.extend({
+  /** Has not opened the latest news, or has no inbox to find it in. */
+  newsUnread: z.boolean(),
+});
+export type ManifestEntry = z.infer<typeof manifestEntry>;
+
+export const manifest = z.object({
+  session: centreSession,
+  site: named.nullable(),
+  requiredCertLevel: certLevel,
+  pricePerDiver: z.int(),
+  currency: z.string(),
+  news: z.array(sessionNews),
+  /** For a cancelled session, those who were on it. */
+  bookings: z.array(manifestEntry),
+});
+export type Manifest = z.infer<typeof manifest>;

@@ -1,0 +1,185 @@
+import {z} from 'zod';
+import {
+  certLevel,
+  id,
+  localDate,
+  MAX_PRICE,
+  page,
+  pageQuery,
+  price,
+  requiredText,
+  text,
+  timestamp,
+} from './common';
+import {currency} from './currency';
+import {GEAR_CATEGORIES} from './gearSizes';
+import {party} from './party';
+import {named, offeredSession} from './session';
+
+export const PACKAGE_TYPES = ['recreational', 'course', 'excursion'] as const;
+export const packageType = z.enum(PACKAGE_TYPES);
+export type PackageType = z.infer<typeof packageType>;
+
+export const MAX_DIVERS = 6;
+export const diverCount = z.int().min(1).max(MAX_DIVERS);
+
+export const MAX_OTHER_SITES = 10;
+
+export const includedGear = z.array(z.enum(GEAR_CATEGORIES));
+
+export const packageFields = z.object({
+  type: packageType,
+  title: requiredText(120),
+  description: text(5000),
+  pricePerDiver: price,
+  requiredCertLevel: certLevel,
+  active: z.boolean(),
+  siteId: id.nullable(),
+  otherSiteIds: z.array(id).max(MAX_OTHER_SITES),
+  photoId: id.nullable(),
+  /** In the centre's words, such as "guide, weights, breakfast". */
+  included: text(500),
+  includedGear: includedGear.max(GEAR_CATEGORIES.length),
+  dives: z.int().min(0).max(100).nullable(),
+  plannedDepthM: z.number().min(1).max(130).nullable(),
+  minAge: z.int().min(1).max(99).nullable(),
+  meetingPoint: text(300),
+  meetBeforeMin: z
+    .int()
+    .min(0)
+    .max(24 * 60),
+  /** Online booking closes this long before the start. */
+  cutoffMin: z
+    .int()
+    .min(0)
+    .max(60 * 24 * 60),
+});
+export type PackageFields = z.infer<typeof packageFields>;
+
+export const packageChange = packageFields.partial();
+export type PackageChange = z.infer<typeof packageChange>;
+
+export const packageRequest = packageChange.required({
+  type: true,
+  title: true,
+  pricePerDiver: true,
+});
+export type PackageRequest = z.infer<typeof packageRequest>;
+
+const packageCore = z.object({
+  id,
+  operatorId: id,
+  destinationId: id,
+  siteId: id.nullable(),
+  type: packageType,
+  title: z.string(),
+  pricePerDiver: z.int(),
+  currency: z.string(),
+  requiredCertLevel: certLevel,
+  active: z.boolean(),
+  photoId: id.nullable(),
+  plannedDepthM: z.number().nullable(),
+});
+
+export const divePackage = packageCore.extend({
+  description: z.string(),
+  otherSiteIds: z.array(id),
+  included: z.string(),
+  includedGear,
+  dives: z.int().nullable(),
+  minAge: z.int().nullable(),
+  meetingPoint: z.string(),
+  meetBeforeMin: z.int(),
+  cutoffMin: z.int(),
+});
+export type DivePackage = z.infer<typeof divePackage>;
+
+/** A search result, with the first of its sessions that matches. */
+export const packageCard = packageCore.extend({
+  operatorName: z.string(),
+  sessionId: id,
+  startAt: timestamp,
+  endAt: timestamp,
+  /** The days on which it meets. */
+  days: z.int(),
+  seatsLeft: z.int(),
+});
+export type PackageCard = z.infer<typeof packageCard>;
+
+export const PACKAGE_SORTS = ['date', 'price'] as const;
+
+export const packageSearch = pageQuery.extend({
+  q: text(100).optional(),
+  type: packageType.optional(),
+  destination: id.optional(),
+  site: id.optional(),
+  operator: id.optional(),
+  from: localDate.optional(),
+  to: localDate.optional(),
+  maxPrice: z.coerce.number().int().min(0).max(MAX_PRICE).optional(),
+  currency: currency.optional(),
+  /** Only sessions with this many seats left. */
+  seats: z.coerce.number().int().min(1).max(MAX_DIVERS).optional(),
+  /** Only packages that ask for this level or less. */
+  level: certLevel.optional(),
+  /** By price, each currency is listed on its own. */
+  sort: z.enum(PACKAGE_SORTS).default('date'),
+});
+export type PackageSearch = z.infer<typeof packageSearch>;
+
+/** Each filter as a diver sees it, with the parameters behind it. */
+export const PACKAGE_FILTERS = {
+  q: ['q'],
+  type: ['type'],
+  destination: ['destination'],
+  site: ['site'],
+  operator: ['operator'],
+  dates: ['from', 'to'],
+  price: ['maxPrice', 'currency'],
+  seats: ['seats'],
+  level: ['level'],
+} as const satisfies Record<string, (keyof PackageSearch)[]>;
+export type PackageFilter = keyof typeof PACKAGE_FILTERS;
+
+export const packageResults = page(packageCard).extend({
+  total: z.int(),
+  /** There are more than `total`: show "50+". */
+  totalCapped: z.boolean(),
+  /** With no results: the filters whose removal alone would give some. */
+  relax: z.array(z.enum(Object.keys(PACKAGE_FILTERS) as PackageFilter[])),
+});
+export type PackageResults = z.infer<typeof packageResults>;
+
+export const centreContact = named.extend({
+  phone: z.string(),
+  shopAddressText: z.string(),
+});
+
+export const packageDetail = divePackage.extend({
+  /** False once it is paused or removed, or its centre is suspended. */
+  onSale: z.boolean(),
+  operator: centreContact.extend({terms: z.string()}),
+  destination: named.extend({timeZone: z.string(), regulations: z.string()}),
+  /** The main site first. */
+  sites: z.array(named.extend({minDepthM: z.number(), maxDepthM: z.number()})),
+  sessions: z.array(offeredSession),
+  /** A cursor for `GET /packages/{id}/sessions`. */
+  nextSessions: z.string().nullable(),
+  /** The reader and their companions. */
+  party,
+  now: timestamp,
+});
+export type PackageDetail = z.infer<typeof packageDetail>;
+
+export const centrePackage = divePackage.extend({
+  nextStartAt: timestamp.nullable(),
+});
+export type CentrePackage = z.infer<typeof centrePackage>;
+
+/** What the centre's forms choose from. */
+export const packageOptions = z.object({
+  currency: z.string(),
+  today: z.string(),
+  sites: z.array(named),
+});
+export type PackageOptions = z.infer<typeof packageOptions>;

@@ -1,0 +1,76 @@
+import type {BookingStatus, DiverAction} from '../models/booking';
+import {isBeforeCancellationDeadline} from './cancellation';
+
+export const COMPLETES_AFTER_MS = 24 * 3_600_000;
+
+type Actor = 'diver' | 'centre' | 'payment' | 'clock';
+
+/** Every step that a booking can take, and who takes it. None leads back. */
+const STEPS: Record<BookingStatus, Partial<Record<BookingStatus, Actor[]>>> = {
+  pending_payment: {paid: ['payment'], cancelled: ['diver', 'centre', 'clock']},
+  paid: {confirmed: ['centre'], cancelled: ['diver', 'centre']},
+  confirmed: {completed: ['clock'], cancelled: ['diver', 'centre']},
+  completed: {},
+  cancelled: {},
+};
+
+export function nextStatuses(
+  status: BookingStatus,
+  actor: Actor,
+): BookingStatus[] {
+  const steps = STEPS[status];
+  return (Object.keys(steps) as BookingStatus[]).filter(next =>
+    steps[next]?.includes(actor),
+  );
+}
+
+/** A stored row, or a reply that may have been kept offline for a while. */
+export interface TimedBooking {
+  status: BookingStatus;
+  holdExpiresAt: Date | string | null;
+  startAt: Date | string;
+  endAt: Date | string;
+}
+
+export function completionOf({endAt}: Pick<TimedBooking, 'endAt'>): Date {
+  return new Date(new Date(endAt).getTime() + COMPLETES_AFTER_MS);
+}
+
+/** Takes the clock's steps on reading, so that no timer has to. */
+export function statusAt(booking: TimedBooking, now: Date): BookingStatus {
+  const {status, holdExpiresAt} = booking;
+  if (status === 'pending_payment' && new Date(holdExpiresAt ?? 0) <= now) {
+    return 'cancelled';
+  }
+  return status === 'confirmed' && completionOf(booking) <= now
+    ? 'completed'
+    : status;
+}
+
+export function isNeverConfirmed(booking: TimedBooking, now: Date): boolean {
+  return booking.status === 'paid' && new Date(booking.startAt) <= now;
+}
+
+export function diverActions(
+  booking: TimedBooking & {divers: number},
+  now: Date,
+): DiverAction[] {
+  const status = statusAt(booking, now);
+  const start = new Date(booking.startAt);
+  if (status === 'pending_payment') {
+    return ['pay', 'cancel', 'name'];
+  }
+  if (!nextStatuses(status, 'diver').includes('cancelled') || start <= now) {
+    return [];
+  }
+  if (!isBeforeCancellationDeadline(start, now)) {
+    return ['name'];
+  }
+  return booking.divers > 1
+    ? ['cancel', 'drop', 'move', 'name']
+    : ['cancel', 'move', 'name'];
+}
+
+export function bookingTotal(pricePerDiver: number, divers: number): number {
+  return pricePerDiver * divers;
+}

@@ -1,0 +1,145 @@
+import {CERT_LEVELS, type CertLevel} from '../models/common';
+import type {Concern} from '../models/warning';
+import {dayOf} from './days';
+
+const HOUR_MS = 3_600_000;
+
+/** The usual limit of each card. Rescue training adds no depth. */
+export const DEPTH_LIMITS_M = {
+  none: null,
+  open_water: 18,
+  advanced: 30,
+  rescue: 30,
+  pro: 40,
+} as const satisfies Record<CertLevel, number | null>;
+
+export const JUNIOR_DEPTH_LIMIT_M = 12;
+const OLDEST_JUNIOR_AGE = 11;
+export const NO_FLY_HOURS = 24;
+
+export interface Span {
+  startAt: string;
+  endAt: string;
+}
+
+/** Whatever is left out is unknown, and raises no concern. */
+export interface Diver {
+  certLevel?: CertLevel | null;
+  birthDate?: string | null;
+  flightAt?: string | null;
+  /** The meetings of this person's other bookings. */
+  busy?: (Span & {title: string})[];
+}
+
+export interface PlannedDive {
+  /** The local day, on which ages are counted. */
+  day: string;
+  requiredCertLevel?: CertLevel;
+  depthM?: number | null;
+  minAge?: number | null;
+  /** A course takes its students beyond their present card. */
+  training?: boolean;
+  meetings?: Span[];
+}
+
+export function meetsLevel(level: CertLevel, required: CertLevel): boolean {
+  return CERT_LEVELS.indexOf(level) >= CERT_LEVELS.indexOf(required);
+}
+
+export function levelsUpTo(level: CertLevel): CertLevel[] {
+  return CERT_LEVELS.filter(other => meetsLevel(level, other));
+}
+
+export function ageOn(birthDate: string, day: string): number {
+  const years = Number(day.slice(0, 4)) - Number(birthDate.slice(0, 4));
+  return day.slice(5, 10) < birthDate.slice(5) ? years - 1 : years;
+}
+
+function cardConcern({certLevel}: Diver, dive: PlannedDive): Concern | null {
+  const {requiredCertLevel: required = 'none', depthM, training} = dive;
+  if (!certLevel) {
+    return null;
+  }
+  if (!meetsLevel(certLevel, required)) {
+    return {code: 'CERT_LEVEL', level: certLevel, required};
+  }
+  const limitM = DEPTH_LIMITS_M[certLevel];
+  return !training && limitM && depthM && depthM > limitM
+    ? {code: 'DEPTH', limitM, depthM}
+    : null;
+}
+
+function ageConcern({birthDate}: Diver, dive: PlannedDive): Concern | null {
+  const {day, minAge, depthM} = dive;
+  if (!birthDate) {
+    return null;
+  }
+  const age = ageOn(birthDate, day);
+  if (minAge && age < minAge) {
+    return {code: 'AGE', age, minAge};
+  }
+  return age <= OLDEST_JUNIOR_AGE && depthM && depthM > JUNIOR_DEPTH_LIMIT_M
+    ? {code: 'JUNIOR_DEPTH', age, limitM: JUNIOR_DEPTH_LIMIT_M, depthM}
+    : null;
+}
+
+function overlap(one: Span, other: Span): boolean {
+  return (
+    Date.parse(one.startAt) < Date.parse(other.endAt) &&
+    Date.parse(other.startAt) < Date.parse(one.endAt)
+  );
+}
+
+function overlapConcern(
+  {busy = []}: Diver,
+  {meetings = []}: PlannedDive,
+): Concern | null {
+  const clash = busy.find(other => meetings.some(own => overlap(own, other)));
+  return clash
+    ? {code: 'OVERLAP', title: clash.title, startAt: clash.startAt}
+    : null;
+}
+
+function flightConcern(
+  {flightAt}: Diver,
+  {meetings = []}: PlannedDive,
+): Concern | null {
+  const flight = Date.parse(flightAt ?? '');
+  const last = meetings
+    .filter(({startAt}) => Date.parse(startAt) <= flight)
+    .pop();
+  if (!last) {
+    return null;
+  }
+  const hours = (flight - Date.parse(last.endAt)) / HOUR_MS;
+  return hours < NO_FLY_HOURS
+    ? {code: 'FLIGHT', hours: Math.max(0, Math.floor(hours))}
+    : null;
+}
+
+/** "Can this person dive this?" It compares facts: no concern is not "safe". */
+export function concernsFor(diver: Diver, dive: PlannedDive): Concern[] {
+  return [cardConcern, ageConcern, overlapConcern, flightConcern].flatMap(
+    check => check(diver, dive) ?? [],
+  );
+}
+
+/** A session of a package, as `concernsFor` takes it. */
+export function plannedDive(
+  offer: {
+    type: string;
+    requiredCertLevel: CertLevel;
+    plannedDepthM: number | null;
+    minAge: number | null;
+  },
+  session: {startAt: string; meetings: Span[]},
+): PlannedDive {
+  return {
+    day: dayOf(session.startAt),
+    requiredCertLevel: offer.requiredCertLevel,
+    depthM: offer.plannedDepthM,
+    minAge: offer.minAge,
+    training: offer.type === 'course',
+    meetings: session.meetings,
+  };
+}

@@ -1,0 +1,112 @@
+import {CERT_LEVELS} from '@dive/domain/models/common';
+import {type DivePackage, PACKAGE_TYPES} from '@dive/domain/models/package';
+import type {SessionNews} from '@dive/domain/models/session';
+import type {Span} from '@dive/domain/rules/suitability';
+import {isNotNull, isNull, sql} from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {instant, money} from '../../database/columns';
+import {operators} from '../centres/tables';
+import {destinations, sites} from '../guide/tables';
+import {photos} from '../photos/tables';
+
+export const packages = pgTable(
+  'packages',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    operatorId: uuid()
+      .notNull()
+      .references(() => operators.id),
+    destinationId: uuid()
+      .notNull()
+      .references(() => destinations.id),
+    siteId: uuid().references(() => sites.id),
+    otherSiteIds: uuid().array().notNull().default([]),
+    photoId: uuid().references(() => photos.id),
+    type: text({enum: PACKAGE_TYPES}).notNull(),
+    title: text().notNull(),
+    description: text().notNull().default(''),
+    pricePerDiver: money().notNull(),
+    currency: text().notNull(),
+    requiredCertLevel: text({enum: CERT_LEVELS}).notNull().default('none'),
+    active: boolean().notNull().default(true),
+    /** Removed by its centre, and never active again. */
+    archived: boolean().notNull().default(false),
+    included: text().notNull().default(''),
+    includedGear: text()
+      .array()
+      .$type<DivePackage['includedGear']>()
+      .notNull()
+      .default([]),
+    dives: integer(),
+    plannedDepthM: doublePrecision(),
+    minAge: integer(),
+    /** Empty means the centre's shop. */
+    meetingPoint: text().notNull().default(''),
+    meetBeforeMin: integer().notNull().default(0),
+    cutoffMin: integer().notNull().default(0),
+    /** Folded words of the package, its centre, sites and their animals. */
+    searchText: text().notNull().default(''),
+  },
+  table => [
+    index().on(table.operatorId, table.title, table.id),
+    index().on(table.destinationId),
+    index().on(table.siteId),
+    index().on(table.photoId),
+    index().on(table.currency, table.pricePerDiver, table.id),
+    index().using('gin', table.otherSiteIds),
+    index().using('gin', table.searchText.op('gin_trgm_ops')),
+    check('packages_price', sql`${table.pricePerDiver} >= 0`),
+  ],
+);
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    packageId: uuid()
+      .notNull()
+      .references(() => packages.id),
+    operatorId: uuid().notNull(),
+    /** Shared by the sessions that one weekly pattern made. */
+    scheduleId: uuid(),
+    /** Replaces the package's site. */
+    swappedSiteId: uuid().references(() => sites.id),
+    /** The local date of the start. */
+    day: date().notNull(),
+    startAt: instant().notNull(),
+    endAt: instant().notNull(),
+    /** Null unless there are several. */
+    meetings: jsonb().$type<Span[]>(),
+    capacity: integer().notNull(),
+    /** Includes lapsed holds until they are released: see `seatsLeftOf`. */
+    seatsTaken: integer().notNull().default(0),
+    cancelledAt: instant(),
+    /** Cancelled while nobody was on it, so not even its centre lists it. */
+    removed: boolean().notNull().default(false),
+    news: jsonb().$type<SessionNews[]>().notNull().default([]),
+  },
+  table => [
+    index().on(table.packageId, table.startAt, table.id),
+    index('sessions_in_time_order')
+      .on(table.startAt, table.packageId, table.day)
+      .where(isNull(table.cancelledAt)),
+    index().on(table.operatorId, table.day, table.startAt, table.id),
+    index().on(table.swappedSiteId).where(isNotNull(table.swappedSiteId)),
+    check(
+      'sessions_seats',
+      sql`${table.seatsTaken} between 0 and ${table.capacity}`,
+    ),
+    check('sessions_span', sql`${table.startAt} < ${table.endAt}`),
+  ],
+);
