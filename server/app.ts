@@ -1,8 +1,11 @@
 import {done} from '@dive/domain/models/common';
-import helmet from '@fastify/helmet';
+import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import {sql} from 'drizzle-orm';
-import fastify, {type FastifyBaseLogger} from 'fastify';
+import fastify, {
+  type FastifyBaseLogger,
+  type FastifyServerOptions,
+} from 'fastify';
 import {
   serializerCompiler,
   validatorCompiler,
@@ -12,33 +15,51 @@ import type {Context} from './context';
 import {guardRoutes, PUBLIC} from './http/access';
 import type {Api} from './http/api';
 import {serveBrowserApp} from './http/browserApp';
-import {answerErrors} from './http/errors';
+import {answerError, answerErrors} from './http/errors';
+import {protectReplies} from './http/headers';
+import {limitRequests, MAX_BODY_BYTES, REQUEST_TIMEOUT_MS} from './http/limits';
 import {describeRoutes} from './http/openapi';
+import {RequestLog} from './http/requestLog';
+
+export interface NetworkOptions {
+  https?: {cert: Buffer; key: Buffer};
+  trustProxy?: FastifyServerOptions['trustProxy'];
+}
 
 /** Assembles the server. Listening is the caller's step. */
-export async function buildApi(context: Context): Promise<Api> {
-  const api = fastify({
+export async function buildApi(
+  context: Context,
+  network: NetworkOptions = {},
+): Promise<Api> {
+  const options: FastifyServerOptions = {
+    ...network,
     loggerInstance: context.log as FastifyBaseLogger,
-  }).withTypeProvider<ZodTypeProvider>();
+    logController: new RequestLog(),
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: answerError,
+  };
+  const api = fastify(options).withTypeProvider<ZodTypeProvider>();
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
   answerErrors(api);
-  await api.register(helmet, {
-    contentSecurityPolicy: {
-      directives: {
-        imgSrc: ["'self'", 'blob:', 'data:'],
-        frameSrc: ['blob:'],
-        upgradeInsecureRequests: null,
-      },
-    },
-  });
+  await protectReplies(api);
+  await limitRequests(api, context);
   await api.register(multipart);
+  await api.register(compress, {
+    encodings: ['gzip'],
+    threshold: 2048,
+    globalDecompression: false,
+  });
   guardRoutes(api, context);
   await describeRoutes(api);
   await serveBrowserApp(api);
   api.get(
     '/health',
-    {config: PUBLIC, schema: {response: {200: done}}},
+    {
+      config: PUBLIC,
+      schema: {summary: 'Whether the database answers', response: {200: done}},
+    },
     async () => {
       await context.db.execute(sql`select 1`);
       return {ok: true as const};

@@ -12,6 +12,8 @@ export interface Context extends Database {
   gateway: PaymentGateway;
   cipher: Cipher;
   log: Logger;
+  /** False only for benchmarks on loopback. */
+  rateLimits: boolean;
   features: Feature[];
 }
 

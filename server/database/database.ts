@@ -1,5 +1,8 @@
 import type {PgDatabase, PgQueryResultHKT} from 'drizzle-orm/pg-core';
 
+/** How our connections show in `pg_stat_activity`. */
+export const APPLICATION_NAME = 'dive-community';
+
 interface RowsOf<Row> {
   rows: Row[];
 }

@@ -1,3 +1,4 @@
+import {blaming} from '../hostError';
 import type {OpenDatabase} from './database';
 import {refuseNewerDatabase} from './migrations';
 
@@ -12,8 +13,12 @@ export async function openDatabase({
   dataDir,
 }: DatabaseLocation): Promise<OpenDatabase> {
   const database = databaseUrl
-    ? await (await import('./postgres')).openPostgres(databaseUrl)
-    : await (await import('./embedded')).openEmbedded(dataDir);
+    ? await blaming('DATABASE_URL', async () =>
+        (await import('./postgres')).openPostgres(databaseUrl),
+      )
+    : await blaming('DATA_DIR', async () =>
+        (await import('./embedded')).openEmbedded(dataDir),
+      );
   try {
     await refuseNewerDatabase(database.db);
   } catch (error) {

@@ -1,7 +1,7 @@
 import {drizzle} from 'drizzle-orm/node-postgres';
 import {migrate} from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import type {Db, OpenDatabase} from './database';
+import {APPLICATION_NAME, type Db, type OpenDatabase} from './database';
 import {MIGRATIONS} from './migrations';
 import {trackTransactions} from './transactions';
 
@@ -33,6 +33,7 @@ export async function openPostgres(
   await migrateOnce(connectionString);
   const pool = new pg.Pool({
     connectionString,
+    application_name: APPLICATION_NAME,
     max: 16,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,

@@ -1,4 +1,4 @@
-import type {FastifyError} from 'fastify';
+import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import {hasZodFastifySchemaValidationErrors} from 'fastify-type-provider-zod';
 import {isDatabaseUnavailable} from '../database/errors';
 import {Refusal} from '../refusal';
@@ -30,6 +30,7 @@ function asRefusal(error: FastifyError): Refusal {
       return new Refusal('RATE_LIMIT', error.message);
     case 400:
     case 406:
+    case 414:
     case 415:
       return new Refusal('INVALID', error.message, {issues: []});
     case 403:
@@ -40,17 +41,23 @@ function asRefusal(error: FastifyError): Refusal {
   }
 }
 
+export function answerError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const {status, code, message, details} = asRefusal(error);
+  if (status >= 500) {
+    request.log.error({err: error}, 'request failed');
+  }
+  return reply
+    .status(status)
+    .type('application/json')
+    .send(JSON.stringify({...details, code, message}));
+}
+
 export function answerErrors(api: Api): void {
-  api.setErrorHandler<FastifyError>((error, request, reply) => {
-    const {status, code, message, details} = asRefusal(error);
-    if (status >= 500) {
-      request.log.error({err: error}, 'request failed');
-    }
-    return reply
-      .status(status)
-      .type('application/json')
-      .send(JSON.stringify({...details, code, message}));
-  });
+  api.setErrorHandler(answerError);
   api.setNotFoundHandler(() => {
     throw new Refusal('NOT_FOUND', 'No such address.');
   });

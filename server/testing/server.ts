@@ -42,6 +42,7 @@ export async function startServer() {
         }
       },
     }),
+    rateLimits: false,
     features: FEATURES,
   };
   const api = await buildApi(context);

@@ -1,3 +1,4 @@
+import {sql} from 'drizzle-orm';
 import type {Context} from '../../context';
 import {installSampleConditions} from './conditions';
 import {installSampleGear} from './gear';
@@ -5,12 +6,18 @@ import {installSamplePackages} from './packages';
 import {installPeople} from './people';
 import {installSampleWallet} from './wallet';
 
+const SAMPLES_LOCK = 4_170_002;
+
 /** Adds only what is missing, dated from today, so the demo never goes stale. */
 export function installSamples(
   context: Context,
   password: string,
 ): Promise<void> {
   return context.transaction(async () => {
+    // Demo processes that share a database take turns.
+    await context.db.execute(
+      sql`select pg_advisory_xact_lock(${SAMPLES_LOCK})`,
+    );
     const world = await installPeople(context, password);
     await installSamplePackages(context, world);
     await installSampleGear(context, world);

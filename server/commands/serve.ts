@@ -1,0 +1,21 @@
+import {isIPv6} from 'node:net';
+import {installStarterGuide} from '../content/starterGuide';
+import {loadGateway} from '../hosting/gateway';
+import {locationOf, openInstallation} from '../hosting/installation';
+import {networkOptions} from '../hosting/network';
+import {refuseSecondProcess, run} from '../hosting/run';
+import type {Settings} from '../settings';
+
+export async function serve(settings: Settings): Promise<string> {
+  const network = await networkOptions(settings);
+  const gateway = await loadGateway(settings.PAYMENT_GATEWAY);
+  await refuseSecondProcess(locationOf(settings, 'real'));
+  const installation = await openInstallation(settings, {
+    kind: 'real',
+    gateway,
+  });
+  await installStarterGuide(installation.context);
+  const port = await run(installation, settings, network);
+  const host = isIPv6(settings.HOST) ? `[${settings.HOST}]` : settings.HOST;
+  return `Dive Community: ${network.https ? 'https' : 'http'}://${host}:${port}/app/`;
+}

@@ -1,0 +1,37 @@
+import {email} from '@dive/domain/models/account';
+import {writeBackup} from '../backup/write';
+import {addEditor, resetAccount} from '../features/accounts/hostJobs';
+import {HostError} from '../hostError';
+import type {Installation} from './installation';
+
+function readEmail(typed: string): string {
+  const result = email.safeParse(typed);
+  if (!result.success) {
+    throw new HostError(`"${typed}" is not an email address.`);
+  }
+  return result.data;
+}
+
+/** What the host can ask for, whether or not a server is running. Each gives its output. */
+export const HOST_JOBS = {
+  ping: async () => 'running',
+  async addEditor({context}, typed) {
+    const address = readEmail(typed);
+    const password = await addEditor(context, address);
+    return `Added the editor ${address}.\nOne-time password: ${password}`;
+  },
+  async resetAccount({context}, typed) {
+    const address = readEmail(typed);
+    const password = await resetAccount(context, address);
+    return `Reset ${address} and signed out its devices.\nOne-time password: ${password}`;
+  },
+  async backup({database, key}, file) {
+    const rows = await writeBackup(database, key, file);
+    return `Wrote ${rows} rows to ${file}.\nThe backup is unreadable without the key in ${key.source}. Keep that key, apart from the backup.`;
+  },
+} satisfies Record<
+  string,
+  (installation: Installation, argument: string) => Promise<string>
+>;
+
+export type HostJob = keyof typeof HOST_JOBS;

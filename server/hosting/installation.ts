@@ -1,0 +1,71 @@
+import {resolve} from 'node:path';
+import {systemClock} from '../adapters/clock';
+import type {PaymentGateway} from '../adapters/paymentGateway';
+import {createTestGateway} from '../adapters/testGateway';
+import type {Context} from '../context';
+import type {OpenDatabase} from '../database/database';
+import {type DatabaseLocation, openDatabase} from '../database/open';
+import {FEATURES} from '../features';
+import {HostError} from '../hostError';
+import {createLog} from '../log';
+import type {Settings} from '../settings';
+import {cipherOf, type DataKey, dataKeyFor, type KeyLocation} from './dataKey';
+import {establishFact} from './facts';
+
+export type Kind = 'demo' | 'real';
+
+const DEFAULT_DATA_DIR = {demo: 'dive-demo-data', real: 'dive-data'};
+
+const WRONG_KIND = {
+  demo: 'This database holds real data, so the demo will not use it.',
+  real: 'This is a demo database, with public passwords. Give `serve` another DATA_DIR or DATABASE_URL.',
+};
+
+export type Location = DatabaseLocation & KeyLocation;
+
+export interface Installation {
+  context: Context;
+  database: OpenDatabase;
+  location: Location;
+  key: DataKey;
+}
+
+export function locationOf(settings: Settings, kind: Kind = 'real'): Location {
+  return {
+    databaseUrl: settings.DATABASE_URL,
+    dataDir: resolve(settings.DATA_DIR ?? DEFAULT_DATA_DIR[kind]),
+    dataKey: settings.DATA_KEY,
+  };
+}
+
+/** With no `kind`, either is accepted, and a new database becomes a real one. */
+export async function openInstallation(
+  settings: Settings,
+  {kind, gateway}: {kind?: Kind; gateway?: PaymentGateway} = {},
+): Promise<Installation> {
+  const location = locationOf(settings, kind);
+  const database = await openDatabase(location);
+  try {
+    // A start that fails on its key leaves the database unclaimed.
+    const key = await database.transaction(async () => {
+      const actual = await establishFact(database.db, 'kind', kind ?? 'real');
+      if (kind && actual !== kind) {
+        throw new HostError(WRONG_KIND[kind]);
+      }
+      return dataKeyFor(database, location);
+    });
+    const context: Context = {
+      ...database,
+      clock: systemClock,
+      gateway: gateway ?? createTestGateway(database, systemClock),
+      cipher: cipherOf(key),
+      log: createLog(settings.LOG_LEVEL ?? (kind === 'real' ? 'info' : 'warn')),
+      rateLimits: settings.RATE_LIMITS === 'on',
+      features: FEATURES,
+    };
+    return {context, database, location, key};
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}
