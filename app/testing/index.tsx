@@ -1,5 +1,5 @@
 import type {User} from '@dive/domain/models/account';
-import {act, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {App} from '../App';
 import {savedSignIn} from '../services/savedSignIn';
 import {announceNetwork} from './device';
@@ -31,6 +31,11 @@ export async function renderApp(
     await savedSignIn.write({token: 'saved-token', user: account});
   }
   await launch(address);
+}
+
+/** Waits for a button and presses it, without waiting for what it starts. */
+export async function press(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', {name}));
 }
 
 export function setOnline(online: boolean) {

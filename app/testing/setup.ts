@@ -20,12 +20,14 @@ jest.mock('../services/files/deviceFiles', () => require('./device'));
 jest.mock('../services/secureStore', () => require('./device'));
 
 // Lazy screens are compiled when first opened, which is slow on a cold cache.
-configure({asyncUtilTimeout: 30_000});
+configure({asyncUtilTimeout: 20_000});
 
 beforeAll(startStandIn);
 afterAll(stopStandIn);
 
 beforeEach(async () => {
+  // Replies come over a real socket, at moments that no act() can enclose.
+  Reflect.set(globalThis, 'IS_REACT_ACT_ENVIRONMENT', false);
   jest.clearAllMocks();
   setBearer(null);
   resetStandIn();

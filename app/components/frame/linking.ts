@@ -24,6 +24,7 @@ export interface Linking extends Options {
 }
 
 const BASE = Platform.OS === 'web' ? '/app' : '';
+/** React Navigation drops this slash, which the service worker's scope needs. */
 const HOME = `${BASE}/`;
 
 function paths(screens: DeclaredScreen[]): Record<string, string> {
@@ -32,7 +33,12 @@ function paths(screens: DeclaredScreen[]): Record<string, string> {
 
 function parse(address: string, config: Config): LinkedState {
   try {
-    return getStateFromPath(address, config);
+    const state = getStateFromPath(address, config);
+    const route = state && findFocusedRoute(state);
+    if (route?.path === BASE) {
+      route.path = HOME;
+    }
+    return state;
   } catch {
     // Broken percent-encoding, as in a link that was cut short.
     return undefined;
@@ -49,7 +55,6 @@ function linking(
     getStateFromPath: toState,
     getPathFromState(state) {
       const address = getPathFromState(state, config);
-      // The service worker's scope ends in a slash.
       return address === BASE ? HOME : address;
     },
   };

@@ -2,6 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {addAccountWork} from '../../store/accountWork';
 import {
   keystore,
+  press,
   relaunch,
   renderApp,
   sampleUser,
@@ -10,8 +11,6 @@ import {
 } from '../../testing';
 
 const signedIn = {token: 'new-token', user: sampleUser};
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', {name}));
 
 async function submitCredentials() {
   fireEvent.changeText(await screen.findByLabelText('Email'), sampleUser.email);
