@@ -8,7 +8,8 @@ interface Lifecycle {
   queryFulfilled: Promise<{data: User}>;
 }
 
-async function adoptUser(_arg: unknown, call: Lifecycle): Promise<void> {
+/** The `onQueryStarted` of any call that replies with the user. */
+export async function adoptUser(_arg: unknown, call: Lifecycle): Promise<void> {
   // A failed call is reported by its hook.
   const reply = await call.queryFulfilled.catch(() => null);
   if (reply) {

@@ -43,8 +43,6 @@ export const centre = listedCentre.extend({
 export type CentreDetails = z.infer<typeof centre>;
 
 export const ownCentre = centre.extend({
-  /** The date at the centre. */
-  today: z.string(),
   /** True once anything has a price in it. */
   currencyFixed: z.boolean(),
 });

@@ -11,6 +11,7 @@ import {logbookFeature} from './logbook';
 import {packagesFeature} from './packages';
 import {paymentsFeature} from './payments';
 import {photosFeature} from './photos';
+import {privacyFeature} from './privacy';
 import {walletFeature} from './wallet';
 
 /** Each builds on those above it, so a deletion erases from the last up. */
@@ -28,4 +29,5 @@ export const FEATURES: Feature[] = [
   logbookFeature,
   conditionsFeature,
   walletFeature,
+  privacyFeature,
 ];

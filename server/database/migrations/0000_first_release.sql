@@ -2,7 +2,7 @@ CREATE EXTENSION IF NOT EXISTS pg_trgm;--> statement-breakpoint
 CREATE TABLE "tokens" (
 	"digest" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
-	"place_digest" text,
+	"place_digest" text DEFAULT '' NOT NULL,
 	"used_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -101,6 +101,7 @@ CREATE TABLE "invitations" (
 	"digest" text NOT NULL,
 	"ending" text NOT NULL,
 	"operator_id" uuid NOT NULL,
+	"invited_by" uuid NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "invitations_digest" UNIQUE("digest")
 );
@@ -522,6 +523,7 @@ ALTER TABLE "waitlist" ADD CONSTRAINT "waitlist_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "applications" ADD CONSTRAINT "applications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "operators" ADD CONSTRAINT "operators_destination_id_destinations_id_fk" FOREIGN KEY ("destination_id") REFERENCES "public"."destinations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gear_claims" ADD CONSTRAINT "gear_claims_item_id_gear_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."gear_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gear_extensions" ADD CONSTRAINT "gear_extensions_order_id_gear_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."gear_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -574,6 +576,7 @@ CREATE INDEX "bookings_operator_id_status_start_at_id_index" ON "bookings" USING
 CREATE INDEX "companions_user_id_index" ON "companions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "waitlist_user_id_index" ON "waitlist" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "invitations_operator_id_index" ON "invitations" USING btree ("operator_id");--> statement-breakpoint
+CREATE INDEX "invitations_invited_by_index" ON "invitations" USING btree ("invited_by");--> statement-breakpoint
 CREATE INDEX "operators_destination_id_name_id_index" ON "operators" USING btree ("destination_id","name","id");--> statement-breakpoint
 CREATE INDEX "operators_status_name_id_index" ON "operators" USING btree ("status","name","id");--> statement-breakpoint
 CREATE INDEX "gear_claims_item_id_horizon_index" ON "gear_claims" USING btree ("item_id","horizon");--> statement-breakpoint

@@ -2,9 +2,9 @@ import {email} from '@dive/domain/models/account';
 import {hashPassword, readableCode} from '../../adapters/secrets';
 import type {Context} from '../../context';
 import {found, invalidField, Refusal} from '../../refusal';
-import {accountWithEmail, changeAccount} from './account';
+import {accountWithEmail} from './account';
+import {replacePassword} from './passwords';
 import {users} from './tables';
-import {revokeTokens} from './tokens';
 
 /** ISO 3166 leaves this code unassigned; the editor picks theirs in Profile. */
 const UNKNOWN_COUNTRY = 'ZZ';
@@ -47,7 +47,6 @@ export async function addEditor(
   return password;
 }
 
-/** Also voids the recovery code, which an intruder may have made. */
 export async function resetAccount(
   context: Context,
   typedEmail: string,
@@ -57,14 +56,6 @@ export async function resetAccount(
     'account',
   );
   const password = oneTimePassword();
-  const passwordHash = await hashPassword(password);
-  await context.transaction(async () => {
-    await changeAccount(context, id, {
-      passwordHash,
-      mustChangePassword: true,
-      recoveryDigest: null,
-    });
-    await revokeTokens(context, id);
-  });
+  await replacePassword(context, id, password, {oneTime: true});
   return password;
 }

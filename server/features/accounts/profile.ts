@@ -1,7 +1,9 @@
 import type {ProfileChange, User} from '@dive/domain/models/account';
+import {eq} from 'drizzle-orm';
 import type {Context} from '../../context';
-import {changeAccount} from './account';
+import {accountOf, changeAccount} from './account';
 import {presentUser} from './present';
+import {tokens} from './tables';
 
 export async function changeProfile(
   context: Context,
@@ -11,4 +13,17 @@ export async function changeProfile(
   return Object.keys(change).length === 0
     ? user
     : presentUser(await changeAccount(context, user.id, change));
+}
+
+export async function collectAccount(
+  context: Context,
+  userId: string,
+): Promise<Record<string, unknown>> {
+  return {
+    account: presentUser(await accountOf(context, userId)),
+    signedInDevices: await context.db
+      .select({lastUsedAt: tokens.usedAt})
+      .from(tokens)
+      .where(eq(tokens.userId, userId)),
+  };
 }

@@ -8,6 +8,7 @@ import {done} from '@dive/domain/models/common';
 import type {Context} from '../../context';
 import {bearerToken, PUBLIC} from '../../http/access';
 import type {Api} from '../../http/api';
+import {networkAddress} from '../../http/networkAddress';
 import {changeProfile} from './profile';
 import {signIn} from './signIn';
 import {revokeToken} from './tokens';
@@ -23,7 +24,7 @@ export function accountRoutes(api: Api, context: Context): void {
         response: {200: signedIn},
       },
     },
-    request => signIn(context, request.body),
+    request => signIn(context, request.body, networkAddress(request)),
   );
 
   api.delete(

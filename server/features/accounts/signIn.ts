@@ -4,15 +4,14 @@ import {
   type SignedIn,
   type SignInRequest,
 } from '@dive/domain/models/account';
-import {eq} from 'drizzle-orm';
 import {hashPassword, isPassword} from '../../adapters/secrets';
 import type {Context} from '../../context';
 import {invalidField, Refusal} from '../../refusal';
+import {accountWithEmail, lockAccount} from './account';
+import {allowance, guess} from './guesses';
 import {presentUser} from './present';
-import {users} from './tables';
-import {issueToken} from './tokens';
-
-type UserRow = typeof users.$inferSelect;
+import {type UserRow, users} from './tables';
+import {hasSignedInFrom, issueToken} from './tokens';
 
 /** Gives nothing if another request took the address first. */
 async function register(
@@ -46,19 +45,54 @@ async function register(
   return row;
 }
 
+const wrongPassword = (): Refusal =>
+  new Refusal('WRONG_PASSWORD', 'The password is not right.');
+
+async function checkPassword(
+  context: Context,
+  {id, passwordHash}: UserRow,
+  password: string,
+  address: string,
+): Promise<void> {
+  const allowances = [
+    allowance('address', address),
+    allowance('pair', id, address),
+  ];
+  // So that strangers elsewhere cannot lock the owner out.
+  if (!(await hasSignedInFrom(context, id, address))) {
+    allowances.push(allowance('strangers', id));
+  }
+  if (
+    !(await guess(context, allowances, () =>
+      isPassword(passwordHash, password),
+    ))
+  ) {
+    throw wrongPassword();
+  }
+}
+
 export async function signIn(
   context: Context,
   request: SignInRequest,
+  address: string,
 ): Promise<SignedIn> {
-  const [known] = await context.db
-    .select()
-    .from(users)
-    .where(eq(users.email, request.email));
-  if (known && !(await isPassword(known.passwordHash, request.password))) {
-    throw new Refusal('WRONG_PASSWORD', 'The password is not right.');
+  const known = await accountWithEmail(context, request.email);
+  if (known) {
+    await checkPassword(context, known, request.password, address);
   }
-  const row = known ?? (await register(context, request));
-  return row
-    ? {token: await issueToken(context, row.id), user: presentUser(row)}
-    : signIn(context, request);
+  const checked = known ?? (await register(context, request));
+  if (!checked) {
+    return signIn(context, request, address);
+  }
+  return context.transaction(async () => {
+    const row = await lockAccount(context, checked.id);
+    // A password that was changed during the check must not win a token.
+    if (row.passwordHash !== checked.passwordHash) {
+      throw wrongPassword();
+    }
+    return {
+      token: await issueToken(context, row.id, address),
+      user: presentUser(row),
+    };
+  });
 }

@@ -51,7 +51,7 @@ export const tokens = pgTable(
       .notNull()
       .references(() => users.id, {onDelete: 'cascade'}),
     /** Of the account and the network address that it signed in from. */
-    placeDigest: text(),
+    placeDigest: text().notNull().default(''),
     usedAt: instant().notNull(),
   },
   table => [index().on(table.userId)],

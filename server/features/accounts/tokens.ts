@@ -17,14 +17,32 @@ const userByToken = prepared<{digest: string}>()('user_by_token', (db, p) =>
     .where(eq(tokens.digest, p.digest)),
 );
 
+const placeOf = (userId: string, address: string): string =>
+  digest(`${userId} ${address}`);
+
+export async function hasSignedInFrom(
+  {db}: Context,
+  userId: string,
+  address: string,
+): Promise<boolean> {
+  const place = eq(tokens.placeDigest, placeOf(userId, address));
+  return (await db.$count(tokens, and(eq(tokens.userId, userId), place))) > 0;
+}
+
 export async function issueToken(
   {db, clock}: Context,
   userId: string,
+  address = '',
 ): Promise<string> {
   const token = newToken();
   await db
     .insert(tokens)
-    .values({digest: digest(token), userId, usedAt: clock.now()});
+    .values({
+      digest: digest(token),
+      userId,
+      placeDigest: placeOf(userId, address),
+      usedAt: clock.now(),
+    });
   return token;
 }
 

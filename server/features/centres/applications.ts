@@ -77,7 +77,10 @@ export function apply(
     if (earlier.centre?.status === 'pending') {
       throw new Refusal('ALREADY_APPLIED', 'Your application is waiting.');
     }
-    const place = eq(destinations.id, application.destinationId);
+    const place = and(
+      eq(destinations.id, application.destinationId),
+      eq(destinations.status, 'published'),
+    );
     if ((await db.$count(destinations, place)) === 0) {
       throw invalidField('destinationId', 'required', 'No such destination.');
     }

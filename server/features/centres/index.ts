@@ -1,4 +1,24 @@
 import type {Feature} from '../../context';
 import {applicationRoutes} from './applicationRoutes';
+import {ledgerRoutes} from './ledger/routes';
+import {centresPersonalData} from './personalData';
+import {centreRoutes} from './routes';
+import {forgetOldInvitations} from './staff';
+import {staffRoutes} from './staffRoutes';
 
-export const centresFeature: Feature = {routes: applicationRoutes};
+export const centresFeature: Feature = {
+  routes(api, context) {
+    centreRoutes(api, context);
+    applicationRoutes(api, context);
+    staffRoutes(api, context);
+    ledgerRoutes(api, context);
+  },
+  jobs: [
+    {
+      name: 'forget-old-invitations',
+      everyMs: 86_400_000,
+      run: forgetOldInvitations,
+    },
+  ],
+  personalData: centresPersonalData,
+};

@@ -23,7 +23,10 @@ export const invitations = pgTable(
     operatorId: uuid()
       .notNull()
       .references(() => operators.id),
+    invitedBy: uuid()
+      .notNull()
+      .references(() => users.id, {onDelete: 'cascade'}),
     expiresAt: instant().notNull(),
   },
-  table => [index().on(table.operatorId)],
+  table => [index().on(table.operatorId), index().on(table.invitedBy)],
 );

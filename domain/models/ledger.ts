@@ -1,0 +1,49 @@
+import {z} from 'zod';
+import {countDays} from '../rules/days';
+import {id, localDate, page, pageQuery} from './common';
+import {moneyMovement} from './payment';
+
+export const MAX_LEDGER_DAYS = 366;
+
+/** Days at the centre, both included. Left out, they are this month so far. */
+const days = {from: localDate.optional(), to: localDate.optional()};
+
+export const ledgerRange = z.object(days);
+export type LedgerRange = z.infer<typeof ledgerRange>;
+
+export const ledgerQuery = pageQuery.extend(days);
+export type LedgerQuery = z.infer<typeof ledgerQuery>;
+
+export function isLedgerRange(from: string, to: string): boolean {
+  return from <= to && countDays(from, to) <= MAX_LEDGER_DAYS;
+}
+
+export const ledgerEntry = moneyMovement.omit({pending: true}).extend({
+  position: z.int(),
+  /** An extension's money is shown under its order. */
+  subject: z.enum(['booking', 'gear_order']),
+  subjectId: id.nullable(),
+  reference: z.string(),
+});
+export type LedgerEntry = z.infer<typeof ledgerEntry>;
+
+/** Refunds are negative, so the first four add up to `net`. */
+export const ledgerTotals = z.object({
+  cardPayments: z.int(),
+  cardRefunds: z.int(),
+  counterPayments: z.int(),
+  counterRefunds: z.int(),
+  net: z.int(),
+  /** The part of `net` that was paid with test cards, and so is not real. */
+  test: z.int(),
+});
+export type LedgerTotals = z.infer<typeof ledgerTotals>;
+
+export const ledgerPage = page(ledgerEntry).extend({
+  from: z.string(),
+  to: z.string(),
+  currency: z.string(),
+  /** For the whole range, on the first page only. */
+  totals: ledgerTotals.nullable(),
+});
+export type LedgerPage = z.infer<typeof ledgerPage>;

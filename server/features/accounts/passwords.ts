@@ -1,0 +1,124 @@
+import type {
+  PasswordChange,
+  Recovery,
+  RecoveryCode,
+  SignedIn,
+  User,
+} from '@dive/domain/models/account';
+import {and, eq} from 'drizzle-orm';
+import {hashPassword, isPassword, readableCode} from '../../adapters/secrets';
+import type {Context} from '../../context';
+import {invalidField, Refusal} from '../../refusal';
+import {accountOf, changeAccount} from './account';
+import {codeDigest} from './codes';
+import {allowance, guess} from './guesses';
+import {presentUser} from './present';
+import {type UserRow, users} from './tables';
+import {issueToken, revokeTokens} from './tokens';
+
+export interface Device {
+  userId: string;
+  token: string;
+}
+
+export async function verifyPassword(
+  context: Context,
+  {userId, token}: Device,
+  password: string,
+): Promise<void> {
+  const {passwordHash} = await accountOf(context, userId);
+  const right = await guess(context, [allowance('pair', userId, token)], () =>
+    isPassword(passwordHash, password),
+  );
+  if (!right) {
+    throw invalidField(
+      'password',
+      'wrongPassword',
+      'The password is not right.',
+    );
+  }
+}
+
+/**
+ * Signs out every device but the one that holds `keptToken`. The recovery
+ * code goes too: whoever knew the old password could have made it.
+ */
+export async function replacePassword(
+  context: Context,
+  userId: string,
+  password: string,
+  {oneTime = false, keptToken = ''} = {},
+): Promise<UserRow> {
+  const passwordHash = await hashPassword(password);
+  return context.transaction(async () => {
+    const row = await changeAccount(context, userId, {
+      passwordHash,
+      mustChangePassword: oneTime,
+      recoveryDigest: null,
+    });
+    await revokeTokens(context, userId, keptToken);
+    return row;
+  });
+}
+
+export async function changePassword(
+  context: Context,
+  device: Device,
+  {password, newPassword}: PasswordChange,
+): Promise<User> {
+  await verifyPassword(context, device, password);
+  return presentUser(
+    await replacePassword(context, device.userId, newPassword, {
+      keptToken: device.token,
+    }),
+  );
+}
+
+/** Replaces any earlier code. */
+export async function makeRecoveryCode(
+  context: Context,
+  device: Device,
+  password: string,
+): Promise<RecoveryCode> {
+  await verifyPassword(context, device, password);
+  const code = readableCode(5, 4);
+  await changeAccount(context, device.userId, {
+    recoveryDigest: codeDigest(code),
+  });
+  return {code};
+}
+
+/** A code is too long to guess, so no limit on the account stands in its owner's way. */
+export async function recover(
+  context: Context,
+  {email, code, newPassword}: Recovery,
+  address: string,
+): Promise<SignedIn> {
+  const spendCode = async (): Promise<SignedIn | undefined> => {
+    const [owner] = await context.db
+      .select({id: users.id})
+      .from(users)
+      .where(
+        and(eq(users.email, email), eq(users.recoveryDigest, codeDigest(code))),
+      )
+      .for('no key update');
+    if (!owner) {
+      return undefined;
+    }
+    const row = await replacePassword(context, owner.id, newPassword);
+    return {
+      token: await issueToken(context, row.id, address),
+      user: presentUser(row),
+    };
+  };
+  const signedIn = await guess(context, [allowance('codes', address)], () =>
+    context.transaction(spendCode),
+  );
+  if (!signedIn) {
+    throw new Refusal(
+      'WRONG_RECOVERY_CODE',
+      'That address and recovery code do not match.',
+    );
+  }
+  return signedIn;
+}

@@ -1,0 +1,60 @@
+import type {LedgerEntry, LedgerTotals} from '@dive/domain/models/ledger';
+import {type SQL, sql} from 'drizzle-orm';
+import {statement} from '../../../database/statements';
+import {bookings} from '../../bookings/tables';
+import {gearExtensions, gearOrders} from '../../gear/tables';
+import {ledger, payments} from '../../payments/tables';
+
+/** From `start` up to, but not including, `end`. */
+export interface Span {
+  operatorId: string;
+  start: string;
+  end: string;
+}
+
+type Before = Omit<Span, 'end'> & {
+  at: string;
+  position: number;
+  limit: number | null;
+};
+
+/** Newest first. The page is cut before the joins, so they cost one page. */
+export const entriesBefore = statement<Before, LedgerEntry>(
+  'ledger_entries',
+  p => sql`
+    select l.position, l.kind, l.amount, l.at,
+      p.id as "paymentRef", p.method, p.currency, p.test,
+      case l.target_kind when 'booking' then 'booking' else 'gear_order' end as subject,
+      coalesce(b.id, o.id) as "subjectId",
+      coalesce(b.reference, o.reference, '') as reference
+    from (
+      select * from ${ledger}
+      where operator_id = ${p.operatorId}::uuid and at >= ${p.start}::timestamptz
+        and (at, position) < (${p.at}::timestamptz, ${p.position}::bigint)
+      order by at desc, position desc limit ${p.limit}::int
+    ) l
+    join ${payments} p on p.id = l.payment_id
+    left join ${bookings} b on b.id = l.target_id
+    left join ${gearExtensions} e on e.id = l.target_id
+    left join ${gearOrders} o on o.id = coalesce(e.order_id, l.target_id)
+    order by l.at desc, l.position desc`,
+);
+
+const sumOf = (condition: SQL): SQL =>
+  sql`coalesce(sum(l.amount) filter (where ${condition}), 0)::bigint`;
+
+/** The two lines of a transfer share an instant, and cancel out. */
+export const totalsOf = statement<Span, LedgerTotals>(
+  'ledger_totals',
+  p => sql`
+    select
+      ${sumOf(sql`p.method = 'card' and l.kind = 'charge'`)} as "cardPayments",
+      ${sumOf(sql`p.method = 'card' and l.kind = 'refund'`)} as "cardRefunds",
+      ${sumOf(sql`p.method = 'counter' and l.kind = 'charge'`)} as "counterPayments",
+      ${sumOf(sql`p.method = 'counter' and l.kind = 'refund'`)} as "counterRefunds",
+      ${sumOf(sql`true`)} as net,
+      ${sumOf(sql`p.test`)} as test
+    from ${ledger} l join ${payments} p on p.id = l.payment_id
+    where l.operator_id = ${p.operatorId}::uuid
+      and l.at >= ${p.start}::timestamptz and l.at < ${p.end}::timestamptz`,
+);

@@ -1,0 +1,97 @@
+import type {
+  CentreInReview,
+  ListedCentre,
+  ListedCentresQuery,
+  ReviewQuery,
+} from '@dive/domain/models/centre';
+import {id, type Page, type PageQuery, text} from '@dive/domain/models/common';
+import {and, eq, ilike, or, type SQL, sql} from 'drizzle-orm';
+import {z} from 'zod';
+import type {Context} from '../../context';
+import {readCursor, toPage} from '../../database/paging';
+import {containing} from '../../database/statements';
+import {found} from '../../refusal';
+import {users} from '../accounts/tables';
+import {destinations} from '../guide/tables';
+import {
+  atItsDestination,
+  centreColumns,
+  centreOf,
+  presentCentre,
+} from './centre';
+import {colleagueColumns} from './staff';
+import {applications} from './staffTables';
+import {operators} from './tables';
+
+const nameKey = z.tuple([text(200), id]);
+
+async function centresByName(
+  {db}: Context,
+  filter: SQL | undefined,
+  {cursor, limit}: PageQuery,
+): Promise<Page<CentreInReview>> {
+  const after = readCursor(cursor, nameKey);
+  const rows = await db
+    .select({centre: centreColumns, applicant: colleagueColumns})
+    .from(operators)
+    .innerJoin(destinations, atItsDestination)
+    .leftJoin(applications, eq(applications.operatorId, operators.id))
+    .leftJoin(users, eq(users.id, applications.userId))
+    .where(
+      and(
+        filter,
+        after &&
+          sql`(${operators.name}, ${operators.id}) > (${after[0]}, ${after[1]}::uuid)`,
+      ),
+    )
+    .orderBy(operators.name, operators.id)
+    .limit(limit + 1);
+  return toPage(
+    rows,
+    limit,
+    ({centre}) => [centre.name, centre.id],
+    ({centre, applicant}) => ({...presentCentre(centre), applicant}),
+  );
+}
+
+export function listCentres(
+  context: Context,
+  query: ListedCentresQuery,
+): Promise<Page<ListedCentre>> {
+  const {destination} = query;
+  return centresByName(
+    context,
+    and(
+      eq(operators.status, 'approved'),
+      destination ? eq(operators.destinationId, destination) : undefined,
+    ),
+    query,
+  );
+}
+
+export function listForReview(
+  context: Context,
+  query: ReviewQuery,
+): Promise<Page<CentreInReview>> {
+  const pattern = query.q && containing(query.q);
+  return centresByName(
+    context,
+    and(
+      eq(operators.status, query.status),
+      pattern
+        ? or(ilike(operators.name, pattern), ilike(destinations.name, pattern))
+        : undefined,
+    ),
+    query,
+  );
+}
+
+/** A suspended centre stays visible, because its divers still need to reach it. */
+export async function showCentre(
+  context: Context,
+  centreId: string,
+): Promise<ListedCentre> {
+  const centre = await centreOf(context, centreId);
+  const listed = centre.status === 'approved' || centre.status === 'suspended';
+  return found(listed ? centre : null, 'centre');
+}

@@ -1,0 +1,40 @@
+import type {CentreChange, OwnCentre} from '@dive/domain/models/centre';
+import {eq} from 'drizzle-orm';
+import type {Context} from '../../context';
+import {Refusal} from '../../refusal';
+import {centreOf, lockCentre, presentCentre} from './centre';
+import {hasPrices} from './prices';
+import {operators} from './tables';
+
+export async function showOwnCentre(
+  context: Context,
+  id: string,
+): Promise<OwnCentre> {
+  const centre = await centreOf(context, id);
+  return {
+    ...presentCentre(centre),
+    currencyFixed: await hasPrices(context, id),
+  };
+}
+
+export function changeCentre(
+  context: Context,
+  id: string,
+  change: CentreChange,
+): Promise<OwnCentre> {
+  return context.transaction(async () => {
+    const centre = await lockCentre(context, id);
+    const {currency = centre.currency} = change;
+    if (currency !== centre.currency && (await hasPrices(context, id))) {
+      throw new Refusal(
+        'CURRENCY_FIXED',
+        "A centre's currency can't change once it has prices.",
+      );
+    }
+    await context.db
+      .update(operators)
+      .set({...change, currency})
+      .where(eq(operators.id, id));
+    return showOwnCentre(context, id);
+  });
+}

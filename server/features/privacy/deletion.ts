@@ -1,0 +1,147 @@
+import type {User} from '@dive/domain/models/account';
+import {DELETION_DAYS, type DeletionSummary} from '@dive/domain/models/privacy';
+import {and, eq, isNull, lte, ne, type SQL} from 'drizzle-orm';
+import type {Context} from '../../context';
+import {only} from '../../database/statements';
+import {Refusal} from '../../refusal';
+import {changeAccount, lockAccount} from '../accounts/account';
+import {presentUser} from '../accounts/present';
+import {users} from '../accounts/tables';
+import {revokeTokens} from '../accounts/tokens';
+import {centreOf} from '../centres/centre';
+import {looseEnds} from './looseEnds';
+
+export const DAY_MS = 86_400_000;
+
+const isEditor = eq(users.role, 'editor');
+
+/** Those who have asked to go themselves don't count. */
+async function isLastOf(
+  {db}: Context,
+  group: SQL,
+  userId: string,
+): Promise<boolean> {
+  const successors = and(
+    group,
+    ne(users.id, userId),
+    isNull(users.deletionRequestedAt),
+  );
+  return (await db.$count(users, successors)) === 0;
+}
+
+export async function summariseDeletion(
+  context: Context,
+  {id, role, operatorId}: User,
+): Promise<DeletionSummary> {
+  const lastStaff =
+    operatorId &&
+    (await isLastOf(context, eq(users.operatorId, operatorId), id));
+  return {
+    ...only(
+      await context.db
+        .select(looseEnds(context.clock.now()))
+        .from(users)
+        .where(eq(users.id, id)),
+    ),
+    lastStaffOf: lastStaff ? (await centreOf(context, operatorId)).name : null,
+    lastEditor: role === 'editor' && (await isLastOf(context, isEditor, id)),
+  };
+}
+
+async function requireAnotherEditor(
+  context: Context,
+  userId: string,
+): Promise<void> {
+  // Two editors who ask at once must not each count on the other.
+  await context.db
+    .select({id: users.id})
+    .from(users)
+    .where(isEditor)
+    .orderBy(users.id)
+    .for('no key update');
+  if (await isLastOf(context, isEditor, userId)) {
+    throw new Refusal(
+      'LAST_EDITOR',
+      'The host must add another editor before the last one can go.',
+    );
+  }
+}
+
+/** Asking again does not restart the 30 days. */
+export function requestDeletion(
+  context: Context,
+  {id, role}: User,
+): Promise<User> {
+  return context.transaction(async () => {
+    if (role === 'editor') {
+      await requireAnotherEditor(context, id);
+    }
+    const account = await lockAccount(context, id);
+    const deletionRequestedAt =
+      account.deletionRequestedAt ?? context.clock.now();
+    await revokeTokens(context, id);
+    return presentUser(await changeAccount(context, id, {deletionRequestedAt}));
+  });
+}
+
+export async function withdrawDeletion(
+  context: Context,
+  userId: string,
+): Promise<User> {
+  return presentUser(
+    await changeAccount(context, userId, {deletionRequestedAt: null}),
+  );
+}
+
+/** Gives false unless the account had asked by `askedBy`, and still stands by it. */
+function erase(
+  context: Context,
+  userId: string,
+  askedBy: Date,
+): Promise<boolean> {
+  const {db, features} = context;
+  return context.transaction(async () => {
+    // The full lock also keeps out new rows that would refer to the account.
+    const [account] = await db
+      .select({id: users.id})
+      .from(users)
+      .where(and(eq(users.id, userId), lte(users.deletionRequestedAt, askedBy)))
+      .for('update');
+    if (!account) {
+      return false;
+    }
+    for (const {personalData} of [...features].reverse()) {
+      await personalData?.erase?.(context, userId);
+    }
+    await db.delete(users).where(eq(users.id, userId));
+    return true;
+  });
+}
+
+export async function completeDeletion(
+  context: Context,
+  userId: string,
+): Promise<void> {
+  if (!(await erase(context, userId, context.clock.now()))) {
+    throw new Refusal('NOT_FOUND', 'No such deletion request.');
+  }
+}
+
+export async function completeOverdueDeletions(
+  context: Context,
+): Promise<void> {
+  const askedBy = new Date(
+    context.clock.now().getTime() - DELETION_DAYS * DAY_MS,
+  );
+  const overdue = await context.db
+    .select({id: users.id})
+    .from(users)
+    .where(lte(users.deletionRequestedAt, askedBy));
+  for (const {id} of overdue) {
+    try {
+      await erase(context, id, askedBy);
+    } catch (err) {
+      context.log.error({err, userId: id}, 'deletion will be tried again');
+    }
+  }
+}
