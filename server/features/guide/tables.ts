@@ -29,6 +29,8 @@ import {photos} from '../photos/tables';
 /** Folded text, compared by its bytes so that no database locale matters. */
 const folded = customType<{data: string}>({dataType: () => 'text collate "C"'});
 
+type IndexedSeason = Season & {key: string; words: string};
+
 const placeColumns = {
   id: uuid().primaryKey().defaultRandom(),
   name: text().notNull(),
@@ -92,7 +94,7 @@ export const sites = pgTable(
     /** As the editor typed them. */
     marineLife: text().array().notNull().default([]),
     animalKeys: text().array().notNull().default([]),
-    seasons: jsonb().$type<(Season & {key: string})[]>().notNull().default([]),
+    seasons: jsonb().$type<IndexedSeason[]>().notNull().default([]),
     hazards: jsonb().$type<Hazard[]>().notNull().default([]),
     noTide: boolean().notNull().default(false),
   },
@@ -139,6 +141,7 @@ export const spellings = pgTable(
 export const animals = pgTable('animals', {
   key: folded().primaryKey(),
   name: text().notNull(),
+  words: folded().notNull(),
   /** An editor named it. Until then, the name is a diver's. */
   listed: boolean().notNull(),
 });

@@ -1,0 +1,134 @@
+import {animalKey, otherNamesOf} from './animals';
+import {foldText} from './text';
+
+/**
+ * The guide's one matching rule, for the server and for downloads. An entry
+ * matches if every typed word begins one of its words. Only when no entry
+ * matches is each typed word allowed one typo.
+ */
+
+const MAX_WORD_LENGTH = 30;
+const MAX_TYPED_WORDS = 8;
+const MIN_LENGTH_FOR_TYPO = 4;
+
+// Thai, Lao, Burmese, Khmer, kana, Han and Hangul run their words together.
+const UNSPACED_SCRIPT =
+  /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/;
+
+const distinct = (words: string[]): string[] => [...new Set(words)];
+
+const clip = (letters: string[]): string =>
+  letters.slice(0, MAX_WORD_LENGTH).join('');
+
+const split = (text: string): string[][] =>
+  foldText(text)
+    .split(' ')
+    .filter(Boolean)
+    .map(word => [...word]);
+
+export function typedWords(query: string): string[] {
+  return distinct(split(query).map(clip)).slice(0, MAX_TYPED_WORDS);
+}
+
+/** Where a script has no spaces, a word may begin at any character. */
+export function entryWords(texts: readonly string[]): string[] {
+  return distinct(
+    split(texts.join(' ')).flatMap(letters =>
+      letters.flatMap((letter, at) =>
+        at === 0 || UNSPACED_SCRIPT.test(letter) ? clip(letters.slice(at)) : [],
+      ),
+    ),
+  );
+}
+
+export function animalWords(name: string): string[] {
+  const key = animalKey(name);
+  return entryWords([name, key, ...otherNamesOf(key)]);
+}
+
+export function siteWordsOf(
+  site: {name: string; area: string; marineLife: readonly string[]},
+  destinationWords: readonly string[],
+): string[] {
+  return distinct([
+    ...entryWords([site.name, site.area]),
+    ...site.marineLife.flatMap(animalWords),
+    ...destinationWords,
+  ]);
+}
+
+/** A wrong digit makes another number, not a typo. */
+export function mayHaveTypo(word: string): boolean {
+  return word.length >= MIN_LENGTH_FOR_TYPO && !/^\d+$/.test(word);
+}
+
+/** Two words that are one typo apart have a variant in common. */
+export function variantsOf(word: string): string[] {
+  const letters = [...word];
+  return distinct([
+    word,
+    ...letters.map((_, gone) =>
+      letters.filter((__, at) => at !== gone).join(''),
+    ),
+  ]);
+}
+
+/** One letter added, dropped or changed, or two neighbours swapped. */
+function withinOneTypo(a: string[], b: string[]): boolean {
+  const at = a.findIndex((letter, index) => letter !== b[index]);
+  const sameAfter = (skipA: number, skipB: number): boolean =>
+    a.slice(at + skipA).join('') === b.slice(at + skipB).join('');
+  return (
+    at < 0 ||
+    sameAfter(1, 1) ||
+    sameAfter(1, 0) ||
+    sameAfter(0, 1) ||
+    (a[at] === b[at + 1] && a[at + 1] === b[at] && sameAfter(2, 2))
+  );
+}
+
+/** The shortest beginning of `word` that `typed` could have been meant as. */
+export function meantBeginning(
+  typed: string,
+  word: string,
+): string | undefined {
+  if (!mayHaveTypo(typed)) {
+    return word.startsWith(typed) ? typed : undefined;
+  }
+  const letters = [...typed];
+  return [-1, 0, 1]
+    .map(extra => [...word].slice(0, letters.length + extra))
+    .find(beginning => withinOneTypo(letters, beginning))
+    ?.join('');
+}
+
+/** For each typed word, the beginnings that count as a match. */
+export type Terms = string[][];
+
+export function matchesTerms(words: readonly string[], terms: Terms): boolean {
+  return terms.every(beginnings =>
+    beginnings.some(start => words.some(word => word.startsWith(start))),
+  );
+}
+
+/** Leaves out a beginning that a shorter one covers. */
+export function forgivingTerm(typed: string, known: string[]): string[] {
+  const all = distinct([
+    typed,
+    ...known.flatMap(word => meantBeginning(typed, word) ?? []),
+  ]);
+  return all.filter(
+    start => !all.some(other => other !== start && start.startsWith(other)),
+  );
+}
+
+/** The terms for a query, given the words of every entry that there is. */
+export function termsAmong(query: string, entries: string[][]): Terms {
+  const typed = typedWords(query);
+  const exact = typed.map(word => [word]);
+  if (entries.some(words => matchesTerms(words, exact))) {
+    return exact;
+  }
+  const known = distinct(entries.flat());
+  return typed.map(word => forgivingTerm(word, known));
+}

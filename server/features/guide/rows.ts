@@ -1,0 +1,124 @@
+import {randomUUID} from 'node:crypto';
+import type {LocalRule, NewDestination} from '@dive/domain/models/destination';
+import type {FactSource, PlaceStatus} from '@dive/domain/models/place';
+import type {NewSite} from '@dive/domain/models/site';
+import {animalKey, distinctAnimals} from '@dive/domain/rules/animals';
+import {animalWords, entryWords, siteWordsOf} from '@dive/domain/rules/search';
+import {foldText} from '@dive/domain/rules/text';
+import {countryNames} from './countries';
+import {joinWords, splitWords} from './indexing';
+import type {destinations, sites} from './tables';
+
+export type DestinationRow = typeof destinations.$inferSelect;
+export type SiteRow = typeof sites.$inferSelect;
+
+/** What only the server may say about an entry. */
+interface Provenance {
+  id?: string;
+  starterKey?: string | null;
+  sources?: FactSource[];
+  version?: number;
+}
+
+export type DestinationEntry = NewDestination & Provenance;
+export type SiteEntry = NewSite & Provenance;
+
+type PlaceColumns = Pick<SiteRow, keyof SiteRow & keyof DestinationRow>;
+
+export function statusAskedFor({
+  status,
+  draft,
+}: Pick<NewSite, 'status' | 'draft'>): PlaceStatus | undefined {
+  if (typeof draft === 'boolean') {
+    return draft ? 'draft' : (status ?? 'published');
+  }
+  return status ?? undefined;
+}
+
+function placeColumns(
+  entry: DestinationEntry | SiteEntry,
+  words: string[],
+): PlaceColumns {
+  return {
+    id: entry.id ?? randomUUID(),
+    starterKey: entry.starterKey ?? null,
+    name: entry.name,
+    lat: entry.lat,
+    lon: entry.lon,
+    bestMonths: [...new Set(entry.bestMonths)].sort((a, b) => a - b),
+    photoId: entry.photoId ?? null,
+    photoCredit: entry.photoCredit ?? '',
+    checkedOn: entry.checkedOn ?? null,
+    sources: entry.sources ?? [],
+    tide: entry.tide ?? null,
+    status: statusAskedFor(entry) ?? 'published',
+    version: entry.version ?? 1,
+    // Short enough for a cursor, in any script.
+    sortName: [...foldText(entry.name)].slice(0, 40).join(''),
+    words: joinWords(words),
+  };
+}
+
+/** A line that is the text of a known rule keeps that rule's source. */
+export function rulesFromText(text: string, known: LocalRule[]): LocalRule[] {
+  return text
+    .split(/[\r\n]+/)
+    .map(line => line.trim())
+    .filter(Boolean)
+    .map(line => known.find(rule => rule.text === line) ?? {text: line});
+}
+
+export function destinationRow(
+  entry: DestinationEntry,
+): Omit<DestinationRow, 'siteCount'> {
+  const words = entryWords([entry.name, ...countryNames(entry.country)]);
+  const rules = entry.rules ?? rulesFromText(entry.regulations ?? '', []);
+  return {
+    ...placeColumns(entry, words),
+    country: entry.country,
+    timeZone: entry.timeZone,
+    overview: entry.overview ?? '',
+    regulations: entry.regulations || rules.map(rule => rule.text).join('\n'),
+    rules,
+    waterTempMinC: entry.waterTempMinC ?? null,
+    waterTempMaxC: entry.waterTempMaxC ?? null,
+    emergencyNumber: entry.emergencyNumber ?? null,
+    emergencyNote: entry.emergencyNote ?? '',
+  };
+}
+
+export function siteRow(entry: SiteEntry, destinationWords: string): SiteRow {
+  const area = entry.area ?? '';
+  const marineLife = distinctAnimals(entry.marineLife ?? []);
+  const animalKeys = marineLife.map(animalKey);
+  const words = siteWordsOf(
+    {name: entry.name, area, marineLife},
+    splitWords(destinationWords),
+  );
+  return {
+    ...placeColumns(entry, words),
+    destinationId: entry.destinationId,
+    area,
+    minDepthM: entry.minDepthM,
+    maxDepthM: entry.maxDepthM,
+    usualDepthM: entry.usualDepthM ?? null,
+    seabedDepthM: entry.seabedDepthM ?? null,
+    depthNote: entry.depthNote ?? '',
+    difficulty: entry.difficulty,
+    kind: entry.kind ?? null,
+    entry: entry.entry ?? null,
+    description: entry.description ?? '',
+    typicalConditions: entry.typicalConditions ?? '',
+    marineLife,
+    animalKeys,
+    seasons: (entry.seasons ?? [])
+      .map(season => ({
+        ...season,
+        key: animalKey(season.animal),
+        words: joinWords(animalWords(season.animal)),
+      }))
+      .filter(season => animalKeys.includes(season.key)),
+    hazards: entry.hazards ?? [],
+    noTide: entry.noTide ?? false,
+  };
+}
