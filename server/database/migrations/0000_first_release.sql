@@ -281,6 +281,7 @@ CREATE TABLE "wishes" (
 CREATE TABLE "animals" (
 	"key" text collate "C" PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
+	"words" text collate "C" NOT NULL,
 	"listed" boolean NOT NULL
 );
 --> statement-breakpoint

@@ -125,10 +125,10 @@ export const cairns: StarterDestination = {
       kind: 'reef',
       entry: 'boat',
       description:
-        'Potato cod as big as a diver come close to look at you, often with Maori wrasse. It lies about 250 km from Cairns and is reached only by liveaboard.',
+        'Potato cod as big as a diver come close to look at you, often with Napoleon wrasse. It lies about 250 km from Cairns and is reached only by liveaboard.',
       typicalConditions:
         'The tide runs through the gap in the reef beside the site.',
-      marineLife: ['potato cod', 'Maori wrasse'],
+      marineLife: ['potato cod', 'Napoleon wrasse'],
       hazards: [
         {
           text: 'The cod may barge into you',
