@@ -1,24 +1,23 @@
 // Runs every check that needs no PostgreSQL server, and reports all that fail.
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {provideBrowser} from './steps/browser.js';
+import {installBrowserIfNeeded} from './steps/browser';
 import {root} from './steps/commands.js';
 
-/** @type {string[]} */
-const summary = [];
+const summary: string[] = [];
 
-/**
- * @param {string} script a script of package.json
- * @param {'inherit' | 'pipe'} output `pipe` holds it back until the end, so that two scripts don't mix theirs
- */
-async function check(script, output) {
+/** Runs a script of package.json. `pipe` holds its output back, so that two don't mix theirs. */
+async function check(
+  script: string,
+  output: 'inherit' | 'pipe',
+): Promise<void> {
   const started = Date.now();
   const child = spawn(`npm run --silent ${script}`, {
     cwd: root,
     shell: true,
     stdio: ['ignore', output, output],
   });
-  const held = [];
+  const held: Buffer[] = [];
   child.stdout?.on('data', chunk => held.push(chunk));
   child.stderr?.on('data', chunk => held.push(chunk));
   const [code] = await once(child, 'close');
@@ -29,7 +28,7 @@ async function check(script, output) {
   summary.push(`${code === 0 ? 'passed' : 'FAILED'}  ${script} (${seconds} s)`);
 }
 
-provideBrowser();
+installBrowserIfNeeded();
 console.log('Linting and checking types…');
 // These use one core each. The test runners spread over the cores by themselves.
 await Promise.all([check('lint', 'pipe'), check('typecheck', 'pipe')]);
