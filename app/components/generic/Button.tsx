@@ -45,9 +45,10 @@ export function Button({
   const running = useRef(false);
   const [waiting, setWaiting] = useState(false);
   const working = busy || waiting;
-  const tone = TONES[kind];
+  const inverted = onSky && kind === 'primary';
+  const tone = inverted ? 'white' : TONES[kind];
 
-  async function press(): Promise<void> {
+  function press(): void {
     if (running.current || busy) {
       return;
     }
@@ -55,7 +56,7 @@ export function Button({
     if (result instanceof Promise) {
       running.current = true;
       setWaiting(true);
-      await result.finally(() => {
+      result.finally(() => {
         running.current = false;
         setWaiting(false);
       });
@@ -68,11 +69,7 @@ export function Button({
         {...rest}
         aria-busy={working}
         onPress={press}
-        style={[
-          styles.button,
-          styles[kind],
-          onSky && kind === 'primary' && styles.primaryOnSky,
-        ]}>
+        style={[styles.button, styles[kind], inverted && styles.primaryOnSky]}>
         {working && <ActivityIndicator aria-hidden color={colors[tone]} />}
         {icon && !working && <Icon name={icon} tone={tone} size={20} />}
         <Text
@@ -102,9 +99,14 @@ const useStyles = themedStyles(colors => ({
     borderRadius: RADIUS,
   },
   primary: {backgroundColor: colors.sky},
-  primaryOnSky: {backgroundColor: colors.white},
+  primaryOnSky: {backgroundColor: colors.onSky},
   secondary: {backgroundColor: colors.panel},
   danger: {borderWidth: 1, borderColor: colors.danger},
-  link: {alignSelf: 'flex-start', paddingHorizontal: 0, gap: space.xs},
+  link: {
+    alignSelf: 'flex-start',
+    justifyContent: 'flex-start',
+    paddingHorizontal: 0,
+    gap: space.xs,
+  },
   underlined: {textDecorationLine: 'underline'},
 }));

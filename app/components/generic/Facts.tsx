@@ -30,7 +30,7 @@ export function Facts({
 }): ReactElement | null {
   const {t} = useTranslation();
   const {width, fontScale} = useWindowDimensions();
-  const paired = columns === 2 && width / fontScale >= 300;
+  const paired = columns === 2 && width / fontScale >= 340;
   const facts = items.filter(hasValue);
   if (facts.length === 0) {
     return null;

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Row} from './Layout';
 import {Text} from './Text';
 
 export interface Figure {
@@ -10,7 +9,7 @@ export interface Figure {
 
 export function Figures({items}: {items: readonly Figure[]}): ReactElement {
   return (
-    <Row wrap align="start" gap="none" style={styles.figures}>
+    <View style={styles.figures}>
       {items.map(({label, value}) => (
         <View key={label} accessible style={styles.figure}>
           <Text variant="figure">{value ?? '–'}</Text>
@@ -19,11 +18,16 @@ export function Figures({items}: {items: readonly Figure[]}): ReactElement {
           </Text>
         </View>
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  figures: {rowGap: 8},
-  figure: {minWidth: '25%', maxWidth: '100%', paddingRight: 12},
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: 8,
+    marginRight: -10,
+  },
+  figure: {flexGrow: 1, minWidth: 64, maxWidth: '100%', paddingRight: 10},
 });

@@ -25,7 +25,7 @@ export function Section({
   return (
     <Stack style={styles.section}>
       <Row>
-        <Row grow wrap gap="none" style={styles.words}>
+        <View style={styles.words}>
           <Text variant="section" {...heading(2)}>
             {title}
           </Text>
@@ -35,7 +35,7 @@ export function Section({
               {hint}
             </Text>
           ) : null}
-        </Row>
+        </View>
         {action && (
           <View style={styles.action}>
             <Button kind="link" {...action} />
@@ -49,7 +49,13 @@ export function Section({
 
 const styles = StyleSheet.create({
   section: {marginTop: space.xs},
-  words: {columnGap: space.s},
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.s,
+  },
   hint: {paddingTop: space.xs},
   action: {marginVertical: -space.m, maxWidth: '45%'},
 });

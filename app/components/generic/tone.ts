@@ -2,7 +2,14 @@ import {createContext, useContext} from 'react';
 import {useColors} from '../../stylesheets/theme';
 
 export type Tone =
-  'text' | 'muted' | 'accent' | 'danger' | 'success' | 'warning' | 'onSky';
+  | 'text'
+  | 'muted'
+  | 'accent'
+  | 'danger'
+  | 'success'
+  | 'warning'
+  | 'onSky'
+  | 'white';
 
 /** True on a sky-blue page, where only navy has enough contrast. */
 export const OnSkyContext = createContext(false);

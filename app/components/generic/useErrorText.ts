@@ -10,14 +10,15 @@ export type TranslateKey = (
 ) => string;
 
 export function useTranslateKey(): TranslateKey {
-  const {t} = useTranslation();
+  const {t, i18n} = useTranslation();
   return useCallback(
     (key, fallback, values = {}) => {
       const count = typeof values.count === 'number' ? values.count : undefined;
-      const text = t(key, {defaultValue: '', replace: values, count});
-      return text && text !== key ? text : fallback;
+      return i18n.exists(key, {count})
+        ? t(key, {defaultValue: '', replace: values, count})
+        : fallback;
     },
-    [t],
+    [t, i18n],
   );
 }
 

@@ -1,0 +1,86 @@
+import {i18n} from '../../translation';
+import {createFormat} from './createFormat';
+import {toShown, toStored} from './measures';
+
+const t = i18n.getFixedT('en');
+const metric = createFormat('en', 'metric', t);
+const imperial = createFormat('en', 'imperial', t);
+const german = createFormat('de', 'metric', t);
+
+test.each([
+  [36000, 'JPY', '¥36,000'],
+  [36000, 'USD', '$360'],
+  [100000, 'USD', '$1,000'],
+  [1250, 'EUR', '€12.50'],
+  [1205, 'EUR', '€12.05'],
+  [0, 'EUR', '€0'],
+  [1050, 'KWD', 'KWD\u00a01.050'],
+])('%i %s is %s', (amount, currency, text) => {
+  expect(metric.money(amount, currency)).toBe(text);
+});
+
+test('a thousands mark is not mistaken for empty decimals', () => {
+  expect(german.money(100000, 'EUR')).toBe('1.000\u00a0€');
+  expect(german.money(36000, 'JPY')).toBe('36.000\u00a0¥');
+});
+
+test('a timestamp shows the wall time of its own place', () => {
+  expect(metric.dayAndClock('2027-05-03T06:30:00+08:00')).toBe(
+    'Mon 3 May, 06:30',
+  );
+  expect(metric.dayAndClock('2027-05-02T23:30:00-10:00')).toBe(
+    'Sun 2 May, 23:30',
+  );
+  expect(german.fullDay('2027-05-03')).toBe('3. Mai 2027');
+});
+
+test("an instant can be shown in the phone's zone", () => {
+  expect(metric.localClock(new Date(2027, 4, 3, 5, 41).getTime())).toBe(
+    '05:41',
+  );
+});
+
+test.each([
+  ['2027-05-03', '2027-05-03', '3 May'],
+  ['2027-05-03', '2027-05-05', '3–5 May'],
+  ['2027-05-03', '2027-06-03', '3 May – 3 Jun'],
+  ['2027-05-03', '2028-05-03', '3 May 2027 – 3 May 2028'],
+])('%s to %s is %s', (from, to, text) => {
+  expect(metric.dayRange(from, to)).toBe(text);
+});
+
+test('freezing water is a value, and only a missing one is missing', () => {
+  expect(metric.temperature(0)).toBe('0 °C');
+  expect(imperial.temperature(0)).toBe('32 °F');
+  expect(metric.temperature(-0.04)).toBe('0 °C');
+  expect(metric.temperature(null)).toBeUndefined();
+});
+
+test('measures follow the units and the language', () => {
+  expect(german.depth(18.5)).toBe('18,5 m');
+  expect(imperial.depthRange(5, 30)).toBe('16–98 ft');
+  expect(imperial.height(0.4)).toBe('1.3 ft');
+  expect(imperial.speed(100)).toBe('62 mph');
+  expect(imperial.distance(10)).toBe('6.2 mi');
+  expect(imperial.weight(6)).toBe('13.2 lb');
+});
+
+test('whole imperial readings survive metric storage', () => {
+  expect(toStored(60, 'depth', 'imperial')).toBe(18.288);
+  for (const measure of ['depth', 'temperature', 'speed', 'weight'] as const) {
+    for (let typed = 0; typed <= 430; typed++) {
+      const stored = toStored(typed, measure, 'imperial');
+      expect(toShown(stored, measure, 'imperial')).toBeCloseTo(typed, 4);
+    }
+  }
+});
+
+test('durations and lists read as words', () => {
+  expect([0, 59.6, 80].map(minutes => metric.duration(minutes))).toEqual([
+    '0 min',
+    '1 h',
+    '1 h 20 min',
+  ]);
+  expect(metric.list(['mask', 'fins', 'tank'])).toBe('mask, fins and tank');
+  expect(metric.list(['mask'])).toBe('mask');
+});
