@@ -110,7 +110,7 @@ const useStyles = themedStyles(colors => ({
     justifyContent: 'flex-end',
     columnGap: space.s,
   },
-  words: {flexGrow: 1, flexShrink: 1, flexBasis: 104, gap: 1},
+  words: {flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 1},
   figures: {alignItems: 'flex-end', maxWidth: '100%'},
   right: {textAlign: 'right'},
   note: {textAlign: 'right', maxWidth: 120},
