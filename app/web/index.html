@@ -11,7 +11,7 @@
       name="description"
       content="Book dives, rent gear, read the guide and keep a logbook." />
     <title>Dive Community</title>
-    <link rel="icon" href="../assets/icon.svg" type="image/svg+xml" />
+    <link rel="icon" href="/icon.svg" type="image/svg+xml" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

@@ -14,6 +14,7 @@ const extensions = [
 export default defineConfig(({mode}) => ({
   root: here('.'),
   base: '/app/',
+  publicDir: here('../assets'),
   cacheDir: here('../../.cache/vite'),
   plugins: [
     react(),

@@ -59,6 +59,11 @@ export const shell = {
     retry: 'Try again',
     home: 'Go to Home',
   },
+  validation: {
+    cursor: 'This list has changed. Open it again.',
+    photo: 'This photo is no longer available. Add it again.',
+    shortPassword: 'This password is too short.',
+  },
   refusals: {
     NETWORK: 'The server cannot be reached. Check your signal and try again.',
     TIMEOUT: 'The server took too long to answer. Try again.',
@@ -70,6 +75,19 @@ export const shell = {
     TOO_LARGE: 'This is too large to send.',
     INVALID: 'Some details are not valid. Check them and try again.',
     KEY_REUSED: 'This was already sent with other details. Check your trips.',
+    FILE_REQUIRED: 'Choose a file first.',
+    BAD_IMAGE: 'This picture cannot be read. Choose a JPEG or PNG.',
+    IMAGE_TOO_LARGE:
+      'This picture is too large. Choose one of at most {{megapixels}} megapixels.',
+    SHEET_ENCODING:
+      'This file cannot be read. Save it as “CSV UTF-8” and try again.',
+    SHEET_HEADER: 'These column headings are missing: {{columns}}.',
+    SHEET_COLUMN_TWICE: 'Two columns are headed “{{column}}”. Remove one.',
+    SHEET_QUOTES: 'Row {{line}} has a quotation mark that is never closed.',
+    SHEET_EXTRA_CELLS:
+      'Row {{line}} has more cells than there are headings. Put quotation marks around text that contains a comma.',
+    SHEET_TOO_LONG:
+      'A file can have at most {{max}} rows. Split it and try again.',
     RATE_LIMIT: 'Too many attempts. Wait a minute and try again.',
     INTERNAL: 'Something went wrong on the server. Try again.',
     UNAVAILABLE: 'The server is busy. Try again in a moment.',
