@@ -88,19 +88,18 @@ test('the installed demo takes a booking and its payment', async () => {
     email: 'diver@example.com',
     password: 'open-water-demo',
   });
+  const hasTwoSeats = ({seatsLeft}: {seatsLeft: number}) => seatsLeft >= 2;
   const {items} = await call('/packages', token);
-  const {id} = items.find((item: {requiredCertLevel: string}) =>
-    ['none', 'open_water'].includes(item.requiredCertLevel),
-  );
+  const {id} = items.find(hasTwoSeats);
   const {sessions, pricePerDiver} = await call(`/packages/${id}`, token);
   // The first may be about to start.
-  const session = sessions.findLast(
-    ({seatsLeft}: {seatsLeft: number}) => seatsLeft >= 2,
-  );
+  const session = sessions.findLast(hasTwoSeats);
 
   const booking = await call('/bookings', token, {
     sessionId: session.id,
     divers: 2,
+    // Whichever package comes first may be deep, or meet a sample booking.
+    acknowledged: ['CERT_LEVEL', 'DEPTH', 'OVERLAP'],
   });
   const {paymentRef} = await call('/payments', token, {
     bookingId: booking.id,
