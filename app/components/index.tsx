@@ -8,6 +8,7 @@ import {buildLinking} from './frame/linking';
 import {signedInNavigator, signedOutNavigator} from './frame/navigators';
 import {Starting} from './frame/Starting';
 import {OverlayProvider} from './generic/OverlayProvider';
+import {FirstPassword} from './profile';
 import {UnitsContext} from '../services/format/useFormat';
 
 const outside = allScreens.filter(({access}) => access === 'signedOut');
@@ -41,14 +42,18 @@ export function Screens({startAt}: {startAt?: string}): ReactElement {
   return (
     <UnitsContext key={user?.id} value={user?.units ?? 'metric'}>
       <OverlayProvider>
-        <AccountNavigation
-          {...(user ? SIGNED_IN : SIGNED_OUT)}
-          // A lost sign-in comes back to its place; a sign-out doesn't.
-          getStart={() => (status === 'signedOut' ? '' : address.current)}
-          onAddress={next => {
-            address.current = next;
-          }}
-        />
+        {user?.mustChangePassword ? (
+          <FirstPassword />
+        ) : (
+          <AccountNavigation
+            {...(user ? SIGNED_IN : SIGNED_OUT)}
+            // A lost sign-in comes back to its place; a sign-out doesn't.
+            getStart={() => (status === 'signedOut' ? '' : address.current)}
+            onAddress={next => {
+              address.current = next;
+            }}
+          />
+        )}
       </OverlayProvider>
     </UnitsContext>
   );

@@ -24,6 +24,9 @@ export const MIN_PASSWORD_LENGTH = 8;
 export const password = z.string().min(1, 'required').max(200);
 export const newPassword = password.min(MIN_PASSWORD_LENGTH);
 
+/** An editor's until they pick one. ISO 3166 leaves this code unassigned. */
+export const UNKNOWN_COUNTRY = 'ZZ';
+
 export const user = z.object({
   id,
   email: z.string(),

@@ -13,6 +13,7 @@ const looseEnds = z.object({
   /** Orders whose rented gear is still out. */
   unreturnedOrders: z.int(),
 });
+export const LOOSE_ENDS = looseEnds.keyof().options;
 export type LooseEnds = z.infer<typeof looseEnds>;
 
 export const deletionSummary = looseEnds.extend({

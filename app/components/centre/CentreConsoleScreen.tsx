@@ -1,8 +1,52 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useOwnCentreQuery} from '../../store/centres';
+import {Facts} from '../generic/Facts';
+import {Stack, Panel} from '../generic/Layout';
+import {MenuRow} from '../generic/MenuRow';
+import {Notice} from '../generic/Notice';
 import {Page} from '../generic/Page';
+import {Section} from '../generic/Section';
+import {useGo, useOnReturn} from '../navigation';
 
 export function CentreConsoleScreen(): ReactElement {
   const {t} = useTranslation();
-  return <Page title={t('home.centreConsole')}>{null}</Page>;
+  const go = useGo();
+  const {data: centre, refetch} = useOwnCentreQuery();
+  useOnReturn(refetch);
+  return (
+    <Page title={centre?.name ?? t('home.centreConsole')} onRefresh={refetch}>
+      {centre?.status === 'suspended' && (
+        <Panel>
+          <Notice tone="warning">{t('centreMenu.suspended')}</Notice>
+          <Facts
+            items={[
+              {label: t('centreReview.reason'), value: centre.statusReason},
+            ]}
+          />
+        </Panel>
+      )}
+      <Section title={t('centreMenu.centre')}>
+        <Stack gap="none">
+          <MenuRow
+            icon="card"
+            label={t('ledger.title')}
+            detail={t('centreMenu.moneyDetail')}
+            onPress={() => go.to('CentreMoney')}
+          />
+          <MenuRow
+            icon="users"
+            label={t('staff.title')}
+            onPress={() => go.to('CentreStaff')}
+          />
+          <MenuRow
+            icon="shop"
+            label={t('centreProfile.title')}
+            detail={t('centreMenu.profileDetail')}
+            onPress={() => go.to('CentreProfile')}
+          />
+        </Stack>
+      </Section>
+    </Page>
+  );
 }

@@ -1,15 +1,27 @@
-import {declareScreens} from '../navigation';
+import {declareScreens, lazyPart} from '../navigation';
 
 declare global {
   interface ScreenParams {
+    ListCentre: object;
+    JoinCentre: object;
     CentreConsole: object;
+    CentreProfile: object;
+    CentreStaff: object;
+    CentreMoney: object;
   }
 }
 
+const access = 'operator';
+
 export const centreScreens = declareScreens(() => import('./screens'), {
-  CentreConsole: {
-    path: 'centre',
-    title: 'home.centreConsole',
-    access: 'operator',
-  },
+  ListCentre: {path: 'profile/list-centre', title: 'application.title'},
+  JoinCentre: {path: 'profile/join-centre', title: 'joinCentre.title'},
+  CentreConsole: {path: 'centre', title: 'home.centreConsole', access},
+  CentreProfile: {path: 'centre/profile', title: 'centreProfile.title', access},
+  CentreStaff: {path: 'centre/staff', title: 'staff.title', access},
+  CentreMoney: {path: 'centre/money', title: 'ledger.title', access},
 });
+
+export const CentreFacts = lazyPart(
+  async () => (await import('./CentreFacts')).CentreFacts,
+);

@@ -1,1 +1,6 @@
 export {CentreConsoleScreen} from './CentreConsoleScreen';
+export {CentreMoneyScreen} from './CentreMoneyScreen';
+export {CentreProfileScreen} from './CentreProfileScreen';
+export {CentreStaffScreen} from './CentreStaffScreen';
+export {JoinCentreScreen} from './JoinCentreScreen';
+export {ListCentreScreen} from './ListCentreScreen';

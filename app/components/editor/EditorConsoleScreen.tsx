@@ -1,8 +1,38 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useEditorQueuesQuery} from '../../store/editorQueues';
+import {ErrorNotice} from '../generic/ErrorNotice';
+import {Stack} from '../generic/Layout';
+import {MenuRow} from '../generic/MenuRow';
 import {Page} from '../generic/Page';
+import {Section} from '../generic/Section';
+import {useGo, useOnReturn} from '../navigation';
 
 export function EditorConsoleScreen(): ReactElement {
   const {t} = useTranslation();
-  return <Page title={t('home.editorConsole')}>{null}</Page>;
+  const go = useGo();
+  const {data: waiting, error, refetch} = useEditorQueuesQuery();
+  useOnReturn(refetch);
+  return (
+    <Page title={t('home.editorConsole')} onRefresh={refetch}>
+      <ErrorNotice error={error} onRetry={refetch} />
+      <Section title={t('editorMenu.waiting')}>
+        <Stack gap="none">
+          <MenuRow
+            icon="shop"
+            label={t('centreReview.title')}
+            detail={t('editorMenu.centresDetail')}
+            count={waiting?.applications || undefined}
+            onPress={() => go.to('EditorCentres')}
+          />
+          <MenuRow
+            icon="trash"
+            label={t('deletionQueue.title')}
+            count={waiting?.deletions || undefined}
+            onPress={() => go.to('EditorDeletions')}
+          />
+        </Stack>
+      </Section>
+    </Page>
+  );
 }

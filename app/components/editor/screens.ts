@@ -1,1 +1,3 @@
+export {EditorCentresScreen} from './EditorCentresScreen';
 export {EditorConsoleScreen} from './EditorConsoleScreen';
+export {EditorDeletionsScreen} from './EditorDeletionsScreen';

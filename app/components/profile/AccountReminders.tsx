@@ -1,5 +1,28 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useUser} from '../../store/hooks';
+import {Notice} from '../generic/Notice';
+import {lazyPart, useGo} from '../navigation';
+
+const PendingDeletion = lazyPart(
+  async () => (await import('./PendingDeletion')).PendingDeletion,
+);
 
 export function AccountReminders(): ReactElement | null {
-  return null;
+  const {t} = useTranslation();
+  const go = useGo();
+  const {deletionRequestedAt, hasRecoveryCode} = useUser();
+  if (deletionRequestedAt) {
+    return <PendingDeletion insist />;
+  }
+  return hasRecoveryCode ? null : (
+    <Notice
+      icon="lock"
+      action={{
+        label: t('recovery.make'),
+        onPress: () => go.to('RecoveryCode'),
+      }}>
+      {t('recovery.reminder')}
+    </Notice>
+  );
 }

@@ -1,8 +1,55 @@
+import {MIN_PASSWORD_LENGTH, recovery} from '@dive/domain/models/account';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useRecoverMutation} from '../../store/account';
+import {useAppDispatch} from '../../store/hooks';
+import {openAccount} from '../../store/session';
+import {Button} from '../generic/Button';
+import {FormError} from '../generic/form/FormError';
+import {TextField} from '../generic/form/TextField';
+import {useZodForm} from '../generic/form/useZodForm';
+import {Notice} from '../generic/Notice';
 import {Page} from '../generic/Page';
+import {Text} from '../generic/Text';
 
 export function RecoverScreen(): ReactElement {
   const {t} = useTranslation();
-  return <Page title={t('signIn.recover')}>{null}</Page>;
+  const dispatch = useAppDispatch();
+  const [recover] = useRecoverMutation();
+  const form = useZodForm(recovery, {email: '', code: '', newPassword: ''});
+  const submit = form.submit(async values =>
+    dispatch(openAccount(await recover(values).unwrap())),
+  );
+  return (
+    <Page title={t('signIn.recover')}>
+      <Text>{t('recovery.use')}</Text>
+      <TextField
+        control={form.control}
+        name="email"
+        kind="email"
+        label={t('signIn.email')}
+      />
+      <TextField
+        control={form.control}
+        name="code"
+        kind="code"
+        label={t('recovery.title')}
+      />
+      <TextField
+        control={form.control}
+        name="newPassword"
+        kind="newPassword"
+        label={t('password.new')}
+        hint={t('password.length', {length: MIN_PASSWORD_LENGTH})}
+        onSubmit={submit}
+      />
+      <FormError form={form} />
+      <Button
+        label={t('recovery.submit')}
+        busy={form.formState.isSubmitting}
+        onPress={submit}
+      />
+      <Notice>{t('recovery.noCode')}</Notice>
+    </Page>
+  );
 }

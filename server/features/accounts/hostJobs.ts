@@ -1,13 +1,10 @@
-import {email} from '@dive/domain/models/account';
+import {email, UNKNOWN_COUNTRY} from '@dive/domain/models/account';
 import {hashPassword, readableCode} from '../../adapters/secrets';
 import type {Context} from '../../context';
 import {found, invalidField, Refusal} from '../../refusal';
 import {accountWithEmail} from './account';
 import {replacePassword} from './passwords';
 import {users} from './tables';
-
-/** ISO 3166 leaves this code unassigned; the editor picks theirs in Profile. */
-const UNKNOWN_COUNTRY = 'ZZ';
 
 function readEmail(typed: string): string {
   const {data} = email.safeParse(typed);

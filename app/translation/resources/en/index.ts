@@ -2,6 +2,7 @@ import {mergeTexts} from '../mergeTexts';
 import {accounts} from './accounts';
 import {booking} from './booking';
 import {bookingConsole} from './bookingConsole';
+import {centres} from './centres';
 import {common} from './common';
 import {conditions} from './conditions';
 import {gear} from './gear';
@@ -27,4 +28,5 @@ export const en = mergeTexts(
   conditions,
   wallet,
   accounts,
+  centres,
 );

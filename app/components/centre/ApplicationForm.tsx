@@ -1,0 +1,55 @@
+import {
+  centreApplication,
+  type CentreDetails,
+} from '@dive/domain/models/centre';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  useApplyForCentreMutation,
+  useDestinationChoicesQuery,
+} from '../../store/centres';
+import {Button} from '../generic/Button';
+import {FormError} from '../generic/form/FormError';
+import {SelectField} from '../generic/form/SelectField';
+import {useLeaveGuard} from '../generic/form/useLeaveGuard';
+import {useZodForm} from '../generic/form/useZodForm';
+import {CentreFields} from './CentreFields';
+
+const EMPTY = {name: '', shopAddressText: '', phone: '', payoutAccountRef: ''};
+
+export function ApplicationForm({
+  declined,
+}: {
+  declined: CentreDetails | null;
+}): ReactElement {
+  const {t} = useTranslation();
+  const [apply] = useApplyForCentreMutation();
+  const [search, setSearch] = useState('');
+  const places = useDestinationChoicesQuery(search);
+  const form = useZodForm(centreApplication, declined ?? EMPTY);
+  useLeaveGuard(form);
+  return (
+    <>
+      <SelectField
+        options={(places.data?.items ?? []).map(({id, name}) => ({
+          value: id,
+          label: name,
+        }))}
+        onSearch={setSearch}
+        loading={places.isFetching}
+        loadError={places.error}
+        control={form.control}
+        name="destinationId"
+        label={t('application.destination')}
+        hint={t('application.destinationHint')}
+        selectedLabel={declined?.destinationName}
+      />
+      <CentreFields control={form.control} />
+      <FormError form={form} />
+      <Button
+        label={t(declined ? 'application.again' : 'application.send')}
+        onPress={form.submit(values => apply(values).unwrap())}
+      />
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import {joinRequest} from '@dive/domain/models/centre';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useJoinCentreMutation} from '../../store/centres';
+import {Button} from '../generic/Button';
+import {FormError} from '../generic/form/FormError';
+import {TextField} from '../generic/form/TextField';
+import {useZodForm} from '../generic/form/useZodForm';
+import {Page} from '../generic/Page';
+import {Text} from '../generic/Text';
+import {useGo} from '../navigation';
+
+export function JoinCentreScreen(): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const [join] = useJoinCentreMutation();
+  const form = useZodForm(joinRequest, {code: ''});
+  const submit = form.submit(async values => {
+    await join(values).unwrap();
+    go.replace('CentreConsole');
+  });
+  return (
+    <Page title={t('joinCentre.title')}>
+      <Text>{t('joinCentre.intro')}</Text>
+      <TextField
+        control={form.control}
+        name="code"
+        kind="code"
+        label={t('joinCentre.code')}
+        onSubmit={submit}
+      />
+      <FormError form={form} />
+      <Button
+        label={t('joinCentre.submit')}
+        busy={form.formState.isSubmitting}
+        onPress={submit}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,32 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Download} from '../../services/files/transfer';
+import {useSaveDownloadMutation} from '../../store/downloads';
+import {Button} from '../generic/Button';
+import {ErrorNotice} from '../generic/ErrorNotice';
+import {Notice} from '../generic/Notice';
+import {useToast} from '../generic/useToast';
+
+/** Fetches a file from the server and offers it to the device. */
+export function DownloadButton({
+  label,
+  ...download
+}: Download & {label: string}): ReactElement {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const [save, {data: outcome, error}] = useSaveDownloadMutation();
+  async function start(): Promise<void> {
+    if ((await save(download)).data === 'saved') {
+      toast(t('download.saved', {name: download.fileName}));
+    }
+  }
+  return (
+    <>
+      <Button kind="secondary" icon="download" label={label} onPress={start} />
+      <ErrorNotice error={error} />
+      {outcome === 'failed' && (
+        <Notice tone="danger">{t('download.failed')}</Notice>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,119 @@
+import {type CentreInReview, statusReason} from '@dive/domain/models/centre';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  type CentreDecision,
+  useDecideOnCentreMutation,
+} from '../../store/editorQueues';
+import {CentreFacts} from '../centre';
+import {Button} from '../generic/Button';
+import {ErrorNotice} from '../generic/ErrorNotice';
+import {Facts} from '../generic/Facts';
+import {FormError} from '../generic/form/FormError';
+import {TextField} from '../generic/form/TextField';
+import {useZodForm} from '../generic/form/useZodForm';
+import {Columns} from '../generic/Layout';
+import {Notice} from '../generic/Notice';
+import {Sheet} from '../generic/Sheet';
+import {useToast} from '../generic/useToast';
+
+type Refusing = Exclude<CentreDecision['step'], 'approve'>;
+
+interface ReasonProps {
+  id: string;
+  step: Refusing;
+  onDone: () => void;
+}
+
+function ReasonForm({id, step, onDone}: ReasonProps): ReactElement {
+  const {t} = useTranslation();
+  const [decide] = useDecideOnCentreMutation();
+  const form = useZodForm(statusReason, {reason: ''});
+  const submit = form.submit(async ({reason}) => {
+    await decide({id, step, reason}).unwrap();
+    onDone();
+  });
+  return (
+    <>
+      <TextField
+        control={form.control}
+        name="reason"
+        kind="multiline"
+        label={t('centreReview.reason')}
+        hint={t(`centreReview.${step}Hint`)}
+        autoFocus
+      />
+      <FormError form={form} />
+      <Button
+        kind="danger"
+        label={t(`centreReview.${step}`)}
+        onPress={submit}
+      />
+    </>
+  );
+}
+
+interface Props {
+  centre: CentreInReview;
+  onClose: () => void;
+}
+
+export function CentreReview({centre, onClose}: Props): ReactElement {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const [decide, {error}] = useDecideOnCentreMutation();
+  const [refusing, setRefusing] = useState<Refusing>();
+  const {id, name, status, applicant} = centre;
+
+  function finish(step: CentreDecision['step']): void {
+    toast(t(`centreReview.done.${step}`, {centre: name}));
+    onClose();
+  }
+
+  async function approve(): Promise<void> {
+    if ((await decide({id, step: 'approve'})).data) {
+      finish('approve');
+    }
+  }
+
+  const refusal = (step: Refusing): ReactElement => (
+    <Button
+      kind="secondary"
+      label={t(`centreReview.${step}`)}
+      onPress={() => setRefusing(step)}
+    />
+  );
+
+  return (
+    <Sheet visible title={name} onClose={onClose}>
+      <CentreFacts centre={centre} />
+      <Facts
+        items={[
+          {label: t('centreReview.applicant'), value: applicant?.displayName},
+          {label: t('signIn.email'), value: applicant?.email},
+          {label: t('centreReview.reason'), value: centre.statusReason},
+        ]}
+      />
+      {refusing ? (
+        <ReasonForm id={id} step={refusing} onDone={() => finish(refusing)} />
+      ) : (
+        <>
+          <ErrorNotice error={error} />
+          {status === 'pending' && (
+            <>
+              <Notice>{t('centreReview.checkFirst')}</Notice>
+              <Columns>
+                {refusal('decline')}
+                <Button label={t('centreReview.approve')} onPress={approve} />
+              </Columns>
+            </>
+          )}
+          {status === 'approved' && refusal('suspend')}
+          {status === 'suspended' && (
+            <Button label={t('centreReview.reinstate')} onPress={approve} />
+          )}
+        </>
+      )}
+    </Sheet>
+  );
+}

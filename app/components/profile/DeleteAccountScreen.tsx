@@ -1,0 +1,109 @@
+import {
+  DELETION_DAYS,
+  type DeletionSummary,
+  LOOSE_ENDS,
+} from '@dive/domain/models/privacy';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  useDeletionSummaryQuery,
+  useRequestDeletionMutation,
+} from '../../store/account';
+import {selectUnsyncedCount} from '../../store/accountWork';
+import {useUser, useAppDispatch, useAppSelector} from '../../store/hooks';
+import {signOut} from '../../store/session';
+import {Button} from '../generic/Button';
+import {ErrorNotice} from '../generic/ErrorNotice';
+import {Notice} from '../generic/Notice';
+import {QueryPage} from '../generic/QueryPage';
+import {Section} from '../generic/Section';
+import {Text} from '../generic/Text';
+import {useConfirm} from '../generic/useConfirm';
+import {useGo} from '../navigation';
+import {PendingDeletion} from './PendingDeletion';
+
+function LooseEnds({summary}: {summary: DeletionSummary}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const unsynced = useAppSelector(selectUnsyncedCount);
+  const open = LOOSE_ENDS.filter(name => summary[name] > 0);
+  const warnings = [
+    ...open.map(name => t(`deletion.${name}`, {count: summary[name]})),
+    unsynced > 0 && t('deletion.unsynced', {count: unsynced}),
+    summary.lastStaffOf &&
+      t('deletion.lastStaff', {centre: summary.lastStaffOf}),
+    summary.lastEditor && t('refusals.LAST_EDITOR'),
+  ].filter(warning => typeof warning === 'string');
+  return (
+    <Section
+      title={t('deletion.before')}
+      action={
+        open.length > 0
+          ? {label: t('deletion.seeTrips'), onPress: () => go.to('Trips')}
+          : undefined
+      }>
+      {warnings.map(warning => (
+        <Notice key={warning} tone="warning">
+          {warning}
+        </Notice>
+      ))}
+      {warnings.length === 0 && (
+        <Notice tone="success">{t('deletion.nothingOpen')}</Notice>
+      )}
+      <Button
+        kind="secondary"
+        icon="download"
+        label={t('myData.title')}
+        onPress={() => go.to('DownloadData')}
+      />
+    </Section>
+  );
+}
+
+export function DeleteAccountScreen(): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const {deletionRequestedAt} = useUser();
+  const query = useDeletionSummaryQuery();
+  const [requestDeletion, {error}] = useRequestDeletionMutation();
+
+  async function ask(): Promise<void> {
+    const agreed = await confirm({
+      title: t('deletion.confirmTitle'),
+      message: t('deletion.confirm', {days: DELETION_DAYS}),
+      confirmLabel: t('deletion.confirmAction'),
+      danger: true,
+    });
+    if (agreed && (await requestDeletion()).data) {
+      await dispatch(signOut);
+    }
+  }
+
+  return (
+    <QueryPage query={query} title={t('deletion.title')}>
+      {summary => (
+        <>
+          <PendingDeletion />
+          <Text>{t('deletion.how', {days: DELETION_DAYS})}</Text>
+          <Section title={t('deletion.goesTitle')}>
+            <Text>{t('deletion.goes')}</Text>
+          </Section>
+          <Section title={t('deletion.staysTitle')}>
+            <Text>{t('deletion.stays')}</Text>
+          </Section>
+          <LooseEnds summary={summary} />
+          <ErrorNotice error={error} />
+          {!deletionRequestedAt && (
+            <Button
+              kind="danger"
+              label={t('deletion.title')}
+              disabled={summary.lastEditor}
+              onPress={ask}
+            />
+          )}
+        </>
+      )}
+    </QueryPage>
+  );
+}

@@ -1,0 +1,50 @@
+import {MIN_PASSWORD_LENGTH, passwordChange} from '@dive/domain/models/account';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useChangePasswordMutation} from '../../store/account';
+import {Button} from '../generic/Button';
+import {FormError} from '../generic/form/FormError';
+import {TextField} from '../generic/form/TextField';
+import {useZodForm} from '../generic/form/useZodForm';
+import {useToast} from '../generic/useToast';
+
+interface Props {
+  currentLabel: string;
+  onChanged?: () => void;
+}
+
+export function PasswordForm({currentLabel, onChanged}: Props): ReactElement {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const [change] = useChangePasswordMutation();
+  const form = useZodForm(passwordChange, {password: '', newPassword: ''});
+  const save = form.submit(async values => {
+    await change(values).unwrap();
+    toast(t('password.changed'));
+    onChanged?.();
+  });
+  return (
+    <>
+      <TextField
+        control={form.control}
+        name="password"
+        kind="password"
+        label={currentLabel}
+      />
+      <TextField
+        control={form.control}
+        name="newPassword"
+        kind="newPassword"
+        label={t('password.new')}
+        hint={t('password.length', {length: MIN_PASSWORD_LENGTH})}
+        onSubmit={save}
+      />
+      <FormError form={form} />
+      <Button
+        label={t('password.title')}
+        busy={form.formState.isSubmitting}
+        onPress={save}
+      />
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import {type PasswordCheck, passwordCheck} from '@dive/domain/models/account';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../generic/Button';
+import {FormError} from '../generic/form/FormError';
+import {TextField} from '../generic/form/TextField';
+import {useZodForm} from '../generic/form/useZodForm';
+
+interface Props {
+  label: string;
+  /** Rejects with the server's refusal. */
+  onSubmit: (typed: PasswordCheck) => Promise<unknown>;
+}
+
+/** Keeps a step from whoever picks up an unlocked phone. */
+export function PasswordGate({label, onSubmit}: Props): ReactElement {
+  const {t} = useTranslation();
+  const form = useZodForm(passwordCheck, {password: ''});
+  const submit = form.submit(onSubmit);
+  return (
+    <>
+      <TextField
+        control={form.control}
+        name="password"
+        kind="password"
+        label={t('password.yours')}
+        onSubmit={submit}
+      />
+      <FormError form={form} />
+      <Button
+        label={label}
+        busy={form.formState.isSubmitting}
+        onPress={submit}
+      />
+    </>
+  );
+}

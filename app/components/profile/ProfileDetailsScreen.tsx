@@ -1,0 +1,50 @@
+import {profile, UNKNOWN_COUNTRY} from '@dive/domain/models/account';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useUser} from '../../store/hooks';
+import {useChangeProfileMutation} from '../../store/me';
+import {Button} from '../generic/Button';
+import {CountryField} from '../generic/form/CountryField';
+import {FormError} from '../generic/form/FormError';
+import {TextField} from '../generic/form/TextField';
+import {useLeaveGuard} from '../generic/form/useLeaveGuard';
+import {useZodForm} from '../generic/form/useZodForm';
+import {Page} from '../generic/Page';
+import {useToast} from '../generic/useToast';
+import {useGo} from '../navigation';
+
+export function ProfileDetailsScreen(): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const toast = useToast();
+  const {displayName, country} = useUser();
+  const [change] = useChangeProfileMutation();
+  const form = useZodForm(profile, {
+    displayName,
+    country: country === UNKNOWN_COUNTRY ? null : country,
+  });
+  useLeaveGuard(form);
+  const save = form.submit(async values => {
+    await change(values).unwrap();
+    toast(t('common.saved'));
+    go.backTo('Profile');
+  });
+  return (
+    <Page title={t('profile.details')}>
+      <TextField
+        control={form.control}
+        name="displayName"
+        kind="name"
+        label={t('signIn.displayName')}
+        hint={t('profile.nameHint')}
+      />
+      <CountryField
+        control={form.control}
+        name="country"
+        label={t('signIn.country')}
+      />
+      <FormError form={form} />
+      <Button label={t('common.save')} onPress={save} />
+    </Page>
+  );
+}

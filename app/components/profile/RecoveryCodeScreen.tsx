@@ -1,0 +1,38 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useMakeRecoveryCodeMutation} from '../../store/account';
+import {useUser} from '../../store/hooks';
+import {Button} from '../generic/Button';
+import {Notice} from '../generic/Notice';
+import {Page} from '../generic/Page';
+import {ShownCode} from '../generic/ShownCode';
+import {Text} from '../generic/Text';
+import {useGo} from '../navigation';
+import {PasswordGate} from './PasswordGate';
+
+export function RecoveryCodeScreen(): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const {hasRecoveryCode} = useUser();
+  const [make, {data}] = useMakeRecoveryCodeMutation();
+  return (
+    <Page title={t('recovery.title')}>
+      {data ? (
+        <>
+          <ShownCode code={data.code} />
+          <Notice tone="warning">{t('recovery.keep')}</Notice>
+          <Button label={t('recovery.kept')} onPress={go.back} />
+        </>
+      ) : (
+        <>
+          <Text>{t('recovery.why')}</Text>
+          {hasRecoveryCode && <Notice>{t('recovery.replaces')}</Notice>}
+          <PasswordGate
+            label={t('recovery.make')}
+            onSubmit={typed => make(typed).unwrap()}
+          />
+        </>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,84 @@
+import type {User} from '@dive/domain/models/account';
+import type {
+  CentreApplication,
+  CentreChange,
+  CentreDetails,
+  JoinRequest,
+  NewInvitation,
+  OwnApplication,
+  OwnCentre,
+  Team,
+} from '@dive/domain/models/centre';
+import type {Done, Page} from '@dive/domain/models/common';
+import type {DestinationSummary} from '@dive/domain/models/destination';
+import type {LedgerPage, LedgerRange} from '@dive/domain/models/ledger';
+import {api} from './api';
+import {adoptUser} from './me';
+import {type Cursor, paged} from './paging';
+
+export const {
+  useDestinationChoicesQuery,
+  useApplicationQuery,
+  useApplyForCentreMutation,
+  useWithdrawApplicationMutation,
+  useJoinCentreMutation,
+  useOwnCentreQuery,
+  useChangeCentreMutation,
+  useTeamQuery,
+  useInviteMutation,
+  useRevokeInvitationMutation,
+  useRemoveStaffMutation,
+  useLedgerInfiniteQuery,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    destinationChoices: build.query<Page<DestinationSummary>, string>({
+      query: q => ({url: '/destinations', params: {q, limit: 100}}),
+    }),
+    application: build.query<OwnApplication, void>({
+      query: () => '/me/application',
+      providesTags: ['Centre'],
+    }),
+    applyForCentre: build.mutation<CentreDetails, CentreApplication>({
+      query: body => ({url: '/operators', method: 'POST', body}),
+      invalidatesTags: ['Centre'],
+    }),
+    withdrawApplication: build.mutation<Done, void>({
+      query: () => ({url: '/me/application', method: 'DELETE'}),
+      invalidatesTags: ['Centre', 'Me'],
+    }),
+    joinCentre: build.mutation<User, JoinRequest>({
+      query: body => ({url: '/me/centre', method: 'POST', body}),
+      onQueryStarted: adoptUser,
+      invalidatesTags: ['Centre'],
+    }),
+    ownCentre: build.query<OwnCentre, void>({
+      query: () => '/centre',
+      providesTags: ['Centre'],
+      extraOptions: {offline: true},
+    }),
+    changeCentre: build.mutation<OwnCentre, CentreChange>({
+      query: body => ({url: '/centre', method: 'PATCH', body}),
+      invalidatesTags: ['Centre', 'Package', 'GearItem'],
+    }),
+    team: build.query<Team, void>({
+      query: () => '/centre/staff',
+      providesTags: ['Staff'],
+    }),
+    invite: build.mutation<NewInvitation, void>({
+      query: () => ({url: '/centre/invitations', method: 'POST'}),
+      invalidatesTags: ['Staff'],
+    }),
+    revokeInvitation: build.mutation<Done, string>({
+      query: id => ({url: `/centre/invitations/${id}`, method: 'DELETE'}),
+      invalidatesTags: ['Staff'],
+    }),
+    removeStaff: build.mutation<Done, string>({
+      query: id => ({url: `/centre/staff/${id}`, method: 'DELETE'}),
+      invalidatesTags: ['Staff', 'Me'],
+    }),
+    ledger: build.infiniteQuery<LedgerPage, LedgerRange, Cursor>({
+      ...paged((params: LedgerRange) => ({url: '/centre/ledger', params})),
+      providesTags: ['Ledger'],
+    }),
+  }),
+});
