@@ -1,6 +1,5 @@
 import {randomUUID} from 'node:crypto';
 import type {SignedIn, User} from '@dive/domain/models/account';
-import type {Page} from '@dive/domain/models/common';
 
 export const PASSWORD = 'open-water-demo';
 
@@ -66,16 +65,17 @@ export interface Centre extends Account {
   centre: {id: string; name: string; destinationId: string};
 }
 
-/** The operator of a new, approved centre. `details` overrides its fields. */
+/** The operator of a new, approved centre, by default beside the demo's. */
 export async function newCentre(details: object = {}): Promise<Centre> {
-  const [applicant, editor] = await Promise.all([
+  const [applicant, editor, demo] = await Promise.all([
     newDiver('Test Operator'),
     demoAccount('editor'),
+    demoAccount('operator'),
   ]);
-  const {items} = await applicant.get<Page<Reply>>('/destinations');
+  const {destinationId} = await demo.get(`/operators/${demo.user.operatorId}`);
   const centre = await applicant.post<Centre['centre']>('/operators', {
     name: `Test Centre ${randomUUID().slice(0, 8)}`,
-    destinationId: items[0]?.id,
+    destinationId,
     shopAddressText: '1 Test Jetty',
     currency: 'USD',
     phone: '+1 202 555 0100',
