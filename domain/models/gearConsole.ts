@@ -40,10 +40,11 @@ export const sizeDraft = z
   .refine(hasPrice, NEEDS_PRICE);
 export type SizeDraft = z.infer<typeof sizeDraft>;
 
-/** A product with all of its sizes. Those left out are archived. */
+/** A product with the sizes to add or change, and those to archive. */
 export const productDraft = z.object({
   ...productFields,
   sizes: z.array(sizeDraft).min(1).max(MAX_SIZES),
+  removedIds: z.array(id).max(MAX_SIZES).optional(),
   acceptShort,
 });
 export type ProductDraft = z.infer<typeof productDraft>;
@@ -131,6 +132,8 @@ export const gearQueue = page(centreGearOrder).extend({
   counts: z.record(z.enum(OPEN_GEAR_STATUSES), z.int()),
 });
 export type GearQueue = z.infer<typeof gearQueue>;
+
+export const stepRequest = z.object({acceptShort}).nullish();
 
 const units = z.int().min(0).max(MAX_LINE_QTY);
 

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {countDays} from '../rules/days';
+import {seatNumber} from './booking';
 import {id, localDate, pageQuery, phone, text, timestamp} from './common';
 import {dateRange, gearMode, MAX_RENTAL_DAYS} from './gearItem';
 import {fulfilment, gearShop, handoverChoice, returnMethod} from './gearShop';
@@ -48,8 +49,8 @@ export const cartLine = z
     qty: z.int().min(1).max(MAX_LINE_QTY),
     startDate: localDate.nullish(),
     endDate: localDate.nullish(),
-    /** Which of the booking's divers it is for, from 0. Their size is kept. */
-    seat: z.int().min(0).max(5).nullish(),
+    /** The `number` of the booking's seat that it is for, whose size is kept. */
+    seat: seatNumber.nullish(),
   })
   .superRefine(({mode, startDate, endDate}, context) => {
     const report = (field: string, message: string): void =>

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {seatNumber} from './booking';
 import {id, timestamp} from './common';
 import {dateRange, gearMode, gearProduct} from './gearItem';
 import {cartLines} from './gearOrder';
@@ -9,6 +10,7 @@ import {
   handoverDay,
 } from './gearShop';
 import {gearCategory, gearSizes} from './gearSizes';
+import {MAX_DIVERS} from './package';
 
 export const quoteRequest = z.object({
   lines: cartLines,
@@ -77,8 +79,11 @@ export type GearQuote = z.infer<typeof gearQuote>;
 
 export const kitRequest = z.object({
   bookingId: id,
-  /** Sizes to use instead of the saved ones, by seat. */
-  sizes: z.array(gearSizes).max(6).optional(),
+  /** Sizes to use and remember, by seat number. */
+  people: z
+    .array(z.object({seat: seatNumber, sizes: gearSizes}))
+    .max(MAX_DIVERS)
+    .optional(),
   replaces: id.nullish(),
 });
 export type KitRequest = z.infer<typeof kitRequest>;
@@ -99,7 +104,7 @@ export const kitProposal = dateRange.extend({
   people: z.array(
     z.object({
       seat: z.int(),
-      name: z.string(),
+      name: z.string().nullable(),
       sizes: gearSizes,
       /** Left out, because an order for this booking already has them. */
       ordered: z.array(gearCategory),

@@ -7,7 +7,7 @@ const NEXT_FREE_SEARCH_DAYS = 90;
 
 /** Units of one item that are spoken for. */
 export interface Use {
-  /** `rest` follows an early or late return; like `service`, it has no turnaround. */
+  /** `rest` is the turnaround of a unit that is back. Only `rent` adds one. */
   kind: 'rent' | 'buy' | 'service' | 'rest';
   qty: number;
   startDate: string;

@@ -6,9 +6,6 @@ export const gearRefusals = {
   /** With `total` and `currency`. */
   GEAR_PRICE_CHANGED: 409,
   GEAR_SHOP_CLOSED: 409,
-  /** With `limit`. */
-  GEAR_HOLD_LIMIT: 409,
-  GEAR_TOO_LATE: 409,
   /** With `shortages`, until the body has `acceptShort`. */
   GEAR_LEAVES_SHORT: 409,
   GEAR_MIXED_CENTRES: 422,

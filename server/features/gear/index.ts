@@ -1,3 +1,37 @@
 import type {Feature} from '../../context';
+import {centreRoutes} from './centre/routes';
+import {closeLapsedHolds, forgetSpentClaims, remindOfReturns} from './jobs';
+import {extensionPayable} from './orders/extensionPayable';
+import {orderPayable} from './orders/payable';
+import {orderRoutes} from './orders/routes';
+import {gearPersonalData} from './personalData';
+import {shopRoutes} from './shop/routes';
+import {catalogueRoutes} from './stock/catalogueRoutes';
+import {itemRoutes} from './stock/itemRoutes';
+import {productRoutes} from './stock/productRoutes';
+import {onBookingEnded} from './trips/bookingEnded';
 
-export const gearFeature: Feature = {};
+const MINUTE_MS = 60_000;
+
+export const gearFeature: Feature = {
+  routes(api, context) {
+    catalogueRoutes(api, context);
+    shopRoutes(api, context);
+    orderRoutes(api, context);
+    itemRoutes(api, context);
+    productRoutes(api, context);
+    centreRoutes(api, context);
+  },
+  jobs: [
+    {name: 'close-gear-holds', everyMs: MINUTE_MS, run: closeLapsedHolds},
+    {name: 'remind-of-returns', everyMs: 15 * MINUTE_MS, run: remindOfReturns},
+    {
+      name: 'forget-gear-claims',
+      everyMs: 360 * MINUTE_MS,
+      run: forgetSpentClaims,
+    },
+  ],
+  payables: [orderPayable, extensionPayable],
+  personalData: gearPersonalData,
+  onBookingEnded,
+};

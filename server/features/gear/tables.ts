@@ -25,6 +25,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import {instant, money, sequence} from '../../database/columns';
 import {users} from '../accounts/tables';
+import {bookings} from '../bookings/tables';
 import {operators} from '../centres/tables';
 import {sites} from '../guide/tables';
 import {photos} from '../photos/tables';
@@ -95,9 +96,11 @@ export const gearOrders = pgTable(
     operatorId: uuid()
       .notNull()
       .references(() => operators.id),
-    bookingId: uuid(),
+    bookingId: uuid().references(() => bookings.id),
     /** Set when its booking ends, until the diver has decided about the gear. */
     tripChange: text({enum: ['cancelled', 'moved']}),
+    /** The day that would match a moved trip. */
+    suggestedDay: date(),
     status: text({enum: GEAR_STATUSES}).notNull(),
     cancelReason: text({enum: GEAR_CANCEL_REASONS}),
     cancelNote: text().notNull().default(''),
@@ -121,6 +124,8 @@ export const gearOrders = pgTable(
     /** Set only while it awaits payment. */
     holdExpiresAt: instant(),
     graceGiven: boolean().notNull().default(false),
+    /** The last reminder to bring gear back, so that each is sent once. */
+    reminder: text(),
     createdAt: instant().notNull(),
     paidAt: instant(),
     confirmedAt: instant(),
@@ -232,6 +237,9 @@ export const gearClaims = pgTable(
   table => [
     index().on(table.itemId, table.horizon),
     index().on(table.holderId),
+    index('gear_claims_out')
+      .on(table.endDate)
+      .where(sql`${table.out}`),
     index('gear_claims_held')
       .on(table.itemId, table.heldUntil)
       .where(sql`${table.heldUntil} is not null`),

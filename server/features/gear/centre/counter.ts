@@ -1,0 +1,76 @@
+import type {CounterOrder} from '@dive/domain/models/gearConsole';
+import {rentalPeriod} from '@dive/domain/rules/gearPrices';
+import type {Context} from '../../../context';
+import type {Staff} from '../../../http/access';
+import {once} from '../../housekeeping/once';
+import {takeAtCounter} from '../../payments/counter';
+import {insertOrder} from '../orders/insert';
+import {orderPayable} from '../orders/payable';
+import {reserveLines} from '../orders/plan';
+import {requireTrading, shopOf} from '../shop/shop';
+import {takeStep} from './steps';
+
+async function sell(
+  context: Context,
+  operatorId: string,
+  request: CounterOrder,
+): Promise<string> {
+  const shop = await shopOf(context, operatorId);
+  requireTrading(shop);
+  const period = rentalPeriod(request.lines);
+  const day = period?.startDate ?? shop.today;
+  const {id, total} = await insertOrder(
+    context,
+    shop,
+    {
+      userId: null,
+      bookingId: null,
+      fulfilment: 'pickup',
+      deliverySiteId: null,
+      deliveryFee: 0,
+      day,
+      handoverFrom: null,
+      handoverTo: null,
+      returnMethod: period && 'shop',
+      meetingNote: '',
+      customerName: request.customerName,
+      phone: request.phone ?? '',
+      counter: true,
+    },
+    await reserveLines(context, shop, request.lines),
+    request.expectedTotal,
+  );
+  const {currency, now} = shop;
+  const paymentRef = await takeAtCounter(context, {
+    kind: 'gear_order',
+    id,
+    total,
+    operatorId,
+    currency,
+  });
+  await orderPayable.markPaid(context, {id, total, paymentRef, now});
+  // What starts today leaves with the customer.
+  await takeStep(context, operatorId, id, 'confirm');
+  if (day === shop.today) {
+    await takeStep(context, operatorId, id, 'ready');
+    await takeStep(context, operatorId, id, 'dispatch', true);
+  }
+  if (!period) {
+    await takeStep(context, operatorId, id, 'complete');
+  }
+  return id;
+}
+
+/** Rents or sells to a walk-in from the same stock, paid at the counter. */
+export function sellAtCounter(
+  context: Context,
+  staff: Staff,
+  key: string | null,
+  request: CounterOrder,
+): Promise<string> {
+  return once(
+    context,
+    {userId: staff.id, key, request: ['counter gear', request]},
+    () => sell(context, staff.operatorId, request),
+  );
+}

@@ -1,0 +1,155 @@
+import type {GearDay} from '@dive/domain/models/gearConsole';
+import {MAX_RENTAL_DAYS} from '@dive/domain/models/gearItem';
+import {addDays} from '@dive/domain/rules/days';
+import {compareSizes} from '@dive/domain/rules/gearSizeLabels';
+import {IN_SHOP_STATUSES} from '@dive/domain/rules/gearStatus';
+import {
+  and,
+  asc,
+  between,
+  eq,
+  inArray,
+  isNull,
+  lt,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
+import type {Context} from '../../../context';
+import {sites} from '../../guide/tables';
+import {findOrders} from '../orders/read';
+import {type Shop, shopOf} from '../shop/shop';
+import {itemColumns, ITS_PRODUCT} from '../stock/shelves';
+import {shortagesOf} from '../stock/shortages';
+import {
+  gearClaims,
+  gearItems,
+  gearOrderLines,
+  gearOrders,
+  gearProducts,
+} from '../tables';
+import {presentForCentre} from './queue';
+
+const MAX_LISTED = 200;
+
+/** Today's list also has what should already have gone out. */
+function goingOutOn(shop: Shop, date: string): SQL | undefined {
+  const since = date === shop.today ? addDays(date, -MAX_RENTAL_DAYS) : date;
+  return and(
+    eq(gearOrders.operatorId, shop.id),
+    inArray(gearOrders.status, IN_SHOP_STATUSES),
+    between(gearOrders.day, since, date),
+  );
+}
+
+async function packingList(
+  {db}: Context,
+  shop: Shop,
+  date: string,
+): Promise<GearDay['packing']> {
+  const {gearItemId, startDate, endDate} = gearOrderLines;
+  const withOrder = and(
+    goingOutOn(shop, date),
+    or(isNull(startDate), between(sql`${date}::date`, startDate, endDate)),
+  );
+  const laterLine = and(
+    eq(gearOrders.operatorId, shop.id),
+    inArray(gearOrders.status, [...IN_SHOP_STATUSES, 'dispatched']),
+    lt(gearOrders.day, date),
+    eq(startDate, date),
+  );
+  const rows = await db
+    .select({
+      gearItemId,
+      name: gearProducts.name,
+      size: gearItems.size,
+      category: gearProducts.category,
+      sortKey: gearProducts.sortKey,
+      qty: sql<number>`sum(${gearOrderLines.qty})`,
+    })
+    .from(gearOrders)
+    .innerJoin(gearOrderLines, eq(gearOrderLines.orderId, gearOrders.id))
+    .innerJoin(gearItems, eq(gearItems.id, gearItemId))
+    .innerJoin(gearProducts, ITS_PRODUCT)
+    .where(and(eq(gearOrderLines.cancelled, false), or(withOrder, laterLine)))
+    .groupBy(gearItemId, gearItems.id, gearProducts.id);
+  return rows.sort(
+    (a, b) =>
+      a.sortKey.localeCompare(b.sortKey) || compareSizes(a.size, b.size),
+  );
+}
+
+/** Orders with a line out whose last day meets `due`. A recalled line has none. */
+function withGearOut({db}: Context, shop: Shop, due: SQL | undefined): SQL {
+  const holders = db
+    .select({id: gearClaims.holderId})
+    .from(gearProducts)
+    .innerJoin(gearItems, ITS_PRODUCT)
+    .innerJoin(gearClaims, eq(gearClaims.itemId, gearItems.id))
+    .where(
+      and(
+        eq(gearProducts.operatorId, shop.id),
+        eq(gearClaims.horizon, 'infinity'),
+        eq(gearClaims.out, true),
+        due,
+      ),
+    );
+  return sql`${gearOrders.id} = any(array${holders})`;
+}
+
+export async function workOfDay(
+  context: Context,
+  operatorId: string,
+  asked: string | undefined,
+): Promise<GearDay> {
+  const shop = await shopOf(context, operatorId);
+  const {today} = shop;
+  const date = asked ?? today;
+  const byTime = [
+    asc(gearOrders.day),
+    asc(gearOrders.handoverFrom),
+    asc(gearOrders.position),
+  ];
+  const items = await context.db
+    .select(itemColumns)
+    .from(gearProducts)
+    .innerJoin(gearItems, ITS_PRODUCT)
+    .where(eq(gearProducts.operatorId, operatorId));
+  const due = or(
+    eq(gearClaims.endDate, date),
+    lt(gearClaims.endDate, today),
+    isNull(gearClaims.endDate),
+  );
+  const [packing, threatened, going, coming] = await Promise.all([
+    packingList(context, shop, date),
+    shortagesOf(context, shop, items),
+    findOrders(
+      context,
+      goingOutOn(shop, date),
+      [asc(sites.name), ...byTime],
+      MAX_LISTED,
+    ),
+    findOrders(context, withGearOut(context, shop, due), byTime, MAX_LISTED),
+  ]);
+  const [out, back] = await Promise.all([
+    presentForCentre(context, going, threatened),
+    presentForCentre(context, coming, threatened),
+  ]);
+  return {
+    date,
+    today,
+    packing,
+    deliveries: out.filter(order => order.fulfilment === 'delivery_site'),
+    pickups: out.filter(order => order.fulfilment === 'pickup'),
+    dueBack: back.filter(
+      ({dueBack, lines}) =>
+        dueBack?.date === date ||
+        lines.some(line => line.outQty > 0 && line.endDate === date),
+    ),
+    overdue: back.filter(order => order.dueBack?.overdue),
+    threatened: threatened.slice(0, MAX_LISTED),
+    truncated: [going, coming, threatened].some(
+      list => list.length >= MAX_LISTED,
+    ),
+  };
+}

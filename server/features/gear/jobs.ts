@@ -1,0 +1,87 @@
+import {addDays} from '@dive/domain/rules/days';
+import {and, eq, inArray, lt, lte, min, sql} from 'drizzle-orm';
+import {localDateAt} from '../../adapters/zones';
+import type {Context} from '../../context';
+import {operators} from '../centres/tables';
+import {destinations} from '../guide/tables';
+import {tellDiver, updateOrder} from './orders/changes';
+import {ITS_DESTINATION} from './shop/shop';
+import {CLAIM_AFTERLIFE_DAYS} from './stock/shelves';
+import {gearClaims, gearOrders} from './tables';
+
+const BATCH = 2000;
+
+/** Only tidies: a lapsed hold already reads as cancelled, and its units as free. */
+export async function closeLapsedHolds({db, clock}: Context): Promise<void> {
+  const now = clock.now();
+  const orders = db
+    .select({id: gearOrders.id})
+    .from(gearOrders)
+    .where(lte(gearOrders.holdExpiresAt, now))
+    .limit(BATCH)
+    .for('no key update', {skipLocked: true});
+  await db
+    .update(gearOrders)
+    .set({
+      status: 'cancelled',
+      cancelReason: 'expired',
+      cancelledAt: sql`${gearOrders.holdExpiresAt}`,
+      holdExpiresAt: null,
+    })
+    .where(inArray(gearOrders.id, orders));
+  const claims = db
+    .select({id: gearClaims.id})
+    .from(gearClaims)
+    .where(lte(gearClaims.heldUntil, now))
+    .for('update', {skipLocked: true});
+  await db.delete(gearClaims).where(inArray(gearClaims.id, claims));
+}
+
+export async function forgetSpentClaims({db, clock}: Context): Promise<void> {
+  const oldest = addDays(
+    localDateAt(clock.now(), 'UTC'),
+    -CLAIM_AFTERLIFE_DAYS,
+  );
+  const spent = db
+    .select({id: gearClaims.id})
+    .from(gearClaims)
+    .where(lt(gearClaims.horizon, oldest))
+    .for('update', {skipLocked: true});
+  await db.delete(gearClaims).where(inArray(gearClaims.id, spent));
+}
+
+/** Tells the diver once on the day that gear is due, and once when it is late. */
+export async function remindOfReturns(context: Context): Promise<void> {
+  const now = context.clock.now();
+  const rows = await context.db
+    .select({
+      id: gearOrders.id,
+      userId: gearOrders.userId,
+      reference: gearOrders.reference,
+      reminder: gearOrders.reminder,
+      shop: {name: operators.name, timeZone: destinations.timeZone},
+      due: min(gearClaims.endDate),
+    })
+    .from(gearClaims)
+    .innerJoin(gearOrders, eq(gearOrders.id, gearClaims.holderId))
+    .innerJoin(operators, eq(operators.id, gearOrders.operatorId))
+    .innerJoin(destinations, ITS_DESTINATION)
+    .where(
+      and(
+        sql`${gearClaims.out}`,
+        lte(gearClaims.endDate, addDays(localDateAt(now, 'UTC'), 1)),
+      ),
+    )
+    .groupBy(gearOrders.id, operators.id, destinations.id);
+  for (const {due, ...order} of rows) {
+    const today = localDateAt(now, order.shop.timeZone);
+    const kind = due === today ? 'gear_due_today' : 'gear_overdue';
+    const reminder = `${kind} ${due}`;
+    if (due && due <= today && order.userId && order.reminder !== reminder) {
+      await context.transaction(async () => {
+        await updateOrder(context, order.id, {reminder});
+        await tellDiver(context, order, kind);
+      });
+    }
+  }
+}

@@ -1,0 +1,91 @@
+import type {User} from '@dive/domain/models/account';
+import type {GearCancelReason, GearOrder} from '@dive/domain/models/gearOrder';
+import type {MessageKind} from '@dive/domain/models/inbox';
+import {isInShop, nextGearSteps} from '@dive/domain/rules/gearStatus';
+import type {Context} from '../../../context';
+import {Refusal} from '../../../refusal';
+import {refund} from '../../payments/refunds';
+import {dropExtension, renewClaims, tellDiver, updateOrder} from './changes';
+import {canCancel, showOrder} from './present';
+import {isStaffOf, lockOrder, lockOwnOrder, onlyIf, type Order} from './read';
+
+export interface Cancellation {
+  reason: GearCancelReason;
+  message: MessageKind;
+  note?: string;
+  /** False only when an account is deleted within 48 hours of the start. */
+  refunded?: boolean;
+}
+
+export const BY_DIVER: Cancellation = {
+  reason: 'diver',
+  message: 'gear_cancelled',
+};
+
+/** Cancels a locked order, and refunds all that was paid for it. */
+export async function endOrder(
+  context: Context,
+  order: Order,
+  {reason, message, note = '', refunded = true}: Cancellation,
+): Promise<void> {
+  await updateOrder(context, order.id, {
+    status: 'cancelled',
+    cancelReason: reason,
+    cancelNote: note,
+    cancelledAt: context.clock.now(),
+    holdExpiresAt: null,
+  });
+  await dropExtension(context, order);
+  await renewClaims(context, order.id);
+  if (order.paidAt && refunded) {
+    await tellDiver(context, order, message, {note});
+    for (const paidFor of [order.id, ...order.extensionIds]) {
+      await refund(context, paidFor);
+    }
+  }
+}
+
+export async function dropHold(
+  context: Context,
+  userId: string,
+  id: string,
+): Promise<void> {
+  const order = await lockOwnOrder(context, userId, id);
+  if (order.status === 'pending_payment') {
+    await endOrder(context, order, BY_DIVER);
+  } else if (order.status !== 'cancelled') {
+    throw new Refusal('ALREADY_PAID', 'The order to be replaced is paid for.');
+  }
+}
+
+function cancellationBy(user: User, order: Order, note?: string): Cancellation {
+  if (order.userId === user.id && canCancel(order)) {
+    return BY_DIVER;
+  }
+  if (isStaffOf(user, order) && nextGearSteps(order).includes('cancel')) {
+    return {reason: 'operator', message: 'gear_cancelled_by_centre', note};
+  }
+  throw isInShop(order.status)
+    ? new Refusal('CANCELLATION_CLOSED', 'To cancel now, contact the operator.')
+    : new Refusal(
+        'STATUS',
+        `An order that is ${order.status} cannot be cancelled.`,
+      );
+}
+
+/** Cancelling again changes nothing. */
+export async function cancelOrder(
+  context: Context,
+  user: User,
+  id: string,
+  note?: string,
+): Promise<GearOrder> {
+  await context.transaction(async () => {
+    const order = await lockOrder(context, id);
+    onlyIf(order.userId === user.id || isStaffOf(user, order), order);
+    if (order.status !== 'cancelled') {
+      await endOrder(context, order, cancellationBy(user, order, note));
+    }
+  });
+  return showOrder(context, user, id);
+}

@@ -1,0 +1,168 @@
+import type {User} from '@dive/domain/models/account';
+import type {GearOrder, NewGearOrder} from '@dive/domain/models/gearOrder';
+import type {ReturnMethod} from '@dive/domain/models/gearShop';
+import {rentalPeriod} from '@dive/domain/rules/gearPrices';
+import {MAX_LIVE_HOLDS} from '@dive/domain/rules/holds';
+import {sql} from 'drizzle-orm';
+import type {Context} from '../../../context';
+import {only, statement} from '../../../database/statements';
+import {invalidField, Refusal} from '../../../refusal';
+import {once} from '../../housekeeping/once';
+import {feeToSite, requireTrading, type Shop, shopOfItem} from '../shop/shop';
+import {rememberSizes, seatsWithSizes, sizesOrdered} from '../trips/sizes';
+import {lockBooking, openTripOf, type Trip} from '../trips/trip';
+import {dropHold} from './cancel';
+import {handoverTerms, requireHandover} from './handover';
+import {insertOrder, type OrderFacts} from './insert';
+import {reserveLines} from './plan';
+import {showOrder} from './present';
+
+// One hold at a time for an account, so that its limit holds in a race.
+const lockDiver = statement<{userId: string}>(
+  'gear_lock_diver',
+  p => sql`select pg_advisory_xact_lock(hashtextextended(${p.userId}, 0))`,
+);
+
+async function tripFor(
+  context: Context,
+  userId: string,
+  shop: Shop,
+  {bookingId, lines}: NewGearOrder,
+): Promise<Trip | undefined> {
+  if (!bookingId) {
+    return undefined;
+  }
+  await lockBooking(context, userId, bookingId);
+  const trip = await openTripOf(context, userId, bookingId);
+  if (trip.operatorId !== shop.id) {
+    throw new Refusal(
+      'GEAR_MIXED_CENTRES',
+      'That booking is with another centre.',
+    );
+  }
+  const stray = lines.findIndex(
+    ({seat}) => seat && !trip.seats.some(({number}) => number === seat),
+  );
+  if (stray >= 0) {
+    throw invalidField(
+      `lines.${stray}.seat`,
+      'gearSeat',
+      'The booking has no such seat.',
+    );
+  }
+  return trip;
+}
+
+function returnMethodFor(shop: Shop, request: NewGearOrder): ReturnMethod {
+  const collectable =
+    request.fulfilment === 'delivery_site' && shop.settings.collectsAtSite;
+  if (request.returnMethod === 'site' && !collectable) {
+    throw invalidField(
+      'returnMethod',
+      'gearReturn',
+      'This gear goes back to the shop.',
+    );
+  }
+  return request.returnMethod ?? (collectable ? 'site' : 'shop');
+}
+
+async function factsOf(
+  context: Context,
+  user: User,
+  shop: Shop,
+  trip: Trip | undefined,
+  request: NewGearOrder,
+): Promise<OrderFacts> {
+  const {fulfilment, handover} = request;
+  const deliverySiteId =
+    (fulfilment === 'delivery_site' && request.deliverySiteId) || null;
+  const deliveryFee = deliverySiteId
+    ? await feeToSite(context, shop, deliverySiteId)
+    : 0;
+  if (deliveryFee === null) {
+    throw new Refusal(
+      'GEAR_DELIVERY_SITE',
+      'The centre does not deliver to that site.',
+    );
+  }
+  const firstDay = rentalPeriod(request.lines)?.startDate ?? null;
+  if (firstDay && firstDay < shop.today) {
+    throw invalidField(
+      'lines',
+      'gearPast',
+      'A rental cannot start in the past.',
+    );
+  }
+  const terms = handoverTerms(shop, firstDay, trip, deliverySiteId);
+  return {
+    userId: user.id,
+    bookingId: trip?.bookingId ?? null,
+    fulfilment,
+    deliverySiteId,
+    deliveryFee,
+    day: handover?.date ?? firstDay ?? shop.today,
+    ...requireHandover(terms, fulfilment, handover),
+    returnMethod: firstDay ? returnMethodFor(shop, request) : null,
+    meetingNote: request.meetingNote ?? '',
+    customerName: user.displayName,
+    phone: request.phone ?? '',
+    counter: false,
+  };
+}
+
+async function hold(
+  context: Context,
+  user: User,
+  request: NewGearOrder,
+): Promise<string> {
+  const shop = await shopOfItem(context, only(request.lines).gearItemId);
+  requireTrading(shop);
+  await lockDiver(context.db, {userId: user.id});
+  const trip = await tripFor(context, user.id, shop, request);
+  const facts = await factsOf(context, user, shop, trip, request);
+  if (request.replaces) {
+    await dropHold(context, user.id, request.replaces);
+  }
+  const lines = (await reserveLines(context, shop, request.lines)).map(
+    line => ({
+      ...line,
+      forName: trip?.seats.find(({number}) => number === line.wanted.seat)
+        ?.name,
+    }),
+  );
+  const order = await insertOrder(
+    context,
+    shop,
+    facts,
+    lines,
+    request.expectedTotal,
+  );
+  if (order.otherHolds >= MAX_LIVE_HOLDS) {
+    throw new Refusal(
+      'TOO_MANY_HOLDS',
+      'Pay for or drop an unpaid order first.',
+      {
+        limit: MAX_LIVE_HOLDS,
+      },
+    );
+  }
+  if (trip) {
+    const seats = await seatsWithSizes(context, user.id, trip);
+    await rememberSizes(context, user.id, trip, sizesOrdered(seats, lines));
+  }
+  return order.id;
+}
+
+export async function holdOrder(
+  context: Context,
+  user: User,
+  key: string | null,
+  request: NewGearOrder,
+): Promise<GearOrder> {
+  const id = await once(
+    context,
+    {userId: user.id, key, request: ['gear order', request]},
+    () => hold(context, user, request),
+  );
+  return showOrder(context, user, id);
+}

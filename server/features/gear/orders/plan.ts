@@ -1,0 +1,158 @@
+import {MAX_PRICE} from '@dive/domain/models/common';
+import type {CartLine} from '@dive/domain/models/gearOrder';
+import type {LineProblem} from '@dive/domain/models/gearQuote';
+import {
+  claimFor,
+  freeFor,
+  type Shelf,
+  type Use,
+} from '@dive/domain/rules/gearAvailability';
+import {lineTotal, unitPriceOf} from '@dive/domain/rules/gearPrices';
+import type {Context} from '../../../context';
+import {found, invalidField, Refusal} from '../../../refusal';
+import type {Shop} from '../shop/shop';
+import {
+  type Item,
+  lockItems,
+  readItems,
+  readUsesToClaim,
+  shelfOf,
+  type Uses,
+} from '../stock/shelves';
+
+/** Keeps every sum of totals exact in a JavaScript number. */
+const MAX_TOTAL = 100 * MAX_PRICE;
+
+export interface PlannedLine {
+  wanted: CartLine;
+  item: Item;
+  claim: Use;
+  /** As this line found it. */
+  shelf: Shelf;
+  unitPrice: number | null;
+  lineTotal: number;
+  available: number;
+  problem: LineProblem | null;
+}
+
+export const itemIdsOf = (lines: {gearItemId: string}[]): string[] => [
+  ...new Set(lines.map(line => line.gearItemId)),
+];
+
+/** Prices and checks each line after those above it, adding them to `uses`. */
+export function planLines(
+  shop: Shop,
+  lines: CartLine[],
+  items: Item[],
+  uses: Uses,
+): PlannedLine[] {
+  return lines.map(wanted => {
+    const item = found(
+      items.find(({id}) => id === wanted.gearItemId),
+      'gear item',
+    );
+    if (item.operatorId !== shop.id) {
+      throw new Refusal(
+        'GEAR_MIXED_CENTRES',
+        "An order holds one centre's gear.",
+      );
+    }
+    const shelf = shelfOf(shop, item, uses);
+    const claim = claimFor(wanted, shop.today);
+    const unitPrice = item.active ? unitPriceOf(item, wanted.mode) : null;
+    const available = freeFor(shelf, claim);
+    const problems: [LineProblem, boolean][] = [
+      ['withdrawn', unitPrice === null],
+      ['past', claim.startDate < shop.today],
+      ['stock', available < wanted.qty],
+    ];
+    const problem = problems.find(([, applies]) => applies)?.[0] ?? null;
+    if (!problem) {
+      uses.set(item.id, [...shelf.uses, claim]);
+    }
+    return {
+      wanted,
+      item,
+      claim,
+      shelf,
+      unitPrice,
+      lineTotal: lineTotal(unitPrice ?? 0, wanted),
+      available,
+      problem,
+    };
+  });
+}
+
+export function requireSafeTotal(total: number): number {
+  if (total > MAX_TOTAL) {
+    throw invalidField('lines', 'gearTotal', 'The total is too large.');
+  }
+  return total;
+}
+
+export function totalOf(lines: PlannedLine[], deliveryFee: number): number {
+  return requireSafeTotal(
+    lines.reduce((sum, line) => sum + line.lineTotal, deliveryFee),
+  );
+}
+
+export function outOfStock(
+  {id, name, size}: Pick<Item, 'id' | 'name' | 'size'>,
+  available: number,
+): Refusal {
+  return new Refusal('STOCK', `Only ${available} of "${name}" can be had.`, {
+    available,
+    gearItemId: id,
+    name,
+    size,
+  });
+}
+
+function refusalFor(
+  {problem, item, available}: PlannedLine,
+  index: number,
+): Refusal {
+  switch (problem) {
+    case 'withdrawn':
+      return new Refusal(
+        'GEAR_WITHDRAWN',
+        `"${item.name}" is not offered that way.`,
+        {
+          gearItemId: item.id,
+          name: item.name,
+        },
+      );
+    case 'past':
+      return invalidField(
+        `lines.${index}.startDate`,
+        'gearPast',
+        'That day has passed.',
+      );
+    default:
+      return outOfStock(item, available);
+  }
+}
+
+/** Locks the lines' items and plans them, refusing any that cannot be had. */
+export async function reserveLines(
+  context: Context,
+  shop: Shop,
+  lines: CartLine[],
+): Promise<PlannedLine[]> {
+  const ids = itemIdsOf(lines);
+  const own = await lockItems(context, shop, ids);
+  // The plan names what is wrong with the others.
+  const items = own.length === ids.length ? own : await readItems(context, ids);
+  const planned = planLines(
+    shop,
+    lines,
+    items,
+    await readUsesToClaim(context, own),
+  );
+  planned.forEach((line, index) => {
+    if (line.problem) {
+      throw refusalFor(line, index);
+    }
+  });
+  return planned;
+}

@@ -1,0 +1,125 @@
+import type {
+  GearQuote,
+  QuotedLine,
+  QuoteRequest,
+} from '@dive/domain/models/gearQuote';
+import {
+  cancellationDeadline,
+  isBeforeCancellationDeadline,
+} from '@dive/domain/rules/cancellation';
+import {freeFor, nextFreeRange} from '@dive/domain/rules/gearAvailability';
+import {
+  checkHandover,
+  closingTime,
+  handoverDays,
+} from '@dive/domain/rules/gearHandover';
+import {rentalPeriod, unitPriceOf} from '@dive/domain/rules/gearPrices';
+import {compareSizes} from '@dive/domain/rules/gearSizeLabels';
+import {zonedTimestamp} from '../../../adapters/zones';
+import type {Context} from '../../../context';
+import {only} from '../../../database/statements';
+import {
+  describeShop,
+  requireTrading,
+  type Shop,
+  shopOfItem,
+} from '../shop/shop';
+import {activeSizes} from '../stock/catalogue';
+import {readItems, readUses, shelfOf, type Uses} from '../stock/shelves';
+import type {gearItems} from '../tables';
+import {openTripOf} from '../trips/trip';
+import {handoverTerms, startInstant} from './handover';
+import {itemIdsOf, type PlannedLine, planLines, totalOf} from './plan';
+import {ownHoldIds} from './read';
+
+type Size = typeof gearItems.$inferSelect;
+
+function otherSizesFor(
+  {item, wanted, claim}: PlannedLine,
+  shop: Shop,
+  sizes: Size[],
+  uses: Uses,
+): QuotedLine['otherSizes'] {
+  return sizes
+    .filter(size => size.productId === item.productId && size.id !== item.id)
+    .sort((a, b) => compareSizes(a.size, b.size))
+    .flatMap(size => {
+      const unitPrice = unitPriceOf(size, wanted.mode);
+      const available = freeFor(shelfOf(shop, size, uses), claim);
+      return unitPrice !== null && available >= wanted.qty
+        ? [{gearItemId: size.id, size: size.size, unitPrice, available}]
+        : [];
+    });
+}
+
+function presentLine(
+  line: PlannedLine,
+  otherSizes: () => QuotedLine['otherSizes'],
+): QuotedLine {
+  const {item, wanted, problem} = line;
+  const period = rentalPeriod([wanted]);
+  const movable = period && (problem === 'stock' || problem === 'past');
+  return {
+    ...item,
+    ...line,
+    ...wanted,
+    startDate: period?.startDate ?? null,
+    endDate: period?.endDate ?? null,
+    nextFree: movable ? nextFreeRange(line.shelf, period, wanted.qty) : null,
+    otherSizes: problem && problem !== 'past' ? otherSizes() : [],
+  };
+}
+
+/** What holding this cart would cost, and what stands in its way. Holds nothing. */
+export async function quoteCart(
+  context: Context,
+  userId: string,
+  request: QuoteRequest,
+): Promise<GearQuote> {
+  const {lines, bookingId, handover, deliverySiteId} = request;
+  const [shop, items, except, trip] = await Promise.all([
+    shopOfItem(context, only(lines).gearItemId),
+    readItems(context, itemIdsOf(lines)),
+    ownHoldIds(context, userId, request.replaces),
+    bookingId ? openTripOf(context, userId, bookingId) : undefined,
+  ]);
+  requireTrading(shop);
+  const [detail, sizes] = await Promise.all([
+    describeShop(context, shop),
+    activeSizes(context.db, {productIds: items.map(item => item.productId)}),
+  ]);
+  const uses = await readUses(context, [...items, ...sizes], except);
+  const planned = planLines(shop, lines, items, uses);
+
+  const fulfilment = request.fulfilment ?? 'pickup';
+  const delivered = fulfilment === 'delivery_site';
+  const site = detail.deliverySites.find(({id}) => id === deliverySiteId);
+  const deliveryFee = delivered ? (site?.fee ?? 0) : 0;
+  const period = rentalPeriod(lines);
+  const firstDay = period?.startDate ?? null;
+  const terms = handoverTerms(shop, firstDay, trip, deliverySiteId);
+  const handoverProblem =
+    delivered && !site
+      ? 'site'
+      : checkHandover(terms, fulfilment, handover).problem;
+  const start = startInstant(shop, handover, firstDay);
+  return {
+    shop: detail,
+    lines: planned.map(line =>
+      presentLine(line, () => otherSizesFor(line, shop, sizes, uses)),
+    ),
+    deliveryFee,
+    total: totalOf(planned, deliveryFee),
+    currency: shop.currency,
+    handoverDays: handoverDays(terms),
+    handoverProblem,
+    dueBack: period && {
+      date: period.endDate,
+      time: closingTime(shop.settings.openingHours, period.endDate),
+    },
+    cancelBefore:
+      start && zonedTimestamp(cancellationDeadline(start), shop.timeZone),
+    cancellable: !start || isBeforeCancellationDeadline(start, shop.now),
+    ok: !handoverProblem && planned.every(line => !line.problem),
+  };
+}

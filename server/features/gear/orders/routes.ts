@@ -1,0 +1,164 @@
+import {idParams, page} from '@dive/domain/models/common';
+import {
+  extensionQuote,
+  extensionRequest,
+  gearCancelRequest,
+  gearExtension,
+  gearOrder,
+  gearOrderQuery,
+  moveRequest,
+  newGearOrder,
+} from '@dive/domain/models/gearOrder';
+import {
+  gearQuote,
+  kitProposal,
+  kitRequest,
+  quoteRequest,
+} from '@dive/domain/models/gearQuote';
+import type {Context} from '../../../context';
+import type {Api} from '../../../http/api';
+import {idempotencyHeaders, idempotencyKey} from '../../../http/idempotency';
+import {proposeKitFor} from '../trips/kit';
+import {cancelOrder} from './cancel';
+import {holdExtension, quoteExtension} from './extend';
+import {holdOrder} from './hold';
+import {listOrders} from './list';
+import {keepOrder, moveOrder} from './move';
+import {showOrder} from './present';
+import {quoteCart} from './quote';
+
+export function orderRoutes(api: Api, context: Context): void {
+  api.post(
+    '/gear-quotes',
+    {
+      schema: {
+        summary: 'Price and check a cart, holding nothing',
+        body: quoteRequest,
+        response: {200: gearQuote},
+      },
+    },
+    ({user, body}) => quoteCart(context, user.id, body),
+  );
+
+  api.post(
+    '/gear-kits',
+    {
+      schema: {
+        summary: 'Propose a set of gear for each diver on a booking',
+        body: kitRequest,
+        response: {200: kitProposal},
+      },
+    },
+    ({user, body}) => proposeKitFor(context, user.id, body),
+  );
+
+  api.post(
+    '/gear-orders',
+    {
+      schema: {
+        summary: 'Hold gear for 15 minutes',
+        headers: idempotencyHeaders,
+        body: newGearOrder,
+        response: {200: gearOrder},
+      },
+    },
+    request =>
+      holdOrder(context, request.user, idempotencyKey(request), request.body),
+  );
+
+  api.get(
+    '/gear-orders',
+    {
+      schema: {
+        summary: "The diver's gear orders",
+        querystring: gearOrderQuery,
+        response: {200: page(gearOrder)},
+      },
+    },
+    ({user, query}) => listOrders(context, user.id, query),
+  );
+
+  api.get(
+    '/gear-orders/:id',
+    {
+      schema: {
+        summary: 'A gear order',
+        params: idParams,
+        response: {200: gearOrder},
+      },
+    },
+    ({user, params}) => showOrder(context, user, params.id),
+  );
+
+  api.post(
+    '/gear-orders/:id/cancel',
+    {
+      schema: {
+        summary:
+          'Cancel a gear order and refund it, as its diver or its centre',
+        params: idParams,
+        body: gearCancelRequest,
+        response: {200: gearOrder},
+      },
+    },
+    ({user, params, body}) => cancelOrder(context, user, params.id, body?.note),
+  );
+
+  api.post(
+    '/gear-orders/:id/move',
+    {
+      schema: {
+        summary: 'Move a gear order to another day, at the price paid',
+        params: idParams,
+        body: moveRequest,
+        response: {200: gearOrder},
+      },
+    },
+    ({user, params, body}) => moveOrder(context, user, params.id, body),
+  );
+
+  api.post(
+    '/gear-orders/:id/keep',
+    {
+      schema: {
+        summary: 'Keep a gear order as it is, although its booking changed',
+        params: idParams,
+        response: {200: gearOrder},
+      },
+    },
+    ({user, params}) => keepOrder(context, user, params.id),
+  );
+
+  api.post(
+    '/gear-orders/:id/extension-quote',
+    {
+      schema: {
+        summary: 'Price and check extra rental days, holding nothing',
+        params: idParams,
+        body: extensionRequest,
+        response: {200: extensionQuote},
+      },
+    },
+    ({user, params, body}) => quoteExtension(context, user.id, params.id, body),
+  );
+
+  api.post(
+    '/gear-orders/:id/extensions',
+    {
+      schema: {
+        summary: 'Hold extra rental days, to be paid for with gearExtensionId',
+        headers: idempotencyHeaders,
+        params: idParams,
+        body: extensionRequest,
+        response: {200: gearExtension},
+      },
+    },
+    request =>
+      holdExtension(
+        context,
+        {userId: request.user.id, key: idempotencyKey(request)},
+        request.params.id,
+        request.body,
+      ),
+  );
+}

@@ -1,0 +1,90 @@
+import {id, type Page, text} from '@dive/domain/models/common';
+import type {
+  DeliveringShops,
+  GearShop,
+  GearShopQuery,
+} from '@dive/domain/models/gearShop';
+import {deliveryFeeTo} from '@dive/domain/rules/gearHandover';
+import {and, eq, ilike, or, type SQL, sql} from 'drizzle-orm';
+import {z} from 'zod';
+import type {Context} from '../../../context';
+import {readCursor, toPage} from '../../../database/paging';
+import {containing} from '../../../database/statements';
+import {found} from '../../../refusal';
+import {operators} from '../../centres/tables';
+import {destinations} from '../../guide/tables';
+import {gearItems, gearProducts, gearShops} from '../tables';
+import {
+  destinationOfSite,
+  IS_TRADING,
+  ITS_DESTINATION,
+  ITS_SETTINGS,
+  presentShop,
+  type Shop,
+  shopAt,
+  shopColumns,
+} from './shop';
+
+const MAX_SHOPS_AT_SITE = 50;
+
+// A scalar subquery stops at a centre's first item, where EXISTS may hash them all.
+const HAS_GEAR = sql`(
+  select true from ${gearProducts} p join ${gearItems} i on i.product_id = p.id
+  where p.operator_id = ${operators.id} and i.active limit 1)`;
+
+async function findShops(
+  {db, clock}: Context,
+  where: SQL | undefined,
+  limit: number,
+): Promise<Shop[]> {
+  const rows = await db
+    .select(shopColumns)
+    .from(operators)
+    .innerJoin(destinations, ITS_DESTINATION)
+    .leftJoin(gearShops, ITS_SETTINGS)
+    .where(and(IS_TRADING, HAS_GEAR, where))
+    .orderBy(operators.name, operators.id)
+    .limit(limit);
+  return rows.map(row => shopAt(row, clock.now()));
+}
+
+export async function listShops(
+  context: Context,
+  {destination, q, cursor, limit}: GearShopQuery,
+): Promise<Page<GearShop>> {
+  const after = readCursor(cursor, z.tuple([text(400), id]));
+  const shops = await findShops(
+    context,
+    and(
+      destination ? eq(operators.destinationId, destination) : undefined,
+      q
+        ? or(
+            ilike(operators.name, containing(q)),
+            ilike(destinations.name, containing(q)),
+          )
+        : undefined,
+      after &&
+        sql`(${operators.name}, ${operators.id}) > (${after[0]}, ${after[1]})`,
+    ),
+    limit + 1,
+  );
+  return toPage(shops, limit, shop => [shop.name, shop.id], presentShop);
+}
+
+export async function shopsDeliveringTo(
+  context: Context,
+  siteId: string,
+): Promise<DeliveringShops> {
+  const destinationId = found(await destinationOfSite(context, siteId), 'site');
+  const shops = await findShops(
+    context,
+    eq(operators.destinationId, destinationId),
+    MAX_SHOPS_AT_SITE,
+  );
+  return {
+    items: shops.flatMap(shop => {
+      const fee = deliveryFeeTo(shop.settings, siteId);
+      return fee === null ? [] : [{...presentShop(shop), fee}];
+    }),
+  };
+}

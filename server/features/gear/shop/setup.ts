@@ -1,0 +1,44 @@
+import type {ShopSetup} from '@dive/domain/models/gearConsole';
+import type {ShopSettings} from '@dive/domain/models/gearShop';
+import type {Context} from '../../../context';
+import {invalidField} from '../../../refusal';
+import {gearShops} from '../tables';
+import {publishedSites, shopOf} from './shop';
+
+export async function readSetup(
+  context: Context,
+  operatorId: string,
+): Promise<ShopSetup> {
+  const shop = await shopOf(context, operatorId);
+  const sites = await publishedSites(context.db, shop);
+  const stillPublished = shop.settings.sites.filter(({siteId}) =>
+    sites.some(site => site.id === siteId),
+  );
+  return {
+    settings: {...shop.settings, sites: stillPublished},
+    saved: shop.savedSettings !== null,
+    currency: shop.currency,
+    sites,
+  };
+}
+
+export async function saveSetup(
+  context: Context,
+  operatorId: string,
+  settings: ShopSettings,
+): Promise<ShopSetup> {
+  const setup = await readSetup(context, operatorId);
+  const known = new Set(setup.sites.map(site => site.id));
+  if (!settings.sites.every(({siteId}) => known.delete(siteId))) {
+    throw invalidField(
+      'sites',
+      'gearSite',
+      "List only sites of the centre's destination, once each.",
+    );
+  }
+  await context.db
+    .insert(gearShops)
+    .values({operatorId, settings})
+    .onConflictDoUpdate({target: gearShops.operatorId, set: {settings}});
+  return {...setup, settings, saved: true};
+}

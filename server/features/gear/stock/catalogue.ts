@@ -1,0 +1,273 @@
+import {id, type Page} from '@dive/domain/models/common';
+import {
+  CALENDAR_DAYS,
+  type GearDates,
+  type GearItem,
+  type GearItemQuery,
+  type GearMode,
+  type GearOffer,
+  type GearProduct,
+  type GearProductDetail,
+} from '@dive/domain/models/gearItem';
+import {addDays} from '@dive/domain/rules/days';
+import {
+  freeByDay,
+  freeToBuy,
+  freeToRent,
+  nextFreeRange,
+  type Shelf,
+} from '@dive/domain/rules/gearAvailability';
+import {compareSizes} from '@dive/domain/rules/gearSizeLabels';
+import {foldText} from '@dive/domain/rules/text';
+import {and, eq, inArray, like, type SQL, sql} from 'drizzle-orm';
+import {z} from 'zod';
+import type {Context} from '../../../context';
+import {readCursor, toPage} from '../../../database/paging';
+import {containing, prepared} from '../../../database/statements';
+import {found} from '../../../refusal';
+import {operators} from '../../centres/tables';
+import {destinations} from '../../guide/tables';
+import {
+  IS_TRADING,
+  ITS_DESTINATION,
+  ITS_SETTINGS,
+  presentShop,
+  type Shop,
+  shopAt,
+  shopColumns,
+} from '../shop/shop';
+import {gearItems, gearProducts, gearShops} from '../tables';
+import {readUses, shelfOf} from './shelves';
+
+const CALENDAR_LEAD_DAYS = 7;
+
+type Size = typeof gearItems.$inferSelect & {shelf: Shelf};
+
+export type LoadedProduct = typeof gearProducts.$inferSelect & {
+  shop: Shop;
+  sizes: Size[];
+};
+
+export const activeSizes = prepared<{productIds: string[]}>()(
+  'gear_sizes',
+  (db, p) =>
+    db
+      .select()
+      .from(gearItems)
+      .where(
+        sql`${gearItems.productId} = any(${p.productIds}::uuid[]) and ${gearItems.active}`,
+      ),
+);
+
+const PRICE_OF = {rent: 'rentPerDay', buy: 'salePrice'} as const;
+
+interface Search {
+  where: SQL | undefined;
+  mode?: GearMode;
+  limit: number;
+  /** Orders whose units count as free. */
+  except?: string[];
+}
+
+/** Products in the catalogue's order, each with its sizes and their shelves. */
+export async function loadProducts(
+  context: Context,
+  {where, mode, limit, except}: Search,
+): Promise<LoadedProduct[]> {
+  const {db, clock} = context;
+  const priced = mode
+    ? sql`${gearItems[PRICE_OF[mode]]} is not null`
+    : sql`true`;
+  const hasSize = sql`(select true from ${gearItems}
+    where ${gearItems.productId} = ${gearProducts.id} and ${gearItems.active} and ${priced} limit 1)`;
+  const rows = await db
+    .select({product: gearProducts, shop: shopColumns})
+    .from(gearProducts)
+    .innerJoin(operators, eq(operators.id, gearProducts.operatorId))
+    .innerJoin(destinations, ITS_DESTINATION)
+    .leftJoin(gearShops, ITS_SETTINGS)
+    .where(and(where, hasSize))
+    .orderBy(gearProducts.sortKey, gearProducts.id)
+    .limit(limit);
+  const all = await activeSizes(db, {
+    productIds: rows.map(row => row.product.id),
+  });
+  const items = all
+    .filter(item => !mode || item[PRICE_OF[mode]] !== null)
+    .sort((a, b) => compareSizes(a.size, b.size) || a.id.localeCompare(b.id));
+  const uses = await readUses(context, items, except);
+  const byProduct = Map.groupBy(items, item => item.productId);
+  return rows.map(row => {
+    const shop = shopAt(row.shop, clock.now());
+    const sizes = (byProduct.get(row.product.id) ?? []).map(item => ({
+      ...item,
+      shelf: shelfOf(shop, item, uses),
+    }));
+    return {...row.product, shop, sizes};
+  });
+}
+
+export function presentOffer(size: Size, {from, to}: GearDates): GearOffer {
+  const {shelf, rentPerDay, salePrice} = size;
+  const startDate = from ?? (to && to < shelf.today ? to : shelf.today);
+  const range = {startDate, endDate: to ?? startDate};
+  const availableToBuy = salePrice === null ? 0 : freeToBuy(shelf);
+  const rented = rentPerDay !== null;
+  const available = rented ? freeToRent(shelf, range) : availableToBuy;
+  return {
+    id: size.id,
+    size: size.size,
+    rentPerDay,
+    salePrice,
+    stock: size.stock,
+    available,
+    availableToBuy,
+    nextFree: rented && available === 0 ? nextFreeRange(shelf, range, 1) : null,
+  };
+}
+
+export function presentProduct(
+  {shop, sizes, sortKey, searchText, ...product}: LoadedProduct,
+  dates: GearDates,
+): GearProduct {
+  return {
+    ...product,
+    operatorName: shop.name,
+    currency: shop.currency,
+    today: shop.today,
+    sizes: sizes.map(size => presentOffer(size, dates)),
+  };
+}
+
+function itemsOf(loaded: LoadedProduct, dates: GearDates): GearItem[] {
+  const {id: productId, sizes, today, ...facts} = presentProduct(loaded, dates);
+  return sizes.map(offer => ({...facts, ...offer, productId}));
+}
+
+function matching(query: GearItemQuery): SQL | undefined {
+  const words = foldText(query.q ?? '').split(' ');
+  return and(
+    query.operator ? eq(gearProducts.operatorId, query.operator) : undefined,
+    query.destination
+      ? eq(operators.destinationId, query.destination)
+      : undefined,
+    query.category && eq(gearProducts.category, query.category),
+    // Text with no letters or digits matches nothing, not everything.
+    ...(query.q ? words : []).map(word =>
+      word ? like(gearProducts.searchText, containing(word)) : sql`false`,
+    ),
+  );
+}
+
+const sortKey = z.string().regex(/^[^\0]*$/);
+const POSITION = sql`(${gearProducts.sortKey}, ${gearProducts.id})`;
+
+export async function pageOfProducts(
+  context: Context,
+  query: GearItemQuery,
+  where: SQL | undefined,
+): Promise<Page<LoadedProduct>> {
+  const after = readCursor(query.cursor, z.tuple([sortKey, id]));
+  const products = await loadProducts(context, {
+    where: and(
+      where,
+      matching(query),
+      after && sql`${POSITION} > (${after[0]}, ${after[1]})`,
+    ),
+    mode: query.mode,
+    limit: query.limit + 1,
+  });
+  return toPage(
+    products,
+    query.limit,
+    p => [p.sortKey, p.id],
+    p => p,
+  );
+}
+
+export async function listProducts(
+  context: Context,
+  query: GearItemQuery,
+): Promise<Page<GearProduct>> {
+  const {items, next} = await pageOfProducts(context, query, IS_TRADING);
+  return {items: items.map(product => presentProduct(product, query)), next};
+}
+
+/** Each size by itself. The cursor counts how far into a product a page ended. */
+export async function listItems(
+  context: Context,
+  query: GearItemQuery,
+): Promise<Page<GearItem>> {
+  const after = readCursor(
+    query.cursor,
+    z.tuple([sortKey, id, z.int().min(0)]),
+  );
+  const products = await loadProducts(context, {
+    where: and(
+      IS_TRADING,
+      matching(query),
+      after && sql`${POSITION} >= (${after[0]}, ${after[1]})`,
+    ),
+    mode: query.mode,
+    limit: query.limit + 2,
+  });
+  const rows = products.flatMap(product =>
+    itemsOf(product, query)
+      .map((item, index) => ({
+        item,
+        key: [product.sortKey, product.id, index + 1],
+      }))
+      .slice(product.id === after?.[1] ? after[2] : 0),
+  );
+  return toPage(
+    rows,
+    query.limit,
+    row => row.key,
+    row => row.item,
+  );
+}
+
+export async function readItem(
+  context: Context,
+  itemId: string,
+  dates: GearDates,
+  where?: SQL,
+): Promise<GearItem> {
+  const itsProduct = context.db
+    .select({id: gearItems.productId})
+    .from(gearItems)
+    .where(eq(gearItems.id, itemId));
+  const products = await loadProducts(context, {
+    where: and(where, inArray(gearProducts.id, itsProduct)),
+    limit: 1,
+  });
+  const items = products.flatMap(product => itemsOf(product, dates));
+  return found(
+    items.find(item => item.id === itemId),
+    'gear item',
+  );
+}
+
+export async function readProduct(
+  context: Context,
+  productId: string,
+  dates: GearDates,
+): Promise<GearProductDetail> {
+  const [first] = await loadProducts(context, {
+    where: and(IS_TRADING, eq(gearProducts.id, productId)),
+    limit: 1,
+  });
+  const product = found(first, 'gear');
+  const {today} = product.shop;
+  const lead = addDays(dates.from ?? today, -CALENDAR_LEAD_DAYS);
+  const from = lead > today ? lead : today;
+  const free = product.sizes.map(size => [
+    size.id,
+    freeByDay(size.shelf, from, CALENDAR_DAYS),
+  ]);
+  return {
+    ...presentProduct(product, dates),
+    shop: presentShop(product.shop),
+    calendar: {from, free: Object.fromEntries(free)},
+  };
+}

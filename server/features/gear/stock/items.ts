@@ -1,0 +1,130 @@
+import {randomUUID} from 'node:crypto';
+import {
+  type GearItem,
+  type GearItemChange,
+  hasPrice,
+  MAX_SIZES,
+  type NewGearItem,
+} from '@dive/domain/models/gearItem';
+import {sizeKey} from '@dive/domain/rules/gearSizeLabels';
+import {eq} from 'drizzle-orm';
+import type {Context} from '../../../context';
+import {only} from '../../../database/statements';
+import type {Staff} from '../../../http/access';
+import {found, invalidField} from '../../../refusal';
+import {requirePhoto} from '../../photos/photos';
+import {gearItems, gearProducts} from '../tables';
+import {readItem} from './catalogue';
+import {
+  editingStock,
+  type ProductFacts,
+  productKey,
+  productValues,
+  productWithKey,
+} from './products';
+import {lockItems} from './shelves';
+import {guardingOrders} from './shortages';
+
+/** Joins the product of that name. A size that it already has is listed apart. */
+async function productFor(
+  context: Context,
+  operatorId: string,
+  item: ProductFacts & {id?: string; size?: string | null},
+): Promise<string> {
+  const {db} = context;
+  const sortKey = productKey(item);
+  const namesake = await productWithKey(context, operatorId, sortKey);
+  const others = namesake?.sizes.filter(({id}) => id !== item.id) ?? [];
+  const fits =
+    others.length < MAX_SIZES &&
+    others.every(({size}) => sizeKey(size) !== sizeKey(item.size));
+  if (namesake && fits) {
+    await db
+      .update(gearProducts)
+      .set(productValues({...namesake, ...item}))
+      .where(eq(gearProducts.id, namesake.id));
+    return namesake.id;
+  }
+  const id = randomUUID();
+  await db.insert(gearProducts).values({
+    ...productValues(item),
+    id,
+    operatorId,
+    sortKey: namesake ? `${sortKey} ${id}` : sortKey,
+  });
+  return id;
+}
+
+export async function addItem(
+  context: Context,
+  staff: Staff,
+  item: NewGearItem,
+): Promise<GearItem> {
+  await requirePhoto(context, staff, item.photoId);
+  return editingStock(context, staff.operatorId, async () => {
+    const productId = await productFor(context, staff.operatorId, item);
+    const {id} = only(
+      await context.db
+        .insert(gearItems)
+        .values({...item, productId, size: item.size || null})
+        .returning({id: gearItems.id}),
+    );
+    return readItem(context, id, {});
+  });
+}
+
+export async function changeItem(
+  context: Context,
+  staff: Staff,
+  id: string,
+  {acceptShort, ...change}: GearItemChange,
+): Promise<GearItem> {
+  await requirePhoto(context, staff, change.photoId);
+  return editingStock(context, staff.operatorId, shop =>
+    guardingOrders(context, {shop, itemIds: [id], acceptShort}, async items => {
+      found(
+        items.find(item => item.active),
+        'gear item',
+      );
+      const item = {...(await readItem(context, id, {})), ...change};
+      if (!hasPrice(item)) {
+        throw invalidField(
+          'rentPerDay',
+          'gearPrice',
+          'Keep at least one price.',
+        );
+      }
+      const {rentPerDay, salePrice, stock} = item;
+      const regrouped = [
+        'name',
+        'category',
+        'size',
+        'description',
+        'photoId',
+      ].some(field => field in change);
+      const productId = regrouped
+        ? await productFor(context, shop.id, item)
+        : item.productId;
+      await context.db
+        .update(gearItems)
+        .set({productId, size: item.size || null, rentPerDay, salePrice, stock})
+        .where(eq(gearItems.id, id));
+      return readItem(context, id, {});
+    }),
+  );
+}
+
+/** Orders that have it carry on; it can no longer be ordered. */
+export function archiveItem(
+  context: Context,
+  {operatorId}: Staff,
+  id: string,
+): Promise<void> {
+  return editingStock(context, operatorId, async shop => {
+    found((await lockItems(context, shop, [id]))[0], 'gear item');
+    await context.db
+      .update(gearItems)
+      .set({active: false})
+      .where(eq(gearItems.id, id));
+  });
+}

@@ -1,0 +1,86 @@
+import {
+  GEAR_CATEGORIES,
+  type GearCategory,
+} from '@dive/domain/models/gearSizes';
+import {foldText} from '@dive/domain/rules/text';
+import {and, eq, sql} from 'drizzle-orm';
+import type {Context} from '../../../context';
+import {type Shop, shopOf} from '../shop/shop';
+import {gearProducts} from '../tables';
+import {activeSizes} from './catalogue';
+
+export interface ProductFacts {
+  name: string;
+  category: GearCategory;
+  description?: string;
+  photoId?: string | null;
+}
+
+export type Product = typeof gearProducts.$inferSelect;
+
+const CATALOGUE_ORDER: GearCategory[] = [
+  ...new Set(['wetsuit', ...GEAR_CATEGORIES] as const),
+];
+
+/** Equal for spellings of one name, such as "Wetsuit 3mm" and "wetsuit, 3 mm". */
+export function productKey({name, category}: ProductFacts): string {
+  const words = foldText(name.replaceAll('+', ' plus ')).replace(
+    /(\d)(\p{L})/gu,
+    '$1 $2',
+  );
+  return `${CATALOGUE_ORDER.indexOf(category)} ${words || name}`;
+}
+
+export function productValues({
+  name,
+  category,
+  description = '',
+  photoId = null,
+}: ProductFacts): Omit<Product, 'id' | 'operatorId'> {
+  return {
+    name,
+    category,
+    description,
+    photoId,
+    sortKey: productKey({name, category}),
+    searchText: foldText(`${name} ${category} ${description}`),
+  };
+}
+
+export async function productWithKey(
+  {db}: Context,
+  operatorId: string,
+  sortKey: string,
+): Promise<
+  (Product & {sizes: {id: string; size: string | null}[]}) | undefined
+> {
+  const [product] = await db
+    .select()
+    .from(gearProducts)
+    .where(
+      and(
+        eq(gearProducts.operatorId, operatorId),
+        eq(gearProducts.sortKey, sortKey),
+      ),
+    );
+  return (
+    product && {
+      ...product,
+      sizes: await activeSizes(db, {productIds: [product.id]}),
+    }
+  );
+}
+
+/** A transaction in which nobody else changes the centre's list of gear. */
+export function editingStock<Result>(
+  context: Context,
+  operatorId: string,
+  work: (shop: Shop) => Promise<Result>,
+): Promise<Result> {
+  return context.transaction(async () => {
+    await context.db.execute(
+      sql`select pg_advisory_xact_lock(hashtextextended(${`stock ${operatorId}`}, 0))`,
+    );
+    return work(await shopOf(context, operatorId));
+  });
+}

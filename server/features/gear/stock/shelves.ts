@@ -1,0 +1,127 @@
+import type {Shelf, Use} from '@dive/domain/rules/gearAvailability';
+import {and, eq, getTableColumns, type SQL, sql} from 'drizzle-orm';
+import type {Context} from '../../../context';
+import {prepared, statement} from '../../../database/statements';
+import type {Shop} from '../shop/shop';
+import {gearClaims, gearItems, gearProducts} from '../tables';
+
+/** The longest turnaround, and a day for the time zones. */
+export const CLAIM_AFTERLIFE_DAYS = 15;
+
+export const itemColumns = {
+  ...getTableColumns(gearItems),
+  operatorId: gearProducts.operatorId,
+  name: gearProducts.name,
+  category: gearProducts.category,
+  photoId: gearProducts.photoId,
+};
+export const ITS_PRODUCT = eq(gearProducts.id, gearItems.productId);
+
+type Ids = {ids: string[]};
+
+const itemsById = prepared<Ids>()('gear_items', (db, p) =>
+  db
+    .select(itemColumns)
+    .from(gearItems)
+    .innerJoin(gearProducts, ITS_PRODUCT)
+    .where(sql`${gearItems.id} = any(${p.ids}::uuid[])`),
+);
+
+const lockedById = prepared<Ids & {operatorId: string}>()(
+  'gear_lock_items',
+  (db, p) =>
+    db
+      .select(itemColumns)
+      .from(gearItems)
+      .innerJoin(gearProducts, ITS_PRODUCT)
+      .where(
+        and(
+          sql`${gearItems.id} = any(${p.ids}::uuid[])`,
+          // A filter, so that the plan never starts from the centre's products.
+          sql`(${gearProducts.operatorId} = ${p.operatorId}) is true`,
+        ),
+      )
+      .orderBy(gearItems.id)
+      .for('no key update', {of: gearItems}),
+);
+
+export type Item = Awaited<ReturnType<typeof itemsById>>[number];
+
+export function readItems({db}: Context, ids: string[]): Promise<Item[]> {
+  return itemsById(db, {ids});
+}
+
+/** The shop's own items among `ids`. Whatever takes units holds these locks first. */
+export function lockItems(
+  {db}: Context,
+  shop: Pick<Shop, 'id'>,
+  ids: string[],
+): Promise<Item[]> {
+  return lockedById(db, {ids, operatorId: shop.id});
+}
+
+type UseParams = Ids & {now: Date; except: string[]};
+type UseRow = Use & {itemId: string};
+
+const summed = (p: Record<keyof UseParams, unknown>, counted: SQL): SQL => sql`
+  select item_id as "itemId", kind, "out", sum(qty) as qty,
+    start_date::text as "startDate", end_date::text as "endDate"
+  from ${gearClaims}
+  where item_id = any(${p.ids}::uuid[]) and ${counted}
+    and horizon >= ${p.now}::timestamptz::date - ${sql.raw(String(CLAIM_AFTERLIFE_DAYS))}
+    and (holder_id = any(${p.except}::uuid[])) is not true
+  group by item_id, kind, "out", start_date, end_date`;
+
+const liveUses = statement<UseParams, UseRow>('gear_uses', p =>
+  summed(p, sql`(held_until is null or held_until > ${p.now}::timestamptz)`),
+);
+
+// A lapsed hold is deleted before its units are given away, so that a payment
+// in flight finds it gone. One that a payment has locked is skipped and counts.
+const usesAfterSweep = statement<UseParams, UseRow>(
+  'gear_uses_after_sweep',
+  p => sql`
+    with swept as (
+      delete from ${gearClaims} where id = any(array(
+        select id from ${gearClaims}
+        where item_id = any(${p.ids}::uuid[]) and held_until <= ${p.now}::timestamptz
+        for update skip locked))
+      returning id
+    ) ${summed(p, sql`id not in (select id from swept)`)}`,
+);
+
+/** Claims by item id. */
+export type Uses = Map<string, Use[]>;
+
+function usesFrom(
+  query: typeof liveUses,
+): (
+  context: Context,
+  items: {id: string}[],
+  except?: string[],
+) => Promise<Uses> {
+  return async ({db, clock}, items, except = []) => {
+    const ids = items.map(item => item.id);
+    const rows = await query(db, {ids, now: clock.now(), except});
+    return Map.groupBy(rows, row => row.itemId);
+  };
+}
+
+/** For showing. `except` leaves out the claims of those holders. */
+export const readUses = usesFrom(liveUses);
+
+/** For deciding, once `lockItems` has returned. */
+export const readUsesToClaim = usesFrom(usesAfterSweep);
+
+export function shelfOf(
+  shop: Pick<Shop, 'today' | 'settings'>,
+  item: {id: string; stock: number},
+  uses: Uses,
+): Shelf {
+  return {
+    stock: item.stock,
+    uses: uses.get(item.id) ?? [],
+    today: shop.today,
+    turnaroundDays: shop.settings.turnaroundDays,
+  };
+}

@@ -1,0 +1,82 @@
+import type {StockedProduct, StockPage} from '@dive/domain/models/gearConsole';
+import type {GearItemQuery} from '@dive/domain/models/gearItem';
+import type {Use} from '@dive/domain/rules/gearAvailability';
+import {and, eq, gte, inArray, isNull} from 'drizzle-orm';
+import type {Context} from '../../../context';
+import {only} from '../../../database/statements';
+import {found} from '../../../refusal';
+import {shopOf} from '../shop/shop';
+import {gearClaims, gearProducts} from '../tables';
+import {
+  type LoadedProduct,
+  loadProducts,
+  pageOfProducts,
+  presentOffer,
+  presentProduct,
+} from './catalogue';
+
+const unitsOf = (uses: Use[]): number =>
+  uses.reduce((sum, use) => sum + use.qty, 0);
+
+async function presentStocked(
+  {db}: Context,
+  products: LoadedProduct[],
+  today: string,
+): Promise<StockedProduct[]> {
+  const itemIds = products.flatMap(({sizes}) => sizes.map(size => size.id));
+  const claims = await db
+    .select()
+    .from(gearClaims)
+    .where(
+      and(
+        inArray(gearClaims.itemId, itemIds),
+        inArray(gearClaims.kind, ['service', 'buy']),
+        isNull(gearClaims.heldUntil),
+        gte(gearClaims.horizon, today),
+      ),
+    )
+    .orderBy(gearClaims.startDate, gearClaims.id);
+  const grouped = Map.groupBy(claims, claim => `${claim.itemId} ${claim.kind}`);
+  return products.map(product => ({
+    ...presentProduct({...product, sizes: []}, {}),
+    sizes: product.sizes.map(size => ({
+      ...presentOffer(size, {}),
+      out: unitsOf(size.shelf.uses.filter(use => use.out)),
+      sold: unitsOf(grouped.get(`${size.id} buy`) ?? []),
+      service: grouped.get(`${size.id} service`) ?? [],
+    })),
+  }));
+}
+
+export async function listStock(
+  context: Context,
+  operatorId: string,
+  query: GearItemQuery,
+): Promise<StockPage> {
+  const [{currency, today}, {items, next}] = await Promise.all([
+    shopOf(context, operatorId),
+    pageOfProducts(context, {...query, operator: operatorId}, undefined),
+  ]);
+  return {
+    items: await presentStocked(context, items, today),
+    next,
+    currency,
+    today,
+  };
+}
+
+export async function readStocked(
+  context: Context,
+  operatorId: string,
+  id: string,
+): Promise<StockedProduct> {
+  const products = await loadProducts(context, {
+    where: and(
+      eq(gearProducts.id, id),
+      eq(gearProducts.operatorId, operatorId),
+    ),
+    limit: 1,
+  });
+  const {shop} = found(products[0], 'gear');
+  return only(await presentStocked(context, products, shop.today));
+}

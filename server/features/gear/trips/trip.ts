@@ -1,0 +1,129 @@
+import type {BookingStatus} from '@dive/domain/models/booking';
+import {type DateRange, MAX_RENTAL_DAYS} from '@dive/domain/models/gearItem';
+import type {GearCategory} from '@dive/domain/models/gearSizes';
+import {statusAt} from '@dive/domain/rules/bookingStatus';
+import {addDays, dayOf} from '@dive/domain/rules/days';
+import {and, eq, gt, inArray, type SQL, sql} from 'drizzle-orm';
+import {localDateAt, zonedTimestamp} from '../../../adapters/zones';
+import type {Context} from '../../../context';
+import {found, Refusal} from '../../../refusal';
+import {bookings, type StoredSeat} from '../../bookings/tables';
+import {operators} from '../../centres/tables';
+import {destinations} from '../../guide/tables';
+import {packages, sessions} from '../../packages/tables';
+
+/** A booking, as far as gear needs it. Its dates are those of its rentals. */
+export interface Trip extends DateRange {
+  bookingId: string;
+  sessionId: string;
+  userId: string | null;
+  operatorId: string;
+  operatorName: string;
+  status: BookingStatus;
+  title: string;
+  siteId: string | null;
+  /** A local timestamp. */
+  startAt: string;
+  included: GearCategory[];
+  seats: StoredSeat[];
+}
+
+const earlier = (a: string, b: string): string => (a < b ? a : b);
+
+async function findTrips(
+  {db, clock}: Context,
+  where: SQL | undefined,
+  limit: number,
+): Promise<Trip[]> {
+  const rows = await db
+    .select({
+      booking: bookings,
+      operatorName: operators.name,
+      title: packages.title,
+      siteId: sql<
+        string | null
+      >`coalesce(${sessions.swappedSiteId}, ${packages.siteId})`,
+      included: packages.includedGear,
+      timeZone: destinations.timeZone,
+    })
+    .from(bookings)
+    .innerJoin(sessions, eq(sessions.id, bookings.sessionId))
+    .innerJoin(packages, eq(packages.id, sessions.packageId))
+    .innerJoin(operators, eq(operators.id, bookings.operatorId))
+    .innerJoin(destinations, eq(destinations.id, packages.destinationId))
+    .where(where)
+    .orderBy(bookings.startAt)
+    .limit(limit);
+  return rows.map(({booking, timeZone, ...facts}) => {
+    const startAt = zonedTimestamp(booking.startAt, timeZone);
+    const startDate = dayOf(startAt);
+    // A night dive that ends on the stroke of midnight needs no second day.
+    const lastDay = localDateAt(
+      new Date(booking.endAt.getTime() - 1),
+      timeZone,
+    );
+    return {
+      ...facts,
+      bookingId: booking.id,
+      sessionId: booking.sessionId,
+      userId: booking.userId,
+      operatorId: booking.operatorId,
+      status: statusAt(booking, clock.now()),
+      seats: booking.seats,
+      startAt,
+      startDate,
+      endDate: earlier(lastDay, addDays(startDate, MAX_RENTAL_DAYS - 1)),
+    };
+  });
+}
+
+export async function tripOf(context: Context, id: string): Promise<Trip> {
+  const [trip] = await findTrips(context, eq(bookings.id, id), 1);
+  return found(trip, 'booking');
+}
+
+/** The diver's own booking, while gear can still be ordered for it. */
+export async function openTripOf(
+  context: Context,
+  userId: string,
+  id: string,
+): Promise<Trip> {
+  const trip = await tripOf(context, id);
+  found(trip.userId === userId ? trip : undefined, 'booking');
+  if (trip.status === 'cancelled' || trip.status === 'completed') {
+    throw new Refusal('STATUS', `That booking is ${trip.status}.`);
+  }
+  return trip;
+}
+
+/** Keeps the booking from ending while gear is being tied to it. */
+export async function lockBooking(
+  {db}: Context,
+  userId: string,
+  id: string,
+): Promise<void> {
+  await db
+    .select({id: bookings.id})
+    .from(bookings)
+    .where(and(eq(bookings.id, id), eq(bookings.userId, userId)))
+    .for('no key update');
+}
+
+/** The diver's paid trips that have not ended, soonest first. */
+export function comingTrips(
+  context: Context,
+  userId: string,
+  limit: number,
+  operatorId?: string,
+): Promise<Trip[]> {
+  return findTrips(
+    context,
+    and(
+      eq(bookings.userId, userId),
+      gt(bookings.endAt, context.clock.now()),
+      inArray(bookings.status, ['paid', 'confirmed']),
+      operatorId ? eq(bookings.operatorId, operatorId) : undefined,
+    ),
+    limit,
+  );
+}
