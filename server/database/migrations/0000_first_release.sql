@@ -189,6 +189,7 @@ CREATE TABLE "gear_orders" (
 	"operator_id" uuid NOT NULL,
 	"booking_id" uuid,
 	"trip_change" text,
+	"suggested_day" date,
 	"status" text NOT NULL,
 	"cancel_reason" text,
 	"cancel_note" text DEFAULT '' NOT NULL,
@@ -209,6 +210,7 @@ CREATE TABLE "gear_orders" (
 	"payment_ref" uuid,
 	"hold_expires_at" timestamp with time zone,
 	"grace_given" boolean DEFAULT false NOT NULL,
+	"reminder" text,
 	"created_at" timestamp with time zone NOT NULL,
 	"paid_at" timestamp with time zone,
 	"confirmed_at" timestamp with time zone,
@@ -533,6 +535,7 @@ ALTER TABLE "gear_order_lines" ADD CONSTRAINT "gear_order_lines_order_id_gear_or
 ALTER TABLE "gear_order_lines" ADD CONSTRAINT "gear_order_lines_gear_item_id_gear_items_id_fk" FOREIGN KEY ("gear_item_id") REFERENCES "public"."gear_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gear_orders" ADD CONSTRAINT "gear_orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gear_orders" ADD CONSTRAINT "gear_orders_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gear_orders" ADD CONSTRAINT "gear_orders_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gear_orders" ADD CONSTRAINT "gear_orders_delivery_site_id_sites_id_fk" FOREIGN KEY ("delivery_site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gear_products" ADD CONSTRAINT "gear_products_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gear_products" ADD CONSTRAINT "gear_products_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -582,6 +585,7 @@ CREATE INDEX "operators_destination_id_name_id_index" ON "operators" USING btree
 CREATE INDEX "operators_status_name_id_index" ON "operators" USING btree ("status","name","id");--> statement-breakpoint
 CREATE INDEX "gear_claims_item_id_horizon_index" ON "gear_claims" USING btree ("item_id","horizon");--> statement-breakpoint
 CREATE INDEX "gear_claims_holder_id_index" ON "gear_claims" USING btree ("holder_id");--> statement-breakpoint
+CREATE INDEX "gear_claims_out" ON "gear_claims" USING btree ("end_date") WHERE "gear_claims"."out";--> statement-breakpoint
 CREATE INDEX "gear_claims_held" ON "gear_claims" USING btree ("item_id","held_until") WHERE "gear_claims"."held_until" is not null;--> statement-breakpoint
 CREATE INDEX "gear_extensions_order_id_index" ON "gear_extensions" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "gear_items_product_id_id_index" ON "gear_items" USING btree ("product_id","id");--> statement-breakpoint

@@ -5,6 +5,7 @@ import {extensionPayable} from './orders/extensionPayable';
 import {orderPayable} from './orders/payable';
 import {orderRoutes} from './orders/routes';
 import {gearPersonalData} from './personalData';
+import {sheetRoutes} from './sheet/routes';
 import {shopRoutes} from './shop/routes';
 import {catalogueRoutes} from './stock/catalogueRoutes';
 import {itemRoutes} from './stock/itemRoutes';
@@ -20,6 +21,7 @@ export const gearFeature: Feature = {
     orderRoutes(api, context);
     itemRoutes(api, context);
     productRoutes(api, context);
+    sheetRoutes(api, context);
     centreRoutes(api, context);
   },
   jobs: [

@@ -24,6 +24,7 @@ import {z} from 'zod';
 import type {Context} from '../../../context';
 import {readCursor, toPage} from '../../../database/paging';
 import {containing, prepared} from '../../../database/statements';
+import {groupBy} from '../../../groupBy';
 import {found} from '../../../refusal';
 import {operators} from '../../centres/tables';
 import {destinations} from '../../guide/tables';
@@ -96,7 +97,7 @@ export async function loadProducts(
     .filter(item => !mode || item[PRICE_OF[mode]] !== null)
     .sort((a, b) => compareSizes(a.size, b.size) || a.id.localeCompare(b.id));
   const uses = await readUses(context, items, except);
-  const byProduct = Map.groupBy(items, item => item.productId);
+  const byProduct = groupBy(items, item => item.productId);
   return rows.map(row => {
     const shop = shopAt(row.shop, clock.now());
     const sizes = (byProduct.get(row.product.id) ?? []).map(item => ({

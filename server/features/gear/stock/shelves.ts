@@ -2,6 +2,7 @@ import type {Shelf, Use} from '@dive/domain/rules/gearAvailability';
 import {and, eq, getTableColumns, type SQL, sql} from 'drizzle-orm';
 import type {Context} from '../../../context';
 import {prepared, statement} from '../../../database/statements';
+import {groupBy} from '../../../groupBy';
 import type {Shop} from '../shop/shop';
 import {gearClaims, gearItems, gearProducts} from '../tables';
 
@@ -103,7 +104,7 @@ function usesFrom(
   return async ({db, clock}, items, except = []) => {
     const ids = items.map(item => item.id);
     const rows = await query(db, {ids, now: clock.now(), except});
-    return Map.groupBy(rows, row => row.itemId);
+    return groupBy(rows, row => row.itemId);
   };
 }
 

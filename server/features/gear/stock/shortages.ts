@@ -4,6 +4,7 @@ import {addDays} from '@dive/domain/rules/days';
 import {and, eq, gte, isNull, sql} from 'drizzle-orm';
 import type {Context} from '../../../context';
 import {prepared} from '../../../database/statements';
+import {groupBy} from '../../../groupBy';
 import {Refusal} from '../../../refusal';
 import type {Shop} from '../shop/shop';
 import {gearClaims, gearOrders} from '../tables';
@@ -51,7 +52,7 @@ export async function shortagesOf(
     ids: items.map(item => item.id),
     since: addDays(shop.today, -shop.settings.turnaroundDays),
   });
-  const byItem = Map.groupBy(claims, claim => claim.itemId);
+  const byItem = groupBy(claims, claim => claim.itemId);
   return items
     .flatMap(item => {
       const all = byItem.get(item.id) ?? [];

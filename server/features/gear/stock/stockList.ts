@@ -4,6 +4,7 @@ import type {Use} from '@dive/domain/rules/gearAvailability';
 import {and, eq, gte, inArray, isNull} from 'drizzle-orm';
 import type {Context} from '../../../context';
 import {only} from '../../../database/statements';
+import {groupBy} from '../../../groupBy';
 import {found} from '../../../refusal';
 import {shopOf} from '../shop/shop';
 import {gearClaims, gearProducts} from '../tables';
@@ -36,7 +37,7 @@ async function presentStocked(
       ),
     )
     .orderBy(gearClaims.startDate, gearClaims.id);
-  const grouped = Map.groupBy(claims, claim => `${claim.itemId} ${claim.kind}`);
+  const grouped = groupBy(claims, claim => `${claim.itemId} ${claim.kind}`);
   return products.map(product => ({
     ...presentProduct({...product, sizes: []}, {}),
     sizes: product.sizes.map(size => ({

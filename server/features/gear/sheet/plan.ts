@@ -1,0 +1,96 @@
+import {randomUUID} from 'node:crypto';
+import type {StockRow, StockRowError} from '@dive/domain/models/gearImport';
+import {hasPrice, MAX_SIZES} from '@dive/domain/models/gearItem';
+import {sizeKey} from '@dive/domain/rules/gearSizeLabels';
+import type {Sheet} from '../../../adapters/csv/read';
+import {groupBy} from '../../../groupBy';
+import type {Shop} from '../shop/shop';
+import {type Product, productKey, productValues} from '../stock/products';
+import type {Item} from '../stock/shelves';
+import {errorAt, readRow} from './rows';
+import type {StockColumn} from './vocabulary';
+
+export interface ImportPlan {
+  rows: StockRow[];
+  errors: StockRowError[];
+  /** What is new or changed, as it would be saved. */
+  products: Product[];
+  items: Item[];
+}
+
+/** Matches rows to items by category, name and size, so a repeat sets the same stock. */
+export function planImport(
+  shop: Shop,
+  sheet: Sheet<StockColumn>,
+  listed: {products: Product[]; items: Item[]},
+): ImportPlan {
+  const productByKey = new Map(
+    listed.products.map(each => [each.sortKey, each]),
+  );
+  const sizesOf = groupBy(listed.items, item => item.productId);
+  const lineOf = new Map<string, number>();
+  const products = new Map<string, Product>();
+  const plan: ImportPlan = {rows: [], errors: [], products: [], items: []};
+
+  for (const row of sheet.rows) {
+    const read = readRow(sheet, row, shop.currency);
+    if (Array.isArray(read)) {
+      plan.errors.push(...read);
+      continue;
+    }
+    const key = productKey(read);
+    const known = productByKey.get(key);
+    const description = read.description || known?.description;
+    const product = {
+      id: known?.id ?? randomUUID(),
+      operatorId: shop.id,
+      ...productValues({...read, ...known, description}),
+    };
+    const sizes = sizesOf.get(product.id) ?? [];
+    const old = sizes.find(({size}) => sizeKey(size) === sizeKey(read.size));
+    const {
+      rentPerDay = old?.rentPerDay ?? null,
+      salePrice = old?.salePrice ?? null,
+    } = read;
+    const item: Item = {
+      ...product,
+      id: old?.id ?? randomUUID(),
+      productId: product.id,
+      size: old?.size ?? read.size,
+      rentPerDay,
+      salePrice,
+      stock: read.stock,
+      active: true,
+    };
+
+    const otherLine = lineOf.get(item.id);
+    if (otherLine) {
+      plan.errors.push({...errorAt(sheet, row, 'name', 'twice'), otherLine});
+    } else if (!hasPrice(item)) {
+      plan.errors.push(errorAt(sheet, row, 'rentPerDay', 'noPrice'));
+    } else if (!old && sizes.length >= MAX_SIZES) {
+      plan.errors.push(errorAt(sheet, row, 'size', 'tooManySizes'));
+    } else {
+      lineOf.set(item.id, row.line);
+      productByKey.set(key, product);
+      sizesOf.set(product.id, old ? sizes : [...sizes, item]);
+      const same =
+        product.description === known?.description &&
+        old?.stock === item.stock &&
+        old.rentPerDay === rentPerDay &&
+        old.salePrice === salePrice;
+      if (!same) {
+        products.set(product.id, product);
+        plan.items.push(item);
+      }
+      const change = same ? 'same' : 'changed';
+      plan.rows.push({
+        ...item,
+        line: row.line,
+        change: old ? change : 'new',
+        stockBefore: old?.stock ?? null,
+      });
+    }
+  }
+  return {...plan, products: [...products.values()]};
+}

@@ -1,0 +1,48 @@
+import {stockImport, stockImportQuery} from '@dive/domain/models/gearImport';
+import {MAX_SHEET_BYTES} from '../../../adapters/csv/read';
+import type {Context} from '../../../context';
+import {OPERATORS, staffOf} from '../../../http/access';
+import type {Api} from '../../../http/api';
+import {CSV_TYPE, fileReply, sendDownload} from '../../../http/download';
+import {readUpload} from '../../../http/upload';
+import {exportStock, importStock} from './import';
+
+export function sheetRoutes(api: Api, context: Context): void {
+  api.post(
+    '/centre/gear-import',
+    {
+      config: OPERATORS,
+      schema: {
+        summary:
+          'Preview or import stock from a CSV, in a multipart field named "file"',
+        consumes: ['multipart/form-data'],
+        querystring: stockImportQuery,
+        response: {200: stockImport},
+      },
+    },
+    async request => {
+      const bytes = await readUpload(request, MAX_SHEET_BYTES);
+      return importStock(
+        context,
+        staffOf(request).operatorId,
+        bytes,
+        request.query,
+      );
+    },
+  );
+
+  api.get(
+    '/centre/gear.csv',
+    {
+      config: OPERATORS,
+      schema: {
+        summary: "The centre's stock as a CSV",
+        response: fileReply('text/csv'),
+      },
+    },
+    async (request, reply) => {
+      const body = await exportStock(context, staffOf(request).operatorId);
+      return sendDownload(reply, {name: 'gear.csv', type: CSV_TYPE, body});
+    },
+  );
+}
