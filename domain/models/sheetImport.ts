@@ -1,0 +1,36 @@
+import {z} from 'zod';
+
+export const importQuery = z.object({
+  /** Says what would happen, and saves nothing. */
+  preview: z.stringbool().default(false),
+});
+
+export const rowProblem = z.object({
+  line: z.int(),
+  /** The column's heading, as the file has it. */
+  column: z.string(),
+  value: z.string(),
+  /** A translation key under `validation`, or an English sentence. */
+  message: z.string(),
+});
+export type RowProblem = z.infer<typeof rowProblem>;
+
+export const MAX_LISTED_ROWS = 200;
+
+/** With any problem, nothing is saved. Both lists stop at `MAX_LISTED_ROWS`. */
+export const importOutcome = z.object({
+  added: z.int(),
+  changed: z.int(),
+  unchanged: z.int(),
+  rows: z.array(
+    z.object({
+      line: z.int(),
+      name: z.string(),
+      action: z.enum(['added', 'changed']),
+    }),
+  ),
+  problemCount: z.int(),
+  problems: z.array(rowProblem),
+  ignoredHeadings: z.array(z.string()),
+});
+export type ImportOutcome = z.infer<typeof importOutcome>;
