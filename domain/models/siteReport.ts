@@ -57,8 +57,8 @@ export const queueItem = z.object({
   /** The correction, or the flagged report's tip. */
   text: z.string(),
   reason: flagReason.nullable(),
-  /** Who wrote `text`; null once their account is deleted. */
-  authorName: z.string().nullable(),
+  /** Who wrote `text`. */
+  authorName: z.string(),
   /** The animals that a flagged report names. */
   animals: z.array(z.string()),
   createdAt: timestamp,

@@ -88,10 +88,7 @@ function withinOneTypo(a: string[], b: string[]): boolean {
 }
 
 /** The shortest beginning of `word` that `typed` could have been meant as. */
-export function meantBeginning(
-  typed: string,
-  word: string,
-): string | undefined {
+function meantBeginning(typed: string, word: string): string | undefined {
   if (!mayHaveTypo(typed)) {
     return word.startsWith(typed) ? typed : undefined;
   }
@@ -111,24 +108,17 @@ export function matchesTerms(words: readonly string[], terms: Terms): boolean {
   );
 }
 
-/** Leaves out a beginning that a shorter one covers. */
-export function forgivingTerm(typed: string, known: string[]): string[] {
-  const all = distinct([
-    typed,
-    ...known.flatMap(word => meantBeginning(typed, word) ?? []),
-  ]);
+/** Leaves out each beginning that a shorter one covers. */
+export function shortestBeginnings(beginnings: string[]): string[] {
+  const all = distinct(beginnings);
   return all.filter(
     start => !all.some(other => other !== start && start.startsWith(other)),
   );
 }
 
-/** The terms for a query, given the words of every entry that there is. */
-export function termsAmong(query: string, entries: string[][]): Terms {
-  const typed = typedWords(query);
-  const exact = typed.map(word => [word]);
-  if (entries.some(words => matchesTerms(words, exact))) {
-    return exact;
-  }
-  const known = distinct(entries.flat());
-  return typed.map(word => forgivingTerm(word, known));
+export function forgivingTerm(typed: string, known: string[]): string[] {
+  return shortestBeginnings([
+    typed,
+    ...known.flatMap(word => meantBeginning(typed, word) ?? []),
+  ]);
 }

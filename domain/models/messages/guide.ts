@@ -1,1 +1,1 @@
-export const guideMessages = [] as const;
+export const guideMessages = ['site_report_removed'] as const;

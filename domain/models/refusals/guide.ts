@@ -1,1 +1,10 @@
-export const guideRefusals = {} as const;
+export const guideRefusals = {
+  /** One report for each diver, site and day. */
+  REPORT_EXISTS: 409,
+  /** With `max`. */
+  WISH_LIST_FULL: 409,
+  /** With `max`: that many of the diver's corrections are still waiting. */
+  CORRECTIONS_WAITING: 409,
+  /** With the `importOutcome`'s fields. Nothing was saved. */
+  SITE_ROWS: 422,
+} as const;

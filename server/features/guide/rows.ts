@@ -35,6 +35,10 @@ export function statusAskedFor({
   return status ?? undefined;
 }
 
+/** Short enough for a cursor, in any script. */
+export const sortNameOf = (name: string): string =>
+  [...foldText(name)].slice(0, 40).join('').trim();
+
 function placeColumns(
   entry: DestinationEntry | SiteEntry,
   words: string[],
@@ -53,8 +57,7 @@ function placeColumns(
     tide: entry.tide ?? null,
     status: statusAskedFor(entry) ?? 'published',
     version: entry.version ?? 1,
-    // Short enough for a cursor, in any script.
-    sortName: [...foldText(entry.name)].slice(0, 40).join(''),
+    sortName: sortNameOf(entry.name),
     words: joinWords(words),
   };
 }
@@ -72,7 +75,9 @@ export function destinationRow(
   entry: DestinationEntry,
 ): Omit<DestinationRow, 'siteCount'> {
   const words = entryWords([entry.name, ...countryNames(entry.country)]);
-  const rules = entry.rules ?? rulesFromText(entry.regulations ?? '', []);
+  const rules = entry.rules?.length
+    ? entry.rules
+    : rulesFromText(entry.regulations ?? '', []);
   return {
     ...placeColumns(entry, words),
     country: entry.country,

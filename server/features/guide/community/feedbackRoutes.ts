@@ -1,0 +1,136 @@
+import {
+  type Done,
+  done,
+  idParams,
+  page,
+  pageQuery,
+} from '@dive/domain/models/common';
+import {
+  correctionFields,
+  flagRequest,
+  hiddenAuthor,
+  queueCount,
+  queueDecision,
+  queueItem,
+} from '@dive/domain/models/siteReport';
+import type {Context} from '../../../context';
+import {EDITORS} from '../../../http/access';
+import type {Api} from '../../../http/api';
+import {destinationFor, siteFor} from '../reading';
+import {
+  countWaiting,
+  decide,
+  flagReport,
+  hideAuthor,
+  listHiddenAuthors,
+  listWaiting,
+  showAuthor,
+  suggestCorrection,
+} from './feedback';
+
+const step = {params: idParams, response: {200: done}};
+const ok = (): Done => ({ok: true});
+
+export function feedbackRoutes(api: Api, context: Context): void {
+  api.post(
+    '/site-reports/:id/flag',
+    {schema: {...step, summary: 'Flag a report', body: flagRequest}},
+    ({user, params, body}) =>
+      flagReport(context, user, params.id, body.reason).then(ok),
+  );
+
+  api.post(
+    '/site-reports/:id/hide-author',
+    {schema: {...step, summary: "Stop seeing this author's reports"}},
+    ({user, params}) => hideAuthor(context, user, params.id).then(ok),
+  );
+
+  api.get(
+    '/me/hidden-authors',
+    {
+      schema: {
+        summary: 'The authors that you have hidden',
+        response: {200: page(hiddenAuthor)},
+      },
+    },
+    async ({user}) => ({
+      items: await listHiddenAuthors(context, user.id),
+      next: null,
+    }),
+  );
+
+  api.delete(
+    '/me/hidden-authors/:id',
+    {schema: {...step, summary: "See an author's reports again"}},
+    ({user, params}) => showAuthor(context, user, params.id).then(ok),
+  );
+
+  api.post(
+    '/sites/:id/corrections',
+    {
+      schema: {
+        ...step,
+        summary: 'Suggest a correction to a site',
+        body: correctionFields,
+      },
+    },
+    async ({user, params, body}) => {
+      const {id, destinationId} = await siteFor(context, user, params.id);
+      const correction = {...body, destinationId, siteId: id};
+      return suggestCorrection(context, user, correction).then(ok);
+    },
+  );
+
+  api.post(
+    '/destinations/:id/corrections',
+    {
+      schema: {
+        ...step,
+        summary: 'Suggest a correction to a destination',
+        body: correctionFields,
+      },
+    },
+    async ({user, params, body}) => {
+      const {id} = await destinationFor(context, user, params.id);
+      const correction = {...body, destinationId: id};
+      return suggestCorrection(context, user, correction).then(ok);
+    },
+  );
+}
+
+export function queueRoutes(api: Api, context: Context): void {
+  api.get(
+    '/guide/queue',
+    {
+      config: EDITORS,
+      schema: {
+        summary: 'Flags and corrections that are waiting, oldest first',
+        querystring: pageQuery,
+        response: {200: page(queueItem)},
+      },
+    },
+    ({query}) => listWaiting(context, query),
+  );
+
+  api.get(
+    '/guide/queue/count',
+    {
+      config: EDITORS,
+      schema: {summary: 'How many are waiting', response: {200: queueCount}},
+    },
+    async () => ({waiting: await countWaiting(context)}),
+  );
+
+  api.post(
+    '/guide/queue/:id',
+    {
+      config: EDITORS,
+      schema: {
+        ...step,
+        summary: 'Accept or dismiss a flag or a correction',
+        body: queueDecision,
+      },
+    },
+    ({params, body}) => decide(context, params.id, body.accepted).then(ok),
+  );
+}

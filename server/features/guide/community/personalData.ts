@@ -1,0 +1,47 @@
+import {eq} from 'drizzle-orm';
+import type {Context} from '../../../context';
+import {guideFeedback, siteReports} from '../communityTables';
+import {sites} from '../tables';
+import {listHiddenAuthors} from './feedback';
+import {listWishes} from './wishes';
+
+/** All of it goes with the account's row, so there is nothing to erase. */
+export async function collectGuideData(
+  context: Context,
+  userId: string,
+): Promise<Record<string, unknown>> {
+  const wishList = await listWishes(context, userId);
+  const hidden = await listHiddenAuthors(context, userId);
+  return {
+    wishList: [...wishList.destinations, ...wishList.sites].map(
+      ({id, name}) => ({id, name}),
+    ),
+    hiddenAuthors: hidden.map(author => author.name),
+    siteReports: await context.db
+      .select({
+        site: sites.name,
+        date: siteReports.date,
+        rating: siteReports.rating,
+        visibilityM: siteReports.visibilityM,
+        animals: siteReports.animalKeys,
+        tip: siteReports.tip,
+        takenDown: siteReports.takenDown,
+      })
+      .from(siteReports)
+      .innerJoin(sites, eq(sites.id, siteReports.siteId))
+      .where(eq(siteReports.userId, userId))
+      .orderBy(siteReports.date),
+    flagsAndCorrections: await context.db
+      .select({
+        destinationId: guideFeedback.destinationId,
+        siteId: guideFeedback.siteId,
+        reason: guideFeedback.reason,
+        text: guideFeedback.text,
+        createdAt: guideFeedback.createdAt,
+        accepted: guideFeedback.accepted,
+      })
+      .from(guideFeedback)
+      .where(eq(guideFeedback.userId, userId))
+      .orderBy(guideFeedback.position),
+  };
+}

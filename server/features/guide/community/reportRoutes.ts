@@ -1,0 +1,107 @@
+import {done, idParams, pageQuery} from '@dive/domain/models/common';
+import {wishList} from '@dive/domain/models/guideSearch';
+import {
+  reportFields,
+  reportPage,
+  siteReport,
+} from '@dive/domain/models/siteReport';
+import type {Context} from '../../../context';
+import type {Api} from '../../../http/api';
+import {
+  deleteReport,
+  editReport,
+  listReports,
+  postReport,
+  readOwnReport,
+} from './reports';
+import {addWish, listWishes, removeWish} from './wishes';
+
+export function reportRoutes(api: Api, context: Context): void {
+  const oneReport = {params: idParams, response: {200: siteReport}};
+
+  api.get(
+    '/sites/:id/reports',
+    {
+      schema: {
+        summary: "Divers' reports of a site, the latest dive first",
+        params: idParams,
+        querystring: pageQuery,
+        response: {200: reportPage},
+      },
+    },
+    ({user, params, query}) => listReports(context, user, params.id, query),
+  );
+
+  api.post(
+    '/sites/:id/reports',
+    {
+      schema: {
+        ...oneReport,
+        summary: 'Post a public report under your display name',
+        body: reportFields,
+      },
+    },
+    ({user, params, body}) => postReport(context, user, params.id, body),
+  );
+
+  api.get(
+    '/site-reports/:id',
+    {schema: {...oneReport, summary: 'One of your own reports'}},
+    ({user, params}) => readOwnReport(context, user, params.id),
+  );
+
+  api.put(
+    '/site-reports/:id',
+    {schema: {...oneReport, summary: 'Edit your report', body: reportFields}},
+    ({user, params, body}) => editReport(context, user, params.id, body),
+  );
+
+  api.delete(
+    '/site-reports/:id',
+    {
+      schema: {
+        summary: 'Delete your report',
+        params: idParams,
+        response: {200: done},
+      },
+    },
+    async ({user, params}) => {
+      await deleteReport(context, user, params.id);
+      return {ok: true as const};
+    },
+  );
+}
+
+export function wishRoutes(api: Api, context: Context): void {
+  const response = {200: wishList};
+
+  api.get(
+    '/me/wish-list',
+    {schema: {summary: 'Your saved destinations and sites', response}},
+    ({user}) => listWishes(context, user.id),
+  );
+
+  api.put(
+    '/me/wish-list/:id',
+    {
+      schema: {
+        summary: 'Save a destination or a site',
+        params: idParams,
+        response,
+      },
+    },
+    ({user, params}) => addWish(context, user, params.id),
+  );
+
+  api.delete(
+    '/me/wish-list/:id',
+    {
+      schema: {
+        summary: 'Take a place off your wish list',
+        params: idParams,
+        response,
+      },
+    },
+    ({user, params}) => removeWish(context, user, params.id),
+  );
+}

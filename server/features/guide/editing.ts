@@ -1,0 +1,186 @@
+import type {User} from '@dive/domain/models/account';
+import {
+  type DestinationChange,
+  type NewDestination,
+  temperaturesInOrder,
+} from '@dive/domain/models/destination';
+import {
+  depthProblem,
+  type NewSite,
+  type SiteChange,
+} from '@dive/domain/models/site';
+import {eq, or, sql} from 'drizzle-orm';
+import {isTimeZone, localDateAt} from '../../adapters/zones';
+import type {Context} from '../../context';
+import {only} from '../../database/statements';
+import {found, invalidField, Refusal} from '../../refusal';
+import {packages, sessions} from '../packages/tables';
+import {requirePhoto} from '../photos/photos';
+import {changedDestination, changedSite} from './changes';
+import {countryNames} from './countries';
+import type {DestinationEntry, SiteEntry} from './rows';
+import {
+  addDestinations,
+  addSites,
+  lockGuide,
+  recountSites,
+  reindexSitesOf,
+} from './saving';
+import {destinations, sites} from './tables';
+
+/** The latest date that has begun anywhere, since editors may be anywhere. */
+export const latestDate = ({clock}: Context): string =>
+  localDateAt(clock.now(), 'Pacific/Kiritimati');
+
+async function checkPlace(
+  context: Context,
+  user: User,
+  {photoId, photoCredit, checkedOn}: DestinationEntry | SiteEntry,
+): Promise<void> {
+  if (photoId && !photoCredit) {
+    throw invalidField('photoCredit', 'photoCredit', 'Credit the photo.');
+  }
+  if (checkedOn && checkedOn > latestDate(context)) {
+    throw invalidField('checkedOn', 'notYet', 'That day is still to come.');
+  }
+  await requirePhoto(context, user, photoId);
+}
+
+function checkVersion(current: number, read: number | null | undefined): void {
+  if (read && read !== current) {
+    throw new Refusal('STALE', 'Another editor changed this entry.', {
+      version: current,
+    });
+  }
+}
+
+async function saveDestination(
+  context: Context,
+  user: User,
+  entry: DestinationEntry,
+): Promise<string> {
+  if (!isTimeZone(entry.timeZone)) {
+    throw invalidField('timeZone', 'timeZone', 'Give an IANA time zone.');
+  }
+  if (countryNames(entry.country).length === 0) {
+    throw invalidField('country', 'country', 'No such country.');
+  }
+  if (!temperaturesInOrder(entry)) {
+    throw invalidField(
+      'waterTempMaxC',
+      'temperatureOrder',
+      'The warmest is below the coldest.',
+    );
+  }
+  await checkPlace(context, user, entry);
+  return only(await addDestinations(context, [entry]));
+}
+
+async function saveSite(
+  context: Context,
+  user: User,
+  entry: SiteEntry,
+): Promise<string> {
+  const problem = depthProblem(entry);
+  if (problem) {
+    throw invalidField(problem.path, problem.message, 'Depths out of order.');
+  }
+  await checkPlace(context, user, entry);
+  return only(await addSites(context, [entry]));
+}
+
+function editing<Result>(
+  context: Context,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  return context.transaction(async () => {
+    await lockGuide(context);
+    return work();
+  });
+}
+
+export function createDestination(
+  context: Context,
+  user: User,
+  entry: NewDestination,
+): Promise<string> {
+  return editing(context, () => saveDestination(context, user, entry));
+}
+
+export function createSite(
+  context: Context,
+  user: User,
+  entry: NewSite,
+): Promise<string> {
+  return editing(context, () => saveSite(context, user, entry));
+}
+
+async function hasSessions({db}: Context, id: string): Promise<boolean> {
+  const rows = await db
+    .select({id: sessions.id})
+    .from(sessions)
+    .innerJoin(packages, eq(packages.id, sessions.packageId))
+    .where(eq(packages.destinationId, id))
+    .limit(1);
+  return rows.length > 0;
+}
+
+async function hasPackages({db}: Context, id: string): Promise<boolean> {
+  const visits = or(
+    eq(packages.siteId, id),
+    sql`${packages.otherSiteIds} @> array[${id}::uuid]`,
+  );
+  return (await db.$count(packages, visits)) > 0;
+}
+
+export function changeDestination(
+  context: Context,
+  user: User,
+  id: string,
+  change: DestinationChange,
+): Promise<string> {
+  return editing(context, async () => {
+    const [stored] = await context.db
+      .select()
+      .from(destinations)
+      .where(eq(destinations.id, id));
+    const row = found(stored, 'destination');
+    checkVersion(row.version, change.version);
+    const entry = changedDestination(row, change);
+    // Every session would move to another hour on its centre's clock.
+    if (entry.timeZone !== row.timeZone && (await hasSessions(context, id))) {
+      throw invalidField('timeZone', 'timeZoneInUse', 'It has sessions.');
+    }
+    await saveDestination(context, user, entry);
+    if (entry.name !== row.name || entry.country !== row.country) {
+      await reindexSitesOf(context, id);
+    }
+    return id;
+  });
+}
+
+export function changeSite(
+  context: Context,
+  user: User,
+  id: string,
+  change: SiteChange,
+): Promise<string> {
+  return editing(context, async () => {
+    const [stored] = await context.db
+      .select()
+      .from(sites)
+      .where(eq(sites.id, id));
+    const row = found(stored, 'site');
+    checkVersion(row.version, change.version);
+    const entry = changedSite(row, change);
+    const moves = entry.destinationId !== row.destinationId;
+    if (moves && (await hasPackages(context, id))) {
+      throw invalidField('destinationId', 'siteInUse', 'It has packages.');
+    }
+    await saveSite(context, user, entry);
+    if (moves) {
+      await recountSites(context, [row.destinationId]);
+    }
+    return id;
+  });
+}

@@ -1,0 +1,146 @@
+import type {User} from '@dive/domain/models/account';
+import {
+  type Destination,
+  type DestinationPage,
+  type DestinationPart,
+  SITES_ON_DESTINATION_PAGE,
+} from '@dive/domain/models/destination';
+import type {SitePage} from '@dive/domain/models/site';
+import {nearest} from '@dive/domain/rules/nearby';
+import {and, eq, sql} from 'drizzle-orm';
+import type {Context} from '../../context';
+import {prepared} from '../../database/statements';
+import {found} from '../../refusal';
+import {
+  isEditor,
+  ofItsDestination,
+  siteColumns,
+  siteIsPublished,
+  siteSummaryColumns,
+} from './columns';
+import {countryNames} from './countries';
+import {afterName, pageByName} from './nameOrder';
+import {destinations, sites} from './tables';
+
+const SITES_PER_DOWNLOAD_PART = 200;
+
+const siteById = prepared<{id: string}>()('guide_site', (db, p) =>
+  db
+    .select({
+      ...siteColumns,
+      tide: sites.tide,
+      published: sql<boolean>`${siteIsPublished}`,
+    })
+    .from(sites)
+    .innerJoin(destinations, ofItsDestination)
+    .where(eq(sites.id, p.id)),
+);
+
+// Degrees only pick the candidates; `nearest` measures them on the globe.
+const sitesAround = prepared<{lat: number; lon: number}>()(
+  'guide_sites_around',
+  (db, p) =>
+    db
+      .select(siteSummaryColumns)
+      .from(sites)
+      .innerJoin(destinations, ofItsDestination)
+      .where(
+        and(
+          siteIsPublished,
+          sql`${sites.id} = any(array(
+            select id from sites where status = 'published'
+            order by point(lon, lat) <-> point(${p.lon}::float8, ${p.lat}::float8)
+            limit 10))`,
+        ),
+      ),
+);
+
+const destinationById = prepared<{id: string}>()('guide_destination', (db, p) =>
+  db.select().from(destinations).where(eq(destinations.id, p.id)),
+);
+
+const sitesByArea = prepared<{id: string}>()('guide_sites_by_area', (db, p) =>
+  db
+    .select(siteSummaryColumns)
+    .from(sites)
+    .innerJoin(destinations, ofItsDestination)
+    .where(
+      and(eq(sites.destinationId, p.id), sql`${sites.status} = 'published'`),
+    )
+    .orderBy(sites.area, sites.sortName, sites.id)
+    .limit(SITES_ON_DESTINATION_PAGE),
+);
+
+/** A site that this user may see; to a diver, a draft does not exist. */
+export async function siteFor(
+  {db}: Context,
+  user: User,
+  id: string,
+): Promise<Omit<SitePage, 'nearby'>> {
+  const [row] = await siteById(db, {id});
+  const site = found(row?.published || isEditor(user) ? row : null, 'site');
+  return {...site, tide: isEditor(user) ? site.tide : undefined};
+}
+
+export async function sitePageFor(
+  context: Context,
+  user: User,
+  id: string,
+): Promise<SitePage> {
+  const site = await siteFor(context, user, id);
+  return {...site, nearby: nearest(site, await sitesAround(context.db, site))};
+}
+
+export async function destinationFor(
+  {db}: Context,
+  user: User,
+  id: string,
+): Promise<Destination> {
+  const [row] = await destinationById(db, {id});
+  const visible = row?.status === 'published' || isEditor(user);
+  const destination = found(visible ? row : null, 'destination');
+  return {
+    ...destination,
+    modelCompiled: destination.starterKey !== null,
+    tide: isEditor(user) ? destination.tide : undefined,
+  };
+}
+
+export async function destinationPageFor(
+  context: Context,
+  user: User,
+  id: string,
+): Promise<DestinationPage> {
+  const [destination, firstSites] = await Promise.all([
+    destinationFor(context, user, id),
+    sitesByArea(context.db, {id}),
+  ]);
+  return {...destination, sites: firstSites};
+}
+
+export async function downloadPart(
+  context: Context,
+  user: User,
+  id: string,
+  cursor: string | undefined,
+): Promise<DestinationPart> {
+  const destination = await destinationFor(context, user, id);
+  const rows = await context.db
+    .select(siteColumns)
+    .from(sites)
+    .innerJoin(destinations, ofItsDestination)
+    .where(
+      and(
+        eq(sites.destinationId, id),
+        siteIsPublished,
+        afterName(cursor, sites.sortName, sites.id),
+      ),
+    )
+    .orderBy(sites.sortName, sites.id)
+    .limit(SITES_PER_DOWNLOAD_PART + 1);
+  return {
+    destination: {...destination, tide: undefined},
+    countryNames: countryNames(destination.country),
+    ...pageByName(rows, SITES_PER_DOWNLOAD_PART),
+  };
+}

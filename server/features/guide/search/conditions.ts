@@ -1,0 +1,115 @@
+import type {
+  DestinationSearch,
+  SiteSearch,
+} from '@dive/domain/models/guideSearch';
+import {animalKey, otherNamesOf} from '@dive/domain/rules/animals';
+import {
+  shortestBeginnings,
+  type Terms,
+  typedWords,
+} from '@dive/domain/rules/search';
+import {reachOf} from '@dive/domain/rules/siteFilter';
+import {
+  and,
+  eq,
+  inArray,
+  lt,
+  type SQL,
+  sql,
+  type SQLWrapper,
+} from 'drizzle-orm';
+import {siteBestMonths, siteIsPublished} from '../columns';
+import {destinations, sites} from '../tables';
+
+/** Folded text has no punctuation, so it can hold no wildcard of its own. */
+export function likeAny(value: SQLWrapper, patterns: string[]): SQL {
+  return sql`${value} like any(${sql.param(patterns)}::text[])`;
+}
+
+const hasWordBeginning = (words: SQLWrapper, beginnings: string[]): SQL =>
+  likeAny(
+    words,
+    beginnings.map(start => `% ${start}%`),
+  );
+
+export function matching(words: SQLWrapper, terms: Terms): SQL | undefined {
+  return and(...terms.map(term => hasWordBeginning(words, term)));
+}
+
+function namesOfSpecies(species: string): string[] {
+  const key = animalKey(species);
+  return [key, ...otherNamesOf(key)];
+}
+
+/** Lets the word index find a species' sites. */
+export function speciesTerms(species: string | undefined): Terms {
+  if (!species) {
+    return [];
+  }
+  const longestWords = namesOfSpecies(species).flatMap(name =>
+    typedWords(name)
+      .sort((a, b) => b.length - a.length)
+      .slice(0, 1),
+  );
+  return [shortestBeginnings(longestWords)];
+}
+
+function listsSpecies(species: string): SQL {
+  const named = likeAny(
+    sql`' ' || key || ' '`,
+    namesOfSpecies(species).map(name => `% ${name} %`),
+  );
+  return sql`exists (select from unnest(${sites.animalKeys}) as key where ${named})`;
+}
+
+function inSeason(month: number, terms: Terms): SQL {
+  const best = sql`${month}::int = any(${siteBestMonths})`;
+  return terms.length === 0
+    ? best
+    : sql`coalesce((
+        select bool_or(season -> 'months' @> to_jsonb(${month}::int))
+        from jsonb_array_elements(${sites.seasons}) as season
+        where ${hasWordBeginning(sql`season ->> 'words'`, terms.flat())}
+      ), ${best})`;
+}
+
+function withinReach(level: NonNullable<SiteSearch['level']>): SQL | undefined {
+  const {limitM, difficulties} = reachOf(level);
+  return and(
+    lt(sites.minDepthM, limitM),
+    inArray(sites.difficulty, difficulties),
+  );
+}
+
+export function siteConditions(
+  search: Partial<SiteSearch>,
+  terms: Terms,
+): SQL | undefined {
+  const {status, destination, species, month, level, maxDepth, entry} = search;
+  return and(
+    status ? undefined : siteIsPublished,
+    status && status !== 'any' ? eq(sites.status, status) : undefined,
+    destination ? eq(sites.destinationId, destination) : undefined,
+    search.difficulty && eq(sites.difficulty, search.difficulty),
+    search.kind && eq(sites.kind, search.kind),
+    entry && inArray(sites.entry, [entry, 'both']),
+    level && withinReach(level),
+    maxDepth === undefined
+      ? undefined
+      : sql`coalesce(${sites.usualDepthM}, ${sites.maxDepthM}) <= ${maxDepth}`,
+    matching(sites.words, terms),
+    species ? listsSpecies(species) : undefined,
+    month ? inSeason(month, terms) : undefined,
+  );
+}
+
+export function destinationConditions(
+  {status = 'published', month}: Partial<DestinationSearch>,
+  terms: Terms,
+): SQL | undefined {
+  return and(
+    status === 'any' ? undefined : eq(destinations.status, status),
+    month ? sql`${month}::int = any(${destinations.bestMonths})` : undefined,
+    matching(destinations.words, terms),
+  );
+}

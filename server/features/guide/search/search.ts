@@ -1,0 +1,106 @@
+import type {User} from '@dive/domain/models/account';
+import type {Page} from '@dive/domain/models/common';
+import type {DestinationSummary} from '@dive/domain/models/destination';
+import type {
+  DestinationSearch,
+  GuideResults,
+  SiteSearch,
+} from '@dive/domain/models/guideSearch';
+import type {SiteSummary} from '@dive/domain/models/site';
+import type {Terms} from '@dive/domain/rules/search';
+import {asksForSites} from '@dive/domain/rules/siteFilter';
+import {and} from 'drizzle-orm';
+import type {Context} from '../../../context';
+import {Refusal} from '../../../refusal';
+import {findAnimals} from '../animals';
+import {destinationSummaryColumns, isEditor} from '../columns';
+import {afterName, pageByName} from '../nameOrder';
+import {destinations} from '../tables';
+import {destinationConditions} from './conditions';
+import {findSites} from './siteQueries';
+import {searchForgivingly} from './terms';
+
+const DESTINATIONS_ABOVE_SITES = 5;
+const ANIMALS_ABOVE_SITES = 8;
+
+const isEmpty = ({items}: Page<unknown>): boolean => items.length === 0;
+
+function checkStatus(user: User, {status}: DestinationSearch): void {
+  if (status && !isEditor(user)) {
+    throw new Refusal('FORBIDDEN', 'Only editors can list by status.');
+  }
+}
+
+async function findDestinations(
+  {db}: Context,
+  search: DestinationSearch,
+  terms: Terms,
+): Promise<Page<DestinationSummary>> {
+  const rows = await db
+    .select(destinationSummaryColumns)
+    .from(destinations)
+    .where(
+      and(
+        destinationConditions(search, terms),
+        afterName(search.cursor, destinations.sortName, destinations.id),
+      ),
+    )
+    .orderBy(destinations.sortName, destinations.id)
+    .limit(search.limit + 1);
+  return pageByName(rows, search.limit);
+}
+
+function lister<Search extends DestinationSearch, Item>(
+  find: (
+    context: Context,
+    search: Search | DestinationSearch,
+    terms: Terms,
+  ) => Promise<Page<Item>>,
+): (context: Context, user: User, search: Search) => Promise<Page<Item>> {
+  return (context, user, search) => {
+    checkStatus(user, search);
+    return searchForgivingly(context, search.q, {
+      run: terms => find(context, search, terms),
+      isEmpty,
+      anyMatch: async terms =>
+        !isEmpty(await find(context, {status: search.status, limit: 1}, terms)),
+    });
+  };
+}
+
+export const listDestinations = lister(findDestinations);
+export const listSites = lister<SiteSearch, SiteSummary>(findSites);
+
+async function findEverything(
+  context: Context,
+  search: SiteSearch,
+  terms: Terms,
+): Promise<Omit<GuideResults, 'corrected'>> {
+  const withHeading = !search.cursor && terms.length > 0;
+  const [sites, places, animals] = await Promise.all([
+    findSites(context, search, terms),
+    withHeading && !asksForSites(search)
+      ? findDestinations(
+          context,
+          {month: search.month, limit: DESTINATIONS_ABOVE_SITES},
+          terms,
+        )
+      : {items: []},
+    withHeading ? findAnimals(context, terms, ANIMALS_ABOVE_SITES) : [],
+  ]);
+  return {...sites, destinations: places.items, animals};
+}
+
+export function searchGuide(
+  context: Context,
+  search: SiteSearch,
+): Promise<GuideResults> {
+  const foundNothing = (results: Omit<GuideResults, 'corrected'>): boolean =>
+    isEmpty(results) && results.destinations.length === 0;
+  return searchForgivingly(context, search.q, {
+    run: terms => findEverything(context, search, terms),
+    isEmpty: foundNothing,
+    anyMatch: async terms =>
+      !foundNothing(await findEverything(context, {limit: 1}, terms)),
+  });
+}

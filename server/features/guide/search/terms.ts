@@ -1,0 +1,87 @@
+import {
+  forgivingTerm,
+  mayHaveTypo,
+  type Terms,
+  typedWords,
+  variantsOf,
+} from '@dive/domain/rules/search';
+import {type SQL, sql} from 'drizzle-orm';
+import type {Context} from '../../../context';
+import {statement} from '../../../database/statements';
+
+/** Sorts after every text that begins with `start`. */
+export const endOf = (start: SQL): SQL => sql`${start} || chr(1114111)`;
+
+const similarWords = statement<{variants: string[]}, {word: string}>(
+  'guide_similar_words',
+  p => sql`
+    select distinct similar_word.word
+    from unnest(${p.variants}::text[]) as typed, lateral (
+      select word from spellings
+      where variant >= typed and variant < ${endOf(sql`typed`)}
+      order by variant limit 20
+    ) as similar_word`,
+);
+
+const sitesPerBeginning = statement<
+  {beginnings: string[]},
+  {start: string; sites: number}
+>(
+  'guide_sites_per_beginning',
+  p => sql`
+    select start, count(*)::int as sites
+    from unnest(${p.beginnings}::text[]) as start,
+      (values (0), (1)) as tiers(tier), lateral (
+        select from site_words
+        where tier = tiers.tier and word >= start and word < ${endOf(sql`start`)}
+        order by word limit 200
+      ) as counted
+    group by start`,
+);
+
+/** The term whose sites are the fewest to look through. */
+export async function rarestTerm(
+  {db}: Context,
+  terms: Terms,
+): Promise<string[]> {
+  if (terms.length === 1) {
+    return terms.flat();
+  }
+  const counts = await sitesPerBeginning(db, {
+    beginnings: [...new Set(terms.flat())],
+  });
+  const sitesOf = (term: string[]): number =>
+    counts
+      .filter(count => term.includes(count.start))
+      .reduce((sum, count) => sum + count.sites, 0);
+  return terms.reduce((a, b) => (sitesOf(b) < sitesOf(a) ? b : a));
+}
+
+export interface Attempt<Result> {
+  run: (terms: Terms) => Promise<Result>;
+  isEmpty: (result: Result) => boolean;
+  /** Whether any entry matches, whatever the filters and the page. */
+  anyMatch: (terms: Terms) => Promise<boolean>;
+}
+
+/** Searches as typed and, only if nothing at all is called that, forgives typos. */
+export async function searchForgivingly<Result>(
+  {db}: Context,
+  query: string | undefined,
+  {run, isEmpty, anyMatch}: Attempt<Result>,
+): Promise<Result & {corrected: boolean}> {
+  const typed = typedWords(query ?? '');
+  // A query of punctuation alone has one term that nothing can meet.
+  const exact = query && typed.length === 0 ? [[]] : typed.map(word => [word]);
+  const result = await run(exact);
+  const doubtful = typed.filter(mayHaveTypo);
+  if (!isEmpty(result) || doubtful.length === 0 || (await anyMatch(exact))) {
+    return {...result, corrected: false};
+  }
+  const similar = await similarWords(db, {
+    variants: doubtful.flatMap(variantsOf),
+  });
+  const known = similar.map(row => row.word);
+  const forgiven = await run(typed.map(word => forgivingTerm(word, known)));
+  return {...forgiven, corrected: !isEmpty(forgiven)};
+}

@@ -1,0 +1,132 @@
+import {MONTHS} from '@dive/domain/models/place';
+import {readNumber} from '@dive/domain/rules/numbers';
+import {foldText} from '@dive/domain/rules/text';
+import moment from 'moment';
+
+/** Reads cells as people type them. The message is a validation key. */
+export class CellProblem extends Error {}
+
+const METRES_PER_FOOT = 0.3048;
+const FEET = /(^|[\d\s(_])(ft|feet)\b|'$/i;
+
+function numberIn(text: string, threeDigitsMean?: 'decimals'): number {
+  const typed = readNumber(text, threeDigitsMean);
+  if (!typed.ok) {
+    throw new CellProblem(typed.problem);
+  }
+  return typed.value;
+}
+
+/** A unit in the cell outranks one in the heading. */
+export function readDepth(cell: string, heading: string): number {
+  const [, digits = '', unit] =
+    /^(.*?)\s*(m|met(?:re|er)s?|ft|feet|')?$/is.exec(cell) ?? [];
+  // No site is 1,234 m deep, so three digits are a fraction of a metre.
+  const value = numberIn(digits, 'decimals');
+  return FEET.test(unit ?? heading)
+    ? Number((value * METRES_PER_FOOT).toFixed(4))
+    : value;
+}
+
+/** "-8.27", "8,27 S" or 8°16'12"S. `sides` is "NS" or "EW". */
+export function readDegrees(cell: string, sides: 'NS' | 'EW'): number {
+  const side = new RegExp(`^[${sides}]|[${sides}]$`, 'i').exec(cell)?.[0];
+  const [degrees = '', ...finer] = cell
+    .replace(side ?? '', '')
+    .split(/[°º'′’"″”]+/)
+    .filter(part => part.trim());
+  const [minutes = 0, seconds = 0] = finer.map(part =>
+    numberIn(part, 'decimals'),
+  );
+  if (finer.length > 2 || [minutes, seconds].some(n => n < 0 || n >= 60)) {
+    throw new CellProblem('number');
+  }
+  const size =
+    Math.abs(numberIn(degrees, 'decimals')) + minutes / 60 + seconds / 3600;
+  const negative = /^\s*[-−]/.test(degrees) || side?.toUpperCase() === sides[1];
+  return negative && size > 0 ? -size : size;
+}
+
+export function readChoice<Choice extends string>(
+  cell: string,
+  choices: readonly Choice[],
+  problem: string,
+): Choice {
+  const choice = choices.find(each => each === foldText(cell));
+  if (!choice) {
+    throw new CellProblem(problem);
+  }
+  return choice;
+}
+
+export function readList(cell: string, separators: RegExp): string[] {
+  return cell
+    .split(separators)
+    .map(item => item.trim())
+    .filter(Boolean);
+}
+
+const MONTH_NAMES = moment.localeData('en').months();
+
+export const monthName = (month: number): string =>
+  MONTH_NAMES[month - 1]?.slice(0, 3) ?? '';
+
+function readMonth(text: string): number {
+  const name = foldText(text);
+  const month = MONTHS.find(
+    each =>
+      each === Number(name) ||
+      (name.length >= 3 &&
+        MONTH_NAMES[each - 1]?.toLowerCase().startsWith(name)),
+  );
+  if (!month) {
+    throw new CellProblem('sheetMonths');
+  }
+  return month;
+}
+
+/** "Apr; May", "4, 5", or a range such as "Nov–Apr". */
+export function readMonths(cell: string): number[] {
+  const items = readList(cell.replace(/\s*([-–]|\bto\b)\s*/gi, '-'), /[\s;,|]/);
+  const months = items.flatMap(item => {
+    const [from = 0, to = from, extra] = item.split('-').map(readMonth);
+    if (extra) {
+      throw new CellProblem('sheetMonths');
+    }
+    return MONTHS.filter(month =>
+      from <= to ? month >= from && month <= to : month >= from || month <= to,
+    );
+  });
+  return MONTHS.filter(month => months.includes(month));
+}
+
+const DATE_FORMATS = [
+  ...['YYYY', 'YY'].flatMap(year =>
+    ['D M', 'M D', 'D MMM', 'D MMMM', 'MMM D', 'MMMM D'].map(
+      dayAndMonth => `${dayAndMonth} ${year}`,
+    ),
+  ),
+  'YYYY M D',
+];
+
+/** 01/02/2027 is taken only if one of its readings is the date that is stored. */
+export function readDate(cell: string, stored?: string | null): string {
+  const text = cell
+    .replace(/[T\s]\d{1,2}:\d\d.*$/, '')
+    .replace(/[\s./,-]+/g, ' ')
+    .replace(/\b0(?=\d )/g, '')
+    .replace(/^(\d{4} \d+ )0/, '$1')
+    .trim();
+  const dayFirst = /^\d+\.\d+\./.test(cell);
+  const readings = new Set(
+    DATE_FORMATS.filter(format => !dayFirst || !format.startsWith('M'))
+      .map(format => moment.utc(text, format, 'en', true))
+      .filter(date => date.isValid())
+      .map(date => date.format('YYYY-MM-DD')),
+  );
+  const [date, other] = stored && readings.has(stored) ? [stored] : readings;
+  if (!date || other) {
+    throw new CellProblem('sheetDate');
+  }
+  return date;
+}

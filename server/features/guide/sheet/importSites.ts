@@ -1,0 +1,159 @@
+import {id as uuid} from '@dive/domain/models/common';
+import {
+  type ImportOutcome,
+  MAX_LISTED_ROWS,
+  type RowProblem,
+} from '@dive/domain/models/sheetImport';
+import {foldText} from '@dive/domain/rules/text';
+import {sql} from 'drizzle-orm';
+import {readSheet, type Sheet, type SheetRow} from '../../../adapters/csv/read';
+import type {Context} from '../../../context';
+import {Refusal} from '../../../refusal';
+import {latestDate} from '../editing';
+import {type SiteEntry, type SiteRow, sortNameOf} from '../rows';
+import {addSites, lockGuide} from '../saving';
+import {destinations, sites} from '../tables';
+import {SHEET_COLUMNS, type SheetKey} from './columns';
+import {type Problem, readRow, type RowTarget} from './readRow';
+
+type Row = SheetRow<SheetKey>;
+
+interface Known {
+  /** By folded name, and by id. */
+  destinationIds: Map<string, string[]>;
+  sitesById: Map<string, SiteRow>;
+  sitesByName: Map<string, SiteRow[]>;
+}
+
+const nameKey = (destinationId: string, name: string): string =>
+  `${destinationId} ${foldText(name)}`;
+
+function grouped<Item>(entries: [string, Item][]): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  for (const [key, item] of entries) {
+    groups.set(key, [...(groups.get(key) ?? []), item]);
+  }
+  return groups;
+}
+
+async function loadKnown({db}: Context, rows: Row[]): Promise<Known> {
+  const ids = rows.flatMap(row => uuid.safeParse(row.cells.id).data ?? []);
+  const names = rows.map(row => sortNameOf(row.cells.name));
+  const places = await db
+    .select({id: destinations.id, name: destinations.name})
+    .from(destinations);
+  const stored = await db
+    .select()
+    .from(sites)
+    .where(
+      sql`${sites.id} = any(${sql.param(ids)}::uuid[])
+        or ${sites.sortName} = any(${sql.param(names)}::text[])`,
+    );
+  return {
+    destinationIds: grouped(
+      places.flatMap(({id, name}) => [
+        [foldText(name), id],
+        [foldText(id), id],
+      ]),
+    ),
+    sitesById: new Map(stored.map(site => [site.id, site])),
+    sitesByName: grouped(
+      stored.map(site => [nameKey(site.destinationId, site.name), site]),
+    ),
+  };
+}
+
+/** A row is the site with its id or, failing that, with its name and destination. */
+function targetOf({cells}: Row, known: Known): RowTarget | Problem {
+  const named = known.destinationIds.get(foldText(cells.destination)) ?? [];
+  const stored = known.sitesById.get(cells.id.toLowerCase());
+  if (stored && named.includes(stored.destinationId)) {
+    return {stored, destinationId: stored.destinationId};
+  }
+  const [destinationId, namesake] = named;
+  if (!destinationId) {
+    const message = cells.destination ? 'destination' : 'required';
+    return {key: 'destination', message};
+  }
+  if (namesake || stored) {
+    return {
+      key: 'destination',
+      message: stored ? 'sheetMove' : 'sheetNamesake',
+    };
+  }
+  const [match, other] =
+    known.sitesByName.get(nameKey(destinationId, cells.name)) ?? [];
+  return other
+    ? {key: 'name', message: 'sheetNamesake'}
+    : {destinationId, stored: match};
+}
+
+async function planImport(
+  context: Context,
+  {rows, headings, ignoredHeadings}: Sheet<SheetKey>,
+): Promise<{entries: SiteEntry[]; outcome: ImportOutcome}> {
+  const known = await loadKnown(context, rows);
+  const surroundings = {headings, latestDate: latestDate(context)};
+  const seen = new Set<string>();
+  const read = (row: Row): ReturnType<typeof readRow> => {
+    const target = targetOf(row, known);
+    if ('message' in target) {
+      return {problems: [target]};
+    }
+    const identity =
+      target.stored?.id ?? nameKey(target.destinationId, row.cells.name);
+    if (row.cells.name && seen.has(identity)) {
+      return {problems: [{key: 'name', message: 'sheetRepeated'}]};
+    }
+    seen.add(identity);
+    return readRow(row, target, surroundings);
+  };
+  const results = rows.map(row => ({...row, ...read(row)}));
+  const problems = results.flatMap(({line, cells, problems: found}) =>
+    found.map(({key, message}): RowProblem => ({
+      line,
+      column: headings[key] ?? SHEET_COLUMNS[key].names[0] ?? key,
+      value: cells[key].slice(0, 100),
+      message,
+    })),
+  );
+  const sound = results.filter(result => result.problems.length === 0);
+  const saved = sound.flatMap(({line, entry}) => (entry ? {line, entry} : []));
+  const changed = saved.filter(({entry}) => entry.id).length;
+  return {
+    entries: saved.map(({entry}) => entry),
+    outcome: {
+      added: saved.length - changed,
+      changed,
+      unchanged: sound.length - saved.length,
+      rows: saved.slice(0, MAX_LISTED_ROWS).map(({line, entry}) => ({
+        line,
+        name: entry.name,
+        action: entry.id ? 'changed' : 'added',
+      })),
+      problemCount: problems.length,
+      problems: problems.slice(0, MAX_LISTED_ROWS),
+      ignoredHeadings,
+    },
+  };
+}
+
+export async function importSites(
+  context: Context,
+  bytes: Buffer,
+  preview: boolean,
+): Promise<ImportOutcome> {
+  const sheet = readSheet(bytes, SHEET_COLUMNS);
+  if (preview) {
+    return (await planImport(context, sheet)).outcome;
+  }
+  return context.transaction(async () => {
+    await lockGuide(context);
+    const {entries, outcome} = await planImport(context, sheet);
+    if (outcome.problemCount > 0) {
+      throw new Refusal('SITE_ROWS', 'Some rows have problems.', outcome);
+    }
+    await addSites(context, entries);
+    return outcome;
+  });
+}
