@@ -47,7 +47,7 @@ const baseQuery: BaseQueryFn<
   unknown,
   ApiError,
   EndpointOptions
-> = async (target, {signal}) => {
+> = async (target, {signal, dispatch}) => {
   const call = typeof target === 'string' ? {url: target} : target;
   const key = call.idempotent ? idempotencyKeyFor(call) : undefined;
   const {data, error} = await request({
@@ -58,6 +58,10 @@ const baseQuery: BaseQueryFn<
   if (error) {
     if (isUnreachable(error)) {
       recheckOnline();
+    }
+    if (error.code === 'FORBIDDEN') {
+      // The account may have lost a role since it was last read.
+      dispatch(api.util.invalidateTags(['Me']));
     }
     return {error};
   }

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useMeQuery} from '../../store/me';
 import {EmptyState} from '../generic/EmptyState';
 import {Page} from '../generic/Page';
 import {type DeclaredScreen, useGo} from '../navigation';
@@ -11,6 +12,8 @@ export function DeadEnd({
 }): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
+  // The role may have been granted since the account was last read.
+  useMeQuery(undefined, {skip: reason !== 'forbidden'});
   return (
     <Page title={t(`problem.${reason}Title`)}>
       <EmptyState
