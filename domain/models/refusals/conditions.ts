@@ -1,1 +1,1 @@
-export const conditionsRefusals = {} as const;
+export const conditionsRefusals = {STATION_LIMIT: 409} as const;

@@ -1,1 +1,1 @@
-export const logbookRefusals = {} as const;
+export const logbookRefusals = {LOGBOOK_FULL: 409} as const;

@@ -1,3 +1,12 @@
 import type {Feature} from '../../context';
+import {allLogs} from './read';
+import {logbookRoutes} from './routes';
 
-export const logbookFeature: Feature = {};
+export const logbookFeature: Feature = {
+  routes: logbookRoutes,
+  personalData: {
+    collect: async (context, userId) => ({
+      diveLogs: await allLogs(context, userId),
+    }),
+  },
+};

@@ -1,0 +1,46 @@
+import type {DiveDetails, EnteredDive} from '../../models/diveLog';
+
+const EARLIEST_ZONE_MS = 14 * 3_600_000;
+
+/** The latest date that has begun somewhere on earth. */
+export function latestDateOnEarth(now: number): string {
+  return new Date(now + EARLIEST_ZONE_MS).toISOString().slice(0, 10);
+}
+
+/** Gives every field, in a fixed order, and nothing else. */
+export function toDetails(
+  dive: EnteredDive,
+  siteName: string | null,
+): DiveDetails {
+  return {
+    date: dive.date,
+    siteId: dive.siteId ?? null,
+    siteName: dive.siteId ? siteName : null,
+    siteText: dive.siteText || null,
+    entryTime: dive.entryTime || null,
+    bottomMin: dive.bottomMin,
+    maxDepthM: dive.maxDepthM,
+    waterTempC: dive.waterTempC ?? null,
+    visibilityM: dive.visibilityM ?? null,
+    current: dive.current ?? null,
+    conditionsNote: dive.conditionsNote ?? '',
+    notes: dive.notes ?? '',
+  };
+}
+
+export function placeOf(dive: DiveDetails): string {
+  return dive.siteName ?? dive.siteText ?? '';
+}
+
+type Dated = Pick<DiveDetails, 'date' | 'entryTime'> & {id: string};
+
+const descending = (a: string, b: string): number =>
+  Number(a < b) - Number(a > b);
+
+export function newestFirst(a: Dated, b: Dated): number {
+  return (
+    descending(a.date, b.date) ||
+    descending(a.entryTime ?? '', b.entryTime ?? '') ||
+    descending(a.id, b.id)
+  );
+}

@@ -1,0 +1,92 @@
+import type {DiveLogChanges, DiveLogVersion} from '../../models/diveLog';
+import {
+  type Clocks,
+  type DeviceLogbook,
+  type SyncError,
+  timeOfChange,
+  withAnswer,
+  withPulled,
+  withQueued,
+} from './device';
+
+export interface SyncCall {
+  method: 'GET' | 'PUT' | 'DELETE';
+  url: string;
+  params?: Record<string, string | number>;
+  body?: object;
+}
+
+export type SyncReply<Data> =
+  {data: Data; error?: undefined} | {data?: undefined; error: SyncError};
+
+/** What a sync needs of its device. The logbook may change during any call. */
+export interface SyncDevice {
+  read: () => DeviceLogbook;
+  write: (book: DeviceLogbook) => void;
+  call: <Data>(call: SyncCall) => Promise<SyncReply<Data>>;
+  now: () => Clocks;
+}
+
+/** No other change would fare better, so the sync ends at these. */
+const BLOCKING = [
+  'NETWORK',
+  'TIMEOUT',
+  'UNAVAILABLE',
+  'UNAUTHENTICATED',
+  'RATE_LIMIT',
+];
+
+async function pull(device: SyncDevice): Promise<SyncError | undefined> {
+  const {data, error} = await device.call<DiveLogChanges>({
+    method: 'GET',
+    url: '/dive-logs/changes',
+    params: {since: device.read().copy.revision ?? 0},
+  });
+  if (error) {
+    return error;
+  }
+  device.write(withPulled(device.read(), data));
+  return data.hasMore ? pull(device) : undefined;
+}
+
+async function push(
+  device: SyncDevice,
+  id: string,
+): Promise<SyncError | undefined> {
+  const queued = device.read().queue[id];
+  if (!queued) {
+    return undefined;
+  }
+  const time = queued.updatedAt ?? timeOfChange(queued, device.now());
+  const sent = {...queued, updatedAt: time};
+  device.write(withQueued(device.read(), id, sent));
+  const url = `/dive-logs/${id}`;
+  const updatedAt = new Date(time).toISOString();
+  const {data, error} = await device.call<DiveLogVersion>(
+    sent.details
+      ? {method: 'PUT', url, body: {...sent.details, updatedAt}}
+      : {method: 'DELETE', url, params: {updatedAt}},
+  );
+  if (!error) {
+    device.write(withAnswer(device.read(), sent, data));
+  } else if (BLOCKING.includes(error.code)) {
+    return error;
+  } else if (device.read().queue[id] === sent) {
+    device.write(withQueued(device.read(), id, {...sent, refusal: error}));
+  }
+  return undefined;
+}
+
+/**
+ * Fetches what changed elsewhere, which also tells the server's time, then
+ * sends each queued change. Gives what stopped it. Run one at a time.
+ */
+export async function syncOnce(
+  device: SyncDevice,
+): Promise<SyncError | undefined> {
+  let error = await pull(device);
+  for (const id of error ? [] : Object.keys(device.read().queue)) {
+    error ??= await push(device, id);
+  }
+  return error;
+}

@@ -1,0 +1,106 @@
+import {
+  id,
+  localDate,
+  localTime,
+  type Page,
+  type PageQuery,
+} from '@dive/domain/models/common';
+import type {
+  ChangesQuery,
+  DiveLog,
+  DiveLogChanges,
+} from '@dive/domain/models/diveLog';
+import {and, desc, eq, sql} from 'drizzle-orm';
+import {z} from 'zod';
+import type {Context} from '../../context';
+import {readCursor, toPage} from '../../database/paging';
+import {found} from '../../refusal';
+import {presentDeletion, presentLog} from './present';
+import {
+  deletionsInRange,
+  logbookOf,
+  logByKey,
+  type LogKey,
+  logsInRange,
+} from './queries';
+import {diveLogs} from './tables';
+
+const sortKey = z.tuple([localDate, localTime.or(z.literal('')), id]);
+const SORT_COLUMNS = [diveLogs.date, diveLogs.entryTime, diveLogs.id];
+
+export async function getLog({db}: Context, key: LogKey): Promise<DiveLog> {
+  const [row] = await logByKey(db, key);
+  return presentLog(found(row, 'dive log'));
+}
+
+export async function listLogs(
+  {db}: Context,
+  userId: string,
+  {cursor, limit}: PageQuery,
+): Promise<Page<DiveLog>> {
+  const before = readCursor(cursor, sortKey);
+  const rows = await db
+    .select()
+    .from(diveLogs)
+    .where(
+      and(
+        eq(diveLogs.userId, userId),
+        before && sql`${SORT_COLUMNS} < ${before}`,
+      ),
+    )
+    .orderBy(...SORT_COLUMNS.map(column => desc(column)))
+    .limit(limit + 1);
+  return toPage(
+    rows,
+    limit,
+    row => [row.date, row.entryTime, row.id],
+    presentLog,
+  );
+}
+
+/** Oldest first. */
+export async function allLogs(
+  {db}: Context,
+  userId: string,
+): Promise<DiveLog[]> {
+  const rows = await db
+    .select()
+    .from(diveLogs)
+    .where(eq(diveLogs.userId, userId))
+    .orderBy(...SORT_COLUMNS);
+  return rows.map(presentLog);
+}
+
+/**
+ * Reads no further than the revision committed when it began. Whatever is
+ * written meanwhile gets a higher one, and so comes with the next call.
+ */
+export async function listChanges(
+  {db}: Context,
+  userId: string,
+  {since, limit}: ChangesQuery,
+): Promise<DiveLogChanges> {
+  const [logbook] = await logbookOf(db, {userId});
+  const upTo = logbook?.revision ?? 0;
+  if (upTo <= since) {
+    return {items: [], revision: upTo, hasMore: false};
+  }
+  const range = {userId, since, upTo, limit: limit + 1};
+  const [logs, deletions] = await Promise.all([
+    logsInRange(db, range),
+    deletionsInRange(db, range),
+  ]);
+  const rows = [...logs, ...deletions].sort((a, b) => a.revision - b.revision);
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows
+      .slice(0, limit)
+      .map(row => (isLog(row) ? presentLog(row) : presentDeletion(row))),
+    revision: last?.revision ?? upTo,
+    hasMore: last !== undefined,
+  };
+}
+
+function isLog(row: object): row is typeof diveLogs.$inferSelect {
+  return 'date' in row;
+}
