@@ -1,0 +1,182 @@
+import type {User} from '@dive/domain/models/account';
+import {
+  byQuantity,
+  type PostedReport,
+  type ReportingDesk,
+  type StationPost,
+} from '@dive/domain/models/conditions';
+import {
+  FORECAST_LEAD_HOURS,
+  postableTimes,
+  SEA_FRESH_HOURS,
+  shownTimes,
+  startOfHour,
+} from '@dive/domain/rules/conditions';
+import {and, desc, eq, gte, lt, ne} from 'drizzle-orm';
+import {instantAt, localDateAt, zonedTimestamp} from '../../adapters/zones';
+import type {Context} from '../../context';
+import {found, invalidField} from '../../refusal';
+import {sites} from '../guide/tables';
+import {mergeReports} from './queries';
+import {
+  managedBy,
+  type Reporter,
+  reporterOf,
+  requireApproved,
+} from './reporter';
+import {sourceOf} from './siteConditions';
+import {conditionReports as reports, type NewReportRow} from './tables';
+
+const HAS_OFFSET = /(Z|[+-]\d\d:\d\d)$/;
+const LISTED_REPORTS = 30;
+const LISTED_SITES = 1000;
+
+const TIME_RULES = {
+  reading: `A reading's time must be within the last ${SEA_FRESH_HOURS} hours.`,
+  forecast: `A forecast's time must be within the next ${FORECAST_LEAD_HOURS} hours.`,
+};
+
+function instantOf(time: string, zone: string): Date {
+  return HAS_OFFSET.test(time)
+    ? new Date(time)
+    : instantAt(time.slice(0, 10), time.slice(11), zone);
+}
+
+type DatedReport = Omit<PostedReport, 'time'> &
+  Pick<NewReportRow, 'kind' | 'time'>;
+
+function dated(posted: PostedReport[], zone: string, now: Date): DatedReport[] {
+  return posted.map((report, index) => {
+    const kind = report.kind ?? 'reading';
+    const time = report.time ? instantOf(report.time, zone) : now;
+    const [earliest, latest] = postableTimes(kind, now.getTime());
+    if (time.getTime() < earliest || time.getTime() > latest) {
+      throw invalidField(
+        `reports.${index}.time`,
+        `${kind}Time`,
+        TIME_RULES[kind],
+      );
+    }
+    return {...report, kind, time};
+  });
+}
+
+export async function postReports(
+  context: Context,
+  {destination, ...source}: Reporter,
+  {siteId = null, reports: posted}: StationPost,
+): Promise<void> {
+  const {db, clock} = context;
+  if (source.operatorId) {
+    await requireApproved(context, source.operatorId);
+  }
+  const destinationId = destination.id;
+  if (
+    siteId &&
+    !(await db.$count(
+      sites,
+      and(eq(sites.id, siteId), eq(sites.destinationId, destinationId)),
+    ))
+  ) {
+    throw invalidField(
+      'siteId',
+      'siteElsewhere',
+      'The site is not in this destination.',
+    );
+  }
+  const postedAt = clock.now();
+  // In time order: later values replace earlier ones, and rows lock in one order.
+  const inOrder = dated(posted, destination.timeZone, postedAt).sort(
+    (a, b) => a.time.getTime() - b.time.getTime(),
+  );
+  const slots = new Map<string, NewReportRow>();
+  for (const report of inOrder) {
+    const {kind, time} = report;
+    const hour = startOfHour(time);
+    const slot = `${kind} ${hour.getTime()}`;
+    slots.set(slot, {
+      ...source,
+      destinationId,
+      siteId,
+      kind,
+      time,
+      hour,
+      postedAt,
+      ...byQuantity(
+        quantity => report[quantity] ?? slots.get(slot)?.[quantity],
+      ),
+    });
+  }
+  await mergeReports(db, [...slots.values()]);
+}
+
+const oldestShownHour = (now: Date): Date =>
+  startOfHour(shownTimes(now.getTime()).from);
+
+export async function deskOf(
+  context: Context,
+  user: User,
+  destinationId: string | null | undefined,
+): Promise<ReportingDesk> {
+  const {db, clock} = context;
+  const {destination} = await reporterOf(context, user, destinationId);
+  const [places, rows] = await Promise.all([
+    db
+      .select({id: sites.id, name: sites.name})
+      .from(sites)
+      .where(
+        and(
+          eq(sites.destinationId, destination.id),
+          eq(sites.status, 'published'),
+        ),
+      )
+      .orderBy(sites.name)
+      .limit(LISTED_SITES),
+    db
+      .select()
+      .from(reports)
+      .where(
+        and(
+          eq(reports.destinationId, destination.id),
+          managedBy(user, reports.operatorId),
+          ne(reports.sourceKind, 'sample'),
+          gte(reports.hour, oldestShownHour(clock.now())),
+        ),
+      )
+      // What people typed comes first, or a busy station would crowd it out.
+      .orderBy(
+        eq(reports.sourceKind, 'station'),
+        desc(reports.postedAt),
+        reports.time,
+      )
+      .limit(LISTED_REPORTS),
+  ]);
+  return {
+    destinationName: destination.name,
+    today: localDateAt(clock.now(), destination.timeZone),
+    sites: places,
+    reports: rows.map(row => ({
+      ...row,
+      time: zonedTimestamp(row.time, destination.timeZone),
+      source: sourceOf(row),
+    })),
+  };
+}
+
+export async function withdrawReport(
+  {db}: Context,
+  user: User,
+  id: string,
+): Promise<void> {
+  const [removed] = await db
+    .delete(reports)
+    .where(and(eq(reports.id, id), managedBy(user, reports.operatorId)))
+    .returning({id: reports.id});
+  found(removed, 'report');
+}
+
+export async function forgetStaleReports({db, clock}: Context): Promise<void> {
+  await db
+    .delete(reports)
+    .where(lt(reports.hour, oldestShownHour(clock.now())));
+}
