@@ -17,7 +17,6 @@ const TAGS = [
   'Conditions',
   'DeletionRequest',
   'Destination',
-  'DiveLog',
   'GearItem',
   'GearOrder',
   'Inbox',
@@ -28,6 +27,7 @@ const TAGS = [
   'Session',
   'Site',
   'Staff',
+  'Station',
   'Trip',
   'Waitlist',
 ] as const;

@@ -1,3 +1,45 @@
-import type {DeclaredScreen} from '../navigation';
+import {declareScreens, lazyPart} from '../navigation';
 
-export const conditionsScreens: DeclaredScreen[] = [];
+declare global {
+  interface ScreenParams {
+    CentreConditions: {};
+    CentreStations: {};
+    EditorConditions: {destinationId?: string};
+    EditorStations: {destinationId: string};
+  }
+}
+
+export const conditionsScreens = declareScreens(() => import('./screens'), {
+  CentreConditions: {
+    path: 'centre/conditions',
+    title: 'reporting.title',
+    access: 'operator',
+  },
+  CentreStations: {
+    path: 'centre/stations',
+    title: 'stations.title',
+    access: 'operator',
+  },
+  EditorConditions: {
+    path: 'editor/conditions',
+    title: 'reporting.title',
+    access: 'editor',
+  },
+  EditorStations: {
+    path: 'editor/stations/:destinationId',
+    title: 'stations.title',
+    access: 'editor',
+  },
+});
+
+export const ConditionsPanel = lazyPart(
+  async () => (await import('./ConditionsPanel')).ConditionsPanel,
+);
+
+export const ConditionsOffer = lazyPart(
+  async () => (await import('./ConditionsOffer')).ConditionsOffer,
+);
+
+export const TideFields = lazyPart(
+  async () => (await import('./TideFields')).TideFields,
+);

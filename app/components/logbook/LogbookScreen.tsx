@@ -1,8 +1,75 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Page} from '../generic/Page';
+import {useFormat} from '../../services/format/useFormat';
+import {useAppSelector} from '../../store/hooks';
+import {selectQueue} from '../../store/logbook';
+import {ActionBar} from '../generic/ActionBar';
+import {Button} from '../generic/Button';
+import {Notice} from '../generic/Notice';
+import {PagedList} from '../generic/PagedList';
+import {Totals} from '../generic/Totals';
+import {useGo} from '../navigation';
+import {DiveRow} from './DiveRow';
+import {ExportButton} from './ExportButton';
+import {useLogbook} from './useLogbook';
 
 export function LogbookScreen(): ReactElement {
   const {t} = useTranslation();
-  return <Page title={t('home.logbook')}>{null}</Page>;
+  const format = useFormat();
+  const go = useGo();
+  const query = useLogbook();
+  const queued = Object.values(useAppSelector(selectQueue));
+  const deletions = queued.filter(change => !change.details).length;
+  const refusals = queued.filter(
+    change => change.details && change.refusal,
+  ).length;
+  const dives = query.data ?? [];
+  const minutes = dives.reduce((sum, dive) => sum + dive.bottomMin, 0);
+
+  return (
+    <PagedList
+      query={query}
+      title={t('home.logbook')}
+      action={
+        dives.length > 0 && <ExportButton hasUnsynced={queued.length > 0} />
+      }
+      header={
+        <>
+          {refusals > 0 && (
+            <Notice tone="warning">
+              {t('logbook.refusals', {count: refusals})}
+            </Notice>
+          )}
+          {deletions > 0 && (
+            <Notice icon="refresh">
+              {t('logbook.pendingDeletions', {count: deletions})}
+            </Notice>
+          )}
+        </>
+      }
+      keyOf={dive => dive.id}
+      renderItem={(dive, index) => (
+        <DiveRow dive={dive} number={dives.length - index} />
+      )}
+      empty={{message: t('logbook.empty')}}
+      footer={
+        // The totals stay in view, since a long logbook's end is out of reach.
+        <ActionBar>
+          {query.data && (
+            <Totals>
+              {t('logbook.totals', {
+                count: dives.length,
+                time: format.duration(minutes),
+              })}
+            </Totals>
+          )}
+          <Button
+            icon="plus"
+            label={t('logbook.add')}
+            onPress={() => go.to('DiveLogForm', {})}
+          />
+        </ActionBar>
+      }
+    />
+  );
 }

@@ -1,11 +1,22 @@
+import '../../store/logbook';
 import {declareScreens} from '../navigation';
 
 declare global {
   interface ScreenParams {
-    Logbook: object;
+    Logbook: {};
+    /** `id` edits a dive. The others pre-fill a new one, as from a booking. */
+    DiveLogForm: {
+      id?: string;
+      date?: string;
+      entryTime?: string;
+      siteId?: string;
+      /** The name of `siteId`, or else free text. */
+      siteText?: string;
+    };
   }
 }
 
 export const logbookScreens = declareScreens(() => import('./screens'), {
   Logbook: {path: 'logbook', title: 'home.logbook'},
+  DiveLogForm: {path: 'logbook/dive', title: 'logbook.dive'},
 });

@@ -1,1 +1,2 @@
+export {DiveLogFormScreen} from './DiveLogFormScreen';
 export {LogbookScreen} from './LogbookScreen';

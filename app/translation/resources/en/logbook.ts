@@ -1,1 +1,56 @@
-export const logbook = {};
+export const logbook = {
+  logbook: {
+    dive: 'Dive',
+    add: 'Add dive',
+    edit: 'Edit dive',
+    empty: 'No dives logged',
+    totals_one: '{{count}} dive · {{time}} bottom time',
+    totals_other: '{{count}} dives · {{time}} bottom time',
+    rowVisibility: 'visibility {{visibility}}',
+    pending: 'pending sync',
+    refused: 'Not synced: open to fix',
+    refusals_one:
+      'The server did not accept {{count}} dive. It is kept on this device, and marked below.',
+    refusals_other:
+      'The server did not accept {{count}} dives. They are kept on this device, and marked below.',
+    pendingDeletions_one: '{{count}} deletion pending sync',
+    pendingDeletions_other: '{{count}} deletions pending sync',
+    export: 'Export as a spreadsheet',
+    exportedSynced: 'Saved, without the changes that are pending sync',
+    saved: 'Dive saved',
+    missing: 'This dive is not in your logbook.',
+    delete: 'Delete dive',
+    deleteTitle: 'Delete this dive?',
+    deleteMessage:
+      'It is removed from all your devices. This cannot be undone.',
+    date: 'Date',
+    entryTime: 'Entry time',
+    site: 'Site from the guide',
+    divedBefore: 'In your logbook',
+    siteText: 'Or type the site',
+    bottomTime: 'Bottom time',
+    minutes: 'min',
+    maxDepth: 'Max depth',
+    waterTemp: 'Water temperature',
+    visibility: 'Visibility',
+    current: 'Current',
+    currents: {
+      none: 'None',
+      light: 'Light',
+      moderate: 'Moderate',
+      strong: 'Strong',
+    },
+    conditionsNote: 'Conditions note',
+    notes: 'Buddy note',
+    notesHint: 'Who you dived with, and anything else to remember.',
+  },
+  refusals: {
+    LOGBOOK_FULL: 'This logbook has reached its limit of entries.',
+  },
+  validation: {
+    diveSite: 'Choose a site from the guide, or type its name.',
+    diveSiteGone:
+      'That site is no longer in the guide. Choose another, or type its name.',
+    diveInFuture: 'The date cannot be in the future.',
+  },
+};

@@ -1,0 +1,63 @@
+import type {SiteConditions} from '@dive/domain/models/conditions';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Notice} from '../generic/Notice';
+import {Section} from '../generic/Section';
+import {Skeleton} from '../generic/Skeleton';
+import {StaleBanner} from '../generic/StaleBanner';
+import {CurrentFigures} from './CurrentFigures';
+import {ForecastTable} from './ForecastTable';
+import {Provenance} from './Provenance';
+import {TideChart} from './TideChart';
+import {TideDetails} from './TideDetails';
+import {useConditions} from './useConditions';
+
+interface Props {
+  siteId: string;
+  /** The main figures and the tide curve only. */
+  compact?: boolean;
+}
+
+function Conditions({
+  conditions,
+  compact,
+}: {
+  conditions: SiteConditions;
+  compact?: boolean;
+}): ReactElement {
+  return compact ? (
+    <>
+      <CurrentFigures conditions={conditions} compact />
+      {conditions.tide && <TideChart tide={conditions.tide} />}
+      <Provenance conditions={conditions} withGauge />
+    </>
+  ) : (
+    <>
+      <CurrentFigures conditions={conditions} />
+      <Provenance conditions={conditions} />
+      <ForecastTable series={conditions.series} />
+      <TideDetails tide={conditions.tide} />
+    </>
+  );
+}
+
+export function ConditionsPanel({siteId, compact}: Props): ReactElement {
+  const {t} = useTranslation();
+  const query = useConditions(siteId);
+  return (
+    <Section title={t('conditions.title')} hint={t('conditions.localTime')}>
+      <StaleBanner query={query} />
+      {query.data ? (
+        <Conditions key={siteId} conditions={query.data} compact={compact} />
+      ) : query.error ? (
+        <Notice
+          icon="offline"
+          action={{label: t('common.retry'), onPress: query.refetch}}>
+          {t('conditions.unavailable')}
+        </Notice>
+      ) : (
+        <Skeleton rows={2} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,10 @@
+import type {ReactElement} from 'react';
+import {Text} from '../generic/Text';
+
+export function Footnote({children}: {children: string}): ReactElement {
+  return (
+    <Text variant="small" tone="muted">
+      {children}
+    </Text>
+  );
+}

@@ -1,0 +1,56 @@
+import type {SiteConditions} from '@dive/domain/models/conditions';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {useSiteConditionsQuery} from '../../store/conditions';
+import {useOnline} from '../../store/hooks';
+import {dataToShow, type Query} from '../generic/query';
+
+const CACHE_MS = 30 * 60_000;
+const CHECK_EVERY_MS = 60_000;
+/** A diver on a weak signal should not wait out the request's timeout. */
+const SLOW_AFTER_MS = 4000;
+
+const NO_ANSWER = {code: 'NETWORK', message: 'Offline, or too slow'};
+
+function useIsSlow(isFetching: boolean): boolean {
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    if (!isFetching) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setIsSlow(true), SLOW_AFTER_MS);
+    return () => {
+      clearTimeout(timer);
+      setIsSlow(false);
+    };
+  }, [isFetching]);
+  return isSlow;
+}
+
+/** A site's conditions, cached for 30 minutes and renewed while they show. */
+export function useConditions(siteId: string): Query<SiteConditions> {
+  const {currentData, error, isFetching, fulfilledTimeStamp, refetch} =
+    useSiteConditionsQuery(siteId, {
+      refetchOnMountOrArgChange: CACHE_MS / 1000,
+      refetchOnFocus: false,
+    });
+  const online = useOnline();
+  const isSlow = useIsSlow(isFetching);
+
+  const renewIfDue = useEffectEvent(() => {
+    const age = Date.now() - (fulfilledTimeStamp ?? 0);
+    if (error || Math.abs(age) >= CACHE_MS) {
+      refetch();
+    }
+  });
+  useEffect(() => {
+    const timer = setInterval(() => renewIfDue(), CHECK_EVERY_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  return {
+    data: dataToShow({data: currentData, error, refetch}),
+    error: error ?? (isSlow || !online ? NO_ANSWER : undefined),
+    fulfilledTimeStamp,
+    refetch,
+  };
+}

@@ -1,0 +1,102 @@
+import {type DiveDetails, enteredDiveUpTo} from '@dive/domain/models/diveLog';
+import {toDetails} from '@dive/domain/rules/logbook/details';
+import {type ReactElement, useEffect, useEffectEvent, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {today} from '../../services/format/dates';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {changeDive, selectQueue} from '../../store/logbook';
+import {ActionBar} from '../generic/ActionBar';
+import {Button} from '../generic/Button';
+import {FormError} from '../generic/form/FormError';
+import {useLeaveGuard} from '../generic/form/useLeaveGuard';
+import {useZodForm} from '../generic/form/useZodForm';
+import {IconButton} from '../generic/IconButton';
+import {Page} from '../generic/Page';
+import {useConfirm} from '../generic/useConfirm';
+import {useToast} from '../generic/useToast';
+import {useGo} from '../navigation';
+import {DiveFields} from './DiveFields';
+import {RefusalNotice} from './RefusalNotice';
+
+interface Props {
+  diveId: string;
+  start: Partial<DiveDetails> & {date: string};
+  isNew?: boolean;
+}
+
+export function DiveForm({diveId, start, isNew}: Props): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const go = useGo();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const refusal = useAppSelector(state => selectQueue(state)[diveId]?.refusal);
+  const [siteName, setSiteName] = useState(start.siteName ?? null);
+  // A dive logged before a flight west may be dated after the phone's today.
+  const lastDate = !isNew && start.date > today() ? start.date : today();
+  const form = useZodForm(enteredDiveUpTo(lastDate), start);
+  const {isDirty} = form.formState;
+  const [isDeleted, setIsDeleted] = useState(false);
+  useLeaveGuard(form);
+
+  const save = form.submit(dive => {
+    // An untouched form must not overwrite an edit from another device.
+    if (isNew || isDirty || refusal) {
+      dispatch(changeDive(diveId, toDetails(dive, siteName)));
+      toast(t('logbook.saved'));
+    }
+    go.back();
+  });
+
+  async function askToDelete(): Promise<void> {
+    if (
+      await confirm({
+        title: t('logbook.deleteTitle'),
+        message: t('logbook.deleteMessage'),
+        confirmLabel: t('common.delete'),
+        danger: true,
+      })
+    ) {
+      dispatch(changeDive(diveId, null));
+      form.reset();
+      setIsDeleted(true);
+    }
+  }
+
+  // Leaves only after the render that lifts the guard against lost changes.
+  const leave = useEffectEvent(() => go.back());
+  useEffect(() => {
+    if (isDeleted && !isDirty) {
+      leave();
+    }
+  }, [isDeleted, isDirty]);
+
+  return (
+    <Page
+      title={t(isNew ? 'logbook.add' : 'logbook.edit')}
+      action={
+        !isNew && (
+          <IconButton
+            icon="trash"
+            tone="danger"
+            label={t('logbook.delete')}
+            onPress={askToDelete}
+          />
+        )
+      }
+      footer={
+        <ActionBar>
+          <FormError form={form} />
+          <Button label={t('common.save')} onPress={save} />
+        </ActionBar>
+      }>
+      {refusal && <RefusalNotice refusal={refusal} />}
+      <DiveFields
+        form={form}
+        lastDate={lastDate}
+        siteName={siteName}
+        onSiteName={setSiteName}
+      />
+    </Page>
+  );
+}
