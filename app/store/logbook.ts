@@ -1,18 +1,16 @@
 import type {DiveDetails} from '@dive/domain/models/diveLog';
 import {
-  type DeviceLogbook,
   divesOf,
-  EMPTY_LOGBOOK,
   type SyncError,
   withChange,
 } from '@dive/domain/rules/logbook/device';
 import {
   type SyncCall,
   type SyncDevice,
+  type SyncReply,
   syncOnce,
 } from '@dive/domain/rules/logbook/sync';
 import {
-  createAction,
   createSelector,
   createSlice,
   nanoid,
@@ -23,36 +21,8 @@ import {isUnreachable} from '../services/apiError';
 import {recheckOnline} from '../services/connectivity';
 import {serverNow} from '../services/serverClock';
 import {addAccountWork} from './accountWork';
-import {addSlice, addStoredSlice, type AppThunk} from './slices';
-
-const logbookChanged = createAction<DeviceLogbook>('logbook/changed');
-
-// Stored apart, so that saving a dive writes a small queue and not every dive.
-export const selectQueue = addStoredSlice(
-  createSlice({
-    name: 'logbookQueue',
-    initialState: EMPTY_LOGBOOK.queue,
-    reducers: {},
-    extraReducers: builder =>
-      builder.addCase(logbookChanged, (_, {payload}) => payload.queue),
-  }),
-);
-
-export const selectCopy = addStoredSlice(
-  createSlice({
-    name: 'logbookCopy',
-    initialState: EMPTY_LOGBOOK.copy,
-    reducers: {},
-    extraReducers: builder =>
-      builder.addCase(logbookChanged, (_, {payload}) => payload.copy),
-  }),
-);
-
-const selectLogbook = createSelector(
-  selectCopy,
-  selectQueue,
-  (copy, queue): DeviceLogbook => ({copy, queue}),
-);
+import {logbookChanged, selectLogbook, selectQueue} from './logbookStorage';
+import {addSlice, type AppThunk} from './slices';
 
 export const selectDives = createSelector(selectLogbook, divesOf);
 
@@ -92,7 +62,8 @@ export const syncLogbook: AppThunk<Promise<void>> = async (
   const device: SyncDevice = {
     read: () => selectLogbook(getState()),
     write: book => isCurrent() && dispatch(logbookChanged(book)),
-    call: <Data>(call: SyncCall) => request<Data>(call),
+    call: <Data>(call: SyncCall): Promise<SyncReply<Data>> =>
+      request<Data>(call),
     now: () => ({device: Date.now(), server: serverNow()}),
   };
   dispatch(syncChanged({run, again: false}));

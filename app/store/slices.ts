@@ -65,3 +65,19 @@ export function addStoredSlice<State extends object>(
   );
   return state => (state.stored[slice.name] as State) ?? initial;
 }
+
+const storedByEntry = new Set<string>();
+
+export const isStoredByEntry = (name: string): boolean =>
+  storedByEntry.has(name);
+
+/**
+ * A stored slice whose entries each get a row, so that two browser tabs can
+ * add entries without overwriting each other's. Its keys may not hold a slash.
+ */
+export function addStoredEntries<Entry extends object>(
+  slice: AreaSlice<Record<string, Entry>>,
+): (state: RootState) => Record<string, Entry> {
+  storedByEntry.add(slice.name);
+  return addStoredSlice(slice);
+}

@@ -1,15 +1,53 @@
 import type {Middleware} from '@reduxjs/toolkit';
 import {accountPrefix, localStore} from '../services/localStore';
 import {accountSwitched, writeFinished} from './sessionSlice';
-import type {RootState} from './slices';
+import {isStoredByEntry, type RootState} from './slices';
+
+type Stored = RootState['stored'];
 
 const prefix = (accountId: string): string =>
   `${accountPrefix(accountId)}slice/`;
 
-export function readStoredSlices(
-  accountId: string,
-): Promise<RootState['stored']> {
-  return localStore.readAll(prefix(accountId));
+/** A row's key is a slice's name, or `name/entry`. */
+function rowsOf(stored: Stored): Map<string, object> {
+  return new Map(
+    Object.entries(stored).flatMap(([name, state]): [string, object][] =>
+      isStoredByEntry(name)
+        ? Object.entries(state).map(([key, entry]) => [`${name}/${key}`, entry])
+        : [[name, state]],
+    ),
+  );
+}
+
+export async function readStoredSlices(accountId: string): Promise<Stored> {
+  const rows = await localStore.readAll<object>(prefix(accountId));
+  const stored: Stored = {};
+  for (const [key, value] of Object.entries(rows)) {
+    const [name = key, entry] = key.split('/');
+    stored[name] = entry
+      ? Object.assign(stored[name] ?? {}, {[entry]: value})
+      : value;
+  }
+  return stored;
+}
+
+async function saveRows(
+  keyPrefix: string,
+  before: Map<string, object>,
+  after: Map<string, object>,
+  rewriteAll: boolean,
+): Promise<void> {
+  await Promise.all(
+    [...after]
+      .filter(([key, value]) => rewriteAll || value !== before.get(key))
+      .map(([key, value]) => localStore.write(keyPrefix + key, value)),
+  );
+  // Only now, since what was written may be what replaces them.
+  await Promise.all(
+    [...before.keys()]
+      .filter(key => !after.has(key))
+      .map(key => localStore.remove(keyPrefix + key)),
+  );
 }
 
 /** Writes each stored slice as it changes, and reports a failure to do so. */
@@ -23,11 +61,12 @@ export const storeSlices: Middleware<object, RootState> =
     if (stored === before || !session.user || accountSwitched.match(action)) {
       return result;
     }
-    const keyPrefix = prefix(session.user.id);
-    const writes = Object.entries(stored)
-      .filter(([name, state]) => session.unsaved || state !== before[name])
-      .map(([name, state]) => localStore.write(keyPrefix + name, state));
-    Promise.all(writes).then(
+    saveRows(
+      prefix(session.user.id),
+      rowsOf(before),
+      rowsOf(stored),
+      session.unsaved,
+    ).then(
       () => dispatch(writeFinished({ok: true})),
       () => dispatch(writeFinished({ok: false})),
     );

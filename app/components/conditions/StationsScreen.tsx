@@ -16,10 +16,11 @@ import {ErrorNotice} from '../generic/ErrorNotice';
 import {FormError} from '../generic/form/FormError';
 import {TextField} from '../generic/form/TextField';
 import {useZodForm} from '../generic/form/useZodForm';
-import {Panel, Stack} from '../generic/Layout';
+import {Stack} from '../generic/Layout';
 import {ListRow} from '../generic/ListRow';
 import {Notice} from '../generic/Notice';
 import {PagedList} from '../generic/PagedList';
+import {ShownCode} from '../generic/ShownCode';
 import {Text} from '../generic/Text';
 import {useConfirm} from '../generic/useConfirm';
 
@@ -44,14 +45,12 @@ function AddStation({destinationId}: InDestination): ReactElement {
       <FormError form={form} />
       <Button label={t('stations.add')} onPress={submit} />
       {added && (
-        <Panel>
+        <>
           <Notice tone="warning">
             {t('stations.shownOnce', {name: added.name})}
           </Notice>
-          <Text selectable bold>
-            {added.key}
-          </Text>
-        </Panel>
+          <ShownCode code={added.key} />
+        </>
       )}
     </Stack>
   );

@@ -4,7 +4,7 @@ import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {useAppSelector} from '../../store/hooks';
-import {selectQueue} from '../../store/logbook';
+import {selectQueue} from '../../store/logbookStorage';
 import {DepthThumb} from '../generic/DepthThumb';
 import {ListRow} from '../generic/ListRow';
 import {Text} from '../generic/Text';

@@ -1,9 +1,10 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSaveDownloadMutation} from '../../store/downloads';
+import {DownloadButton} from '../downloads';
 import {IconButton} from '../generic/IconButton';
-import {useErrorText} from '../generic/useErrorText';
-import {useToast} from '../generic/useToast';
+import {Notice} from '../generic/Notice';
+import {Sheet} from '../generic/Sheet';
+import {Text} from '../generic/Text';
 
 export function ExportButton({
   hasUnsynced,
@@ -11,31 +12,29 @@ export function ExportButton({
   hasUnsynced: boolean;
 }): ReactElement {
   const {t} = useTranslation();
-  const toast = useToast();
-  const errorText = useErrorText();
-  const [save, {isLoading}] = useSaveDownloadMutation();
-
-  async function exportLogbook(): Promise<void> {
-    const {data, error} = await save({
-      url: '/dive-logs.csv',
-      fileName: 'logbook.csv',
-      type: 'text/csv',
-    });
-    if (error) {
-      toast(errorText(error));
-    } else if (data === 'failed') {
-      toast(t('common.unexpected'));
-    } else if (data === 'saved') {
-      toast(t(hasUnsynced ? 'logbook.exportedSynced' : 'common.saved'));
-    }
-  }
-
+  const [isOpen, setIsOpen] = useState(false);
   return (
-    <IconButton
-      icon="download"
-      label={t('logbook.export')}
-      disabled={isLoading}
-      onPress={exportLogbook}
-    />
+    <>
+      <IconButton
+        icon="download"
+        label={t('logbook.export')}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        visible={isOpen}
+        title={t('logbook.export')}
+        onClose={() => setIsOpen(false)}>
+        <Text>{t('logbook.exportHint')}</Text>
+        {hasUnsynced && (
+          <Notice tone="warning">{t('logbook.exportUnsynced')}</Notice>
+        )}
+        <DownloadButton
+          label={t('logbook.download')}
+          url="/dive-logs.csv"
+          fileName="logbook.csv"
+          type="text/csv"
+        />
+      </Sheet>
+    </>
   );
 }

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {useAppSelector} from '../../store/hooks';
-import {selectQueue} from '../../store/logbook';
+import {selectQueue} from '../../store/logbookStorage';
 import {ActionBar} from '../generic/ActionBar';
 import {Button} from '../generic/Button';
 import {Notice} from '../generic/Notice';

@@ -1,18 +1,12 @@
 import type {ShownDive} from '@dive/domain/rules/logbook/device';
 import {useEffect} from 'react';
-import {isUnreachable} from '../../services/apiError';
 import {useAppDispatch, useAppSelector, useOnline} from '../../store/hooks';
-import {
-  selectCopy,
-  selectDives,
-  selectSync,
-  syncLogbook,
-} from '../../store/logbook';
+import {selectDives, selectSync, syncLogbook} from '../../store/logbook';
+import {selectCopy} from '../../store/logbookStorage';
 import type {Query} from '../generic/query';
 
 const RETRY_MS = 20_000;
 const OFFLINE = {code: 'NETWORK'};
-const NOT_REFRESHED = {code: 'INTERNAL'};
 
 /** The dives on this device, which sync when the screen opens. */
 export function useLogbook(): Query<ShownDive[]> {
@@ -36,8 +30,8 @@ export function useLogbook(): Query<ShownDive[]> {
   const data = isKnown || dives.length > 0 ? dives : undefined;
   return {
     data,
-    // Both count as passing faults, so neither hides what the device holds.
-    error: failure && (isUnreachable(failure) ? failure : NOT_REFRESHED),
+    // Any other error would hide the dives that the device holds.
+    error: failure && data ? OFFLINE : failure,
     refetch: () => dispatch(syncLogbook),
   };
 }

@@ -17,7 +17,7 @@ export interface SyncCall {
 }
 
 export type SyncReply<Data> =
-  {data: Data; error?: undefined} | {data?: undefined; error: SyncError};
+  {data: Data; error?: undefined} | {error: SyncError};
 
 /** What a sync needs of its device. The logbook may change during any call. */
 export interface SyncDevice {
@@ -37,16 +37,16 @@ const BLOCKING = [
 ];
 
 async function pull(device: SyncDevice): Promise<SyncError | undefined> {
-  const {data, error} = await device.call<DiveLogChanges>({
+  const reply = await device.call<DiveLogChanges>({
     method: 'GET',
     url: '/dive-logs/changes',
     params: {since: device.read().copy.revision ?? 0},
   });
-  if (error) {
-    return error;
+  if (reply.error) {
+    return reply.error;
   }
-  device.write(withPulled(device.read(), data));
-  return data.hasMore ? pull(device) : undefined;
+  device.write(withPulled(device.read(), reply.data));
+  return reply.data.hasMore ? pull(device) : undefined;
 }
 
 async function push(
@@ -62,17 +62,19 @@ async function push(
   device.write(withQueued(device.read(), id, sent));
   const url = `/dive-logs/${id}`;
   const updatedAt = new Date(time).toISOString();
-  const {data, error} = await device.call<DiveLogVersion>(
+  const reply = await device.call<DiveLogVersion>(
     sent.details
       ? {method: 'PUT', url, body: {...sent.details, updatedAt}}
       : {method: 'DELETE', url, params: {updatedAt}},
   );
-  if (!error) {
-    device.write(withAnswer(device.read(), sent, data));
-  } else if (BLOCKING.includes(error.code)) {
-    return error;
+  if (!reply.error) {
+    device.write(withAnswer(device.read(), sent, reply.data));
+  } else if (BLOCKING.includes(reply.error.code)) {
+    return reply.error;
   } else if (device.read().queue[id] === sent) {
-    device.write(withQueued(device.read(), id, {...sent, refusal: error}));
+    device.write(
+      withQueued(device.read(), id, {...sent, refusal: reply.error}),
+    );
   }
   return undefined;
 }

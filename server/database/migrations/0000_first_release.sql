@@ -120,6 +120,38 @@ CREATE TABLE "operators" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "condition_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"destination_id" uuid NOT NULL,
+	"site_id" uuid,
+	"kind" text NOT NULL,
+	"hour" timestamp with time zone NOT NULL,
+	"time" timestamp with time zone NOT NULL,
+	"posted_at" timestamp with time zone NOT NULL,
+	"source_kind" text NOT NULL,
+	"source_name" text NOT NULL,
+	"operator_id" uuid,
+	"station_id" uuid,
+	"air_temp_c" double precision,
+	"wind_kmh" double precision,
+	"wave_height_m" double precision,
+	"swell_height_m" double precision,
+	"sea_temp_c" double precision,
+	"air_visibility_km" double precision,
+	CONSTRAINT "condition_reports_slot" UNIQUE NULLS NOT DISTINCT("destination_id","site_id","hour","kind","source_kind","operator_id","station_id")
+);
+--> statement-breakpoint
+CREATE TABLE "stations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"key_digest" text NOT NULL,
+	"name" text NOT NULL,
+	"destination_id" uuid NOT NULL,
+	"operator_id" uuid,
+	"created_at" timestamp with time zone NOT NULL,
+	"last_posted_at" timestamp with time zone,
+	CONSTRAINT "stations_key_digest" UNIQUE("key_digest")
+);
+--> statement-breakpoint
 CREATE TABLE "gear_claims" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"item_id" uuid NOT NULL,
@@ -405,6 +437,41 @@ CREATE TABLE "messages" (
 	"read_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "deleted_dive_logs" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "deleted_dive_logs_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "dive_logs" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"date" date NOT NULL,
+	"site_id" uuid,
+	"site_name" text,
+	"site_text" text,
+	"entry_time" text DEFAULT '' NOT NULL,
+	"bottom_min" integer NOT NULL,
+	"max_depth_m" double precision NOT NULL,
+	"water_temp_c" double precision,
+	"visibility_m" double precision,
+	"current" text,
+	"conditions_note" text DEFAULT '' NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	CONSTRAINT "dive_logs_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "logbooks" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"revision" bigint NOT NULL,
+	"entries" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "packages" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"operator_id" uuid NOT NULL,
@@ -528,6 +595,12 @@ ALTER TABLE "applications" ADD CONSTRAINT "applications_operator_id_operators_id
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "operators" ADD CONSTRAINT "operators_destination_id_destinations_id_fk" FOREIGN KEY ("destination_id") REFERENCES "public"."destinations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "condition_reports" ADD CONSTRAINT "condition_reports_destination_id_destinations_id_fk" FOREIGN KEY ("destination_id") REFERENCES "public"."destinations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "condition_reports" ADD CONSTRAINT "condition_reports_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "condition_reports" ADD CONSTRAINT "condition_reports_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "condition_reports" ADD CONSTRAINT "condition_reports_station_id_stations_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."stations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stations" ADD CONSTRAINT "stations_destination_id_destinations_id_fk" FOREIGN KEY ("destination_id") REFERENCES "public"."destinations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stations" ADD CONSTRAINT "stations_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gear_claims" ADD CONSTRAINT "gear_claims_item_id_gear_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."gear_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gear_extensions" ADD CONSTRAINT "gear_extensions_order_id_gear_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."gear_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gear_items" ADD CONSTRAINT "gear_items_product_id_gear_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."gear_products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -556,6 +629,9 @@ ALTER TABLE "sites" ADD CONSTRAINT "sites_photo_id_photos_id_fk" FOREIGN KEY ("p
 ALTER TABLE "sites" ADD CONSTRAINT "sites_destination_id_destinations_id_fk" FOREIGN KEY ("destination_id") REFERENCES "public"."destinations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deleted_dive_logs" ADD CONSTRAINT "deleted_dive_logs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dive_logs" ADD CONSTRAINT "dive_logs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "logbooks" ADD CONSTRAINT "logbooks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "packages" ADD CONSTRAINT "packages_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "packages" ADD CONSTRAINT "packages_destination_id_destinations_id_fk" FOREIGN KEY ("destination_id") REFERENCES "public"."destinations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "packages" ADD CONSTRAINT "packages_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -583,6 +659,12 @@ CREATE INDEX "invitations_operator_id_index" ON "invitations" USING btree ("oper
 CREATE INDEX "invitations_invited_by_index" ON "invitations" USING btree ("invited_by");--> statement-breakpoint
 CREATE INDEX "operators_destination_id_name_id_index" ON "operators" USING btree ("destination_id","name","id");--> statement-breakpoint
 CREATE INDEX "operators_status_name_id_index" ON "operators" USING btree ("status","name","id");--> statement-breakpoint
+CREATE INDEX "condition_reports_site_id_index" ON "condition_reports" USING btree ("site_id");--> statement-breakpoint
+CREATE INDEX "condition_reports_station_id_index" ON "condition_reports" USING btree ("station_id");--> statement-breakpoint
+CREATE INDEX "condition_reports_operator_id_index" ON "condition_reports" USING btree ("operator_id");--> statement-breakpoint
+CREATE INDEX "condition_reports_hour_index" ON "condition_reports" USING btree ("hour");--> statement-breakpoint
+CREATE INDEX "stations_destination_id_index" ON "stations" USING btree ("destination_id");--> statement-breakpoint
+CREATE INDEX "stations_operator_id_index" ON "stations" USING btree ("operator_id");--> statement-breakpoint
 CREATE INDEX "gear_claims_item_id_horizon_index" ON "gear_claims" USING btree ("item_id","horizon");--> statement-breakpoint
 CREATE INDEX "gear_claims_holder_id_index" ON "gear_claims" USING btree ("holder_id");--> statement-breakpoint
 CREATE INDEX "gear_claims_out" ON "gear_claims" USING btree ("end_date") WHERE "gear_claims"."out";--> statement-breakpoint
@@ -618,6 +700,10 @@ CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btr
 CREATE INDEX "messages_user_id_position_index" ON "messages" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "messages_unread" ON "messages" USING btree ("user_id") WHERE "messages"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "messages_subject_id_index" ON "messages" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "deleted_dive_logs_user_id_revision_index" ON "deleted_dive_logs" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "dive_logs_user_id_revision_index" ON "dive_logs" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "dive_logs_user_id_date_entry_time_id_index" ON "dive_logs" USING btree ("user_id","date","entry_time","id");--> statement-breakpoint
+CREATE INDEX "dive_logs_visibility" ON "dive_logs" USING btree ("site_id","date","visibility_m") WHERE "dive_logs"."visibility_m" is not null;--> statement-breakpoint
 CREATE INDEX "packages_operator_id_title_id_index" ON "packages" USING btree ("operator_id","title","id");--> statement-breakpoint
 CREATE INDEX "packages_destination_id_index" ON "packages" USING btree ("destination_id");--> statement-breakpoint
 CREATE INDEX "packages_site_id_index" ON "packages" USING btree ("site_id");--> statement-breakpoint
