@@ -1,0 +1,136 @@
+import {CERT_LEVELS} from '@dive/domain/models/common';
+import {
+  type Certification,
+  type CertificationInput,
+  MAX_CERTIFICATIONS,
+} from '@dive/domain/models/wallet';
+import {and, desc, eq, type SQL} from 'drizzle-orm';
+import {localDateAt} from '../../adapters/zones';
+import type {Context} from '../../context';
+import {only} from '../../database/statements';
+import {found, invalidField, Refusal} from '../../refusal';
+import {users} from '../accounts/tables';
+import {once} from '../housekeeping/once';
+import {keepOnlyFiles} from './files';
+import {changingWallet} from './lock';
+import {certifications} from './tables';
+
+/** Where each day begins first. */
+const EARLIEST_ZONE = 'Pacific/Kiritimati';
+
+type Owned = Pick<Certification, 'id' | 'userId'>;
+
+const matching = ({id, userId}: Owned): SQL | undefined =>
+  and(eq(certifications.id, id), eq(certifications.userId, userId));
+
+const rank = ({level}: Certification): number => CERT_LEVELS.indexOf(level);
+
+/** The highest level first, and the newest within a level. */
+export async function listCertifications(
+  {db}: Context,
+  userId: string,
+): Promise<Certification[]> {
+  const cards = await db
+    .select()
+    .from(certifications)
+    .where(eq(certifications.userId, userId))
+    .orderBy(desc(certifications.issuedOn), certifications.id);
+  return cards.sort((a, b) => rank(b) - rank(a));
+}
+
+export async function readCertification(
+  {db}: Context,
+  target: Owned,
+): Promise<Certification> {
+  const [card] = await db.select().from(certifications).where(matching(target));
+  return found(card, 'certification');
+}
+
+/** Makes a change, then brings the owner's level and files into line with it. */
+function changingCards<Result>(
+  context: Context,
+  userId: string,
+  change: () => Promise<Result>,
+): Promise<Result> {
+  return changingWallet(context, userId, async () => {
+    const result = await change();
+    const cards = await listCertifications(context, userId);
+    if (cards.length > MAX_CERTIFICATIONS) {
+      throw new Refusal(
+        'TOO_MANY_CERTIFICATIONS',
+        `A wallet holds up to ${MAX_CERTIFICATIONS} certifications.`,
+        {limit: MAX_CERTIFICATIONS},
+      );
+    }
+    await keepOnlyFiles(
+      context,
+      userId,
+      cards.flatMap(card => card.files),
+    );
+    await context.db
+      .update(users)
+      .set({certLevel: cards[0]?.level ?? 'none'})
+      .where(eq(users.id, userId));
+    return result;
+  });
+}
+
+function requireIssued({clock}: Context, {issuedOn}: CertificationInput): void {
+  if (issuedOn > localDateAt(clock.now(), EARLIEST_ZONE)) {
+    throw invalidField('issuedOn', 'issuedLater', 'That day is still to come.');
+  }
+}
+
+export async function addCertification(
+  context: Context,
+  {userId, key}: {userId: string; key: string | null},
+  input: CertificationInput,
+): Promise<Certification> {
+  requireIssued(context, input);
+  const id = await once(
+    context,
+    {userId, key, request: ['certification', input]},
+    () =>
+      changingCards(context, userId, async () => {
+        const added = await context.db
+          .insert(certifications)
+          .values({...input, userId, files: [...new Set(input.files)]})
+          .returning({id: certifications.id});
+        return only(added).id;
+      }),
+  );
+  return readCertification(context, {id, userId});
+}
+
+/** Without `files`, the certification keeps those that it has. */
+export function editCertification(
+  context: Context,
+  target: Owned,
+  input: CertificationInput,
+): Promise<Certification> {
+  requireIssued(context, input);
+  return changingCards(context, target.userId, async () => {
+    const [card] = await context.db
+      .update(certifications)
+      .set({
+        ...input,
+        files: input.files ? [...new Set(input.files)] : undefined,
+      })
+      .where(matching(target))
+      .returning();
+    return found(card, 'certification');
+  });
+}
+
+export function deleteCertification(
+  context: Context,
+  target: Owned,
+): Promise<void> {
+  return changingCards(context, target.userId, async () => {
+    const [card] = await context.db
+      .delete(certifications)
+      .where(matching(target))
+      .returning({id: certifications.id});
+    found(card, 'certification');
+  });
+}

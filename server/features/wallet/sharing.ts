@@ -1,0 +1,97 @@
+import type {MedicalReader, MedicalRecord} from '@dive/domain/models/wallet';
+import {statusAt} from '@dive/domain/rules/bookingStatus';
+import {and, count, desc, eq, max} from 'drizzle-orm';
+import type {Context} from '../../context';
+import type {Staff} from '../../http/access';
+import {found, Refusal} from '../../refusal';
+import {users} from '../accounts/tables';
+import {bookings} from '../bookings/tables';
+import {operators} from '../centres/tables';
+import {readMedical} from './medical';
+import {medicalReads} from './tables';
+
+const MAX_READERS_SHOWN = 100;
+
+/** The only way to another person's medical record. It leaves a trace. */
+export async function readSharedMedical(
+  context: Context,
+  staff: Staff,
+  bookingId: string,
+): Promise<MedicalRecord> {
+  const {db, clock} = context;
+  const now = clock.now();
+  const [row] = await db
+    .select({
+      booking: bookings,
+      centreStatus: operators.status,
+      leavingSince: users.deletionRequestedAt,
+    })
+    .from(bookings)
+    .innerJoin(operators, eq(operators.id, bookings.operatorId))
+    .leftJoin(users, eq(users.id, bookings.userId))
+    .where(
+      and(
+        eq(bookings.id, bookingId),
+        eq(bookings.operatorId, staff.operatorId),
+      ),
+    );
+  const {booking, centreStatus, leavingSince} = found(row, 'booking');
+  if (centreStatus !== 'approved') {
+    throw new Refusal(
+      'MEDICAL_CENTRE_SUSPENDED',
+      'A suspended centre reads no medical records.',
+    );
+  }
+  if (statusAt(booking, now) !== 'confirmed') {
+    throw new Refusal(
+      'MEDICAL_NOT_CONFIRMED',
+      'A medical record can be read only while the booking is confirmed.',
+    );
+  }
+  if (!booking.userId || !booking.bookerDives) {
+    throw new Refusal(
+      'MEDICAL_NOT_DIVING',
+      'No seat on this booking is held by the owner of an account.',
+    );
+  }
+  const record = await readMedical(context, booking.userId);
+  if (leavingSince || !record.shareWithOperators) {
+    throw new Refusal(
+      'MEDICAL_NOT_SHARED',
+      'The diver has not shared a medical record.',
+    );
+  }
+  await db.insert(medicalReads).values({
+    userId: record.userId,
+    bookingId,
+    readerId: staff.id,
+    readAt: now,
+  });
+  return record;
+}
+
+/** The latest reader first. */
+export async function listReaders(
+  {db}: Context,
+  userId: string,
+  limit = MAX_READERS_SHOWN,
+): Promise<MedicalReader[]> {
+  const lastReadAt = max(medicalReads.readAt);
+  const rows = await db
+    .select({
+      centreName: operators.name,
+      readerName: users.displayName,
+      bookingReference: bookings.reference,
+      reads: count(),
+      lastReadAt,
+    })
+    .from(medicalReads)
+    .innerJoin(bookings, eq(bookings.id, medicalReads.bookingId))
+    .innerJoin(operators, eq(operators.id, bookings.operatorId))
+    .leftJoin(users, eq(users.id, medicalReads.readerId))
+    .where(eq(medicalReads.userId, userId))
+    .groupBy(bookings.id, operators.id, users.id)
+    .orderBy(desc(lastReadAt), bookings.id, users.id)
+    .limit(limit);
+  return rows.map(row => ({...row, lastReadAt: row.lastReadAt!.toISOString()}));
+}
