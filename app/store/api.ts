@@ -26,10 +26,12 @@ const TAGS = [
   'Package',
   'Session',
   'Site',
+  'SiteReport',
   'Staff',
   'Station',
   'Trip',
   'Waitlist',
+  'Wish',
 ] as const;
 
 export interface EndpointRequest extends ApiRequest {

@@ -102,6 +102,12 @@ function meantBeginning(typed: string, word: string): string | undefined {
 /** For each typed word, the beginnings that count as a match. */
 export type Terms = string[][];
 
+/** A query of punctuation alone has one term, which nothing can meet. */
+export function termsAsTyped(query: string | undefined): Terms {
+  const typed = typedWords(query ?? '');
+  return query?.trim() && typed.length === 0 ? [[]] : typed.map(word => [word]);
+}
+
 export function matchesTerms(words: readonly string[], terms: Terms): boolean {
   return terms.every(beginnings =>
     beginnings.some(start => words.some(word => word.startsWith(start))),

@@ -1,3 +1,4 @@
+import '../../store/guideDownloads';
 import {declareScreens} from '../navigation';
 
 declare global {

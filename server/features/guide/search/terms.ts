@@ -2,7 +2,7 @@ import {
   forgivingTerm,
   mayHaveTypo,
   type Terms,
-  typedWords,
+  termsAsTyped,
   variantsOf,
 } from '@dive/domain/rules/search';
 import {type SQL, sql} from 'drizzle-orm';
@@ -70,9 +70,8 @@ export async function searchForgivingly<Result>(
   query: string | undefined,
   {run, isEmpty, anyMatch}: Attempt<Result>,
 ): Promise<Result & {corrected: boolean}> {
-  const typed = typedWords(query ?? '');
-  // A query of punctuation alone has one term that nothing can meet.
-  const exact = query && typed.length === 0 ? [[]] : typed.map(word => [word]);
+  const exact = termsAsTyped(query);
+  const typed = exact.flat();
   const result = await run(exact);
   const doubtful = typed.filter(mayHaveTypo);
   if (!isEmpty(result) || doubtful.length === 0 || (await anyMatch(exact))) {

@@ -1,0 +1,84 @@
+import type {Done, Page} from '@dive/domain/models/common';
+import type {
+  FlagReason,
+  HiddenAuthor,
+  ReportFields,
+  ReportPage,
+  SiteReport,
+} from '@dive/domain/models/siteReport';
+import {api} from './api';
+import {type Cursor, paged} from './paging';
+
+const REPORTS_AT_A_TIME = 5;
+
+export interface Correction {
+  about: 'sites' | 'destinations';
+  id: string;
+  text: string;
+}
+
+export const {
+  useSiteReportsInfiniteQuery,
+  useOwnSiteReportQuery,
+  useSaveSiteReportMutation,
+  useDeleteSiteReportMutation,
+  useFlagSiteReportMutation,
+  useHideAuthorMutation,
+  useHiddenAuthorsQuery,
+  useShowAuthorMutation,
+  useSuggestCorrectionMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    siteReports: build.infiniteQuery<ReportPage, string, Cursor>({
+      ...paged((siteId: string) => ({
+        url: `/sites/${siteId}/reports`,
+        params: {limit: REPORTS_AT_A_TIME},
+      })),
+      providesTags: ['SiteReport'],
+    }),
+    ownSiteReport: build.query<SiteReport, string>({
+      query: id => `/site-reports/${encodeURIComponent(id)}`,
+      keepUnusedDataFor: 0,
+    }),
+    saveSiteReport: build.mutation<
+      SiteReport,
+      ReportFields & {siteId: string; id?: string}
+    >({
+      query: ({siteId, id, ...body}) =>
+        id
+          ? {url: `/site-reports/${id}`, method: 'PUT', body}
+          : {url: `/sites/${siteId}/reports`, method: 'POST', body},
+      invalidatesTags: ['SiteReport'],
+    }),
+    deleteSiteReport: build.mutation<Done, string>({
+      query: id => ({url: `/site-reports/${id}`, method: 'DELETE'}),
+      invalidatesTags: ['SiteReport'],
+    }),
+    flagSiteReport: build.mutation<Done, {id: string; reason: FlagReason}>({
+      query: ({id, reason}) => ({
+        url: `/site-reports/${id}/flag`,
+        method: 'POST',
+        body: {reason},
+      }),
+    }),
+    hideAuthor: build.mutation<Done, string>({
+      query: id => ({url: `/site-reports/${id}/hide-author`, method: 'POST'}),
+      invalidatesTags: ['SiteReport'],
+    }),
+    hiddenAuthors: build.query<Page<HiddenAuthor>, void>({
+      query: () => '/me/hidden-authors',
+      providesTags: ['SiteReport'],
+    }),
+    showAuthor: build.mutation<Done, string>({
+      query: id => ({url: `/me/hidden-authors/${id}`, method: 'DELETE'}),
+      invalidatesTags: ['SiteReport'],
+    }),
+    suggestCorrection: build.mutation<Done, Correction>({
+      query: ({about, id, text}) => ({
+        url: `/${about}/${encodeURIComponent(id)}/corrections`,
+        method: 'POST',
+        body: {text},
+      }),
+    }),
+  }),
+});
