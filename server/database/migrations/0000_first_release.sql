@@ -691,7 +691,7 @@ CREATE UNIQUE INDEX "bookings_hold_slot" ON "bookings" USING btree ("user_id","h
 CREATE INDEX "bookings_holds" ON "bookings" USING btree ("session_id","hold_expires_at") WHERE status = 'pending_payment';--> statement-breakpoint
 CREATE INDEX "bookings_session_id_index" ON "bookings" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "bookings_user_id_end_at_start_at_index" ON "bookings" USING btree ("user_id","end_at","start_at");--> statement-breakpoint
-CREATE INDEX "bookings_operator_id_status_start_at_id_index" ON "bookings" USING btree ("operator_id","status","start_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_queue" ON "bookings" USING btree ("operator_id","status","start_at","id","end_at");--> statement-breakpoint
 CREATE INDEX "companions_user_id_index" ON "companions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "waitlist_user_id_index" ON "waitlist" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "invitations_operator_id_index" ON "invitations" USING btree ("operator_id");--> statement-breakpoint

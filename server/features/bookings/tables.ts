@@ -82,13 +82,21 @@ export const bookings = pgTable(
       .where(isHold),
     index().on(table.sessionId),
     index().on(table.userId, table.endAt, table.startAt),
-    index().on(table.operatorId, table.status, table.startAt, table.id),
+    index('bookings_queue').on(
+      table.operatorId,
+      table.status,
+      table.startAt,
+      table.id,
+      table.endAt,
+    ),
     check(
       'bookings_total',
       sql`${table.divers} > 0 and ${table.total} = ${table.pricePerDiver} * ${table.divers}`,
     ),
   ],
 );
+
+export type BookingRow = typeof bookings.$inferSelect;
 
 const owner = (): ReturnType<ReturnType<typeof uuid>['notNull']> =>
   uuid()

@@ -1,0 +1,150 @@
+import type {
+  AttendanceRequest,
+  Manifest,
+} from '@dive/domain/models/bookingConsole';
+import {newsMessages} from '@dive/domain/models/messages/booking';
+import {and, eq, inArray, isNull} from 'drizzle-orm';
+import {writeCsv} from '../../../adapters/csv/write';
+import type {Context} from '../../../context';
+import type {Staff} from '../../../http/access';
+import {invalidField} from '../../../refusal';
+import {messages} from '../../inbox/tables';
+import {centreSessionOf} from '../../packages/centreSessions';
+import {withBooking} from '../locking';
+import {outingOf} from '../outing';
+import {presentEntry, presentNews} from '../present';
+import {isLive, recordsWhere} from '../reading';
+import {atCentre, wrongStatus} from '../steps';
+import {bookings} from '../tables';
+
+async function withUnreadNews(
+  {db}: Context,
+  sessionId: string,
+): Promise<Set<string>> {
+  const rows = await db
+    .select({id: bookings.id})
+    .from(bookings)
+    .innerJoin(messages, eq(messages.subjectId, bookings.id))
+    .where(
+      and(
+        eq(bookings.sessionId, sessionId),
+        inArray(messages.kind, [...newsMessages]),
+        isNull(messages.readAt),
+      ),
+    );
+  return new Set(rows.map(({id}) => id));
+}
+
+export async function manifestOf(
+  context: Context,
+  staff: Staff,
+  sessionId: string,
+): Promise<Manifest> {
+  const now = context.clock.now();
+  const session = await centreSessionOf(context, staff, sessionId);
+  const outing = await outingOf(context, sessionId);
+  const {cancelledAt, news} = outing.session;
+  const records = await recordsWhere(
+    context,
+    and(
+      eq(bookings.sessionId, sessionId),
+      cancelledAt
+        ? and(
+            eq(bookings.cancelledAt, cancelledAt),
+            inArray(bookings.cancelReason, ['weather', 'operator']),
+          )
+        : isLive(now),
+    ),
+    {order: [bookings.createdAt.getSQL(), bookings.id.getSQL()]},
+  );
+  const latest = news.at(-1);
+  const unread = latest && (await withUnreadNews(context, sessionId));
+  return {
+    session,
+    site: outing.site,
+    requiredCertLevel: outing.offer.requiredCertLevel,
+    pricePerDiver: outing.offer.pricePerDiver,
+    currency: outing.offer.currency,
+    news: presentNews(outing),
+    bookings: records.map(record => {
+      const {id, walkIn, createdAt} = record.booking;
+      const missed = walkIn && latest && createdAt <= new Date(latest.at);
+      return {
+        ...presentEntry(record, outing, now),
+        newsUnread: Boolean(missed || unread?.has(id)),
+      };
+    }),
+  };
+}
+
+const CSV_HEADER = [
+  'Package',
+  'Start',
+  'Reference',
+  'Status',
+  'Booked by',
+  'Phone',
+  'Diver',
+  'Level',
+  'Age',
+  'Confirmed warnings',
+  'Wetsuit',
+  'BCD',
+  'Fins',
+  'Attendance',
+];
+
+/** One row for each seat. */
+export function manifestCsv({bookings: entries}: Manifest): string {
+  return writeCsv(
+    CSV_HEADER,
+    entries.flatMap(entry =>
+      entry.seats.map(seat => [
+        entry.title,
+        entry.startAt,
+        entry.reference,
+        entry.status,
+        entry.bookerName,
+        entry.bookerPhone,
+        seat.name,
+        seat.certLevel,
+        seat.age,
+        seat.warnings.map(({code}) => code).join(' '),
+        seat.gearSizes.wetsuit,
+        seat.gearSizes.bcd,
+        seat.gearSizes.mask_fins,
+        seat.attendance,
+      ]),
+    ),
+  );
+}
+
+/** A no-show changes neither the status nor the money. */
+export async function markAttendance(
+  context: Context,
+  staff: Staff,
+  bookingId: string,
+  {seat: number, attendance}: AttendanceRequest,
+): Promise<Manifest> {
+  const sessionId = await withBooking(
+    context,
+    atCentre(staff, bookingId),
+    async booking => {
+      if (booking.status !== 'paid' && booking.status !== 'confirmed') {
+        throw wrongStatus(booking.status);
+      }
+      if (booking.seats.every(seat => seat.number !== number)) {
+        throw invalidField('seat', 'seat', 'The booking has no such seat.');
+      }
+      const seats = booking.seats.map(seat =>
+        seat.number === number ? {...seat, attendance} : seat,
+      );
+      await context.db
+        .update(bookings)
+        .set({seats})
+        .where(eq(bookings.id, bookingId));
+      return booking.sessionId;
+    },
+  );
+  return manifestOf(context, staff, sessionId);
+}

@@ -1,0 +1,178 @@
+import type {Manifest} from '@dive/domain/models/bookingConsole';
+import {
+  MAX_NEWS,
+  type SessionCancellation,
+  type SessionNews,
+  type SiteSwapRequest,
+} from '@dive/domain/models/session';
+import {completionOf} from '@dive/domain/rules/bookingStatus';
+import {and, eq, gt, isNull, sql} from 'drizzle-orm';
+import {zonedTimestamp} from '../../../adapters/zones';
+import type {Context} from '../../../context';
+import {only} from '../../../database/statements';
+import type {Staff} from '../../../http/access';
+import {Refusal} from '../../../refusal';
+import {requireSites} from '../../packages/catalogue';
+import {ownSession} from '../../packages/centreSessions';
+import type {SessionRow} from '../../packages/presentSession';
+import {closedUntil, seatsLeftOf} from '../../packages/seats';
+import {sessions} from '../../packages/tables';
+import {endBookings} from '../ending';
+import {withSessions} from '../locking';
+import {tellBookers} from '../messages';
+import {type Outing, outingOf, sessionCancelled} from '../outing';
+import {isLive} from '../reading';
+import {type BookingRow, bookings} from '../tables';
+import {closeWaitlist} from '../waitlist';
+import {manifestOf} from './manifest';
+
+const NEXT_DATES = 3;
+
+async function onSession(
+  context: Context,
+  staff: Staff,
+  sessionId: string,
+  work: (outing: Outing) => Promise<void>,
+): Promise<Manifest> {
+  await ownSession(context, staff, sessionId);
+  await withSessions(context, [sessionId], async () =>
+    work(await outingOf(context, sessionId)),
+  );
+  return manifestOf(context, staff, sessionId);
+}
+
+/** Keeps the news with the session, and gives the bookings that should hear it. */
+async function publish(
+  {db}: Context,
+  {session}: Outing,
+  news: Omit<SessionNews, 'at'>,
+  at: Date,
+  change: Partial<SessionRow> = {},
+): Promise<BookingRow[]> {
+  if (session.cancelledAt) {
+    throw sessionCancelled();
+  }
+  if (session.news.length >= MAX_NEWS && !change.cancelledAt) {
+    throw new Refusal(
+      'TOO_MANY_NOTICES',
+      'This session has too many notices.',
+      {
+        limit: MAX_NEWS,
+      },
+    );
+  }
+  await db
+    .update(sessions)
+    .set({...change, news: [...session.news, {...news, at: at.toISOString()}]})
+    .where(eq(sessions.id, session.id));
+  return db
+    .select()
+    .from(bookings)
+    .where(and(eq(bookings.sessionId, session.id), isLive(at)));
+}
+
+export function sendNotice(
+  context: Context,
+  staff: Staff,
+  sessionId: string,
+  text: string,
+): Promise<Manifest> {
+  return onSession(context, staff, sessionId, async outing => {
+    const news = {kind: 'notice' as const, text, site: null};
+    const told = await publish(context, outing, news, context.clock.now());
+    await tellBookers(context, outing, told, 'session_notice', {note: text});
+  });
+}
+
+export function swapSite(
+  context: Context,
+  staff: Staff,
+  sessionId: string,
+  {siteId, note}: SiteSwapRequest,
+): Promise<Manifest> {
+  return onSession(context, staff, sessionId, async outing => {
+    if (siteId === outing.site?.id) {
+      return;
+    }
+    const {destinationId} = outing.offer;
+    const {name: site} = only(
+      await requireSites(context, destinationId, 'siteId', [siteId]),
+    );
+    const text = note ?? '';
+    const told = await publish(
+      context,
+      outing,
+      {kind: 'site_swap', text, site},
+      context.clock.now(),
+      {swappedSiteId: siteId},
+    );
+    await tellBookers(context, outing, told, 'site_swapped', {
+      site,
+      note: text,
+    });
+  });
+}
+
+/** The package's next sessions with seats, after the one that is off. */
+async function nextDatesOf(
+  {db, clock}: Context,
+  {offer, session, timeZone}: Outing,
+): Promise<string[]> {
+  const rows = await db
+    .select({startAt: sessions.startAt})
+    .from(sessions)
+    .where(
+      and(
+        eq(sessions.packageId, offer.id),
+        isNull(sessions.cancelledAt),
+        gt(sessions.startAt, session.startAt),
+        gt(sessions.startAt, closedUntil(offer, clock.now())),
+        sql`${seatsLeftOf(clock.now())} > 0`,
+      ),
+    )
+    .orderBy(sessions.startAt)
+    .limit(offer.active ? NEXT_DATES : 0);
+  return rows.map(({startAt}) => zonedTimestamp(startAt, timeZone));
+}
+
+/** Refunds everyone and offers them the next dates. A repeat changes nothing. */
+export function cancelSession(
+  context: Context,
+  staff: Staff,
+  sessionId: string,
+  request: SessionCancellation,
+): Promise<Manifest> {
+  const given = request.reason ?? '';
+  const weather = /\bweather\b/i.test(given);
+  const ownWords = /^(weather|operator)$/i.test(given) ? '' : given;
+  const note = [ownWords, request.note].filter(Boolean).join('\n');
+  return onSession(context, staff, sessionId, async outing => {
+    const at = context.clock.now();
+    if (outing.session.cancelledAt) {
+      return;
+    }
+    if (completionOf(outing.session) <= at) {
+      throw new Refusal('STATUS', 'This session is over.');
+    }
+    const told = await publish(
+      context,
+      outing,
+      {kind: weather ? 'weather' : 'cancelled', text: note, site: null},
+      at,
+      {cancelledAt: at},
+    );
+    await tellBookers(
+      context,
+      outing,
+      told,
+      weather ? 'weather_cancelled' : 'session_cancelled',
+      {note, nextDates: await nextDatesOf(context, outing)},
+    );
+    await endBookings(context, eq(bookings.sessionId, sessionId), {
+      reason: weather ? 'weather' : 'operator',
+      note,
+      at,
+    });
+    await closeWaitlist(context, sessionId);
+  });
+}

@@ -1,0 +1,167 @@
+import {type BookingStatus, bookingStatus} from '@dive/domain/models/booking';
+import {
+  type BookingQueue,
+  COUNT_CAP,
+  QUEUE_ORDER,
+  type QueueQuery,
+} from '@dive/domain/models/bookingConsole';
+import {id} from '@dive/domain/models/common';
+import {MAX_SESSION_DAYS} from '@dive/domain/models/session';
+import {COMPLETES_AFTER_MS} from '@dive/domain/rules/bookingStatus';
+import {addDays} from '@dive/domain/rules/days';
+import {
+  and,
+  asc,
+  desc,
+  eq,
+  gt,
+  gte,
+  like,
+  lt,
+  lte,
+  ne,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
+import {z} from 'zod';
+import {instantAt} from '../../../adapters/zones';
+import type {Context} from '../../../context';
+import {readCursor, toPage} from '../../../database/paging';
+import {only} from '../../../database/statements';
+import type {Staff} from '../../../http/access';
+import {centreOf} from '../../centres/centre';
+import {instantKey} from '../../packages/keys';
+import {wordPatterns} from '../../packages/searchText';
+import {outingsOf} from '../outing';
+import {type BookingRecord, presentEntry} from '../present';
+import {recordsWhere} from '../reading';
+import {bookings} from '../tables';
+
+const LONGEST_SESSION_MS = (MAX_SESSION_DAYS + 2) * 86_400_000;
+const OVER: BookingStatus[] = ['completed', 'cancelled'];
+
+/** `statusAt` as ranges of the queue's index. Holds that lapsed are left out. */
+function groupsAt(now: Date): Record<BookingStatus, SQL | undefined> {
+  const {status, startAt, endAt} = bookings;
+  const ended = now.getTime() - COMPLETES_AFTER_MS;
+  return {
+    paid: eq(status, 'paid'),
+    confirmed: and(
+      eq(status, 'confirmed'),
+      gt(startAt, new Date(ended - LONGEST_SESSION_MS)),
+      gt(endAt, new Date(ended)),
+    ),
+    pending_payment: and(
+      eq(status, 'pending_payment'),
+      gt(bookings.holdExpiresAt, now),
+    ),
+    completed: and(
+      eq(status, 'confirmed'),
+      lt(startAt, new Date(ended)),
+      lte(endAt, new Date(ended)),
+    ),
+    cancelled: and(
+      eq(status, 'cancelled'),
+      ne(bookings.cancelReason, 'expired'),
+    ),
+  };
+}
+
+const cappedCount = (where: SQL | undefined): SQL =>
+  sql`(select count(*)::int from (
+    select from ${bookings} where ${where}
+    order by ${bookings.startAt} limit ${COUNT_CAP}) counted)`;
+
+/** Paid bookings that await the centre's confirmation, up to `COUNT_CAP`. */
+export async function countWaitingBookings(
+  {db}: Context,
+  operatorId: string,
+): Promise<number> {
+  const waiting = cappedCount(
+    and(eq(bookings.operatorId, operatorId), eq(bookings.status, 'paid')),
+  );
+  const {rows} = await db.execute<{count: number}>(
+    sql`select ${waiting} as count`,
+  );
+  return only(rows).count;
+}
+
+async function matching(
+  context: Context,
+  {operatorId}: Staff,
+  {q, date}: QueueQuery,
+): Promise<SQL | undefined> {
+  const {timeZone} = await centreOf(context, operatorId);
+  const midnight = (day: string): Date => instantAt(day, '00:00', timeZone);
+  return and(
+    eq(bookings.operatorId, operatorId),
+    ...(q ? wordPatterns(q) : []).map(word => like(bookings.searchText, word)),
+    ...(date
+      ? [
+          gte(bookings.startAt, midnight(date)),
+          lt(bookings.startAt, midnight(addDays(date, 1))),
+        ]
+      : []),
+  );
+}
+
+/** Group after group: what is to come soonest first, what is over latest first. */
+export async function listQueue(
+  context: Context,
+  staff: Staff,
+  query: QueueQuery,
+): Promise<BookingQueue> {
+  const {limit} = query;
+  const now = context.clock.now();
+  const after = readCursor(
+    query.cursor,
+    z.tuple([bookingStatus, instantKey, id]),
+  );
+  const wanted = await matching(context, staff, query);
+  const groups = groupsAt(now);
+  const columns = QUEUE_ORDER.map(
+    status =>
+      sql`${cappedCount(and(wanted, groups[status]))} as ${sql.identifier(status)}`,
+  );
+  const {rows: counted} = await context.db.execute<BookingQueue['counts']>(
+    sql`select ${sql.join(columns, sql`, `)}`,
+  );
+  const counts = only(counted);
+
+  const rows: (BookingRecord & {status: BookingStatus})[] = [];
+  const firstGroup = after ? QUEUE_ORDER.indexOf(after[0]) : 0;
+  for (const status of QUEUE_ORDER.slice(firstGroup)) {
+    const asked = (query.status ?? status) === status;
+    if (!asked || counts[status] === 0 || rows.length > limit) {
+      continue;
+    }
+    const backward = OVER.includes(status);
+    const beyond =
+      after?.[0] === status
+        ? sql`(${bookings.startAt}, ${bookings.id})
+            ${sql.raw(backward ? '<' : '>')} (${after[1]}, ${after[2]})`
+        : undefined;
+    const records = await recordsWhere(
+      context,
+      and(wanted, groups[status], beyond),
+      {
+        order: [bookings.startAt, bookings.id].map(backward ? desc : asc),
+        limit: limit + 1 - rows.length,
+      },
+    );
+    rows.push(...records.map(record => ({...record, status})));
+  }
+  const outing = await outingsOf(
+    context,
+    rows.map(({booking}) => booking.sessionId),
+  );
+  return {
+    counts,
+    ...toPage(
+      rows,
+      limit,
+      ({status, booking}) => [status, booking.startAt, booking.id],
+      row => presentEntry(row, outing(row.booking.sessionId), now),
+    ),
+  };
+}

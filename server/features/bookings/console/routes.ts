@@ -1,0 +1,186 @@
+import {booking} from '@dive/domain/models/booking';
+import {
+  attendanceRequest,
+  bookingQueue,
+  manifest,
+  queueQuery,
+  walkInRequest,
+} from '@dive/domain/models/bookingConsole';
+import {idParams} from '@dive/domain/models/common';
+import {
+  noticeRequest,
+  sessionCancellation,
+  siteSwapRequest,
+} from '@dive/domain/models/session';
+import type {Context} from '../../../context';
+import {OPERATORS, staffOf} from '../../../http/access';
+import type {Api} from '../../../http/api';
+import {CSV_TYPE, fileReply, sendDownload} from '../../../http/download';
+import {idempotencyHeaders, idempotencyKey} from '../../../http/idempotency';
+import {confirmBooking} from '../steps';
+import {manifestCsv, manifestOf, markAttendance} from './manifest';
+import {cancelSession, sendNotice, swapSite} from './news';
+import {listQueue} from './queue';
+import {addWalkIn} from './walkIns';
+
+export function bookingConsoleRoutes(api: Api, context: Context): void {
+  api.get(
+    '/centre/bookings',
+    {
+      config: OPERATORS,
+      schema: {
+        summary: "The centre's bookings, grouped by status",
+        querystring: queueQuery,
+        response: {200: bookingQueue},
+      },
+    },
+    request => listQueue(context, staffOf(request), request.query),
+  );
+
+  api.post(
+    '/bookings/:id/confirm',
+    {
+      config: OPERATORS,
+      schema: {
+        summary: 'Confirm a paid booking',
+        params: idParams,
+        response: {200: booking},
+      },
+    },
+    request => confirmBooking(context, staffOf(request), request.params.id),
+  );
+
+  api.put(
+    '/bookings/:id/attendance',
+    {
+      config: OPERATORS,
+      schema: {
+        summary: 'Check a diver in, or mark a no-show',
+        params: idParams,
+        body: attendanceRequest,
+        response: {200: manifest},
+      },
+    },
+    request =>
+      markAttendance(
+        context,
+        staffOf(request),
+        request.params.id,
+        request.body,
+      ),
+  );
+
+  api.post(
+    '/sessions/:id/walk-ins',
+    {
+      config: OPERATORS,
+      schema: {
+        summary: 'Sell seats at the counter',
+        params: idParams,
+        headers: idempotencyHeaders,
+        body: walkInRequest,
+        response: {200: booking},
+      },
+    },
+    request =>
+      addWalkIn(
+        context,
+        staffOf(request),
+        idempotencyKey(request),
+        request.params.id,
+        request.body,
+      ),
+  );
+
+  api.post(
+    '/sessions/:id/cancel',
+    {
+      config: OPERATORS,
+      schema: {
+        summary: 'Cancel a session and refund everyone on it',
+        params: idParams,
+        body: sessionCancellation.nullish(),
+        response: {200: manifest},
+      },
+    },
+    request =>
+      cancelSession(
+        context,
+        staffOf(request),
+        request.params.id,
+        request.body ?? {},
+      ),
+  );
+
+  api.post(
+    '/sessions/:id/notices',
+    {
+      config: OPERATORS,
+      schema: {
+        summary: 'Send a notice to everyone on a session',
+        params: idParams,
+        body: noticeRequest,
+        response: {200: manifest},
+      },
+    },
+    request =>
+      sendNotice(
+        context,
+        staffOf(request),
+        request.params.id,
+        request.body.text,
+      ),
+  );
+
+  api.put(
+    '/sessions/:id/site',
+    {
+      config: OPERATORS,
+      schema: {
+        summary: "Swap a session's site and tell everyone on it",
+        params: idParams,
+        body: siteSwapRequest,
+        response: {200: manifest},
+      },
+    },
+    request =>
+      swapSite(context, staffOf(request), request.params.id, request.body),
+  );
+
+  api.get(
+    '/sessions/:id/manifest',
+    {
+      config: OPERATORS,
+      schema: {
+        summary: 'Who is on a session',
+        params: idParams,
+        response: {200: manifest},
+      },
+    },
+    request => manifestOf(context, staffOf(request), request.params.id),
+  );
+
+  api.get(
+    '/sessions/:id/manifest.csv',
+    {
+      config: OPERATORS,
+      schema: {
+        summary: 'The manifest as a spreadsheet',
+        params: idParams,
+        response: fileReply('text/csv'),
+      },
+    },
+    async (request, reply) => {
+      const list = await manifestOf(
+        context,
+        staffOf(request),
+        request.params.id,
+      );
+      return sendDownload(reply, {
+        name: `manifest-${list.session.startAt.slice(0, 16)}.csv`,
+        type: CSV_TYPE,
+        body: manifestCsv(list),
+      });
+    },
+  );
+}

@@ -1,0 +1,70 @@
+import type {Booking} from '@dive/domain/models/booking';
+import type {WalkInRequest} from '@dive/domain/models/bookingConsole';
+import type {Context} from '../../../context';
+import type {Staff} from '../../../http/access';
+import {Refusal} from '../../../refusal';
+import {once} from '../../housekeeping/once';
+import {ownSession} from '../../packages/centreSessions';
+import {takeAtCounter} from '../../payments/counter';
+import {withSessions} from '../locking';
+import {notOnSale, outingOf, requireSeats, sessionCancelled} from '../outing';
+import {bookingFor} from '../reading';
+import {confirmWarnings, NOBODY} from '../seating';
+import {newBooking, takeLockedSeats} from '../takeSeats';
+
+/** The counter ignores the cut-off, and sells until the session ends. */
+async function sell(
+  context: Context,
+  sessionId: string,
+  {guests, phone, acknowledged}: WalkInRequest,
+): Promise<string> {
+  const now = context.clock.now();
+  const outing = await outingOf(context, sessionId);
+  if (outing.session.cancelledAt) {
+    throw sessionCancelled();
+  }
+  if (outing.centre.status !== 'approved') {
+    throw notOnSale();
+  }
+  if (outing.session.endAt <= now) {
+    throw new Refusal('SESSION_STARTED', 'This session is over.');
+  }
+  requireSeats(outing, guests.length);
+  const party = guests.map(({name, certLevel, birthDate}, index) => ({
+    ...NOBODY,
+    number: index + 1,
+    who: 'guest' as const,
+    name,
+    certLevel: certLevel ?? null,
+    birthDate: birthDate ?? null,
+  }));
+  const seats = await confirmWarnings(context, outing, party, {acknowledged});
+  const booking = newBooking(outing, seats, {
+    status: 'confirmed',
+    createdAt: now,
+    paidAt: now,
+    confirmedAt: now,
+    walkIn: true,
+    walkInPhone: phone ?? null,
+  });
+  const {id, total, operatorId, currency} = booking;
+  const sale = {kind: 'booking' as const, id, total, operatorId, currency};
+  const paymentRef = await takeAtCounter(context, sale);
+  await takeLockedSeats(context, {...booking, paymentRef});
+  return id;
+}
+
+export async function addWalkIn(
+  context: Context,
+  staff: Staff,
+  key: string | null,
+  sessionId: string,
+  walkIn: WalkInRequest,
+): Promise<Booking> {
+  await ownSession(context, staff, sessionId);
+  const request = ['walk-in', sessionId, walkIn.guests, walkIn.phone];
+  const id = await once(context, {userId: staff.id, key, request}, () =>
+    withSessions(context, [sessionId], () => sell(context, sessionId, walkIn)),
+  );
+  return bookingFor(context, staff, id);
+}

@@ -1,0 +1,142 @@
+import {randomInt} from 'node:crypto';
+import type {User} from '@dive/domain/models/account';
+import type {Booking, BookingRequest} from '@dive/domain/models/booking';
+import {holdExpiry, MAX_LIVE_HOLDS} from '@dive/domain/rules/holds';
+import {digest} from '../../adapters/secrets';
+import type {Context} from '../../context';
+import {violates} from '../../database/errors';
+import {found, Refusal} from '../../refusal';
+import {keyReused} from '../housekeeping/once';
+import {releaseLapsedHolds, withSessions} from './locking';
+import {requireOnSale, requireSeats} from './outing';
+import {outingForParty, type PartyFacts} from './partyFacts';
+import {presentBooking} from './present';
+import {bookingFor} from './reading';
+import {confirmWarnings, seatParty} from './seating';
+import type {BookingRow} from './tables';
+import {newBooking, takeSeats} from './takeSeats';
+
+/** A try is lost only to another request that got through, so few are needed. */
+const MAX_TRIES = 20;
+const SLOTS = Array.from({length: MAX_LIVE_HOLDS}, (_, slot) => slot);
+
+const tooManyHolds = (): Refusal =>
+  new Refusal(
+    'TOO_MANY_HOLDS',
+    `Pay for or drop one of your ${MAX_LIVE_HOLDS} unpaid bookings first.`,
+    {limit: MAX_LIVE_HOLDS},
+  );
+
+async function freeSlot(context: Context, facts: PartyFacts): Promise<number> {
+  const holds = facts.holds ?? [];
+  const free = SLOTS.filter(slot => holds.every(hold => hold.slot !== slot));
+  // At random, so that two requests at once seldom want the same one.
+  const slot = free[randomInt(Math.max(1, free.length))];
+  if (slot !== undefined) {
+    return slot;
+  }
+  const lapsed = holds.find(hold => !hold.live);
+  if (!lapsed) {
+    throw tooManyHolds();
+  }
+  await releaseLapsedHolds(context, lapsed.sessionId);
+  return lapsed.slot;
+}
+
+async function write(context: Context, hold: BookingRow): Promise<boolean> {
+  try {
+    return (
+      (await takeSeats(context, hold)) ||
+      // The seats that were read as free may still belong to lapsed holds.
+      (await withSessions(context, [hold.sessionId], () =>
+        takeSeats(context, hold),
+      ))
+    );
+  } catch (error) {
+    if (
+      violates(error, 'bookings_key') ||
+      violates(error, 'bookings_hold_slot')
+    ) {
+      return false;
+    }
+    throw error;
+  }
+}
+
+/** One read and one write. Gives nothing if it lost a race between them. */
+async function tryHold(
+  context: Context,
+  user: User,
+  key: string | null,
+  request: BookingRequest,
+): Promise<Booking | undefined> {
+  const {sessionId, divers, bookerDives, companionIds, flightAt} = request;
+  const now = context.clock.now();
+  const [row] = await outingForParty(context.db, {
+    sessionId,
+    userId: user.id,
+    companionIds: companionIds ?? [],
+    bookingId: null,
+    // With nobody named, a second booking is taken as seats for more people.
+    sameSession: Boolean(bookerDives) || Boolean(companionIds?.length),
+    key,
+    now,
+  });
+  const {extra: facts, ...outing} = found(row, 'session');
+  const requestDigest =
+    key &&
+    digest(
+      JSON.stringify([sessionId, divers, bookerDives, companionIds, flightAt]),
+    );
+  if (facts.earlier) {
+    if (facts.earlier.requestDigest !== requestDigest) {
+      throw keyReused();
+    }
+    return bookingFor(context, user, facts.earlier.id);
+  }
+  requireOnSale(outing, now);
+  requireSeats(outing, divers);
+  const holdSlot = await freeSlot(context, facts);
+  const seats = await confirmWarnings(
+    context,
+    outing,
+    seatParty(user, request, divers, facts),
+    {...request, overlapping: facts.overlapping},
+  );
+  const {startAt} = outing.session;
+  const expiry = holdExpiry(now);
+  const booking = newBooking(
+    outing,
+    seats,
+    {
+      status: 'pending_payment',
+      createdAt: now,
+      userId: user.id,
+      flightAt: flightAt ? new Date(flightAt) : null,
+      holdExpiresAt: expiry < startAt ? expiry : startAt,
+      holdSlot,
+      idempotencyKey: key,
+      requestDigest,
+    },
+    user.displayName,
+  );
+  const phone = facts.self?.phone ?? null;
+  return (await write(context, booking))
+    ? presentBooking({booking, booker: user, phone}, outing, [], now)
+    : undefined;
+}
+
+export async function holdSeats(
+  context: Context,
+  user: User,
+  key: string | null,
+  request: BookingRequest,
+): Promise<Booking> {
+  for (let tries = 0; tries < MAX_TRIES; tries++) {
+    const booking = await tryHold(context, user, key, request);
+    if (booking) {
+      return booking;
+    }
+  }
+  throw tooManyHolds();
+}

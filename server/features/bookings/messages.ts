@@ -1,0 +1,31 @@
+import type {InboxMessage, MessageFacts} from '@dive/domain/models/inbox';
+import {zonedTimestamp} from '../../adapters/zones';
+import type {Context} from '../../context';
+import {notify} from '../inbox/inbox';
+import type {Outing} from './outing';
+import type {BookingRow} from './tables';
+
+export function factsOf({offer, session, timeZone}: Outing): MessageFacts {
+  return {
+    title: offer.title,
+    startAt: zonedTimestamp(session.startAt, timeZone),
+  };
+}
+
+export async function tellBookers(
+  context: Context,
+  outing: Outing,
+  told: Pick<BookingRow, 'id' | 'userId'>[],
+  kind: InboxMessage['kind'],
+  facts: MessageFacts = {},
+): Promise<void> {
+  for (const {id, userId} of told) {
+    await notify(context, {
+      userId,
+      kind,
+      subject: 'booking',
+      subjectId: id,
+      facts: {...factsOf(outing), ...facts},
+    });
+  }
+}

@@ -1,0 +1,137 @@
+import type {Named} from '@dive/domain/models/session';
+import {eq, type SQL, sql, type SQLWrapper} from 'drizzle-orm';
+import type {Context} from '../../context';
+import type {Db} from '../../database/database';
+import {prepared} from '../../database/statements';
+import {found, Refusal} from '../../refusal';
+import {operators} from '../centres/tables';
+import {destinations, sites} from '../guide/tables';
+import {closedUntil, seatsLeftOf} from '../packages/seats';
+import {packages, sessions} from '../packages/tables';
+
+/** Sessions with their package, centre and place, and one column of the caller's. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- only Drizzle can name its builder's type
+export function selectOutings<Extra>(
+  db: Db,
+  now: SQLWrapper,
+  extra: SQL<Extra>,
+) {
+  return db
+    .select({
+      session: {
+        id: sessions.id,
+        startAt: sessions.startAt,
+        endAt: sessions.endAt,
+        meetings: sessions.meetings,
+        cancelledAt: sessions.cancelledAt,
+        news: sessions.news,
+      },
+      seatsLeft: seatsLeftOf(now),
+      offer: {
+        id: packages.id,
+        destinationId: packages.destinationId,
+        title: packages.title,
+        type: packages.type,
+        active: packages.active,
+        pricePerDiver: packages.pricePerDiver,
+        currency: packages.currency,
+        requiredCertLevel: packages.requiredCertLevel,
+        plannedDepthM: packages.plannedDepthM,
+        minAge: packages.minAge,
+        included: packages.included,
+        includedGear: packages.includedGear,
+        meetingPoint: packages.meetingPoint,
+        meetBeforeMin: packages.meetBeforeMin,
+        cutoffMin: packages.cutoffMin,
+      },
+      centre: {
+        id: operators.id,
+        name: operators.name,
+        status: operators.status,
+        phone: operators.phone,
+        shopAddressText: operators.shopAddressText,
+        terms: operators.terms,
+      },
+      site: sql<Named | null>`(
+        select json_build_object('id', id, 'name', name) from ${sites}
+        where id = coalesce(${sessions.swappedSiteId}, ${packages.siteId}))`,
+      timeZone: destinations.timeZone,
+      extra,
+    })
+    .from(sessions)
+    .innerJoin(packages, eq(packages.id, sessions.packageId))
+    .innerJoin(operators, eq(operators.id, packages.operatorId))
+    .innerJoin(destinations, eq(destinations.id, packages.destinationId));
+}
+
+const outingsById = prepared<{ids: string[]; now: Date}>()(
+  'outings_by_id',
+  (db, p) =>
+    selectOutings(db, p.now, sql<null>`null`).where(
+      sql`${sessions.id} = any(${p.ids}::uuid[])`,
+    ),
+);
+
+/** A session with all that a booking of it shows. */
+export type Outing = Omit<
+  Awaited<ReturnType<typeof outingsById>>[number],
+  'extra'
+>;
+
+/** Reads them at once, and gives the way to look each up. */
+export async function outingsOf(
+  {db, clock}: Context,
+  sessionIds: string[],
+): Promise<(sessionId: string) => Outing> {
+  const rows = await outingsById(db, {ids: sessionIds, now: clock.now()});
+  const byId = new Map(rows.map(row => [row.session.id, row]));
+  return sessionId => found(byId.get(sessionId), 'session');
+}
+
+export async function outingOf(
+  context: Context,
+  sessionId: string,
+): Promise<Outing> {
+  return (await outingsOf(context, [sessionId]))(sessionId);
+}
+
+export const sessionCancelled = (): Refusal =>
+  new Refusal('SESSION_CANCELLED', 'This session was cancelled.');
+
+export const notOnSale = (): Refusal =>
+  new Refusal('NOT_ON_SALE', 'This package is not on sale.');
+
+/** Why a diver cannot book the session now, if there is a reason. */
+export function saleRefusal(
+  {session, offer, centre}: Outing,
+  now: Date,
+): Refusal | undefined {
+  if (session.cancelledAt) {
+    return sessionCancelled();
+  }
+  if (!offer.active || centre.status !== 'approved') {
+    return notOnSale();
+  }
+  if (session.startAt <= now) {
+    return new Refusal('SESSION_STARTED', 'This session has already started.');
+  }
+  return session.startAt <= closedUntil(offer, now)
+    ? new Refusal('BOOKING_CLOSED', 'Booking has closed. Call the centre.')
+    : undefined;
+}
+
+export function requireOnSale(outing: Outing, now: Date): void {
+  const refusal = saleRefusal(outing, now);
+  if (refusal) {
+    throw refusal;
+  }
+}
+
+export function requireSeats({seatsLeft}: Outing, divers: number): void {
+  if (divers > seatsLeft) {
+    const seats = seatsLeft === 1 ? 'seat' : 'seats';
+    const message =
+      seatsLeft === 0 ? 'No seats left' : `Only ${seatsLeft} ${seats} left`;
+    throw new Refusal('SEATS', message, {seatsLeft});
+  }
+}

@@ -1,0 +1,137 @@
+import type {User} from '@dive/domain/models/account';
+import {
+  type Companion,
+  type CompanionRequest,
+  MAX_COMPANIONS,
+  type OwnDetailsRequest,
+  type Party,
+} from '@dive/domain/models/party';
+import {and, eq, type SQL} from 'drizzle-orm';
+import {localDateAt} from '../../adapters/zones';
+import type {Context} from '../../context';
+import {only, prepared} from '../../database/statements';
+import {found, invalidField, Refusal} from '../../refusal';
+import {withBooking} from './locking';
+import {isUpcoming} from './reading';
+import {seatColumns} from './seating';
+import {bookings, companions, diverDetails, type StoredSeat} from './tables';
+
+const detailsOf = prepared<{userId: string}>()('diver_details', (db, p) =>
+  db.select().from(diverDetails).where(eq(diverDetails.userId, p.userId)),
+);
+
+const companionsOf = prepared<{userId: string}>()('companions', (db, p) =>
+  db
+    .select()
+    .from(companions)
+    .where(eq(companions.userId, p.userId))
+    .orderBy(companions.name, companions.id),
+);
+
+export async function partyOf(
+  {db}: Context,
+  {id, displayName, certLevel}: Pick<User, 'id' | 'displayName' | 'certLevel'>,
+): Promise<Party> {
+  const [details] = await detailsOf(db, {userId: id});
+  const {birthDate = null, phone = null, gearSizes = {}} = details ?? {};
+  return {
+    self: {id, name: displayName, certLevel, birthDate, phone, gearSizes},
+    companions: await companionsOf(db, {userId: id}),
+  };
+}
+
+function personal(
+  {clock}: Context,
+  {birthDate = null, gearSizes}: OwnDetailsRequest,
+): Pick<Companion, 'birthDate' | 'gearSizes'> {
+  if (birthDate && birthDate > localDateAt(clock.now(), 'UTC')) {
+    throw invalidField('birthDate', 'birthInFuture', 'It is in the future.');
+  }
+  return {birthDate, gearSizes: gearSizes ?? {}};
+}
+
+/** A centre packs gear from the manifest, so trips to come follow an edit. */
+async function updateSeats(
+  context: Context,
+  user: User,
+  isTheirs: (seat: StoredSeat) => boolean,
+  values: Partial<StoredSeat>,
+): Promise<void> {
+  const {db, clock} = context;
+  const upcoming = await db
+    .select({id: bookings.id, seats: bookings.seats})
+    .from(bookings)
+    .where(and(eq(bookings.userId, user.id), isUpcoming(clock.now())));
+  for (const {id} of upcoming.filter(({seats}) => seats.some(isTheirs))) {
+    await withBooking(context, eq(bookings.id, id), async booking => {
+      const seats = booking.seats.map(seat =>
+        isTheirs(seat) ? {...seat, ...values} : seat,
+      );
+      await db
+        .update(bookings)
+        .set(seatColumns(booking, seats, user.displayName))
+        .where(eq(bookings.id, id));
+    });
+  }
+}
+
+export async function saveOwnDetails(
+  context: Context,
+  user: User,
+  request: OwnDetailsRequest,
+): Promise<Party> {
+  const details = personal(context, request);
+  const set = {...details, phone: request.phone ?? null};
+  await context.db
+    .insert(diverDetails)
+    .values({...set, userId: user.id})
+    .onConflictDoUpdate({target: diverDetails.userId, set});
+  await updateSeats(context, user, ({who}) => who === 'booker', details);
+  return partyOf(context, user);
+}
+
+export async function addCompanion(
+  context: Context,
+  {id: userId}: User,
+  request: CompanionRequest,
+): Promise<Companion> {
+  const {db} = context;
+  const saved = await db.$count(companions, eq(companions.userId, userId));
+  if (saved >= MAX_COMPANIONS) {
+    throw new Refusal('TOO_MANY_COMPANIONS', 'Remove a companion first.', {
+      limit: MAX_COMPANIONS,
+    });
+  }
+  const values = {...request, ...personal(context, request), userId};
+  return only(await db.insert(companions).values(values).returning());
+}
+
+const own = (user: User, id: string): SQL | undefined =>
+  and(eq(companions.id, id), eq(companions.userId, user.id));
+
+export async function changeCompanion(
+  context: Context,
+  user: User,
+  id: string,
+  request: CompanionRequest,
+): Promise<Companion> {
+  const values = {...request, ...personal(context, request)};
+  const [row] = await context.db
+    .update(companions)
+    .set(values)
+    .where(own(user, id))
+    .returning();
+  const companion = found(row, 'companion');
+  await updateSeats(context, user, seat => seat.companionId === id, values);
+  return companion;
+}
+
+/** Seats that are already in their name keep it. */
+export async function removeCompanion(
+  {db}: Context,
+  user: User,
+  id: string,
+): Promise<void> {
+  const [row] = await db.delete(companions).where(own(user, id)).returning();
+  found(row, 'companion');
+}

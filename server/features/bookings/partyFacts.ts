@@ -1,0 +1,83 @@
+import type {Companion} from '@dive/domain/models/party';
+import type {Span} from '@dive/domain/rules/suitability';
+import {eq, type Placeholder, type SQL, sql} from 'drizzle-orm';
+import {prepared} from '../../database/statements';
+import {sessions} from '../packages/tables';
+import {selectOutings} from './outing';
+import type {StoredSeat} from './tables';
+
+export interface OtherBooking extends Span {
+  title: string;
+  timeZone: string;
+  meetings: Span[] | null;
+  seats: StoredSeat[];
+}
+
+/** What is known of an account, as far as it bears on booking one session. */
+export interface PartyFacts {
+  self:
+    | (Pick<Companion, 'birthDate' | 'gearSizes'> & {phone: string | null})
+    | null;
+  companions: Companion[] | null;
+  overlapping: OtherBooking[] | null;
+  holds: {slot: number; sessionId: string; live: boolean}[] | null;
+  /** The booking that this idempotency key has already made. */
+  earlier: {id: string; requestDigest: string} | null;
+}
+
+export interface PartyQuery {
+  sessionId: string;
+  userId: string;
+  companionIds: string[];
+  /** The booking being changed, which cannot overlap itself. */
+  bookingId: string | null;
+  /** Whether an earlier booking of this same session counts as an overlap. */
+  sameSession: boolean;
+  key: string | null;
+  now: Date;
+}
+
+function partyFacts(p: Record<keyof PartyQuery, Placeholder>): SQL<PartyFacts> {
+  return sql<PartyFacts>`json_build_object(
+    'self', (
+      select json_build_object('birthDate', birth_date, 'phone', phone,
+        'gearSizes', gear_sizes)
+      from diver_details where user_id = ${p.userId}),
+    'companions', (
+      select json_agg(json_build_object('id', id, 'name', name,
+        'certLevel', cert_level, 'birthDate', birth_date, 'gearSizes', gear_sizes))
+      from companions where user_id = ${p.userId}
+        and id = any((select ${p.companionIds}::uuid[])::uuid[])),
+    'overlapping', (
+      select json_agg(json_build_object('title', p.title, 'timeZone', d.time_zone,
+        'startAt', s.start_at, 'endAt', s.end_at, 'meetings', s.meetings,
+        'seats', b.seats))
+      from (
+        select session_id, seats from bookings
+        where user_id = ${p.userId}
+          and end_at > sessions.start_at and start_at < sessions.end_at
+          and (status in ('paid', 'confirmed') or status = 'pending_payment'
+            and hold_expires_at > ${p.now}::timestamptz)
+          and id is distinct from ${p.bookingId}::uuid
+          and (session_id <> sessions.id or (select ${p.sameSession}::boolean))
+        limit 20
+      ) b
+      join sessions s on s.id = b.session_id
+      join packages p on p.id = s.package_id
+      join destinations d on d.id = p.destination_id),
+    'holds', (
+      select json_agg(json_build_object('slot', hold_slot, 'sessionId', session_id,
+        'live', hold_expires_at > ${p.now}::timestamptz))
+      from bookings where user_id = ${p.userId} and status = 'pending_payment'),
+    'earlier', (
+      select json_build_object('id', id, 'requestDigest', request_digest)
+      from bookings where user_id = ${p.userId}
+        and idempotency_key = (select ${p.key}::text)))`;
+}
+
+/** All that a hold has to know, in one read. The facts are its `extra`. */
+export const outingForParty = prepared<PartyQuery>()(
+  'outing_for_party',
+  (db, p) =>
+    selectOutings(db, p.now, partyFacts(p)).where(eq(sessions.id, p.sessionId)),
+);

@@ -1,0 +1,129 @@
+import {waitlistEntry, waitlistRequest} from '@dive/domain/models/booking';
+import {done, idParams, page} from '@dive/domain/models/common';
+import {
+  companion,
+  companionRequest,
+  ownDetailsRequest,
+  party,
+} from '@dive/domain/models/party';
+import type {Context} from '../../context';
+import type {Api} from '../../http/api';
+import {
+  addCompanion,
+  changeCompanion,
+  partyOf,
+  removeCompanion,
+  saveOwnDetails,
+} from './party';
+import {joinWaitlist, leaveWaitlist, waitlistOf} from './waitlist';
+
+export function partyRoutes(api: Api, context: Context): void {
+  api.get(
+    '/party',
+    {
+      schema: {
+        summary: 'The diver and their companions',
+        response: {200: party},
+      },
+    },
+    request => partyOf(context, request.user),
+  );
+
+  api.put(
+    '/party/self',
+    {
+      schema: {
+        summary: "Set the diver's birth date, phone and gear sizes",
+        body: ownDetailsRequest,
+        response: {200: party},
+      },
+    },
+    request => saveOwnDetails(context, request.user, request.body),
+  );
+
+  api.post(
+    '/companions',
+    {
+      schema: {
+        summary: 'Save a companion',
+        body: companionRequest,
+        response: {200: companion},
+      },
+    },
+    request => addCompanion(context, request.user, request.body),
+  );
+
+  api.put(
+    '/companions/:id',
+    {
+      schema: {
+        summary: 'Change a companion, also on trips to come',
+        params: idParams,
+        body: companionRequest,
+        response: {200: companion},
+      },
+    },
+    request =>
+      changeCompanion(context, request.user, request.params.id, request.body),
+  );
+
+  api.delete(
+    '/companions/:id',
+    {
+      schema: {
+        summary: 'Remove a companion',
+        params: idParams,
+        response: {200: done},
+      },
+    },
+    async request => {
+      await removeCompanion(context, request.user, request.params.id);
+      return {ok: true as const};
+    },
+  );
+}
+
+export function waitlistRoutes(api: Api, context: Context): void {
+  api.get(
+    '/waitlist',
+    {
+      schema: {
+        summary: 'The sessions that the diver waits for',
+        response: {200: page(waitlistEntry)},
+      },
+    },
+    async request => ({
+      items: await waitlistOf(context, request.user.id),
+      next: null,
+    }),
+  );
+
+  api.put(
+    '/sessions/:id/waitlist',
+    {
+      schema: {
+        summary: 'Ask to be told when seats free up',
+        params: idParams,
+        body: waitlistRequest,
+        response: {200: waitlistEntry},
+      },
+    },
+    ({user, params, body}) =>
+      joinWaitlist(context, user.id, params.id, body.divers),
+  );
+
+  api.delete(
+    '/sessions/:id/waitlist',
+    {
+      schema: {
+        summary: 'Leave a waitlist',
+        params: idParams,
+        response: {200: done},
+      },
+    },
+    async ({user, params}) => {
+      await leaveWaitlist(context, user.id, params.id);
+      return {ok: true as const};
+    },
+  );
+}

@@ -1,0 +1,142 @@
+import type {User} from '@dive/domain/models/account';
+import type {Booking, Seat, TimelineEntry} from '@dive/domain/models/booking';
+import type {QueueEntry} from '@dive/domain/models/bookingConsole';
+import type {MoneyMovement} from '@dive/domain/models/payment';
+import type {SessionNews} from '@dive/domain/models/session';
+import {
+  completionOf,
+  diverActions,
+  isNeverConfirmed,
+  statusAt,
+} from '@dive/domain/rules/bookingStatus';
+import {cancellationDeadline} from '@dive/domain/rules/cancellation';
+import {ageOn} from '@dive/domain/rules/suitability';
+import {zonedTimestamp} from '../../adapters/zones';
+import {presentTimes} from '../packages/presentSession';
+import type {Outing} from './outing';
+import type {BookingRow} from './tables';
+
+export interface BookingRecord {
+  booking: BookingRow;
+  booker: Pick<User, 'displayName' | 'certLevel'> | null;
+  phone: string | null;
+}
+
+function presentSeats({booking, booker}: BookingRecord, day: string): Seat[] {
+  return booking.seats.map(({birthDate, ...seat}) => ({
+    ...seat,
+    // A card added since the booking counts at once.
+    ...(seat.who === 'booker' &&
+      booker && {name: booker.displayName, certLevel: booker.certLevel}),
+    age: birthDate ? ageOn(birthDate, day) : null,
+  }));
+}
+
+export function presentEntry(
+  record: BookingRecord,
+  {offer, timeZone}: Outing,
+  now: Date,
+): QueueEntry {
+  const {booking, booker, phone} = record;
+  const status = statusAt(booking, now);
+  const startAt = zonedTimestamp(booking.startAt, timeZone);
+  return {
+    id: booking.id,
+    reference: booking.reference,
+    sessionId: booking.sessionId,
+    status,
+    cancelReason:
+      status === 'cancelled' ? (booking.cancelReason ?? 'expired') : null,
+    neverConfirmed: isNeverConfirmed(booking, now),
+    walkIn: booking.walkIn,
+    bookerName: booker?.displayName ?? booking.seats[0]?.name ?? '',
+    bookerPhone: phone ?? booking.walkInPhone,
+    divers: booking.divers,
+    seats: presentSeats(record, startAt),
+    total: booking.total,
+    currency: booking.currency,
+    title: offer.title,
+    startAt,
+  };
+}
+
+function timelineOf(
+  booking: BookingRow,
+  status: Booking['status'],
+  zone: string,
+): TimelineEntry[] {
+  const {movedFromId, walkIn, createdAt, cancelledAt, holdExpiresAt} = booking;
+  const steps: (readonly [TimelineEntry['kind'], Date | false | null])[] = [
+    ['held', !movedFromId && !walkIn && createdAt],
+    ['paid', booking.paidAt],
+    ['moved_here', movedFromId !== null && createdAt],
+    ['confirmed', booking.confirmedAt],
+    ...booking.drops.map(at => ['diver_dropped', new Date(at)] as const),
+    ['completed', status === 'completed' && completionOf(booking)],
+    ['cancelled', status === 'cancelled' && (cancelledAt ?? holdExpiresAt)],
+  ];
+  return steps
+    .flatMap(([kind, at]) => (at ? [{kind, at}] : []))
+    .sort((one, other) => one.at.getTime() - other.at.getTime())
+    .map(({kind, at}) => ({kind, at: zonedTimestamp(at, zone)}));
+}
+
+export function presentNews({session, timeZone}: Outing): SessionNews[] {
+  return session.news.map(item => ({
+    ...item,
+    at: zonedTimestamp(new Date(item.at), timeZone),
+  }));
+}
+
+export function presentBooking(
+  record: BookingRecord,
+  outing: Outing,
+  movements: MoneyMovement[],
+  now: Date,
+): Booking {
+  const {booking} = record;
+  const {offer, centre, session, timeZone} = outing;
+  const {startAt, endAt, flightAt, holdExpiresAt, cancelledAt} = booking;
+  const entry = presentEntry(record, outing, now);
+  const local = (instant: Date): string => zonedTimestamp(instant, timeZone);
+  return {
+    ...entry,
+    ...presentTimes({startAt, endAt, meetings: session.meetings}, timeZone),
+    userId: booking.userId,
+    packageId: offer.id,
+    operatorId: centre.id,
+    destinationId: offer.destinationId,
+    cancelNote: booking.cancelNote,
+    movedToId: booking.movedToId,
+    flightAt: flightAt && local(flightAt),
+    pricePerDiver: booking.pricePerDiver,
+    paymentRef: booking.paymentRef,
+    refunded: movements.reduce(
+      (sum, {kind, amount}) => (kind === 'refund' ? sum - amount : sum),
+      0,
+    ),
+    movements,
+    type: offer.type,
+    requiredCertLevel: offer.requiredCertLevel,
+    plannedDepthM: offer.plannedDepthM,
+    included: offer.included,
+    includedGear: offer.includedGear,
+    site: outing.site,
+    operator: centre,
+    terms: booking.terms,
+    meetAt: local(new Date(startAt.getTime() - offer.meetBeforeMin * 60_000)),
+    meetingPoint: offer.meetingPoint || centre.shopAddressText,
+    cancelBy: local(cancellationDeadline(startAt)),
+    holdExpiresAt:
+      entry.status === 'pending_payment' && holdExpiresAt
+        ? local(holdExpiresAt)
+        : null,
+    actions: diverActions(booking, now),
+    timeline: timelineOf(booking, entry.status, timeZone),
+    news: presentNews(outing).filter(
+      ({at}) => !cancelledAt || new Date(at) <= cancelledAt,
+    ),
+    createdAt: local(booking.createdAt),
+    now: local(now),
+  };
+}

@@ -1,0 +1,152 @@
+import {
+  booking,
+  bookingPage,
+  bookingRequest,
+  cancelRequest,
+  dropRequest,
+  moveRequest,
+  partyChoice,
+  tripsQuery,
+} from '@dive/domain/models/booking';
+import {idParams} from '@dive/domain/models/common';
+import type {Context} from '../../context';
+import type {Api} from '../../http/api';
+import {fileReply, sendDownload} from '../../http/download';
+import {idempotencyHeaders, idempotencyKey} from '../../http/idempotency';
+import {calendarOf} from './calendar';
+import {dropDiver, moveBooking, nameSeats} from './changes';
+import {holdSeats} from './hold';
+import {bookingFor, listTrips} from './reading';
+import {cancelBooking} from './steps';
+
+export function bookingRoutes(api: Api, context: Context): void {
+  api.post(
+    '/bookings',
+    {
+      schema: {
+        summary: 'Hold seats for 15 minutes',
+        headers: idempotencyHeaders,
+        body: bookingRequest,
+        response: {200: booking},
+      },
+    },
+    request =>
+      holdSeats(context, request.user, idempotencyKey(request), request.body),
+  );
+
+  api.get(
+    '/bookings',
+    {
+      schema: {
+        summary: "The account's bookings",
+        querystring: tripsQuery,
+        response: {200: bookingPage},
+      },
+    },
+    request => listTrips(context, request.user.id, request.query),
+  );
+
+  api.get(
+    '/bookings/:id',
+    {
+      schema: {
+        summary: 'A booking, for its diver or its centre',
+        params: idParams,
+        response: {200: booking},
+      },
+    },
+    request => bookingFor(context, request.user, request.params.id),
+  );
+
+  api.get(
+    '/bookings/:id/calendar',
+    {
+      schema: {
+        summary: 'A booking as a calendar file',
+        params: idParams,
+        response: fileReply('text/calendar'),
+      },
+    },
+    async (request, reply) => {
+      const trip = await bookingFor(context, request.user, request.params.id);
+      return sendDownload(reply, {
+        name: `dive-${trip.reference}.ics`,
+        type: 'text/calendar; charset=utf-8',
+        body: calendarOf(trip),
+      });
+    },
+  );
+
+  api.post(
+    '/bookings/:id/cancel',
+    {
+      schema: {
+        summary: 'Cancel and refund a booking, as its diver or its centre',
+        params: idParams,
+        body: cancelRequest.nullish(),
+        response: {200: booking},
+      },
+    },
+    request =>
+      cancelBooking(
+        context,
+        request.user,
+        request.params.id,
+        request.body?.note,
+      ),
+  );
+
+  api.put(
+    '/bookings/:id/party',
+    {
+      schema: {
+        summary: 'Name the seats and the flight',
+        params: idParams,
+        body: partyChoice,
+        response: {200: booking},
+      },
+    },
+    request =>
+      nameSeats(context, request.user, request.params.id, request.body),
+  );
+
+  api.post(
+    '/bookings/:id/drop',
+    {
+      schema: {
+        summary: "Drop a diver for that seat's refund",
+        params: idParams,
+        headers: idempotencyHeaders,
+        body: dropRequest,
+        response: {200: booking},
+      },
+    },
+    request =>
+      dropDiver(
+        context,
+        {user: request.user, key: idempotencyKey(request)},
+        request.params.id,
+        request.body.seat,
+      ),
+  );
+
+  api.post(
+    '/bookings/:id/move',
+    {
+      schema: {
+        summary: 'Move to another session at the price paid',
+        params: idParams,
+        headers: idempotencyHeaders,
+        body: moveRequest,
+        response: {200: booking},
+      },
+    },
+    request =>
+      moveBooking(
+        context,
+        {user: request.user, key: idempotencyKey(request)},
+        request.params.id,
+        request.body,
+      ),
+  );
+}

@@ -1,0 +1,173 @@
+import {isDeepStrictEqual} from 'node:util';
+import type {User} from '@dive/domain/models/account';
+import type {PartyChoice} from '@dive/domain/models/booking';
+import {CERT_LEVELS} from '@dive/domain/models/common';
+import {type PackageCard, packageCard} from '@dive/domain/models/package';
+import type {Warning} from '@dive/domain/models/warning';
+import {bookingTotal} from '@dive/domain/rules/bookingStatus';
+import {
+  concernsFor,
+  type Diver,
+  plannedDive,
+} from '@dive/domain/rules/suitability';
+import {foldText} from '@dive/domain/rules/text';
+import type {Context} from '../../context';
+import {invalidField, Refusal} from '../../refusal';
+import {presentTimes} from '../packages/presentSession';
+import {searchPackages} from '../packages/search';
+import type {Outing} from './outing';
+import type {OtherBooking, PartyFacts} from './partyFacts';
+import type {BookingRow, StoredSeat} from './tables';
+
+const ALTERNATIVES = 4;
+
+export type Occupant = Omit<StoredSeat, 'number'>;
+
+export const NOBODY: Occupant = {
+  who: 'unnamed',
+  companionId: null,
+  name: null,
+  certLevel: null,
+  birthDate: null,
+  gearSizes: {},
+  warnings: [],
+  attendance: null,
+};
+
+export function isSamePerson(one: Occupant, other: Occupant): boolean {
+  return (
+    (one.who === 'booker' || one.who === 'companion') &&
+    one.who === other.who &&
+    one.companionId === other.companionId
+  );
+}
+
+/** The booker, then the companions, then whoever is not named yet. */
+export function seatParty(
+  user: User,
+  choice: PartyChoice,
+  divers: number,
+  {self, companions}: PartyFacts,
+): StoredSeat[] {
+  const named = [...new Set(choice.companionIds)].map((id): Occupant => {
+    const companion = companions?.find(candidate => candidate.id === id);
+    if (!companion) {
+      throw invalidField('companionIds', 'companion', 'No such companion.');
+    }
+    const {id: companionId, ...details} = companion;
+    return {...NOBODY, ...details, who: 'companion', companionId};
+  });
+  if (choice.bookerDives ?? named.length < divers) {
+    named.unshift({
+      ...NOBODY,
+      who: 'booker',
+      name: user.displayName,
+      certLevel: user.certLevel,
+      birthDate: self?.birthDate ?? null,
+      gearSizes: self?.gearSizes ?? {},
+    });
+  }
+  if (named.length > divers) {
+    throw invalidField(
+      'companionIds',
+      'partyTooLarge',
+      'More people than seats.',
+    );
+  }
+  return Array.from({length: divers}, (_, index) => ({
+    ...(named[index] ?? NOBODY),
+    number: index + 1,
+  }));
+}
+
+function busyTimes(seat: StoredSeat, others: OtherBooking[]): Diver['busy'] {
+  return others
+    .filter(other => other.seats.some(taken => isSamePerson(taken, seat)))
+    .flatMap(({title, timeZone, startAt, endAt, meetings}) =>
+      presentTimes(
+        {startAt: new Date(startAt), endAt: new Date(endAt), meetings},
+        timeZone,
+      ).meetings.map(meeting => ({...meeting, title})),
+    );
+}
+
+/** Courses and dives nearby that the least qualified of the party can join. */
+async function alternativesTo(
+  context: Context,
+  {offer}: Outing,
+  seats: StoredSeat[],
+  warnings: Warning[],
+): Promise<PackageCard[]> {
+  const levels = warnings.flatMap(w =>
+    w.code === 'CERT_LEVEL' ? w.level : [],
+  );
+  const level = CERT_LEVELS.find(candidate => levels.includes(candidate));
+  if (!level) {
+    return [];
+  }
+  const {items} = await searchPackages(context, {
+    destination: offer.destinationId,
+    level,
+    seats: seats.length,
+    sort: 'date',
+    limit: 50,
+  });
+  const courses = items.filter(({type}) => type === 'course').slice(0, 2);
+  return [...courses, ...items.filter(({type}) => type !== 'course')]
+    .slice(0, ALTERNATIVES)
+    .map(card => packageCard.parse(card));
+}
+
+/**
+ * Gives the seats with their warnings, or refuses until those are confirmed.
+ * A warning that a seat already carries is not asked about again.
+ */
+export async function confirmWarnings(
+  context: Context,
+  outing: Outing,
+  seats: StoredSeat[],
+  known: Pick<PartyChoice, 'flightAt' | 'acknowledged'> & {
+    overlapping?: OtherBooking[] | null;
+  },
+): Promise<StoredSeat[]> {
+  const {flightAt, acknowledged, overlapping} = known;
+  const times = presentTimes(outing.session, outing.timeZone);
+  const dive = plannedDive(outing.offer, times);
+  const fresh: Warning[] = [];
+  const checked = seats.map(seat => {
+    const busy = busyTimes(seat, overlapping ?? []);
+    const warnings = concernsFor({...seat, flightAt, busy}, dive);
+    for (const concern of warnings) {
+      if (!seat.warnings.some(old => isDeepStrictEqual(old, concern))) {
+        fresh.push({...concern, seat: seat.number, name: seat.name});
+      }
+    }
+    return {...seat, warnings};
+  });
+  if (fresh.some(({code}) => !acknowledged?.includes(code))) {
+    throw new Refusal('CONFIRM', 'Confirm the warnings to continue.', {
+      warnings: fresh,
+      alternatives: await alternativesTo(context, outing, seats, fresh),
+    });
+  }
+  return checked;
+}
+
+/** The columns of a booking that follow from its seats. */
+export function seatColumns(
+  {reference, pricePerDiver}: {reference: string; pricePerDiver: number},
+  seats: StoredSeat[],
+  bookerName = '',
+): Pick<
+  BookingRow,
+  'seats' | 'divers' | 'total' | 'bookerDives' | 'searchText'
+> {
+  const names = new Set([bookerName, ...seats.map(({name}) => name ?? '')]);
+  return {
+    seats,
+    divers: seats.length,
+    total: bookingTotal(pricePerDiver, seats.length),
+    bookerDives: seats.some(({who}) => who === 'booker'),
+    searchText: foldText([reference.replace('-', ''), ...names].join(' ')),
+  };
+}

@@ -1,0 +1,115 @@
+import type {User} from '@dive/domain/models/account';
+import type {
+  Booking,
+  BookingStatus,
+  DiverAction,
+} from '@dive/domain/models/booking';
+import {
+  diverActions,
+  nextStatuses,
+  statusAt,
+} from '@dive/domain/rules/bookingStatus';
+import {isBeforeCancellationDeadline} from '@dive/domain/rules/cancellation';
+import {and, eq, type SQL} from 'drizzle-orm';
+import type {Context} from '../../context';
+import type {Staff} from '../../http/access';
+import {Refusal} from '../../refusal';
+import {endBookings} from './ending';
+import {withBooking} from './locking';
+import {tellBookers} from './messages';
+import {outingOf} from './outing';
+import {bookingFor, visibleTo} from './reading';
+import {type BookingRow, bookings} from './tables';
+
+export function atCentre(staff: Staff, bookingId: string): SQL | undefined {
+  return and(
+    eq(bookings.id, bookingId),
+    eq(bookings.operatorId, staff.operatorId),
+  );
+}
+
+export function wrongStatus(status: BookingStatus): Refusal {
+  const wording = status.replace('_', ' ');
+  return new Refusal('STATUS', `This booking is ${wording}.`, {status});
+}
+
+export function requireAction(
+  booking: BookingRow,
+  action: DiverAction,
+  now: Date,
+): void {
+  if (diverActions(booking, now).includes(action)) {
+    return;
+  }
+  const status = statusAt(booking, now);
+  if (status !== 'paid' && status !== 'confirmed') {
+    throw wrongStatus(status);
+  }
+  throw isBeforeCancellationDeadline(booking.startAt, now)
+    ? new Refusal('LAST_DIVER', 'Cancel the booking to drop its only diver.')
+    : new Refusal(
+        'CANCELLATION_CLOSED',
+        'It is too late to cancel or change this here. Contact the operator.',
+      );
+}
+
+function requireStep(booking: BookingRow, to: BookingStatus, now: Date): void {
+  const status = statusAt(booking, now);
+  if (!nextStatuses(status, 'centre').includes(to)) {
+    throw wrongStatus(status);
+  }
+}
+
+/** By the diver or by the centre. A repeat changes nothing and is no error. */
+export async function cancelBooking(
+  context: Context,
+  user: User,
+  bookingId: string,
+  note?: string | null,
+): Promise<Booking> {
+  await withBooking(context, visibleTo(user, bookingId), async booking => {
+    const now = context.clock.now();
+    const itself = eq(bookings.id, bookingId);
+    // One that moved lives on, so "cancelled" would be a false answer.
+    if (booking.status === 'cancelled' && !booking.movedToId) {
+      return;
+    }
+    const asCentre =
+      user.operatorId === booking.operatorId &&
+      (booking.userId !== user.id ||
+        !diverActions(booking, now).includes('cancel'));
+    if (!asCentre) {
+      requireAction(booking, 'cancel', now);
+      await endBookings(context, itself, {reason: 'diver'});
+      return;
+    }
+    requireStep(booking, 'cancelled', now);
+    const outing = await outingOf(context, booking.sessionId);
+    await tellBookers(context, outing, [booking], 'booking_cancelled', {
+      note: note ?? '',
+    });
+    await endBookings(context, itself, {reason: 'operator', note});
+  });
+  return bookingFor(context, user, bookingId);
+}
+
+export async function confirmBooking(
+  context: Context,
+  staff: Staff,
+  bookingId: string,
+): Promise<Booking> {
+  await withBooking(context, atCentre(staff, bookingId), async booking => {
+    const now = context.clock.now();
+    if (statusAt(booking, now) === 'confirmed') {
+      return;
+    }
+    requireStep(booking, 'confirmed', now);
+    await context.db
+      .update(bookings)
+      .set({status: 'confirmed', confirmedAt: now})
+      .where(eq(bookings.id, bookingId));
+    const outing = await outingOf(context, booking.sessionId);
+    await tellBookers(context, outing, [booking], 'booking_confirmed');
+  });
+  return bookingFor(context, staff, bookingId);
+}

@@ -1,0 +1,176 @@
+import type {WaitlistEntry} from '@dive/domain/models/booking';
+import type {InboxMessage, MessageFacts} from '@dive/domain/models/inbox';
+import {and, eq, exists, gt, inArray, lte, ne} from 'drizzle-orm';
+import {zonedTimestamp} from '../../adapters/zones';
+import type {Context} from '../../context';
+import {Refusal} from '../../refusal';
+import {notify, type Notice} from '../inbox/inbox';
+import {sessions} from '../packages/tables';
+import {factsOf} from './messages';
+import {
+  type Outing,
+  outingOf,
+  outingsOf,
+  requireOnSale,
+  saleRefusal,
+} from './outing';
+import {waitlist} from './tables';
+
+const MAX_WAITLISTS = 20;
+
+function noticeOf(
+  userId: string,
+  outing: Outing,
+  kind: InboxMessage['kind'],
+  facts: MessageFacts = {},
+): Notice {
+  return {
+    userId,
+    kind,
+    subject: 'package',
+    subjectId: outing.offer.id,
+    facts: {...factsOf(outing), ...facts},
+  };
+}
+
+function presentEntry(outing: Outing, divers: number): WaitlistEntry {
+  const {session, offer, seatsLeft, timeZone} = outing;
+  return {
+    sessionId: session.id,
+    packageId: offer.id,
+    title: offer.title,
+    startAt: zonedTimestamp(session.startAt, timeZone),
+    divers,
+    seatsLeft,
+  };
+}
+
+export async function waitlistOf(
+  context: Context,
+  userId: string,
+): Promise<WaitlistEntry[]> {
+  const rows = await context.db
+    .select({id: sessions.id, divers: waitlist.divers})
+    .from(waitlist)
+    .innerJoin(sessions, eq(sessions.id, waitlist.sessionId))
+    .where(
+      and(
+        eq(waitlist.userId, userId),
+        gt(sessions.startAt, context.clock.now()),
+      ),
+    )
+    .orderBy(sessions.startAt);
+  const outing = await outingsOf(
+    context,
+    rows.map(({id}) => id),
+  );
+  return rows.map(({id, divers}) => presentEntry(outing(id), divers));
+}
+
+export function joinWaitlist(
+  context: Context,
+  userId: string,
+  sessionId: string,
+  divers: number,
+): Promise<WaitlistEntry> {
+  const {db, clock} = context;
+  return context.transaction(async () => {
+    // Seats cannot free up unseen between the check and the entry.
+    await db
+      .select({id: sessions.id})
+      .from(sessions)
+      .where(eq(sessions.id, sessionId))
+      .for('share');
+    const outing = await outingOf(context, sessionId);
+    const {seatsLeft} = outing;
+    requireOnSale(outing, clock.now());
+    if (seatsLeft >= divers) {
+      throw new Refusal('SEATS_FREE', 'There are seats to book.', {seatsLeft});
+    }
+    const others = await db.$count(
+      waitlist,
+      and(eq(waitlist.userId, userId), ne(waitlist.sessionId, sessionId)),
+    );
+    if (others >= MAX_WAITLISTS) {
+      throw new Refusal('TOO_MANY_WAITLISTS', 'Leave another waitlist first.', {
+        limit: MAX_WAITLISTS,
+      });
+    }
+    await db
+      .insert(waitlist)
+      .values({sessionId, userId, divers})
+      .onConflictDoUpdate({
+        target: [waitlist.sessionId, waitlist.userId],
+        set: {divers},
+      });
+    return presentEntry(outing, divers);
+  });
+}
+
+export async function leaveWaitlist(
+  {db}: Context,
+  userId: string,
+  sessionId: string,
+): Promise<void> {
+  await db
+    .delete(waitlist)
+    .where(and(eq(waitlist.sessionId, sessionId), eq(waitlist.userId, userId)));
+}
+
+/** Tells each party that did not fit in the seats `free` before, and now does. */
+export async function tellWaitlist(
+  context: Context,
+  before: {id: string; free: number}[],
+): Promise<void> {
+  const free = new Map(before.map(session => [session.id, session.free]));
+  const ids = [...free.keys()];
+  const waiting = await context.db
+    .select()
+    .from(waitlist)
+    .where(inArray(waitlist.sessionId, ids));
+  if (waiting.length === 0) {
+    return;
+  }
+  const outingFor = await outingsOf(context, ids);
+  for (const {sessionId, userId, divers} of waiting) {
+    const outing = outingFor(sessionId);
+    const count = outing.seatsLeft;
+    const fitsNow = divers > (free.get(sessionId) ?? 0) && divers <= count;
+    if (fitsNow && !saleRefusal(outing, context.clock.now())) {
+      await notify(
+        context,
+        noticeOf(userId, outing, 'seats_freed', {count, sessionId}),
+      );
+    }
+  }
+}
+
+export async function closeWaitlist(
+  context: Context,
+  sessionId: string,
+): Promise<void> {
+  const waiting = await context.db
+    .delete(waitlist)
+    .where(eq(waitlist.sessionId, sessionId))
+    .returning();
+  if (waiting.length > 0) {
+    const outing = await outingOf(context, sessionId);
+    await notify(
+      context,
+      ...waiting.map(({userId}) => noticeOf(userId, outing, 'waitlist_closed')),
+    );
+  }
+}
+
+export async function forgetPastWaitlists({db, clock}: Context): Promise<void> {
+  const started = db
+    .select({id: sessions.id})
+    .from(sessions)
+    .where(
+      and(
+        eq(sessions.id, waitlist.sessionId),
+        lte(sessions.startAt, clock.now()),
+      ),
+    );
+  await db.delete(waitlist).where(exists(started));
+}

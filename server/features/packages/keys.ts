@@ -1,0 +1,10 @@
+import {id, instant} from '@dive/domain/models/common';
+import {z} from 'zod';
+
+/** Sorts before every id. */
+export const NO_ID = '00000000-0000-0000-0000-000000000000';
+
+export const instantKey = instant.transform(value => new Date(value));
+
+/** The cursor of a list in order of time. */
+export const timeKey = z.tuple([instantKey, id]);

@@ -1,0 +1,46 @@
+import type {Named, Session} from '@dive/domain/models/session';
+import {cancellationDeadline} from '@dive/domain/rules/cancellation';
+import type {Span} from '@dive/domain/rules/suitability';
+import {sql} from 'drizzle-orm';
+import {zonedTimestamp} from '../../adapters/zones';
+import type {sessions} from './tables';
+
+export type SessionRow = typeof sessions.$inferSelect;
+export type SessionTimes = Pick<SessionRow, 'startAt' | 'endAt' | 'meetings'>;
+
+/** A column for a select from `sessions`. */
+export const swappedSite = sql<Named | null>`(
+  select json_build_object('id', swapped.id, 'name', swapped.name)
+  from sites swapped where swapped.id = sessions.swapped_site_id)`;
+
+export function presentTimes(
+  times: SessionTimes,
+  zone: string,
+): Span & {meetings: Span[]} {
+  const startAt = zonedTimestamp(times.startAt, zone);
+  const endAt = zonedTimestamp(times.endAt, zone);
+  const meetings = times.meetings?.map(meeting => ({
+    startAt: zonedTimestamp(new Date(meeting.startAt), zone),
+    endAt: zonedTimestamp(new Date(meeting.endAt), zone),
+  }));
+  return {startAt, endAt, meetings: meetings ?? [{startAt, endAt}]};
+}
+
+export function presentSession(
+  row: {session: SessionRow; seatsLeft?: number; swappedSite?: Named | null},
+  zone: string,
+): Session {
+  const {session, seatsLeft = session.capacity - session.seatsTaken} = row;
+  return {
+    id: session.id,
+    packageId: session.packageId,
+    ...presentTimes(session, zone),
+    capacity: session.capacity,
+    seatsTaken: session.capacity - seatsLeft,
+    seatsLeft: session.cancelledAt ? 0 : seatsLeft,
+    cancelBy: zonedTimestamp(cancellationDeadline(session.startAt), zone),
+    swappedSite: row.swappedSite ?? null,
+    scheduleId: session.scheduleId,
+    cancelled: session.cancelledAt !== null,
+  };
+}

@@ -1,0 +1,98 @@
+import {randomUUID} from 'node:crypto';
+import type {
+  Schedule,
+  ScheduleRequest,
+  Session,
+  SessionRequest,
+} from '@dive/domain/models/session';
+import {scheduledDays} from '@dive/domain/rules/schedule';
+import {and, eq, inArray, isNull} from 'drizzle-orm';
+import {localDateAt} from '../../adapters/zones';
+import type {Context} from '../../context';
+import {only} from '../../database/statements';
+import type {Staff} from '../../http/access';
+import {invalidField} from '../../refusal';
+import {centreOf} from '../centres/centre';
+import {ownPackage} from './catalogue';
+import {presentSession} from './presentSession';
+import {timesOn} from './sessionTimes';
+import {sessions} from './tables';
+
+export function addSession(
+  context: Context,
+  staff: Staff,
+  packageId: string,
+  request: SessionRequest,
+): Promise<Session> {
+  return context.transaction(async () => {
+    const {operatorId} = await ownPackage(context, staff, packageId);
+    const {timeZone} = await centreOf(context, operatorId);
+    const startAt = new Date(request.startAt);
+    const session = only(
+      await context.db
+        .insert(sessions)
+        .values({
+          packageId,
+          operatorId,
+          day: localDateAt(startAt, timeZone),
+          startAt,
+          endAt: new Date(request.endAt),
+          capacity: request.capacity,
+        })
+        .returning(),
+    );
+    return presentSession({session}, timeZone);
+  });
+}
+
+/** Leaves out starts that have passed or exist, so a repeat adds nothing. */
+export function addSchedule(
+  context: Context,
+  staff: Staff,
+  packageId: string,
+  pattern: ScheduleRequest,
+): Promise<Schedule> {
+  const {db, clock} = context;
+  return context.transaction(async () => {
+    const {operatorId} = await ownPackage(context, staff, packageId);
+    const {timeZone} = await centreOf(context, operatorId);
+    const planned = scheduledDays(pattern)
+      .map(day => ({day, ...timesOn(day, pattern, timeZone)}))
+      .filter(({startAt}) => startAt > clock.now());
+    if (planned.length === 0) {
+      throw invalidField(
+        'to',
+        'scheduleEmpty',
+        'No day of this schedule is still to come.',
+      );
+    }
+    const existing = await db
+      .select({startAt: sessions.startAt})
+      .from(sessions)
+      .where(
+        and(
+          eq(sessions.packageId, packageId),
+          isNull(sessions.cancelledAt),
+          inArray(
+            sessions.startAt,
+            planned.map(({startAt}) => startAt),
+          ),
+        ),
+      );
+    const taken = new Set(existing.map(({startAt}) => startAt.getTime()));
+    const scheduleId = randomUUID();
+    const {capacity} = pattern;
+    const missing = planned
+      .filter(({startAt}) => !taken.has(startAt.getTime()))
+      .map(times => ({...times, packageId, operatorId, scheduleId, capacity}));
+    const added =
+      missing.length > 0
+        ? await db.insert(sessions).values(missing).returning()
+        : [];
+    return {
+      id: scheduleId,
+      sessions: added.map(session => presentSession({session}, timeZone)),
+      alreadyThere: planned.length - added.length,
+    };
+  });
+}

@@ -1,0 +1,169 @@
+import type {PackageCard, PackageSearch} from '@dive/domain/models/package';
+import type {Span} from '@dive/domain/rules/suitability';
+import {type Placeholder, type SQL, sql} from 'drizzle-orm';
+import {type Statement, statement} from '../../database/statements';
+import {seatsLeftOf} from './seats';
+
+/** Filters that have an index, and so change the plan. Null when unused. */
+const INDEXED = [
+  'word',
+  'destination',
+  'site',
+  'operator',
+  'currency',
+] as const;
+type Indexed = (typeof INDEXED)[number];
+
+export interface SearchParams extends Record<Indexed, string | null> {
+  words: string[];
+  types: string[];
+  levels: string[];
+  maxPrice: number;
+  seats: number;
+  from: string;
+  to: string;
+  /** Instants that enclose `from` and `to` in every zone. */
+  earliest: Date;
+  latest: Date;
+  now: Date;
+  afterStart: Date;
+  afterCurrency: string;
+  afterPrice: number;
+  afterId: string;
+  /** Matches are counted up to here. */
+  sample: number;
+  limit: number;
+}
+
+export type SearchRow = Omit<PackageCard, 'days'> & {
+  meetings: Span[] | null;
+  timeZone: string;
+  total: number;
+};
+
+type Params = Record<keyof SearchParams, Placeholder>;
+
+// Hidden from the planner, which otherwise plans every call afresh.
+const opaque = (value: Placeholder, type: string): SQL =>
+  sql`(select ${value}::${sql.raw(type)})`;
+
+function packageFilters(p: Params, used: Indexed[]): SQL {
+  const site = opaque(p.site, 'uuid');
+  const indexed: Record<Indexed, SQL> = {
+    word: sql`p.search_text like ${opaque(p.word, 'text')}
+      and p.search_text like all (${opaque(p.words, 'text[]')}::text[])`,
+    destination: sql`p.destination_id = ${opaque(p.destination, 'uuid')}`,
+    site: sql`(p.site_id = ${site} or p.other_site_ids @> array[${site}])`,
+    operator: sql`p.operator_id = ${opaque(p.operator, 'uuid')}`,
+    currency: sql`p.currency = ${opaque(p.currency, 'text')}`,
+  };
+  // As one condition, these leave the planner's choice of index alone.
+  const others = sql`case when p.active
+      and p.price_per_diver <= ${p.maxPrice}::bigint
+      and p.type = any(${p.types}::text[])
+      and p.required_cert_level = any(${p.levels}::text[])
+    then (select status = 'approved' from operators where id = p.operator_id)
+    end`;
+  return sql.join([others, ...used.map(name => indexed[name])], sql` and `);
+}
+
+function inDates(p: Params): SQL {
+  return sql`sessions.cancelled_at is null
+    and sessions.start_at >= ${opaque(p.earliest, 'timestamptz')}
+    and sessions.start_at < ${opaque(p.latest, 'timestamptz')}
+    and (sessions.day between ${opaque(p.from, 'date')}
+      and ${opaque(p.to, 'date')}) is true`;
+}
+
+/** Each matching package `p` with the `first` of its sessions that matches. */
+function matches(p: Params, used: Indexed[]): SQL {
+  return sql`
+    select p.id, p.currency, p.price_per_diver, first.id as session_id,
+      first.start_at
+    from packages p cross join lateral (
+      select id, start_at from sessions
+      where package_id = p.id and ${inDates(p)}
+        and start_at > ${p.now}::timestamptz + p.cutoff_min * interval '1 minute'
+        and case when capacity - seats_taken >= ${p.seats}::int then true
+          else ${seatsLeftOf(p.now)} >= ${p.seats}::int end
+      order by start_at, id limit 1
+    ) first
+    where ${packageFilters(p, used)}`;
+}
+
+/**
+ * Takes a sample of the matches, which is also the count. If that is all of
+ * them, it is sorted. If not, they are common enough that a walk in sort order
+ * soon fills the page. Either way the work follows the page, not the tables.
+ */
+function searchSql(p: Params, used: Indexed[], byPrice: boolean): SQL {
+  const limit = opaque(p.limit, 'int');
+  const afterId = opaque(p.afterId, 'uuid');
+  const afterStart = opaque(p.afterStart, 'timestamptz');
+  const order = sql.raw(
+    byPrice ? 'm.currency, m.price_per_diver, m.id' : 'm.start_at, m.id',
+  );
+  const after = byPrice
+    ? sql`(${order}) > (${opaque(p.afterCurrency, 'text')},
+        ${opaque(p.afterPrice, 'bigint')}, ${afterId})`
+    : sql`(${order}) > (${afterStart}, ${afterId})`;
+  const isPartial = sql`(select total from counted) = ${p.sample}::int`;
+  const walk = byPrice
+    ? sql`select m.* from (${matches(p, used)}) m
+        where ${isPartial} and ${after} order by ${order} limit ${limit}`
+    : sql`select m.* from (
+          select id, package_id, start_at from sessions
+          where ${inDates(p)} and start_at <= (select latest from counted)
+            and (start_at, package_id) > (${afterStart}, ${afterId})
+          order by start_at, package_id offset 0
+        ) walked cross join lateral (
+          ${matches(p, used)} and p.id = walked.package_id limit 1
+        ) m
+        where ${isPartial} and m.session_id = walked.id
+        order by walked.start_at, walked.package_id limit ${limit}`;
+  return sql`
+    with sample as materialized (
+      ${matches(p, used)} limit ${opaque(p.sample, 'int')}
+    ), counted as materialized (
+      select count(*)::int as total, max(start_at) as latest from sample
+    ), page as (
+      (select * from sample m where not ${isPartial} and ${after}
+        order by ${order} limit ${limit})
+      union all (${walk})
+    )
+    select card.*, (select total from counted)
+    from page m cross join lateral (
+      select p.id, p.operator_id as "operatorId", p.site_id as "siteId",
+        p.destination_id as "destinationId", p.type, p.title, p.currency,
+        p.price_per_diver as "pricePerDiver", p.active, p.photo_id as "photoId",
+        p.required_cert_level as "requiredCertLevel",
+        p.planned_depth_m as "plannedDepthM",
+        (select name from operators where id = p.operator_id) as "operatorName",
+        (select time_zone from destinations where id = p.destination_id)
+          as "timeZone",
+        sessions.id as "sessionId", sessions.start_at as "startAt",
+        sessions.end_at as "endAt", sessions.meetings,
+        ${seatsLeftOf(p.now)} as "seatsLeft"
+      from packages p, sessions
+      where p.id = m.id and sessions.id = m.session_id limit 1
+    ) card
+    order by ${order}`;
+}
+
+const statements = new Map<string, Statement<SearchParams, SearchRow[]>>();
+
+/** One prepared statement for each sort and set of indexed filters. */
+export function searchStatement(
+  params: SearchParams,
+  sort: PackageSearch['sort'],
+): Statement<SearchParams, SearchRow[]> {
+  const used = INDEXED.filter(filter => params[filter] !== null);
+  const name = ['packages', sort, ...used].join('_');
+  const search =
+    statements.get(name) ??
+    statement<SearchParams, SearchRow>(name, p =>
+      searchSql(p, used, sort === 'price'),
+    );
+  statements.set(name, search);
+  return search;
+}

@@ -1,0 +1,179 @@
+import type {
+  SessionChange,
+  SessionsChanged,
+  SessionScope,
+} from '@dive/domain/models/session';
+import {clockOf} from '@dive/domain/rules/days';
+import {and, eq, gt, gte, inArray, isNull, type SQL} from 'drizzle-orm';
+import {zonedTimestamp} from '../../adapters/zones';
+import type {Context} from '../../context';
+import type {Staff} from '../../http/access';
+import {Refusal} from '../../refusal';
+import {withSessions} from '../bookings/locking';
+import {sessionCancelled} from '../bookings/outing';
+import {closeWaitlist} from '../bookings/waitlist';
+import {centreOf} from '../centres/centre';
+import {ownPackage} from './catalogue';
+import {ownSession} from './centreSessions';
+import {presentSession, type SessionRow} from './presentSession';
+import {meetingOn, timesOf} from './sessionTimes';
+import {packages, sessions} from './tables';
+
+/** The new values for one session, or why it has to stay as it is. */
+type Edit = (
+  session: SessionRow,
+  zone: string,
+) => Partial<SessionRow> | Refusal;
+
+const sessionBooked = (): Refusal =>
+  new Refusal(
+    'SESSION_BOOKED',
+    'Divers have booked this session. Cancel it, or send them a notice.',
+  );
+
+async function editAll(
+  context: Context,
+  {operatorId}: Staff,
+  which: SQL | undefined,
+  edit: Edit,
+): Promise<SessionsChanged> {
+  const {db} = context;
+  const {timeZone} = await centreOf(context, operatorId);
+  const rows = await db.select({id: sessions.id}).from(sessions).where(which);
+  const ids = rows.map(({id}) => id);
+  return withSessions(context, ids, async () => {
+    const locked = await db
+      .select()
+      .from(sessions)
+      .where(and(inArray(sessions.id, ids), isNull(sessions.cancelledAt)))
+      .orderBy(sessions.startAt);
+    const kept = [];
+    for (const session of locked) {
+      const values = edit(session, timeZone);
+      if (values instanceof Refusal) {
+        kept.push(presentSession({session}, timeZone));
+        continue;
+      }
+      await db.update(sessions).set(values).where(eq(sessions.id, session.id));
+      if (values.removed) {
+        await closeWaitlist(context, session.id);
+      }
+    }
+    return {changed: locked.length - kept.length, kept};
+  });
+}
+
+/** One session's refusal is the answer; among many, that session is kept. */
+async function editInScope(
+  context: Context,
+  staff: Staff,
+  sessionId: string,
+  scope: SessionScope,
+  edit: Edit,
+): Promise<SessionsChanged> {
+  const first = await ownSession(context, staff, sessionId);
+  if (scope === 'following' && first.scheduleId) {
+    const following = and(
+      eq(sessions.packageId, first.packageId),
+      eq(sessions.scheduleId, first.scheduleId),
+      gte(sessions.startAt, first.startAt),
+    );
+    return editAll(context, staff, following, edit);
+  }
+  if (first.cancelledAt) {
+    throw sessionCancelled();
+  }
+  return editAll(context, staff, eq(sessions.id, sessionId), (...args) => {
+    const values = edit(...args);
+    if (values instanceof Refusal) {
+      throw values;
+    }
+    return values;
+  });
+}
+
+function retimed(
+  session: SessionRow,
+  change: SessionChange,
+  zone: string,
+): Partial<SessionRow> | undefined {
+  const [first = session, ...later] = (session.meetings ?? []).map(meeting => ({
+    startAt: new Date(meeting.startAt),
+    endAt: new Date(meeting.endAt),
+  }));
+  const was = {
+    startTime: clockOf(zonedTimestamp(first.startAt, zone)),
+    durationMin: Math.ceil(
+      (first.endAt.getTime() - first.startAt.getTime()) / 60_000,
+    ),
+  };
+  const {startTime = was.startTime, durationMin = was.durationMin} = change;
+  if (startTime === was.startTime && durationMin === was.durationMin) {
+    return undefined;
+  }
+  const meeting = meetingOn(session.day, {startTime, durationMin}, zone);
+  return timesOf(meeting, later, 'durationMin');
+}
+
+export function changeSessions(
+  context: Context,
+  staff: Staff,
+  sessionId: string,
+  change: SessionChange,
+): Promise<SessionsChanged> {
+  return editInScope(
+    context,
+    staff,
+    sessionId,
+    change.scope,
+    (session, zone) => {
+      const {seatsTaken} = session;
+      const {capacity = session.capacity} = change;
+      const times = retimed(session, change, zone);
+      if (times && seatsTaken > 0) {
+        return sessionBooked();
+      }
+      return capacity < seatsTaken
+        ? new Refusal('CAPACITY', `${seatsTaken} seats are taken.`, {
+            seatsTaken,
+          })
+        : {...times, capacity};
+    },
+  );
+}
+
+const removal =
+  ({clock}: Context): Edit =>
+  session =>
+    session.seatsTaken > 0
+      ? sessionBooked()
+      : {removed: true, cancelledAt: clock.now()};
+
+export function removeSessions(
+  context: Context,
+  staff: Staff,
+  sessionId: string,
+  scope: SessionScope,
+): Promise<SessionsChanged> {
+  return editInScope(context, staff, sessionId, scope, removal(context));
+}
+
+/** It is archived, and its booked sessions go ahead. */
+export function removePackage(
+  context: Context,
+  staff: Staff,
+  packageId: string,
+): Promise<SessionsChanged> {
+  return context.transaction(async () => {
+    await ownPackage(context, staff, packageId);
+    await context.db
+      .update(packages)
+      .set({archived: true, active: false})
+      .where(eq(packages.id, packageId));
+    const toCome = and(
+      eq(sessions.packageId, packageId),
+      gt(sessions.startAt, context.clock.now()),
+    );
+    return editAll(context, staff, toCome, removal(context));
+  });
+}

@@ -1,0 +1,61 @@
+import type {LaterMeeting} from '@dive/domain/models/session';
+import {addDays} from '@dive/domain/rules/days';
+import {instantAt} from '../../adapters/zones';
+import {invalidField} from '../../refusal';
+import type {SessionTimes} from './presentSession';
+
+export interface Meeting {
+  startAt: Date;
+  endAt: Date;
+}
+
+export function meetingOn(
+  day: string,
+  {startTime, durationMin}: Omit<LaterMeeting, 'dayOffset'>,
+  zone: string,
+): Meeting {
+  const startAt = instantAt(day, startTime, zone);
+  return {startAt, endAt: new Date(startAt.getTime() + durationMin * 60_000)};
+}
+
+/** `path` is the field to blame if a meeting begins before the last has ended. */
+export function timesOf(
+  first: Meeting,
+  later: Meeting[],
+  path: string,
+): SessionTimes {
+  let {endAt} = first;
+  for (const meeting of later) {
+    if (meeting.startAt < endAt) {
+      throw invalidField(
+        path,
+        'meetingsOverlap',
+        'Each meeting must start after the one before it ends.',
+      );
+    }
+    endAt = meeting.endAt;
+  }
+  const meetings = [first, ...later].map(meeting => ({
+    startAt: meeting.startAt.toISOString(),
+    endAt: meeting.endAt.toISOString(),
+  }));
+  return {
+    startAt: first.startAt,
+    endAt,
+    meetings: later.length > 0 ? meetings : null,
+  };
+}
+
+/** Each meeting keeps its wall-clock time, also across a change of the clocks. */
+export function timesOn(
+  day: string,
+  pattern: Omit<LaterMeeting, 'dayOffset'> & {
+    laterMeetings?: LaterMeeting[] | null;
+  },
+  zone: string,
+): SessionTimes {
+  const later = (pattern.laterMeetings ?? []).map(meeting =>
+    meetingOn(addDays(day, meeting.dayOffset), meeting, zone),
+  );
+  return timesOf(meetingOn(day, pattern, zone), later, 'laterMeetings');
+}
