@@ -27,12 +27,9 @@ export function CurrentFigures({
     value: format.depth(underwaterVisibility?.medianM),
   };
   return (
-    <Figures
-      items={[
-        ...MAIN.map(figure),
-        visibility,
-        ...(compact ? [] : OTHERS.map(figure)),
-      ]}
-    />
+    <>
+      <Figures items={[...MAIN.map(figure), visibility]} />
+      {!compact && <Figures items={OTHERS.map(figure)} />}
+    </>
   );
 }

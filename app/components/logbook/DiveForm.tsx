@@ -14,7 +14,6 @@ import {useZodForm} from '../generic/form/useZodForm';
 import {IconButton} from '../generic/IconButton';
 import {Page} from '../generic/Page';
 import {useConfirm} from '../generic/useConfirm';
-import {useToast} from '../generic/useToast';
 import {useGo} from '../navigation';
 import {DiveFields} from './DiveFields';
 import {RefusalNotice} from './RefusalNotice';
@@ -30,7 +29,6 @@ export function DiveForm({diveId, start, isNew}: Props): ReactElement {
   const dispatch = useAppDispatch();
   const go = useGo();
   const confirm = useConfirm();
-  const toast = useToast();
   const refusal = useAppSelector(state => selectQueue(state)[diveId]?.refusal);
   const [siteName, setSiteName] = useState(start.siteName ?? null);
   // A dive logged before a flight west may be dated after the phone's today.
@@ -44,9 +42,8 @@ export function DiveForm({diveId, start, isNew}: Props): ReactElement {
     // An untouched form must not overwrite an edit from another device.
     if (isNew || isDirty || refusal) {
       dispatch(changeDive(diveId, toDetails(dive, siteName)));
-      toast(t('logbook.saved'));
     }
-    go.back();
+    go.backTo('Logbook');
   });
 
   async function askToDelete(): Promise<void> {
@@ -65,7 +62,7 @@ export function DiveForm({diveId, start, isNew}: Props): ReactElement {
   }
 
   // Leaves only after the render that lifts the guard against lost changes.
-  const leave = useEffectEvent(() => go.back());
+  const leave = useEffectEvent(() => go.backTo('Logbook'));
   useEffect(() => {
     if (isDeleted && !isDirty) {
       leave();

@@ -106,7 +106,7 @@ async function installDives(
         siteId: site.id,
         bottomMin: 44 + ((index * 7) % 15),
         maxDepthM: Math.min(site.maxDepthM, 18 - (index % 2) * 4),
-        waterTempC: 28,
+        waterTempC: 25,
         visibilityM: 15 + (index % 3) * 5,
         current: 'light',
         notes: 'Sample dive.',

@@ -19,7 +19,6 @@ export const logbook = {
     exportHint: 'Every dive in one spreadsheet (CSV), in metric units.',
     exportUnsynced: 'Changes that have not synced yet are left out.',
     download: 'Save spreadsheet',
-    saved: 'Dive saved',
     missing: 'This dive is not in your logbook.',
     delete: 'Delete dive',
     deleteTitle: 'Delete this dive?',
