@@ -34,6 +34,8 @@ const TAGS = [
   'Wish',
 ] as const;
 
+export type Tag = (typeof TAGS)[number];
+
 export interface EndpointRequest extends ApiRequest {
   /** Sends an Idempotency-Key. Set it on whatever holds or moves money. */
   idempotent?: boolean;
@@ -75,7 +77,7 @@ const baseQuery: BaseQueryFn<
 
 type ApiState = CombinedState<
   Record<never, never>,
-  (typeof TAGS)[number],
+  Tag,
   'api'
 >;
 

@@ -128,9 +128,10 @@ export const gearQueueQuery = pageQuery.extend({
 });
 export type GearQueueQuery = z.infer<typeof gearQueueQuery>;
 
-export const gearQueue = page(centreGearOrder).extend({
-  counts: z.record(z.enum(OPEN_GEAR_STATUSES), z.int()),
-});
+export const gearCounts = z.record(z.enum(OPEN_GEAR_STATUSES), z.int());
+export type GearCounts = z.infer<typeof gearCounts>;
+
+export const gearQueue = page(centreGearOrder).extend({counts: gearCounts});
 export type GearQueue = z.infer<typeof gearQueue>;
 
 export const stepRequest = z.object({acceptShort}).nullish();

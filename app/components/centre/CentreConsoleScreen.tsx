@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useOwnCentreQuery} from '../../store/centres';
+import {CentreGearMenu} from '../centreGear';
 import {Facts} from '../generic/Facts';
 import {Stack, Panel} from '../generic/Layout';
 import {MenuRow} from '../generic/MenuRow';
@@ -26,6 +27,7 @@ export function CentreConsoleScreen(): ReactElement {
           />
         </Panel>
       )}
+      <CentreGearMenu />
       <Section title={t('centreMenu.centre')}>
         <Stack gap="none">
           <MenuRow

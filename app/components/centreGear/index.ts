@@ -1,3 +1,53 @@
-import type {DeclaredScreen} from '../navigation';
+import {declareScreens, lazyPart} from '../navigation';
 
-export const centreGearScreens: DeclaredScreen[] = [];
+declare global {
+  interface ScreenParams {
+    CentreGear: object;
+    CentreGearNew: object;
+    CentreGearItem: {id: string};
+    CentreGearImport: object;
+    CentreGearSettings: object;
+    CentreGearOrders: object;
+    CentreGearOrder: {id: string};
+    CentreGearCounter: object;
+    CentreGearDay: object;
+  }
+}
+
+const access = 'operator';
+
+export const centreGearScreens = declareScreens(() => import('./screens'), {
+  CentreGear: {path: 'centre/gear', title: 'gearStock.title', access},
+  CentreGearNew: {path: 'centre/gear-new', title: 'gearStock.add', access},
+  CentreGearItem: {path: 'centre/gear/:id', title: 'gearEditor.title', access},
+  CentreGearImport: {
+    path: 'centre/gear-import',
+    title: 'gearImport.title',
+    access,
+  },
+  CentreGearSettings: {
+    path: 'centre/gear-settings',
+    title: 'gearSettings.title',
+    access,
+  },
+  CentreGearOrders: {
+    path: 'centre/gear-orders',
+    title: 'gearQueue.title',
+    access,
+  },
+  CentreGearOrder: {
+    path: 'centre/gear-orders/:id',
+    title: 'gearHandling.title',
+    access,
+  },
+  CentreGearCounter: {
+    path: 'centre/gear-counter',
+    title: 'gearCounter.title',
+    access,
+  },
+  CentreGearDay: {path: 'centre/gear-today', title: 'gearToday.title', access},
+});
+
+export const CentreGearMenu = lazyPart(
+  async () => (await import('./CentreGearMenu')).CentreGearMenu,
+);

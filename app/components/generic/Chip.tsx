@@ -4,12 +4,15 @@ import {ScrollView, View} from 'react-native';
 import {space, TOUCH_SIZE} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
 import {toggled} from './aria';
+import {CountPill} from './CountPill';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 interface Props {
   label: string;
+  /** Shown in a pill after the label. */
+  count?: number;
   selected?: boolean;
   /** Struck out, as a size that is sold out. */
   struck?: boolean;
@@ -22,6 +25,7 @@ interface Props {
 /** The pill is slim, but what can be tapped around it is a full target. */
 export function Chip({
   label,
+  count,
   selected,
   struck,
   disabled,
@@ -37,12 +41,14 @@ export function Chip({
     <View
       style={[
         styles.pill,
+        count !== undefined && styles.counted,
         selected && styles.selected,
         onRemove && styles.removable,
       ]}>
       <Text variant="label" tone={tone} center style={struck && styles.struck}>
         {label}
       </Text>
+      {count !== undefined && <CountPill count={count} inverse={selected} />}
     </View>
   );
   return (
@@ -114,6 +120,7 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.panel,
   },
   selected: {backgroundColor: colors.sky},
+  counted: {flexDirection: 'row', gap: 6, paddingRight: 6},
   struck: {textDecorationLine: 'line-through'},
   removable: {
     minWidth: 0,

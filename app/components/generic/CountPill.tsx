@@ -5,9 +5,17 @@ import {space} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
 import {Text} from './Text';
 
-export function CountPill({count}: {count: number}): ReactElement {
+export function CountPill({
+  count,
+  inverse,
+}: {
+  count: number;
+  /** For a sky-blue ground. */
+  inverse?: boolean;
+}): ReactElement {
+  const styles = useStyles();
   return (
-    <View style={useStyles().pill}>
+    <View style={[styles.pill, inverse && styles.inverse]}>
       <Text bold tone="onSky">
         {useFormat().number(count)}
       </Text>
@@ -23,4 +31,5 @@ const useStyles = themedStyles(colors => ({
     borderRadius: 20,
     backgroundColor: colors.sky,
   },
+  inverse: {backgroundColor: colors.white},
 }));

@@ -8,8 +8,8 @@ export const gearRefusals = {
   GEAR_SHOP_CLOSED: 409,
   /** With `shortages`, until the body has `acceptShort`. */
   GEAR_LEAVES_SHORT: 409,
-  /** With `errors`, by row. */
-  GEAR_IMPORT: 422,
+  /** With `problems`, by row. */
+  GEAR_ROWS: 422,
   GEAR_MIXED_CENTRES: 422,
   GEAR_DELIVERY_SITE: 422,
   GEAR_HANDOVER_TIME: 422,

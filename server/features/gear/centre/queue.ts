@@ -1,5 +1,6 @@
 import {
   type CentreGearOrder,
+  type GearCounts,
   type GearQueue,
   type GearQueueQuery,
   OPEN_GEAR_STATUSES,
@@ -32,6 +33,18 @@ const countByStatus = prepared<{operatorId: string}>()(
       )
       .groupBy(gearOrders.status),
 );
+
+export async function countOrders(
+  {db}: Context,
+  operatorId: string,
+): Promise<GearCounts> {
+  const counts = {paid: 0, confirmed: 0, ready: 0, dispatched: 0, returned: 0};
+  const rows = await countByStatus(db, {operatorId});
+  return {
+    ...counts,
+    ...Object.fromEntries(rows.map(row => [row.status, row.orders])),
+  };
+}
 
 async function shortagesAmong(
   context: Context,
@@ -90,17 +103,13 @@ export async function listQueue(
     ...words.map(word => like(gearOrders.searchText, word && containing(word))),
   );
   const open = OPEN_GEAR_STATUSES.some(candidate => candidate === status);
-  const [{items, next}, counted] = await Promise.all([
+  const [{items, next}, counts] = await Promise.all([
     pageOfOrders(context, where, open, paging),
-    countByStatus(context.db, {operatorId}),
-  ]);
-  const counts = OPEN_GEAR_STATUSES.map(each => [
-    each,
-    counted.find(row => row.status === each)?.orders ?? 0,
+    countOrders(context, operatorId),
   ]);
   return {
     items: await presentForCentre(context, items),
     next,
-    counts: Object.fromEntries(counts),
+    counts,
   };
 }

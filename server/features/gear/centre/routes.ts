@@ -2,6 +2,7 @@ import {idParams} from '@dive/domain/models/common';
 import {
   centreGearOrder,
   counterOrder,
+  gearCounts,
   gearDay,
   gearDayQuery,
   gearQueue,
@@ -15,7 +16,7 @@ import type {Api} from '../../../http/api';
 import {idempotencyHeaders, idempotencyKey} from '../../../http/idempotency';
 import {sellAtCounter} from './counter';
 import {workOfDay} from './day';
-import {listQueue, showToCentre} from './queue';
+import {countOrders, listQueue, showToCentre} from './queue';
 import {recordReturn} from './returns';
 import {takeStep} from './steps';
 
@@ -38,6 +39,18 @@ export function centreRoutes(api: Api, context: Context): void {
       },
     },
     request => listQueue(context, staffOf(request).operatorId, request.query),
+  );
+
+  api.get(
+    '/centre/gear-counts',
+    {
+      config: OPERATORS,
+      schema: {
+        summary: 'How many gear orders are in each open status',
+        response: {200: gearCounts},
+      },
+    },
+    request => countOrders(context, staffOf(request).operatorId),
   );
 
   api.get(

@@ -1,7 +1,5 @@
-import type {
-  StockImport,
-  StockImportQuery,
-} from '@dive/domain/models/gearImport';
+import type {StockImport} from '@dive/domain/models/gearImport';
+import {MAX_LISTED_ROWS} from '@dive/domain/models/sheetImport';
 import {compareSizes} from '@dive/domain/rules/gearSizeLabels';
 import {amountAsDecimal} from '@dive/domain/rules/money';
 import {and, eq, sql} from 'drizzle-orm';
@@ -12,14 +10,13 @@ import {groupBy} from '../../../groupBy';
 import {Refusal} from '../../../refusal';
 import {type Shop, shopOf} from '../shop/shop';
 import {editingStock, type Product} from '../stock/products';
-import {type Item, itemColumns, ITS_PRODUCT} from '../stock/shelves';
-import {guardingOrders, shortagesOf, worsened} from '../stock/shortages';
+import {type Item, itemColumns, ITS_PRODUCT, lockItems} from '../stock/shelves';
+import {shortagesOf, worsened} from '../stock/shortages';
 import {gearItems, gearProducts} from '../tables';
 import {type ImportPlan, planImport} from './plan';
 import {stockColumns, USUAL_HEADINGS} from './vocabulary';
 
 const ROWS_PER_STATEMENT = 1000;
-const MAX_REPORTED_ERRORS = 200;
 
 async function listedBy(
   {db}: Context,
@@ -76,39 +73,46 @@ export function importStock(
   context: Context,
   operatorId: string,
   bytes: Buffer,
-  {apply = false, acceptShort}: StockImportQuery,
+  preview: boolean,
 ): Promise<StockImport> {
   return editingStock(context, operatorId, async shop => {
     const sheet = readSheet(bytes, stockColumns(shop.currency));
     const listed = await listedBy(context, shop);
     const plan = planImport(shop, sheet, listed);
-    const errors = plan.errors.slice(0, MAX_REPORTED_ERRORS);
-    const shortages = worsened(
-      await shortagesOf(context, shop, listed.items),
-      await shortagesOf(context, shop, plan.items),
-    );
-    if (apply && errors.length > 0) {
-      throw new Refusal(
-        'GEAR_IMPORT',
-        'Some rows have errors. Nothing was saved.',
-        {errors},
-      );
-    }
-    if (apply) {
-      const itemIds = plan.items.map(item => item.id);
-      await guardingOrders(context, {shop, itemIds, acceptShort}, () =>
-        save(context, plan),
-      );
-    }
-    const {ignoredHeadings} = sheet;
-    return {
-      applied: apply,
+    const {rows, problems} = plan;
+    const added = rows.filter(row => row.action === 'added').length;
+    const faulty = new Set(problems.map(problem => problem.line)).size;
+    const outcome = {
+      added,
+      changed: rows.length - added,
+      unchanged: sheet.rows.length - rows.length - faulty,
+      rows: rows.slice(0, MAX_LISTED_ROWS),
+      problemCount: problems.length,
+      problems: problems.slice(0, MAX_LISTED_ROWS),
+      ignoredHeadings: sheet.ignoredHeadings,
       currency: shop.currency,
-      rows: plan.rows,
-      errors,
-      ignoredHeadings,
-      shortages,
+      shortages: worsened(
+        await shortagesOf(context, shop, listed.items),
+        await shortagesOf(context, shop, plan.items),
+      ),
     };
+    if (preview) {
+      return outcome;
+    }
+    if (problems.length > 0) {
+      throw new Refusal(
+        'GEAR_ROWS',
+        'Some rows have problems. Nothing was saved.',
+        {problems: outcome.problems},
+      );
+    }
+    await lockItems(
+      context,
+      shop,
+      plan.items.map(item => item.id),
+    );
+    await save(context, plan);
+    return outcome;
   });
 }
 

@@ -1,19 +1,20 @@
 import {randomUUID} from 'node:crypto';
-import type {StockRow, StockRowError} from '@dive/domain/models/gearImport';
+import type {StockRow} from '@dive/domain/models/gearImport';
 import {hasPrice, MAX_SIZES} from '@dive/domain/models/gearItem';
+import type {RowProblem} from '@dive/domain/models/sheetImport';
 import {sizeKey} from '@dive/domain/rules/gearSizeLabels';
 import type {Sheet} from '../../../adapters/csv/read';
 import {groupBy} from '../../../groupBy';
 import type {Shop} from '../shop/shop';
 import {type Product, productKey, productValues} from '../stock/products';
 import type {Item} from '../stock/shelves';
-import {errorAt, readRow} from './rows';
+import {problemAt, readRow} from './rows';
 import type {StockColumn} from './vocabulary';
 
 export interface ImportPlan {
+  problems: RowProblem[];
+  /** These three hold what is new or changed, as it would be saved. */
   rows: StockRow[];
-  errors: StockRowError[];
-  /** What is new or changed, as it would be saved. */
   products: Product[];
   items: Item[];
 }
@@ -28,14 +29,14 @@ export function planImport(
     listed.products.map(each => [each.sortKey, each]),
   );
   const sizesOf = groupBy(listed.items, item => item.productId);
-  const lineOf = new Map<string, number>();
+  const seen = new Set<string>();
   const products = new Map<string, Product>();
-  const plan: ImportPlan = {rows: [], errors: [], products: [], items: []};
+  const plan: ImportPlan = {rows: [], problems: [], products: [], items: []};
 
   for (const row of sheet.rows) {
     const read = readRow(sheet, row, shop.currency);
     if (Array.isArray(read)) {
-      plan.errors.push(...read);
+      plan.problems.push(...read);
       continue;
     }
     const key = productKey(read);
@@ -63,15 +64,14 @@ export function planImport(
       active: true,
     };
 
-    const otherLine = lineOf.get(item.id);
-    if (otherLine) {
-      plan.errors.push({...errorAt(sheet, row, 'name', 'twice'), otherLine});
+    if (seen.has(item.id)) {
+      plan.problems.push(problemAt(sheet, row, 'name', 'gearRowTwice'));
     } else if (!hasPrice(item)) {
-      plan.errors.push(errorAt(sheet, row, 'rentPerDay', 'noPrice'));
+      plan.problems.push(problemAt(sheet, row, 'rentPerDay', 'gearPrice'));
     } else if (!old && sizes.length >= MAX_SIZES) {
-      plan.errors.push(errorAt(sheet, row, 'size', 'tooManySizes'));
+      plan.problems.push(problemAt(sheet, row, 'size', 'gearTooManySizes'));
     } else {
-      lineOf.set(item.id, row.line);
+      seen.add(item.id);
       productByKey.set(key, product);
       sizesOf.set(product.id, old ? sizes : [...sizes, item]);
       const same =
@@ -82,14 +82,13 @@ export function planImport(
       if (!same) {
         products.set(product.id, product);
         plan.items.push(item);
+        plan.rows.push({
+          ...item,
+          line: row.line,
+          action: old ? 'changed' : 'added',
+          stockBefore: old?.stock ?? null,
+        });
       }
-      const change = same ? 'same' : 'changed';
-      plan.rows.push({
-        ...item,
-        line: row.line,
-        change: old ? change : 'new',
-        stockBefore: old?.stock ?? null,
-      });
     }
   }
   return {...plan, products: [...products.values()]};

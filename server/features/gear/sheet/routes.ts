@@ -1,4 +1,5 @@
-import {stockImport, stockImportQuery} from '@dive/domain/models/gearImport';
+import {stockImport} from '@dive/domain/models/gearImport';
+import {importQuery} from '@dive/domain/models/sheetImport';
 import {MAX_SHEET_BYTES} from '../../../adapters/csv/read';
 import type {Context} from '../../../context';
 import {OPERATORS, staffOf} from '../../../http/access';
@@ -16,7 +17,7 @@ export function sheetRoutes(api: Api, context: Context): void {
         summary:
           'Preview or import stock from a CSV, in a multipart field named "file"',
         consumes: ['multipart/form-data'],
-        querystring: stockImportQuery,
+        querystring: importQuery,
         response: {200: stockImport},
       },
     },
@@ -26,7 +27,7 @@ export function sheetRoutes(api: Api, context: Context): void {
         context,
         staffOf(request).operatorId,
         bytes,
-        request.query,
+        request.query.preview,
       );
     },
   );

@@ -1,6 +1,6 @@
-import type {StockProblem, StockRowError} from '@dive/domain/models/gearImport';
 import {productFields, sizeFields} from '@dive/domain/models/gearItem';
 import {type GearCategory, gearSize} from '@dive/domain/models/gearSizes';
+import type {RowProblem} from '@dive/domain/models/sheetImport';
 import {readAmount} from '@dive/domain/rules/money';
 import {readNumber} from '@dive/domain/rules/numbers';
 import type {z} from 'zod';
@@ -24,18 +24,18 @@ export interface ReadRow {
   description: string;
 }
 
-export function errorAt(
+export function problemAt(
   {headings}: Sheet<StockColumn>,
   {line, cells}: SheetRow<StockColumn>,
   column: StockColumn,
-  code: StockProblem,
-): StockRowError {
+  message: string,
+): RowProblem {
   const heading = headings[column] ?? stockColumns('')[column].names[0];
   return {
     line,
     column: heading ?? column,
     value: cells[column].slice(0, 60),
-    code,
+    message,
   };
 }
 
@@ -44,12 +44,12 @@ export function readRow(
   sheet: Sheet<StockColumn>,
   row: SheetRow<StockColumn>,
   currency: string,
-): ReadRow | StockRowError[] {
+): ReadRow | RowProblem[] {
   const {cells} = row;
-  const errors: StockRowError[] = [];
-  const report = (column: StockColumn, code: StockProblem): undefined =>
-    void errors.push(
-      errorAt(sheet, row, column, cells[column] ? code : 'required'),
+  const problems: RowProblem[] = [];
+  const report = (column: StockColumn, message: string): undefined =>
+    void problems.push(
+      problemAt(sheet, row, column, cells[column] ? message : 'required'),
     );
 
   function words(
@@ -59,7 +59,7 @@ export function readRow(
   ): string {
     const issue = schema.safeParse(typed).error?.issues[0];
     if (issue) {
-      report(column, issue.code === 'too_big' ? 'tooLong' : 'characters');
+      report(column, issue.code === 'too_big' ? 'gearTooLong' : 'characters');
     }
     return typed;
   }
@@ -81,13 +81,13 @@ export function readRow(
     }
     return report(
       'stock',
-      !typed.ok && typed.problem !== 'number' ? typed.problem : 'stock',
+      !typed.ok && typed.problem !== 'number' ? typed.problem : 'gearStock',
     );
   }
 
   const name = words('name', productFields.name, oneLine('name'));
   const category =
-    categoryNamed(cells.category) ?? report('category', 'category');
+    categoryNamed(cells.category) ?? report('category', 'gearCategory');
   const unsized = isBlank(cells.size) || /^one.?size$/i.test(cells.size);
   const size = unsized ? null : words('size', gearSize, oneLine('size'));
   const prices = {
@@ -96,14 +96,14 @@ export function readRow(
   };
   const stock = units();
   if (cells.currency && cells.currency.toUpperCase() !== currency) {
-    report('currency', 'currency');
+    report('currency', 'gearCurrency');
   }
   const description = words(
     'description',
     productFields.description,
     cells.description.replace(/\r\n?/g, '\n'),
   );
-  return errors.length === 0 && category && stock !== undefined
+  return problems.length === 0 && category && stock !== undefined
     ? {line: row.line, name, category, size, ...prices, stock, description}
-    : errors;
+    : problems;
 }

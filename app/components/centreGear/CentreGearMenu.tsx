@@ -1,0 +1,38 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useGearCountsQuery} from '../../store/centreGear';
+import {Stack} from '../generic/Layout';
+import {MenuRow} from '../generic/MenuRow';
+import {Section} from '../generic/Section';
+import {useGo, useOnReturn} from '../navigation';
+
+const ROWS = [
+  {screen: 'CentreGearDay', icon: 'truck', words: 'gearToday'},
+  {screen: 'CentreGearOrders', icon: 'list', words: 'gearQueue'},
+  {screen: 'CentreGearCounter', icon: 'cart', words: 'gearCounter'},
+  {screen: 'CentreGear', icon: 'tank', words: 'gearStock'},
+  {screen: 'CentreGearSettings', icon: 'clock', words: 'gearSettings'},
+] as const;
+
+export function CentreGearMenu(): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const {data: counts, refetch} = useGearCountsQuery();
+  useOnReturn(refetch);
+  return (
+    <Section title={t('centreGear.menu')}>
+      <Stack gap="none">
+        {ROWS.map(({screen, icon, words}) => (
+          <MenuRow
+            key={screen}
+            icon={icon}
+            label={t(`${words}.title`)}
+            detail={t(`${words}.menuDetail`)}
+            count={(screen === 'CentreGearOrders' && counts?.paid) || undefined}
+            onPress={() => go.to(screen)}
+          />
+        ))}
+      </Stack>
+    </Section>
+  );
+}

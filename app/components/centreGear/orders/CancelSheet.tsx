@@ -1,0 +1,68 @@
+import type {GearOrder} from '@dive/domain/models/gearOrder';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../services/format/useFormat';
+import {useTakeGearStepMutation} from '../../../store/centreGear';
+import {Button} from '../../generic/Button';
+import {ErrorNotice} from '../../generic/ErrorNotice';
+import {TextBox} from '../../generic/form/TextField';
+import {Notice} from '../../generic/Notice';
+import {Sheet} from '../../generic/Sheet';
+import {Text} from '../../generic/Text';
+
+export interface OrderSheetProps {
+  order: GearOrder;
+  onClose: () => void;
+}
+
+export function CancelSheet({order, onClose}: OrderSheetProps): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const [note, setNote] = useState('');
+  const [takeStep, {error}] = useTakeGearStepMutation();
+  const amount = format.money(order.total - order.refunded, order.currency);
+
+  async function cancel(): Promise<void> {
+    if ((await takeStep({id: order.id, step: 'cancel', note})).data) {
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet
+      visible
+      title={t('gearHandling.cancelTitle', {reference: order.reference})}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          <Button
+            kind="danger"
+            label={t('gearHandling.cancelConfirm')}
+            onPress={cancel}
+          />
+        </>
+      }>
+      <Text>
+        {t(
+          order.counter
+            ? 'gearHandling.cancelCounter'
+            : 'gearHandling.cancelRefund',
+          {amount},
+        )}
+      </Text>
+      {order.status === 'dispatched' && (
+        <Notice tone="warning">{t('gearHandling.cancelOut')}</Notice>
+      )}
+      {!order.counter && (
+        <TextBox
+          kind="multiline"
+          maxLength={500}
+          label={t('gearHandling.cancelNote')}
+          value={note}
+          onChange={setNote}
+        />
+      )}
+    </Sheet>
+  );
+}

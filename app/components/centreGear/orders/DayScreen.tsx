@@ -1,0 +1,139 @@
+import type {CentreGearOrder, GearDay} from '@dive/domain/models/gearConsole';
+import {addDays} from '@dive/domain/rules/days';
+import {type ReactElement, type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../services/format/useFormat';
+import {useGearDayQuery} from '../../../store/centreGear';
+import {Button} from '../../generic/Button';
+import {EmptyState} from '../../generic/EmptyState';
+import {IconButton} from '../../generic/IconButton';
+import {Row, Stack} from '../../generic/Layout';
+import {ListRow} from '../../generic/ListRow';
+import {Notice} from '../../generic/Notice';
+import {QueryPage} from '../../generic/QueryPage';
+import {Section} from '../../generic/Section';
+import {Text} from '../../generic/Text';
+import {useGo, useOnReturn} from '../../navigation';
+import {countOrders, joinFacts, useGearWords} from '../useGearWords';
+import {OrderRow} from './OrderRow';
+
+function Group({
+  title,
+  count,
+  children,
+}: {
+  title: string;
+  count: number;
+  children: ReactNode;
+}): ReactElement | null {
+  return count > 0 ? (
+    <Section title={title} count={count}>
+      <Stack gap="none">{children}</Stack>
+    </Section>
+  ) : null;
+}
+
+function Orders({
+  title,
+  orders,
+}: {
+  title: string;
+  orders: CentreGearOrder[];
+}): ReactElement {
+  return (
+    <Group title={title} count={orders.length}>
+      {orders.map(order => (
+        <OrderRow key={order.id} order={order} />
+      ))}
+    </Group>
+  );
+}
+
+function Work({day}: {day: GearDay}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const words = useGearWords();
+  const go = useGo();
+  const {threatened, packing, deliveries, pickups, dueBack} = day;
+  return (
+    <>
+      <Group title={t('gearToday.threatened')} count={countOrders(threatened)}>
+        <Notice tone="warning">{t('gearShort.help')}</Notice>
+        {threatened.map(short => (
+          <ListRow
+            key={short.lineId}
+            title={joinFacts([words.customer(short), short.reference])}
+            subtitle={t('gearShort.lacks', {
+              missing: short.missing,
+              name: words.item(short),
+            })}
+            note={format.day(short.date)}
+            onPress={() => go.to('CentreGearOrder', {id: short.orderId})}
+          />
+        ))}
+      </Group>
+      <Orders title={t('gearToday.overdue')} orders={day.overdue} />
+      <Group
+        title={t('gearToday.packing')}
+        count={packing.reduce((sum, {qty}) => sum + qty, 0)}>
+        {packing.map(item => (
+          <ListRow
+            key={item.gearItemId}
+            title={words.item(item)}
+            figure={format.number(item.qty)}
+          />
+        ))}
+      </Group>
+      <Orders title={t('gearToday.deliveries')} orders={deliveries} />
+      <Orders title={t('gearToday.pickups')} orders={pickups} />
+      <Orders title={t('gearToday.dueBack')} orders={dueBack} />
+      {[packing, deliveries, pickups, dueBack].every(
+        list => list.length === 0,
+      ) && <EmptyState message={t('gearToday.nothing')} />}
+      {day.truncated && <Notice tone="info">{t('gearToday.truncated')}</Notice>}
+    </>
+  );
+}
+
+export function CentreGearDayScreen(): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const [asked, setAsked] = useState<string>();
+  const query = useGearDayQuery(asked);
+  useOnReturn(query.refetch);
+  return (
+    <QueryPage query={query} title={t('gearToday.title')}>
+      {day => {
+        const step = (days: number): void => {
+          const date = addDays(asked ?? day.today, days);
+          setAsked(date === day.today ? undefined : date);
+        };
+        return (
+          <>
+            <Row spread>
+              <IconButton
+                icon="back"
+                label={t('gearToday.previous')}
+                onPress={() => step(-1)}
+              />
+              <Text variant="row">{format.day(day.date)}</Text>
+              <IconButton
+                icon="forward"
+                label={t('gearToday.next')}
+                onPress={() => step(1)}
+              />
+            </Row>
+            {asked && (
+              <Button
+                kind="link"
+                label={t('gearToday.backToToday')}
+                onPress={() => setAsked(undefined)}
+              />
+            )}
+            <Work day={day} />
+          </>
+        );
+      }}
+    </QueryPage>
+  );
+}

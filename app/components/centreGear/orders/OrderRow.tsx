@@ -1,0 +1,68 @@
+import type {CentreGearOrder} from '@dive/domain/models/gearConsole';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../services/format/useFormat';
+import {ListRow} from '../../generic/ListRow';
+import {Notice} from '../../generic/Notice';
+import {useGo} from '../../navigation';
+import {joinFacts, useGearWords} from '../useGearWords';
+import {forwardStep, StepButton} from './StepButton';
+
+/** What staff must not miss: gear that is due or late, and units that will lack. */
+export function OrderFlags({order}: {order: CentreGearOrder}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const words = useGearWords();
+  const {dueBack, lines, shortages} = order;
+  return (
+    <>
+      {dueBack && lines.some(line => line.outQty > 0) && (
+        <Notice tone={dueBack.overdue ? 'warning' : 'info'} icon="clock">
+          {t(dueBack.overdue ? 'gearQueue.overdue' : 'gearQueue.due', {
+            date: format.day(dueBack.date),
+          })}
+        </Notice>
+      )}
+      {shortages.map(short => (
+        <Notice key={short.lineId} tone="warning">
+          {t('gearShort.lacks', {
+            missing: short.missing,
+            name: words.item(short),
+          })}
+        </Notice>
+      ))}
+    </>
+  );
+}
+
+export function OrderRow({order}: {order: CentreGearOrder}): ReactElement {
+  const format = useFormat();
+  const words = useGearWords();
+  const go = useGo();
+  const step = forwardStep(order);
+  return (
+    <ListRow
+      title={joinFacts([words.customer(order), order.reference])}
+      subtitle={joinFacts([
+        format.day(order.day),
+        words.time(order),
+        words.place(order),
+      ])}
+      detail={joinFacts(
+        order.lines.filter(line => !line.cancelled).map(words.units),
+      )}
+      figure={format.money(order.total, order.currency)}
+      note={words.status(order)}
+      noteTone={order.status === 'cancelled' ? 'danger' : 'muted'}
+      onPress={() => go.to('CentreGearOrder', {id: order.id})}
+      footer={
+        step && (
+          <>
+            <OrderFlags order={order} />
+            <StepButton key={step} order={order} step={step} inRow />
+          </>
+        )
+      }
+    />
+  );
+}

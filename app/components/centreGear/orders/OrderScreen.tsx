@@ -1,0 +1,155 @@
+import type {CentreGearOrder} from '@dive/domain/models/gearConsole';
+import type {GearOrderLine} from '@dive/domain/models/gearOrder';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../services/format/useFormat';
+import {callPhone} from '../../../services/links';
+import {useCentreGearOrderQuery} from '../../../store/centreGear';
+import {ActionBar} from '../../generic/ActionBar';
+import {WithPlaque} from '../../generic/DatePlaque';
+import {Facts} from '../../generic/Facts';
+import {Stack} from '../../generic/Layout';
+import {ListRow} from '../../generic/ListRow';
+import {QueryPage} from '../../generic/QueryPage';
+import {Section} from '../../generic/Section';
+import {Text} from '../../generic/Text';
+import {Timeline} from '../../generic/Timeline';
+import type {ScreenProps} from '../../navigation';
+import {joinFacts, useGearWords} from '../useGearWords';
+import {OrderFlags} from './OrderRow';
+import {forwardStep, StepButton} from './StepButton';
+
+function Line({
+  line,
+  currency,
+}: {
+  line: GearOrderLine;
+  currency: string;
+}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const words = useGearWords();
+  const {startDate, endDate, forName, outQty} = line;
+  return (
+    <ListRow
+      title={words.units(line)}
+      detail={joinFacts([
+        startDate && endDate
+          ? format.dayRange(startDate, endDate)
+          : t('gearHandling.purchase'),
+        forName && t('gearHandling.forName', {name: forName}),
+      ])}
+      figure={format.money(line.lineTotal, currency)}
+      note={joinFacts([
+        line.cancelled && t('gearHandling.lineRefunded'),
+        outQty > 0 && t('gearHandling.lineOut', {qty: outQty}),
+        line.returnedQty === line.qty && t('gearHandling.lineBack'),
+      ])}>
+      {line.damageNote ? <Text tone="warning">{line.damageNote}</Text> : null}
+    </ListRow>
+  );
+}
+
+function OrderDetails({order}: {order: CentreGearOrder}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const words = useGearWords();
+  const {currency, phone, returnMethod, cancelReason} = order;
+  return (
+    <>
+      <WithPlaque date={order.day} figure={order.handover?.from ?? '–'}>
+        <Facts
+          items={[
+            {label: t('gearHandling.customer'), value: words.customer(order)},
+            {label: t('gearHandling.status'), value: words.status(order)},
+          ]}
+        />
+      </WithPlaque>
+      <Facts
+        items={[
+          {
+            label: t('gearHandling.phone'),
+            value: phone,
+            onPress: () => void callPhone(phone),
+          },
+          {
+            label: t('gearHandling.handover'),
+            value: joinFacts([words.place(order), words.time(order)]),
+          },
+          {label: t('gearHandling.meet'), value: order.meetingNote},
+          returnMethod && {
+            label: t('gearHandling.goesBack'),
+            value: t(`gearHandling.returnBy.${returnMethod}`),
+          },
+          cancelReason && {
+            label: t('gearHandling.reason'),
+            value: joinFacts([
+              t(`gearHandling.cancelledBy.${cancelReason}`),
+              order.cancelNote,
+            ]),
+          },
+        ]}
+      />
+      <OrderFlags order={order} />
+      <Section title={t('gearHandling.gear')}>
+        <Stack gap="none">
+          {order.lines.map(line => (
+            <Line key={line.id} line={line} currency={currency} />
+          ))}
+        </Stack>
+        <Facts
+          items={[
+            order.deliveryFee && {
+              label: t('gearHandling.deliveryFee'),
+              value: format.money(order.deliveryFee, currency),
+            },
+            {
+              label: t('gearHandling.total'),
+              value: format.money(order.total, currency),
+            },
+            order.refunded && {
+              label: t('gearHandling.refunded'),
+              value: format.money(order.refunded, currency),
+            },
+          ]}
+        />
+      </Section>
+      <Section title={t('gearHandling.progress')}>
+        <Timeline
+          steps={order.timeline.map(({status, at}) => ({
+            title: words.status(order, status),
+            detail: format.dayAndClock(at),
+            done: at !== null,
+            tone: status === 'cancelled' ? 'danger' : undefined,
+          }))}
+        />
+      </Section>
+      {order.nextSteps.includes('cancel') && (
+        <StepButton order={order} step="cancel" />
+      )}
+    </>
+  );
+}
+
+function nextStepBar(order: CentreGearOrder): ReactElement | null {
+  const step = forwardStep(order);
+  return step ? (
+    <ActionBar>
+      <StepButton key={step} order={order} step={step} />
+    </ActionBar>
+  ) : null;
+}
+
+export function CentreGearOrderScreen({
+  params,
+}: ScreenProps<'CentreGearOrder'>): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <QueryPage
+      query={useCentreGearOrderQuery(params.id)}
+      title={({reference}) => t('gearHandling.heading', {reference})}
+      footer={nextStepBar}>
+      {order => <OrderDetails order={order} />}
+    </QueryPage>
+  );
+}

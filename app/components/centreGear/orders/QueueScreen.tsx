@@ -1,0 +1,92 @@
+import {
+  type GearCounts,
+  OPEN_GEAR_STATUSES,
+} from '@dive/domain/models/gearConsole';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  type QueueFilter,
+  useGearQueueInfiniteQuery,
+} from '../../../store/centreGear';
+import {Chip, ChipRow} from '../../generic/Chip';
+import {DateInput} from '../../generic/form/DateField';
+import {IconButton} from '../../generic/IconButton';
+import {PagedList} from '../../generic/PagedList';
+import {SearchField} from '../../generic/SearchField';
+import {useGo, useOnReturn} from '../../navigation';
+import {OrderRow} from './OrderRow';
+
+const GROUPS = [...OPEN_GEAR_STATUSES, 'completed', 'cancelled'] as const;
+
+export function CentreGearOrdersScreen(): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const [filter, setFilter] = useState<QueueFilter>({status: 'paid'});
+  const query = useGearQueueInfiniteQuery(filter);
+  useOnReturn(query.refetch);
+  const counts: Partial<GearCounts & Record<(typeof GROUPS)[number], number>> =
+    query.data?.pages[0]?.counts ?? {};
+  const searching = Boolean(filter.q || filter.date);
+
+  // Whoever looks for an order rarely knows its status.
+  const search = (change: QueueFilter): void =>
+    setFilter({
+      ...filter,
+      ...change,
+      status: searching ? filter.status : undefined,
+    });
+
+  return (
+    <PagedList
+      query={query}
+      title={t('gearQueue.title')}
+      action={
+        <IconButton
+          icon="plus"
+          label={t('gearCounter.title')}
+          onPress={() => go.to('CentreGearCounter')}
+        />
+      }
+      header={
+        <>
+          <SearchField
+            label={t('gearQueue.search')}
+            value={filter.q ?? ''}
+            onChange={q => search({q: q || undefined})}
+          />
+          <DateInput
+            clearable
+            label={t('gearQueue.date')}
+            value={filter.date}
+            onChange={date => search({date: date ?? undefined})}
+          />
+          <ChipRow>
+            {GROUPS.map(status => (
+              <Chip
+                key={status}
+                label={t(`gearQueue.group.${status}`)}
+                count={counts[status] || undefined}
+                selected={filter.status === status}
+                onPress={() => setFilter({...filter, status})}
+              />
+            ))}
+            <Chip
+              label={t('common.all')}
+              selected={!filter.status}
+              onPress={() => setFilter({...filter, status: undefined})}
+            />
+          </ChipRow>
+        </>
+      }
+      renderItem={order => <OrderRow order={order} />}
+      empty={{
+        message: t(searching ? 'gearQueue.noMatch' : 'gearQueue.none'),
+        action:
+          searching || filter.status
+            ? {label: t('gearQueue.showAll'), onPress: () => setFilter({})}
+            : undefined,
+      }}
+      totals={orders => t('gearQueue.count', {count: orders.length})}
+    />
+  );
+}

@@ -1,0 +1,155 @@
+import type {GearOrderLine} from '@dive/domain/models/gearOrder';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useTakeGearStepMutation} from '../../../store/centreGear';
+import {Button} from '../../generic/Button';
+import {ErrorNotice} from '../../generic/ErrorNotice';
+import {TextBox} from '../../generic/form/TextField';
+import {Divider, Stack} from '../../generic/Layout';
+import {Notice} from '../../generic/Notice';
+import {Sheet} from '../../generic/Sheet';
+import {Stepper} from '../../generic/Stepper';
+import {Text} from '../../generic/Text';
+import {useToast} from '../../generic/useToast';
+import {joinFacts, useGearWords} from '../useGearWords';
+import type {OrderSheetProps} from './CancelSheet';
+
+interface Entry {
+  line: GearOrderLine;
+  back: number;
+  damaged: number;
+  lost: number;
+  damageNote: string;
+}
+
+function ReturnedLine({
+  entry,
+  onChange,
+}: {
+  entry: Entry;
+  onChange: (entry: Entry) => void;
+}): ReactElement {
+  const {t} = useTranslation();
+  const words = useGearWords();
+  const [reporting, setReporting] = useState(false);
+  const {line, back, damaged, lost, damageNote} = entry;
+  const title = joinFacts([
+    words.units({...line, qty: line.outQty}),
+    line.forName,
+  ]);
+
+  function change(values: Partial<Entry>): void {
+    const next = {...entry, ...values};
+    const backAtMost = Math.min(next.back, line.outQty - next.lost);
+    onChange({
+      ...next,
+      back: backAtMost,
+      damaged: Math.min(next.damaged, backAtMost),
+    });
+  }
+
+  return (
+    <Stack role="group" aria-label={title}>
+      <Text variant="row">{title}</Text>
+      <Stepper
+        label={t('gearReturns.back')}
+        value={back}
+        min={0}
+        max={line.outQty - lost}
+        onChange={value => change({back: value})}
+      />
+      {reporting ? (
+        <>
+          <Stepper
+            label={t('gearReturns.damaged')}
+            value={damaged}
+            min={0}
+            max={back}
+            onChange={value => change({damaged: value})}
+          />
+          <Stepper
+            label={t('gearReturns.lost')}
+            value={lost}
+            min={0}
+            max={line.outQty}
+            onChange={value => change({lost: value})}
+          />
+          <TextBox
+            maxLength={500}
+            label={t('gearReturns.note')}
+            value={damageNote}
+            onChange={value => change({damageNote: value})}
+          />
+        </>
+      ) : (
+        <Button
+          kind="link"
+          label={t('gearReturns.report')}
+          onPress={() => setReporting(true)}
+        />
+      )}
+      <Divider />
+    </Stack>
+  );
+}
+
+export function ReturnSheet({order, onClose}: OrderSheetProps): ReactElement {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const [takeStep, {error}] = useTakeGearStepMutation();
+  const [entries, setEntries] = useState<Entry[]>(() =>
+    order.lines
+      .filter(line => line.outQty > 0)
+      .map(line => ({
+        line,
+        back: line.outQty,
+        damaged: 0,
+        lost: 0,
+        damageNote: line.damageNote,
+      })),
+  );
+  const stillOut = entries.reduce(
+    (sum, {line, back, lost}) => sum + line.outQty - back - lost,
+    0,
+  );
+
+  async function save(): Promise<void> {
+    const lines = entries.map(({line, back, ...report}) => ({
+      ...report,
+      lineId: line.id,
+      returnedQty: line.returnedQty + back + report.lost,
+    }));
+    if ((await takeStep({id: order.id, step: 'return', lines})).data) {
+      toast(t('gearReturns.saved'));
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet
+      visible
+      title={t('gearReturns.title', {reference: order.reference})}
+      onClose={onClose}
+      footer={
+        <>
+          {stillOut > 0 && (
+            <Notice tone="warning">
+              {t('gearReturns.stillOut', {count: stillOut})}
+            </Notice>
+          )}
+          <ErrorNotice error={error} />
+          <Button label={t('gearReturns.save')} onPress={save} />
+        </>
+      }>
+      {entries.map(entry => (
+        <ReturnedLine
+          key={entry.line.id}
+          entry={entry}
+          onChange={changed =>
+            setEntries(entries.map(each => (each === entry ? changed : each)))
+          }
+        />
+      ))}
+    </Sheet>
+  );
+}

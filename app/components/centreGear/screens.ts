@@ -1,0 +1,8 @@
+export {CentreGearCounterScreen} from './counter/CounterScreen';
+export {CentreGearDayScreen} from './orders/DayScreen';
+export {CentreGearOrderScreen} from './orders/OrderScreen';
+export {CentreGearOrdersScreen} from './orders/QueueScreen';
+export {CentreGearSettingsScreen} from './settings/SettingsScreen';
+export {CentreGearImportScreen} from './stock/ImportScreen';
+export {CentreGearItemScreen, CentreGearNewScreen} from './stock/ItemScreen';
+export {CentreGearScreen} from './stock/StockScreen';

@@ -1,0 +1,75 @@
+import type {ShopSetup} from '@dive/domain/models/gearConsole';
+import {shopSettings} from '@dive/domain/models/gearShop';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  useGearSetupQuery,
+  useSaveGearSetupMutation,
+} from '../../../store/centreGear';
+import {Button} from '../../generic/Button';
+import {FormError} from '../../generic/form/FormError';
+import {NumberField} from '../../generic/form/NumberField';
+import {useLeaveGuard} from '../../generic/form/useLeaveGuard';
+import {useZodForm} from '../../generic/form/useZodForm';
+import {Columns} from '../../generic/Layout';
+import {Notice} from '../../generic/Notice';
+import {QueryPage} from '../../generic/QueryPage';
+import {Section} from '../../generic/Section';
+import {useToast} from '../../generic/useToast';
+import {useGo} from '../../navigation';
+import {DeliveryFields} from './DeliveryFields';
+import {OpeningHoursFields} from './TimeSpanFields';
+
+function SettingsForm({setup}: {setup: ShopSetup}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const toast = useToast();
+  const [saveSetup] = useSaveGearSetupMutation();
+  const form = useZodForm(shopSettings, setup.settings);
+  useLeaveGuard(form);
+  const save = form.submit(async settings => {
+    await saveSetup(settings).unwrap();
+    toast(t('common.saved'));
+    go.backTo('CentreConsole');
+  });
+  return (
+    <>
+      {!setup.saved && (
+        <Notice tone="info" boxed>
+          {t('gearSettings.defaults')}
+        </Notice>
+      )}
+      <OpeningHoursFields form={form} />
+      <DeliveryFields form={form} setup={setup} />
+      <Section title={t('gearSettings.timing')}>
+        <Columns>
+          <NumberField
+            control={form.control}
+            name="noticeHours"
+            integer
+            label={t('gearSettings.notice')}
+            hint={t('gearSettings.noticeHint')}
+          />
+          <NumberField
+            control={form.control}
+            name="turnaroundDays"
+            integer
+            label={t('gearSettings.turnaround')}
+            hint={t('gearSettings.turnaroundHint')}
+          />
+        </Columns>
+      </Section>
+      <FormError form={form} />
+      <Button label={t('common.save')} onPress={save} />
+    </>
+  );
+}
+
+export function CentreGearSettingsScreen(): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <QueryPage query={useGearSetupQuery()} title={t('gearSettings.title')}>
+      {setup => <SettingsForm setup={setup} />}
+    </QueryPage>
+  );
+}

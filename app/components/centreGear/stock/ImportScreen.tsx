@@ -1,0 +1,67 @@
+import type {StockImport, StockRow} from '@dive/domain/models/gearImport';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../services/format/useFormat';
+import {DownloadButton} from '../../downloads';
+import {Notice} from '../../generic/Notice';
+import {Page} from '../../generic/Page';
+import {Text} from '../../generic/Text';
+import {useGo} from '../../navigation';
+import {SheetImport} from '../../uploads';
+import {countOrders, joinFacts, useGearWords} from '../useGearWords';
+
+function Shortages({shortages}: StockImport): ReactElement | null {
+  const {t} = useTranslation();
+  const words = useGearWords();
+  const title = t('gearShort.title', {count: countOrders(shortages)});
+  return shortages.length > 0 ? (
+    <Notice tone="warning" boxed>
+      {[title, ...shortages.map(words.shortage)].join('\n')}
+    </Notice>
+  ) : null;
+}
+
+export function CentreGearImportScreen(): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const words = useGearWords();
+  const go = useGo();
+
+  function figuresOf(
+    {stock, stockBefore: before, rentPerDay, salePrice}: StockRow,
+    currency: string,
+  ): string {
+    return joinFacts([
+      before === null || before === stock
+        ? t('gearImport.stock', {stock})
+        : t('gearImport.stockChange', {before, stock}),
+      rentPerDay !== null &&
+        t('gearImport.rent', {price: format.money(rentPerDay, currency)}),
+      salePrice !== null &&
+        t('gearImport.sale', {price: format.money(salePrice, currency)}),
+    ]);
+  }
+
+  return (
+    <Page title={t('gearImport.title')}>
+      <Text>{t('gearImport.how')}</Text>
+      <Text tone="muted">{t('gearImport.matching')}</Text>
+      <DownloadButton
+        label={t('gearImport.download')}
+        url="/centre/gear.csv"
+        fileName="gear.csv"
+        type="text/csv"
+      />
+      <SheetImport<StockImport>
+        url="/centre/gear-import"
+        tags={['GearItem', 'GearOrder']}
+        describeRow={(row, {currency}) => ({
+          title: words.item(row),
+          subtitle: figuresOf(row, currency),
+        })}
+        Warnings={Shortages}
+        onDone={() => go.backTo('CentreGear')}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,114 @@
+import type {StockedProduct} from '@dive/domain/models/gearConsole';
+import {
+  GEAR_CATEGORIES,
+  type GearCategory,
+} from '@dive/domain/models/gearSizes';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../services/format/useFormat';
+import {useGearStockInfiniteQuery} from '../../../store/centreGear';
+import {Button} from '../../generic/Button';
+import {ChipRow} from '../../generic/Chip';
+import {Facts} from '../../generic/Facts';
+import {ChoiceFilter} from '../../generic/filters/ChoiceFilter';
+import {Columns} from '../../generic/Layout';
+import {ListRow} from '../../generic/ListRow';
+import {PagedList} from '../../generic/PagedList';
+import {SearchField} from '../../generic/SearchField';
+import {Text} from '../../generic/Text';
+import {useGo} from '../../navigation';
+import {joinFacts} from '../useGearWords';
+
+function StockRow({product}: {product: StockedProduct}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const {sizes, currency} = product;
+
+  function priceRange(field: 'rentPerDay' | 'salePrice'): string | undefined {
+    const prices = sizes.flatMap(size => size[field] ?? []);
+    if (prices.length === 0) {
+      return undefined;
+    }
+    const lowest = format.money(Math.min(...prices), currency);
+    const highest = format.money(Math.max(...prices), currency);
+    return lowest === highest
+      ? lowest
+      : t('gearStock.priceRange', {lowest, highest});
+  }
+
+  const free = sizes.reduce((sum, size) => sum + size.available, 0);
+  const stock = sizes.reduce((sum, size) => sum + size.stock, 0);
+  const bySize = sizes.map(
+    ({size, stock: units}) =>
+      size &&
+      t('gearStock.sizeStock', {size, stock: units}).replace(/ /g, '\u00a0'),
+  );
+  return (
+    <ListRow
+      title={product.name}
+      onPress={() => go.to('CentreGearItem', {id: product.id})}>
+      <Facts
+        items={[
+          {label: t('gearStock.perDay'), value: priceRange('rentPerDay')},
+          {label: t('gearStock.toBuy'), value: priceRange('salePrice')},
+          {label: t('gearStock.stock'), value: joinFacts(bySize)},
+        ]}
+      />
+      <Text tone={free > 0 ? 'success' : 'danger'}>
+        {t('gearStock.freeToday', {free, stock})}
+      </Text>
+    </ListRow>
+  );
+}
+
+export function CentreGearScreen(): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const [q, setQ] = useState('');
+  const [category, setCategory] = useState<GearCategory>();
+  return (
+    <PagedList
+      query={useGearStockInfiniteQuery({q: q || undefined, category})}
+      title={t('gearStock.title')}
+      header={
+        <>
+          <Columns>
+            <Button
+              icon="plus"
+              label={t('gearStock.add')}
+              onPress={() => go.to('CentreGearNew')}
+            />
+            <Button
+              kind="secondary"
+              icon="upload"
+              label={t('gearImport.title')}
+              onPress={() => go.to('CentreGearImport')}
+            />
+          </Columns>
+          <SearchField
+            label={t('gearStock.search')}
+            value={q}
+            onChange={setQ}
+          />
+          <ChipRow>
+            <ChoiceFilter
+              label={t('gearStock.category')}
+              options={GEAR_CATEGORIES.map(value => ({
+                value,
+                label: t(`gearCategories.${value}`),
+              }))}
+              value={category}
+              onChange={setCategory}
+            />
+          </ChipRow>
+        </>
+      }
+      renderItem={product => <StockRow product={product} />}
+      empty={{
+        message: t(q || category ? 'gearStock.noMatch' : 'gearStock.none'),
+      }}
+      totals={products => t('gearStock.count', {count: products.length})}
+    />
+  );
+}

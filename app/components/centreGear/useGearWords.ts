@@ -1,0 +1,63 @@
+import type {Shortage} from '@dive/domain/models/gearConsole';
+import type {GearOrder, GearStatus} from '@dive/domain/models/gearOrder';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../services/format/useFormat';
+
+interface Sized {
+  name: string;
+  size: string | null;
+}
+
+interface GearWords {
+  /** "Wetsuit, M" */
+  item: (item: Sized) => string;
+  /** "2 × Wetsuit, M" */
+  units: (line: Sized & {qty: number}) => string;
+  customer: (order: {customerName: string}) => string;
+  status: (order: GearOrder, status?: GearStatus) => string;
+  place: (order: GearOrder) => string;
+  time: (order: GearOrder) => string | undefined;
+  shortage: (shortage: Shortage) => string;
+}
+
+export function useGearWords(): GearWords {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const words: GearWords = {
+    item: ({name, size}) => (size ? t('centreGear.sized', {name, size}) : name),
+    units: line =>
+      t('centreGear.times', {qty: line.qty, name: words.item(line)}),
+    customer: order => order.customerName || t('gearQueue.deletedCustomer'),
+    status: (order, status = order.status) =>
+      t(
+        `gearQueue.status.${status === 'dispatched' ? order.fulfilment : status}`,
+      ),
+    place: ({deliverySiteName: site, counter}) =>
+      site
+        ? t('gearQueue.deliveryTo', {site})
+        : t(counter ? 'gearQueue.counter' : 'gearQueue.pickup'),
+    time: ({handover}) =>
+      handover?.to
+        ? t('gearQueue.window', {from: handover.from, to: handover.to})
+        : handover?.from,
+    shortage: short =>
+      t('gearShort.line', {
+        reference: short.reference,
+        customer: words.customer(short),
+        missing: short.missing,
+        name: words.item(short),
+        date: format.shortDay(short.date),
+      }),
+  };
+  return words;
+}
+
+export function countOrders(shortages: Shortage[]): number {
+  return new Set(shortages.map(short => short.orderId)).size;
+}
+
+export function joinFacts(
+  facts: (string | false | null | undefined)[],
+): string {
+  return facts.filter(Boolean).join(' · ');
+}

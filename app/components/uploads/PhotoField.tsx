@@ -1,0 +1,71 @@
+import {type ReactElement, useState} from 'react';
+import type {FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {deviceFiles} from '../../services/files/deviceFiles';
+import type {FileChoice} from '../../services/files/types';
+import {photoUrl} from '../../services/photoUrl';
+import {useUploadPhotoMutation} from '../../store/uploads';
+import {Button} from '../generic/Button';
+import {ErrorNotice} from '../generic/ErrorNotice';
+import {type InForm, type Labelled, useField} from '../generic/form/useField';
+import {Columns, Stack} from '../generic/Layout';
+import {Notice} from '../generic/Notice';
+import {Photo} from '../generic/Photo';
+
+const MAX_UPLOAD_BYTES = 2 * 2 ** 20;
+
+/** Uploads a public photo at once, and holds its id. */
+export function PhotoField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+}: InForm<Pick<Labelled, 'label'>, Values, Output>): ReactElement {
+  const {t} = useTranslation();
+  const field = useField<string, Values, Output>(control, name);
+  const [upload, {error}] = useUploadPhotoMutation();
+  const [outcome, setOutcome] = useState<FileChoice['outcome']>();
+
+  async function choose(): Promise<void> {
+    const choice = await deviceFiles.choosePhoto('library', MAX_UPLOAD_BYTES);
+    setOutcome(choice.outcome);
+    if (choice.outcome === 'chosen') {
+      const {data} = await upload(choice.file);
+      if (data) {
+        field.onChange(data.id);
+      }
+    }
+  }
+
+  return (
+    <Stack role="group" aria-label={label}>
+      {field.value ? (
+        <Photo
+          url={photoUrl(field.value)}
+          label={label}
+          ratio={2}
+          fit="contain"
+        />
+      ) : null}
+      <Columns>
+        <Button
+          kind="secondary"
+          icon="image"
+          label={t(field.value ? 'uploads.changePhoto' : 'uploads.addPhoto')}
+          onPress={choose}
+        />
+        {field.value ? (
+          <Button
+            kind="secondary"
+            label={t('uploads.removePhoto')}
+            onPress={() => field.onChange(null)}
+          />
+        ) : null}
+      </Columns>
+      {(outcome === 'denied' || outcome === 'failed') && (
+        <Notice tone="danger">{t(`uploads.photo.${outcome}`)}</Notice>
+      )}
+      {field.error ? <Notice tone="danger">{field.error}</Notice> : null}
+      <ErrorNotice error={error} />
+    </Stack>
+  );
+}

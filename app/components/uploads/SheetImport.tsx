@@ -1,0 +1,108 @@
+import type {ImportOutcome} from '@dive/domain/models/sheetImport';
+import {type ComponentType, type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {deviceFiles} from '../../services/files/deviceFiles';
+import type {FileChoice} from '../../services/files/types';
+import {useFormat} from '../../services/format/useFormat';
+import {type SheetTarget, useImportSheetMutation} from '../../store/uploads';
+import {Button} from '../generic/Button';
+import {ErrorNotice} from '../generic/ErrorNotice';
+import {Figures} from '../generic/Figures';
+import {Notice} from '../generic/Notice';
+import {Section} from '../generic/Section';
+import {useToast} from '../generic/useToast';
+import {type DescribeRow, RowChanges, RowProblems} from './ImportPreview';
+
+interface Props<Outcome extends ImportOutcome> extends SheetTarget {
+  describeRow?: DescribeRow<Outcome>;
+  /** Shown above the Import button. */
+  Warnings?: ComponentType<Outcome>;
+  onDone: () => void;
+}
+
+/** Choose a CSV, see what it would change or what is wrong with it, then import it. */
+export function SheetImport<Outcome extends ImportOutcome>({
+  describeRow,
+  Warnings,
+  onDone,
+  ...target
+}: Props<Outcome>): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const toast = useToast();
+  const [choice, setChoice] = useState<FileChoice>();
+  const [check, checked] = useImportSheetMutation();
+  const [save, saved] = useImportSheetMutation();
+  const file = choice?.outcome === 'chosen' ? choice.file : undefined;
+  const outcome = checked.data as Outcome | undefined;
+  const count = outcome ? outcome.added + outcome.changed : 0;
+
+  async function choose(): Promise<void> {
+    const next = await deviceFiles.chooseDocument('any');
+    if (next.outcome !== 'cancelled') {
+      setChoice(next);
+      checked.reset();
+      saved.reset();
+    }
+    if (next.outcome === 'chosen') {
+      await check({...target, file: next.file, preview: true});
+    }
+  }
+
+  async function importFile(): Promise<void> {
+    if (file && (await save({...target, file, preview: false})).data) {
+      toast(t('uploads.imported', {count}));
+      onDone();
+    }
+  }
+
+  return (
+    <>
+      <Button
+        kind={file ? 'secondary' : 'primary'}
+        icon="upload"
+        label={t(file ? 'uploads.chooseAnother' : 'uploads.choose')}
+        onPress={choose}
+      />
+      {choice && !file && (
+        <Notice tone="danger">{t('uploads.unreadable')}</Notice>
+      )}
+      <ErrorNotice error={checked.error} />
+      {file && outcome && (
+        <Section title={t('uploads.preview')} hint={file.name}>
+          <Figures
+            items={(['added', 'changed', 'unchanged'] as const).map(kind => ({
+              value: format.number(outcome[kind]),
+              label: t(`uploads.${kind}`),
+            }))}
+          />
+          {outcome.ignoredHeadings.length > 0 && (
+            <Notice tone="warning">
+              {t('uploads.ignored', {
+                columns: format.list(outcome.ignoredHeadings),
+              })}
+            </Notice>
+          )}
+          {outcome.problemCount > 0 ? (
+            <>
+              <Notice tone="danger">{t('uploads.fixFirst')}</Notice>
+              <RowProblems {...outcome} />
+            </>
+          ) : count === 0 ? (
+            <Notice tone="info">{t('uploads.nothingNew')}</Notice>
+          ) : (
+            <>
+              {Warnings && <Warnings {...outcome} />}
+              <ErrorNotice error={saved.error} />
+              <Button
+                label={t('uploads.import', {count})}
+                onPress={importFile}
+              />
+              <RowChanges outcome={outcome} describeRow={describeRow} />
+            </>
+          )}
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export {PhotoField} from './PhotoField';
+export {SheetImport} from './SheetImport';
