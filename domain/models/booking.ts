@@ -157,7 +157,7 @@ export const cancelRequest = z.object({note: newsText.nullish()});
 export type CancelRequest = z.infer<typeof cancelRequest>;
 
 export const tripsQuery = pageQuery.extend({
-  /** `upcoming` is soonest first; `past` includes what was cancelled. */
+  /** `upcoming` is soonest first; `past` is the rest of what was paid for. */
   when: z.enum(['upcoming', 'past']).optional(),
 });
 export type TripsQuery = z.infer<typeof tripsQuery>;

@@ -1,7 +1,78 @@
+import {addDays} from '@dive/domain/rules/days';
+import {scheduledDays} from '@dive/domain/rules/schedule';
+import {eq} from 'drizzle-orm';
+import {localDateAt} from '../../adapters/zones';
 import type {Context} from '../../context';
-import type {SampleWorld} from './world';
+import {sites} from '../../features/guide/tables';
+import {reindexPackages} from '../../features/packages/searchText';
+import {timesOn} from '../../features/packages/sessionTimes';
+import {packages, sessions} from '../../features/packages/tables';
+import {installSampleTrip, sellSampleSeats} from './bookings';
+import {SAMPLE_OFFERS, type SampleOffer} from './packageOffers';
+import {sampleId} from './sampleId';
+import type {SampleCentre, SampleWorld} from './world';
+
+const DAYS_AHEAD = 60;
+const DAILY = [1, 2, 3, 4, 5, 6, 7];
+
+/** Gives the ids of its sessions to come, soonest first. */
+async function installOffer(
+  {db, clock}: Context,
+  {id: operatorId, destinationId, currency, timeZone}: SampleCentre,
+  offer: SampleOffer,
+): Promise<string[]> {
+  const known = await db
+    .select({id: sites.id, name: sites.name})
+    .from(sites)
+    .where(eq(sites.destinationId, destinationId));
+  const [siteId, ...otherSiteIds] = offer.sites.flatMap(
+    name => known.find(site => site.name === name)?.id ?? [],
+  );
+  const packageId = sampleId('package', offer.title);
+  await db
+    .insert(packages)
+    .values({
+      ...offer,
+      id: packageId,
+      description: `${offer.description} This is a sample offer.`,
+      operatorId,
+      destinationId,
+      currency,
+      siteId,
+      otherSiteIds,
+    })
+    .onConflictDoNothing();
+  const from = localDateAt(clock.now(), timeZone);
+  const {weekdays = DAILY, capacity} = offer;
+  const rows = scheduledDays({from, to: addDays(from, DAYS_AHEAD), weekdays})
+    .map(day => ({
+      ...timesOn(day, offer, timeZone),
+      id: sampleId('session', offer.title, day),
+      scheduleId: sampleId('schedule', offer.title),
+      packageId,
+      operatorId,
+      day,
+      capacity,
+    }))
+    .filter(({startAt}) => startAt > clock.now());
+  await db.insert(sessions).values(rows).onConflictDoNothing();
+  return rows.map(({id}) => id);
+}
 
 export async function installSamplePackages(
-  _context: Context,
-  _world: SampleWorld,
-): Promise<void> {}
+  context: Context,
+  world: SampleWorld,
+): Promise<void> {
+  for (const centre of world.centres) {
+    for (const offer of SAMPLE_OFFERS) {
+      if (centre.name.endsWith(offer.centre)) {
+        const sessionIds = await installOffer(context, centre, offer);
+        await sellSampleSeats(context, sessionIds, offer.sold ?? []);
+        if (offer === SAMPLE_OFFERS[0]) {
+          await installSampleTrip(context, world, sessionIds);
+        }
+      }
+    }
+    await reindexPackages(context, {operatorId: centre.id});
+  }
+}

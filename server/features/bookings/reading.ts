@@ -1,7 +1,17 @@
 import type {User} from '@dive/domain/models/account';
 import type {Booking, TripsQuery} from '@dive/domain/models/booking';
 import type {Page} from '@dive/domain/models/common';
-import {and, desc, eq, gt, not, or, type SQL, sql} from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  gt,
+  isNotNull,
+  not,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import type {Context} from '../../context';
 import {readCursor, toPage} from '../../database/paging';
 import {found} from '../../refusal';
@@ -100,7 +110,8 @@ export async function listTrips(
     context,
     and(
       eq(bookings.userId, userId),
-      when && (forward ? upcoming : not(upcoming)),
+      when &&
+        (forward ? upcoming : and(not(upcoming), isNotNull(bookings.paidAt))),
       after &&
         sql`(${key[0]}, ${key[1]}) ${sql.raw(forward ? '>' : '<')}
           (${after[0]}, ${after[1]})`,

@@ -13,7 +13,7 @@ import {confirmWarnings, NOBODY} from '../seating';
 import {newBooking, takeLockedSeats} from '../takeSeats';
 
 /** The counter ignores the cut-off, and sells until the session ends. */
-async function sell(
+export async function sellAtCounter(
   context: Context,
   sessionId: string,
   {guests, phone, acknowledged}: WalkInRequest,
@@ -64,7 +64,9 @@ export async function addWalkIn(
   await ownSession(context, staff, sessionId);
   const request = ['walk-in', sessionId, walkIn.guests, walkIn.phone];
   const id = await once(context, {userId: staff.id, key, request}, () =>
-    withSessions(context, [sessionId], () => sell(context, sessionId, walkIn)),
+    withSessions(context, [sessionId], () =>
+      sellAtCounter(context, sessionId, walkIn),
+    ),
   );
   return bookingFor(context, staff, id);
 }

@@ -1,0 +1,136 @@
+import type {Booking} from '@dive/domain/models/booking';
+import type {Session} from '@dive/domain/models/session';
+import fc from 'fast-check';
+import {expect, test} from 'vitest';
+import {expectBooksBalance} from '../../testing/bookingBooks';
+import {newBoat, newSession, ok} from '../../testing/bookings';
+import {DAY, HOUR, MINUTE, serverForTests, START} from '../../testing/server';
+import {DECLINED_CARD, GOOD_CARD, newUser} from '../../testing/world';
+import {sweepLapsedHolds} from './locking';
+
+const server = serverForTests();
+
+const WEIGHTS = {
+  hold: 8,
+  pay: 9,
+  decline: 1,
+  lapse: 2,
+  sweep: 1,
+  day: 1,
+  confirm: 2,
+  drop: 4,
+  move: 4,
+  cancel: 2,
+  refuse: 1,
+  walkIn: 1,
+  reprice: 1,
+  resize: 1,
+  weather: 1,
+};
+type Kind = keyof typeof WEIGHTS;
+
+const step = fc.record({
+  kind: fc.oneof(
+    ...Object.entries(WEIGHTS).map(([kind, weight]) => ({
+      weight,
+      arbitrary: fc.constant(kind as Kind),
+    })),
+  ),
+  boat: fc.nat(2),
+  /** Counted back from the newest booking. */
+  age: fc.nat(2),
+  size: fc.integer({min: 1, max: 4}),
+});
+
+const sum = (values: number[]) => values.reduce((one, other) => one + other, 0);
+
+test('seats and money add up after any run of holds, payments, lapses, changes and cancellations', async () => {
+  const succeeded = new Set<Kind>();
+  const property = fc.asyncProperty(
+    fc.array(step, {minLength: 30, maxLength: 40}),
+    async steps => {
+      server.clock.set(START);
+      const {centre, staff, offer, session} = await newBoat(server);
+      const boats = [
+        session,
+        await newSession(server, centre, offer.id, {inMs: 5 * DAY}),
+        await newSession(server, centre, offer.id, {inMs: 9 * DAY}),
+      ];
+      const diver = await newUser(server);
+      const made: string[] = [];
+      for (const {kind, boat, age, size} of steps) {
+        const sessionId = boats[boat].id;
+        const bookingId = made.at(-1 - age) ?? made[0] ?? offer.id;
+        const url = `/bookings/${bookingId}`;
+        const guests = Array(size).fill({name: 'Guest'});
+        const reply = await {
+          hold: () => diver.post('/bookings', {sessionId, divers: size}),
+          pay: () => diver.post('/payments', {bookingId, card: GOOD_CARD}),
+          decline: () =>
+            diver.post('/payments', {bookingId, card: DECLINED_CARD}),
+          lapse: () => server.clock.advance(size * 5 * MINUTE),
+          sweep: () => sweepLapsedHolds(server.context),
+          day: () => server.clock.advance(size * 8 * HOUR),
+          confirm: () => staff.post(`${url}/confirm`),
+          drop: () => diver.post(`${url}/drop`, {seat: size}),
+          move: () =>
+            diver.post(`${url}/move`, {sessionId, acknowledged: ['OVERLAP']}),
+          cancel: () => diver.post(`${url}/cancel`),
+          refuse: () => staff.post(`${url}/cancel`),
+          walkIn: () => staff.post(`/sessions/${sessionId}/walk-ins`, {guests}),
+          reprice: () =>
+            staff.patch(`/packages/${offer.id}`, {pricePerDiver: size * 3333}),
+          resize: () =>
+            staff.patch(`/sessions/${sessionId}`, {capacity: size * 3}),
+          weather: () =>
+            staff.post(`/sessions/${sessionId}/cancel`, {reason: 'weather'}),
+        }[kind]();
+        expect(reply?.status ?? 200).toBeLessThan(500);
+        if (!reply || reply.status === (kind === 'decline' ? 402 : 200)) {
+          succeeded.add(kind);
+        }
+        if (reply?.body.reference && !made.includes(reply.body.id)) {
+          made.push(reply.body.id);
+        }
+        await expectBooksBalance(server, centre.id);
+      }
+
+      const trips: Booking[] = await Promise.all(
+        made.map(id => ok(staff.get(`/bookings/${id}`))),
+      );
+      const live = trips.filter(({status}) => status !== 'cancelled');
+      const shown: Session[] = (
+        await ok(staff.get('/centre/sessions?from=2027-03-01'))
+      ).items;
+      expect(shown.map(({seatsTaken}) => seatsTaken)).toEqual(
+        boats.map(({id}) =>
+          sum(
+            live
+              .filter(trip => trip.sessionId === id)
+              .map(({divers}) => divers),
+          ),
+        ),
+      );
+      const charges = trips
+        .flatMap(({movements}) => movements)
+        .filter(({kind}) => kind === 'charge');
+      expect(
+        sum(charges.map(({amount}) => amount)) -
+          sum(trips.map(({refunded}) => refunded)),
+      ).toBe(
+        sum(
+          live
+            .filter(({status}) => status !== 'pending_payment')
+            .map(({total}) => total),
+        ),
+      );
+    },
+  );
+  await fc.assert(property, {
+    seed: 2027,
+    numRuns: 14,
+    unbiased: true,
+    endOnFailure: true,
+  });
+  expect([...succeeded].sort()).toEqual(Object.keys(WEIGHTS).sort());
+}, 120_000);

@@ -1,0 +1,23 @@
+import {sql} from 'drizzle-orm';
+import {expect} from 'vitest';
+import type {TestServer} from './server';
+
+/** What must hold for a centre after any mix of steps, in any order. */
+export async function expectBooksBalance(
+  server: TestServer,
+  operatorId: string,
+) {
+  const faults = async (query: ReturnType<typeof sql>) =>
+    expect((await server.db.execute(query)).rows).toEqual([]);
+  await faults(sql`
+    select id, seats_taken, capacity from sessions s
+    where operator_id = ${operatorId} and (seats_taken > capacity
+      or cancelled_at is not null and seats_taken > 0
+      or seats_taken <> (select coalesce(sum(divers), 0) from bookings
+        where session_id = s.id and status <> 'cancelled'))`);
+  await faults(sql`
+    select id, status, total from bookings b
+    where operator_id = ${operatorId} and (jsonb_array_length(seats) <> divers
+      or (case when status in ('paid', 'confirmed') then total else 0 end)
+        <> (select coalesce(sum(amount), 0) from ledger where target_id = b.id))`);
+}
