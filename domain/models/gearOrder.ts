@@ -140,10 +140,17 @@ export const extensionQuote = z.object({
 });
 export type ExtensionQuote = z.infer<typeof extensionQuote>;
 
+export const EXTENSION_STATUSES = [
+  'pending_payment',
+  'paid',
+  'dropped',
+] as const;
+
 /** Held extra days. Pay for them with `gearExtensionId`. */
 export const gearExtension = z.object({
   id,
   orderId: id,
+  status: z.enum(EXTENSION_STATUSES),
   endDate: z.string(),
   total: z.int(),
   currency: z.string(),

@@ -1,4 +1,4 @@
-import {expect} from 'vitest';
+import {ok} from './bookings';
 import type {Client, TestServer} from './server';
 import {GOOD_CARD, newCentre, newUser} from './world';
 
@@ -22,13 +22,6 @@ export const buy = (item: {id: string}, qty = 1) => ({
   mode: 'buy',
   qty,
 });
-
-/** The body of a reply that has to succeed. */
-export async function ok(call: ReturnType<Client['get']>) {
-  const {status, body} = await call;
-  expect(status, JSON.stringify(body)).toBe(200);
-  return body;
-}
 
 /** A centre in Bali's zone, a diver, and the calls that most gear tests make. */
 export async function newGearShop(

@@ -2,6 +2,7 @@ import type {Feature} from '../../context';
 import {centreRoutes} from './centre/routes';
 import {closeLapsedHolds, forgetSpentClaims, remindOfReturns} from './jobs';
 import {extensionPayable} from './orders/extensionPayable';
+import {extensionRoutes} from './orders/extensionRoutes';
 import {orderPayable} from './orders/payable';
 import {orderRoutes} from './orders/routes';
 import {gearPersonalData} from './personalData';
@@ -19,6 +20,7 @@ export const gearFeature: Feature = {
     catalogueRoutes(api, context);
     shopRoutes(api, context);
     orderRoutes(api, context);
+    extensionRoutes(api, context);
     itemRoutes(api, context);
     productRoutes(api, context);
     sheetRoutes(api, context);

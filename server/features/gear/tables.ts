@@ -1,6 +1,7 @@
 import {GEAR_MODES} from '@dive/domain/models/gearItem';
 import {
   type ExtendedLine,
+  EXTENSION_STATUSES,
   GEAR_CANCEL_REASONS,
   GEAR_STATUSES,
 } from '@dive/domain/models/gearOrder';
@@ -195,7 +196,7 @@ export const gearExtensions = pgTable(
     orderId: uuid()
       .notNull()
       .references(() => gearOrders.id),
-    status: text({enum: ['pending_payment', 'paid', 'dropped']}).notNull(),
+    status: text({enum: EXTENSION_STATUSES}).notNull(),
     endDate: date().notNull(),
     lines: jsonb().$type<ExtendedLine[]>().notNull(),
     total: money().notNull(),

@@ -4,6 +4,7 @@ import type {MessageKind} from '@dive/domain/models/inbox';
 import {isInShop, nextGearSteps} from '@dive/domain/rules/gearStatus';
 import type {Context} from '../../../context';
 import {Refusal} from '../../../refusal';
+import {paymentOfTarget} from '../../payments/queries';
 import {refund} from '../../payments/refunds';
 import {dropExtension, renewClaims, tellDiver, updateOrder} from './changes';
 import {canCancel, showOrder} from './present';
@@ -45,17 +46,45 @@ export async function endOrder(
   }
 }
 
+/** Ends the diver's hold, or says why it stays. */
+async function endHold(
+  context: Context,
+  userId: string,
+  id: string,
+): Promise<Refusal | undefined> {
+  const order = await lockOwnOrder(context, userId, id);
+  if (order.status === 'cancelled') {
+    return undefined;
+  }
+  if (order.status !== 'pending_payment') {
+    return new Refusal('ALREADY_PAID', 'That order is already paid for.');
+  }
+  if ((await paymentOfTarget(context.db, {targetId: id})).length > 0) {
+    return new Refusal('PAYMENT_PENDING', 'That order is being paid for.');
+  }
+  await endOrder(context, order, BY_DIVER);
+  return undefined;
+}
+
 export async function dropHold(
   context: Context,
   userId: string,
   id: string,
 ): Promise<void> {
-  const order = await lockOwnOrder(context, userId, id);
-  if (order.status === 'pending_payment') {
-    await endOrder(context, order, BY_DIVER);
-  } else if (order.status !== 'cancelled') {
-    throw new Refusal('ALREADY_PAID', 'The order to be replaced is paid for.');
+  const obstacle = await endHold(context, userId, id);
+  if (obstacle) {
+    throw obstacle;
   }
+}
+
+/** Unlike cancelling, this never touches an order that has just been paid for. */
+export async function releaseHold(
+  context: Context,
+  user: User,
+  id: string,
+): Promise<GearOrder> {
+  await context.transaction(() => endHold(context, user.id, id));
+  return showOrder(context, user, id);
 }
 
 function cancellationBy(user: User, order: Order, note?: string): Cancellation {

@@ -5,136 +5,33 @@ import type {
   ExtensionRequest,
   GearExtension,
 } from '@dive/domain/models/gearOrder';
-import {addDays, countDays} from '@dive/domain/rules/days';
-import {freeToRent, type Use} from '@dive/domain/rules/gearAvailability';
+import {addDays} from '@dive/domain/rules/days';
 import {holdExpiry} from '@dive/domain/rules/holds';
 import {eq} from 'drizzle-orm';
 import {zonedTimestamp} from '../../../adapters/zones';
 import type {Context} from '../../../context';
-import {only} from '../../../database/statements';
-import {found, invalidField, Refusal} from '../../../refusal';
+import {found} from '../../../refusal';
 import {once} from '../../housekeeping/once';
-import {requireTrading} from '../shop/shop';
 import {
-  type Item,
   lockItems,
   readItems,
   readUses,
   readUsesToClaim,
-  shelfOf,
-  type Uses,
 } from '../stock/shelves';
 import {gearClaims, gearExtensions} from '../tables';
-import {claimsOf, dropExtension} from './changes';
-import {itemIdsOf, outOfStock, requireSafeTotal} from './plan';
-import {type Rental, runningRentals, secondsUntil} from './present';
-import {lockOwnOrder, onlyIf, type Order, readOrder} from './read';
-
-interface Extended {
-  line: Rental;
-  lineId: string;
-  qty: number;
-  days: number;
-  amount: number;
-  available: number;
-}
-
-const later = (a: string, b: string): string => (a > b ? a : b);
-
-function chosenRentals(order: Order, {lineIds}: ExtensionRequest): Rental[] {
-  requireTrading(order.shop);
-  const rentals = runningRentals(order).filter(
-    ({id}) => !lineIds || lineIds.includes(id),
-  );
-  if (
-    rentals.length === 0 ||
-    (lineIds && rentals.length < new Set(lineIds).size)
-  ) {
-    throw new Refusal(
-      'STATUS',
-      'Only a paid rental that is not back can be extended.',
-    );
-  }
-  return rentals;
-}
-
-function isUsableEnd(
-  order: Order,
-  rentals: Rental[],
-  endDate: string,
-): boolean {
-  const longer = rentals.filter(line => line.endDate < endDate);
-  return (
-    endDate >= order.shop.today &&
-    longer.length > 0 &&
-    longer.every(line => countDays(line.startDate, endDate) <= MAX_RENTAL_DAYS)
-  );
-}
-
-/** Checks only the extra days. `others` holds every claim but this order's. */
-function extendTo(
-  order: Order,
-  rentals: Rental[],
-  endDate: string,
-  items: Item[],
-  others: Uses,
-): Extended[] {
-  const longer = rentals.filter(line => line.endDate < endDate);
-  const uses: Uses = new Map(others);
-  const add = (itemId: string, use: Use): void =>
-    void uses.set(itemId, [...(uses.get(itemId) ?? []), use]);
-  for (const line of order.lines) {
-    // A rental that goes on is neither overdue nor due a rest at its old end.
-    const goesOn = longer.some(({id}) => id === line.id);
-    for (const claim of claimsOf(order, line)) {
-      add(
-        line.gearItemId,
-        goesOn ? {...claim, kind: 'rest', out: false} : claim,
-      );
-    }
-  }
-  return longer.map(line => {
-    const item = found(
-      items.find(({id}) => id === line.gearItemId),
-      'gear item',
-    );
-    const range = {
-      startDate: later(addDays(line.endDate, 1), order.shop.today),
-      endDate,
-    };
-    const available = freeToRent(shelfOf(order.shop, item, uses), range);
-    const qty = line.qty - line.returnedQty;
-    add(item.id, {...range, kind: 'rent', qty, out: false});
-    const days = countDays(line.endDate, endDate) - 1;
-    return {
-      line,
-      lineId: line.id,
-      qty,
-      days,
-      amount: line.unitPrice * days * qty,
-      available,
-    };
-  });
-}
-
-const fits = ({available, qty}: Extended): boolean => available >= qty;
-
-const totalOf = (lines: Extended[]): number =>
-  requireSafeTotal(lines.reduce((sum, line) => sum + line.amount, 0));
-
-function requireUsableEnd(
-  order: Order,
-  rentals: Rental[],
-  endDate: string,
-): void {
-  if (!isUsableEnd(order, rentals, endDate)) {
-    throw invalidField(
-      'endDate',
-      'gearExtension',
-      `Choose a later day that keeps the rental within ${MAX_RENTAL_DAYS} days.`,
-    );
-  }
-}
+import {dropExtension} from './changes';
+import {
+  chosenRentals,
+  extendTo,
+  fits,
+  isUsableEnd,
+  later,
+  requireUsableEnd,
+  totalOf,
+} from './extraDays';
+import {itemIdsOf, outOfStock} from './plan';
+import {secondsUntil} from './present';
+import {lockOwnOrder, onlyIf, readOrder} from './read';
 
 export async function quoteExtension(
   context: Context,
@@ -219,6 +116,34 @@ async function holdExtraDays(
   return id;
 }
 
+export async function showExtension(
+  context: Context,
+  userId: string,
+  id: string,
+): Promise<GearExtension> {
+  const [row] = await context.db
+    .select()
+    .from(gearExtensions)
+    .where(eq(gearExtensions.id, id));
+  const extension = found(row, 'extension');
+  const order = await readOrder(context, extension.orderId);
+  const {shop, currency} = onlyIf(order.userId === userId, order);
+  const lapsed =
+    extension.status === 'pending_payment' &&
+    extension.holdExpiresAt <= shop.now;
+  const status = lapsed ? 'dropped' : extension.status;
+  return {
+    ...extension,
+    status,
+    currency,
+    holdExpiresAt: zonedTimestamp(extension.holdExpiresAt, shop.timeZone),
+    holdSecondsLeft:
+      status === 'pending_payment'
+        ? secondsUntil(extension.holdExpiresAt, shop.now)
+        : 0,
+  };
+}
+
 export async function holdExtension(
   context: Context,
   {userId, key}: {userId: string; key: string | null},
@@ -230,17 +155,5 @@ export async function holdExtension(
     {userId, key, request: ['gear extension', orderId, request]},
     () => holdExtraDays(context, userId, orderId, request),
   );
-  const {shop, currency} = await readOrder(context, orderId);
-  const extension = only(
-    await context.db
-      .select()
-      .from(gearExtensions)
-      .where(eq(gearExtensions.id, id)),
-  );
-  return {
-    ...extension,
-    currency,
-    holdExpiresAt: zonedTimestamp(extension.holdExpiresAt, shop.timeZone),
-    holdSecondsLeft: secondsUntil(extension.holdExpiresAt, shop.now),
-  };
+  return showExtension(context, userId, id);
 }

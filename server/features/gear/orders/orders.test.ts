@@ -1,6 +1,7 @@
 import {eq} from 'drizzle-orm';
 import {beforeEach, describe, expect, test} from 'vitest';
-import {buy, may, newGearShop, ok, rent} from '../../../testing/gear';
+import {ok} from '../../../testing/bookings';
+import {buy, may, newGearShop, rent} from '../../../testing/gear';
 import {MINUTE, serverForTests} from '../../../testing/server';
 import {newCentre, newSite, newUser} from '../../../testing/world';
 import {operators} from '../../centres/tables';
@@ -118,6 +119,21 @@ describe('holding', () => {
     ).toHaveLength(2);
     await ok(shop.hold([rent(suit, 3, 3, 5)], {replaces: first.id}));
     expect((await shop.read(first)).status).toBe('cancelled');
+  });
+
+  test('a release drops a hold, and leaves a paid order alone', async () => {
+    const suit = await shop.list({stock: 2});
+    const orders = [
+      await ok(shop.hold([rent(suit, 3, 5)])),
+      await shop.order([rent(suit, 3, 5)]),
+    ];
+    const released = await Promise.all(
+      orders.map(({id}) => ok(shop.diver.post(`/gear-orders/${id}/release`))),
+    );
+    expect(released).toMatchObject([{status: 'cancelled'}, {status: 'paid'}]);
+    expect((await ok(shop.diver.get('/gear-orders'))).items).toMatchObject([
+      {status: 'paid'},
+    ]);
   });
 
   test('a lapsed hold frees its units, and no payment revives it', async () => {
@@ -372,6 +388,10 @@ describe('changes', () => {
     expect([(await shop.read(order)).total, await shop.free(suit, 8)]).toEqual([
       4500, 1,
     ]);
+
+    expect(
+      (await ok(shop.diver.get(`/gear-extensions/${unpaid.id}`))).status,
+    ).toBe('dropped');
 
     await ok(shop.pay({gearExtensionId: (await ok(extend(order, 8))).id}));
     expect(await shop.read(order)).toMatchObject({

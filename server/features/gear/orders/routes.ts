@@ -1,9 +1,6 @@
 import {idParams, page} from '@dive/domain/models/common';
 import {
-  extensionQuote,
-  extensionRequest,
   gearCancelRequest,
-  gearExtension,
   gearOrder,
   gearOrderQuery,
   moveRequest,
@@ -19,8 +16,7 @@ import type {Context} from '../../../context';
 import type {Api} from '../../../http/api';
 import {idempotencyHeaders, idempotencyKey} from '../../../http/idempotency';
 import {proposeKitFor} from '../trips/kit';
-import {cancelOrder} from './cancel';
-import {holdExtension, quoteExtension} from './extend';
+import {cancelOrder, releaseHold} from './cancel';
 import {holdOrder} from './hold';
 import {listOrders} from './list';
 import {keepOrder, moveOrder} from './move';
@@ -105,6 +101,18 @@ export function orderRoutes(api: Api, context: Context): void {
   );
 
   api.post(
+    '/gear-orders/:id/release',
+    {
+      schema: {
+        summary: 'Drop a gear order, only if no payment for it has started',
+        params: idParams,
+        response: {200: gearOrder},
+      },
+    },
+    ({user, params}) => releaseHold(context, user, params.id),
+  );
+
+  api.post(
     '/gear-orders/:id/move',
     {
       schema: {
@@ -127,38 +135,5 @@ export function orderRoutes(api: Api, context: Context): void {
       },
     },
     ({user, params}) => keepOrder(context, user, params.id),
-  );
-
-  api.post(
-    '/gear-orders/:id/extension-quote',
-    {
-      schema: {
-        summary: 'Price and check extra rental days, holding nothing',
-        params: idParams,
-        body: extensionRequest,
-        response: {200: extensionQuote},
-      },
-    },
-    ({user, params, body}) => quoteExtension(context, user.id, params.id, body),
-  );
-
-  api.post(
-    '/gear-orders/:id/extensions',
-    {
-      schema: {
-        summary: 'Hold extra rental days, to be paid for with gearExtensionId',
-        headers: idempotencyHeaders,
-        params: idParams,
-        body: extensionRequest,
-        response: {200: gearExtension},
-      },
-    },
-    request =>
-      holdExtension(
-        context,
-        {userId: request.user.id, key: idempotencyKey(request)},
-        request.params.id,
-        request.body,
-      ),
   );
 }
