@@ -31,8 +31,10 @@ port=$(node -e "const probe = net.createServer().listen(0, '127.0.0.1', () => {
 })")
 as_owner initdb --pgdata data --username postgres --auth trust \
   --encoding UTF8 --locale C.UTF-8 --no-sync >/dev/null
-as_owner pg_ctl start --silent --wait --pgdata data --log log \
+as_owner pg_ctl start --silent --wait --pgdata "$folder/data" --log log \
   --options "-h 127.0.0.1 -p $port -k $folder -c max_connections=200 -c fsync=off" ||
   { cat "$folder/log" >&2; exit 1; }
 
+# For tests that stop and restart it.
+export TEST_PG_CTL="${owner[*]} $(command -v pg_ctl) --silent --wait --pgdata $folder/data --log $folder/log"
 TEST_DATABASE_URL=postgres://postgres@127.0.0.1:$port/postgres "$@"

@@ -1,0 +1,162 @@
+import {eq} from 'drizzle-orm';
+import {afterEach, expect, test, vi} from 'vitest';
+import {gatewayContract} from '../../adapters/gatewayContract';
+import {driverError} from '../../database/errors';
+import {DAY, HOUR, MINUTE, serverForTests} from '../../testing/server';
+import {GOOD_CARD, newCentre, newUser} from '../../testing/world';
+import {ledger} from './tables';
+import {testRefunds} from './testGatewayTables';
+
+const server = serverForTests();
+afterEach(() => {
+  vi.restoreAllMocks();
+});
+
+async function heldSeat() {
+  const {staff} = await newCentre(server);
+  const offer = await staff.post('/packages', {
+    type: 'recreational',
+    title: 'Sample dive',
+    pricePerDiver: 12000,
+  });
+  const session = await staff.post(`/packages/${offer.body.id}/sessions`, {
+    startAt: server.clock.in(9 * DAY),
+    endAt: server.clock.in(9 * DAY + HOUR),
+    capacity: 8,
+  });
+  const diver = await newUser(server);
+  const {body} = await diver.post('/bookings', {
+    sessionId: session.body.id,
+    divers: 1,
+  });
+  return {
+    pay: () => diver.post('/payments', {bookingId: body.id, card: GOOD_CARD}),
+    cancel: () => diver.post(`/bookings/${body.id}/cancel`),
+    state: async () =>
+      (await diver.get(`/payments/status?bookingId=${body.id}`)).body.state,
+    booking: async () => (await diver.get(`/bookings/${body.id}`)).body,
+    entries: async () =>
+      (
+        await server.db
+          .select()
+          .from(ledger)
+          .where(eq(ledger.targetId, body.id))
+          .orderBy(ledger.position)
+      ).map(entry => entry.amount),
+  };
+}
+
+const down = () => Promise.reject(new Error('The gateway timed out'));
+
+/** The gateway does the work once, but its reply is lost. */
+function loseReply(method: 'charge' | 'refund') {
+  const {gateway} = server.context;
+  const real = gateway[method] as (request: never) => Promise<unknown>;
+  return vi
+    .spyOn(gateway, method)
+    .mockImplementationOnce(request => real(request as never).then(down));
+}
+
+test('a charge whose reply is lost is found, and the diver gets the receipt', async () => {
+  const seat = await heldSeat();
+  loseReply('charge');
+  expect((await seat.pay()).status).toBe(200);
+  expect(await seat.entries()).toEqual([12000]);
+});
+
+test('a charge that never arrived keeps the hold, and can be tried again', async () => {
+  const seat = await heldSeat();
+  vi.spyOn(server.context.gateway, 'charge').mockImplementationOnce(down);
+  expect(await seat.pay()).toMatchObject({
+    status: 402,
+    body: {error: 'not_charged'},
+  });
+  expect((await seat.pay()).status).toBe(200);
+  expect(await seat.entries()).toEqual([12000]);
+});
+
+test('while the gateway is down the payment is pending, and the server finishes it later', async () => {
+  const seat = await heldSeat();
+  loseReply('charge');
+  vi.spyOn(server.context.gateway, 'resolve').mockImplementationOnce(down);
+  expect((await seat.pay()).body.code).toBe('PAYMENT_PENDING');
+  expect(await seat.state()).toBe('pending');
+  server.clock.advance(MINUTE);
+  await server.runJobs();
+  expect(await seat.state()).toBe('paid');
+  expect((await seat.booking()).status).toBe('paid');
+});
+
+test('a slow gateway gives "pending" before the app gives up, and then the truth', async () => {
+  const seat = await heldSeat();
+  const {gateway} = server.context;
+  const {charge} = gateway;
+  let answer = () => {};
+  const slow = vi.spyOn(gateway, 'charge').mockImplementation(async request => {
+    await new Promise<void>(resolve => (answer = resolve));
+    return charge(request);
+  });
+  expect((await seat.pay()).body.code).toBe('PAYMENT_PENDING');
+  const again = seat.pay();
+  answer();
+  expect((await again).status).toBe(200);
+  expect(slow).toHaveBeenCalledTimes(1);
+  expect(await seat.entries()).toEqual([12000]);
+});
+
+test('a hold that is dropped during its charge is refunded in full', async () => {
+  const seat = await heldSeat();
+  const {gateway} = server.context;
+  const {charge} = gateway;
+  vi.spyOn(gateway, 'charge').mockImplementation(async request => {
+    await seat.cancel();
+    return charge(request);
+  });
+  expect((await seat.pay()).body.code).toBe('PAYMENT_REFUNDED');
+  expect(await seat.state()).toBe('refunded');
+  expect(await seat.entries()).toEqual([12000, -12000]);
+});
+
+test('a refund that fails is shown as pending, and retried until it is made, once', async () => {
+  const seat = await heldSeat();
+  const {paymentRef} = (await seat.pay()).body;
+  loseReply('refund').mockImplementationOnce(down);
+  expect((await seat.cancel()).body.status).toBe('cancelled');
+  const pending = async () => (await seat.booking()).movements.at(-1).pending;
+  for (const stillPending of [true, true, false, false]) {
+    expect(await pending()).toBe(stillPending);
+    server.clock.advance(HOUR);
+    await server.runJobs();
+  }
+  expect(await seat.entries()).toEqual([12000, -12000]);
+  expect(
+    await server.db.$count(testRefunds, eq(testRefunds.chargeId, paymentRef)),
+  ).toBe(1);
+});
+
+test('the ledger cannot be changed, and no log holds the card', async () => {
+  await (await heldSeat()).pay();
+  for (const change of [
+    server.db.update(ledger).set({amount: 0}),
+    server.db.delete(ledger),
+  ]) {
+    expect(await change.catch(error => driverError(error).message)).toBe(
+      'The ledger is append-only',
+    );
+  }
+  expect(server.logLines.join()).toContain('/payments');
+  expect(server.logLines.join()).not.toMatch(/4242 ?4242|Bearer/);
+});
+
+test('the test gateway keeps the gateway contract', async () => {
+  const card = {expiry: '12/99', cvc: '123'};
+  const clauses = gatewayContract(server.context.gateway, {
+    approved: {...card, number: '4242424242424242'},
+    declined: {...card, number: '4000000000000002'},
+    currency: 'USD',
+    payoutAccountRef: '',
+  });
+  for (const check of Object.values(clauses)) {
+    await expect(check()).resolves.toBeUndefined();
+  }
+});
