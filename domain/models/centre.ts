@@ -45,6 +45,8 @@ export type CentreDetails = z.infer<typeof centre>;
 export const ownCentre = centre.extend({
   /** True once anything has a price in it. */
   currencyFixed: z.boolean(),
+  /** Paid for, and still to be confirmed. */
+  waitingBookings: z.int(),
 });
 export type OwnCentre = z.infer<typeof ownCentre>;
 

@@ -31,6 +31,11 @@ export function CentreConsoleScreen(): ReactElement {
       <Section title={t('centreMenu.centre')}>
         <Stack gap="none">
           <MenuRow
+            icon="wave"
+            label={t('reporting.title')}
+            onPress={() => go.to('CentreConditions')}
+          />
+          <MenuRow
             icon="card"
             label={t('ledger.title')}
             detail={t('centreMenu.moneyDetail')}

@@ -33,6 +33,13 @@ export function EditorConsoleScreen(): ReactElement {
           />
         </Stack>
       </Section>
+      <Section title={t('tabs.guide')}>
+        <MenuRow
+          icon="wave"
+          label={t('reporting.title')}
+          onPress={() => go.to('EditorConditions')}
+        />
+      </Section>
     </Page>
   );
 }

@@ -1,4 +1,6 @@
 import {expect, test} from 'vitest';
+import {book, newBoat} from '../../testing/bookings';
+import {newGearShop} from '../../testing/gear';
 import {type Client, DAY, serverForTests} from '../../testing/server';
 import {newCentre, newDestination, newUser} from '../../testing/world';
 
@@ -183,4 +185,30 @@ test('two colleagues who remove each other at once leave one', async () => {
     colleague.delete(`/centre/staff/${staff.id}`),
   ]);
   expect(replies.map(({status}) => status).sort()).toEqual([200, 403]);
+});
+
+test('the currency can change only until something has a price', async () => {
+  const {staff, list} = await newGearShop(server);
+  expect((await staff.patch('/centre', {currency: 'eur'})).body).toMatchObject({
+    currency: 'EUR',
+    currencyFixed: false,
+  });
+  await list();
+  expect(
+    (await staff.patch('/centre', {currency: 'JPY', terms: 'Lost'})).body.code,
+  ).toBe('CURRENCY_FIXED');
+  expect(
+    (await staff.patch('/centre', {currency: 'EUR', name: 'Renamed'})).body,
+  ).toMatchObject({name: 'Renamed', terms: '', currencyFixed: true});
+});
+
+test("the centre's page counts what waits, and search follows its new name", async () => {
+  const {staff, offer, session} = await newBoat(server);
+  await book(await newUser(server), session.id);
+  expect(
+    (await staff.patch('/centre', {name: 'Çedilla Divers'})).body,
+  ).toMatchObject({waitingBookings: 1});
+  expect((await staff.get('/packages?q=cedilla')).body.items).toMatchObject([
+    {id: offer.id},
+  ]);
 });

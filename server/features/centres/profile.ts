@@ -2,6 +2,8 @@ import type {CentreChange, OwnCentre} from '@dive/domain/models/centre';
 import {eq} from 'drizzle-orm';
 import type {Context} from '../../context';
 import {Refusal} from '../../refusal';
+import {countWaitingBookings} from '../bookings/console/queue';
+import {reindexPackages} from '../packages/searchText';
 import {centreOf, lockCentre, presentCentre} from './centre';
 import {hasPrices} from './prices';
 import {operators} from './tables';
@@ -14,6 +16,7 @@ export async function showOwnCentre(
   return {
     ...presentCentre(centre),
     currencyFixed: await hasPrices(context, id),
+    waitingBookings: await countWaitingBookings(context, id),
   };
 }
 
@@ -35,6 +38,9 @@ export function changeCentre(
       .update(operators)
       .set({...change, currency})
       .where(eq(operators.id, id));
+    if (change.name && change.name !== centre.name) {
+      await reindexPackages(context, {operatorId: id});
+    }
     return showOwnCentre(context, id);
   });
 }

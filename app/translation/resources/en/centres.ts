@@ -34,8 +34,6 @@ export const centres = {
   centreMenu: {
     suspended:
       'This centre is suspended, so it sells nothing and sees no medical records. Existing bookings and orders carry on.',
-    today: 'Day to day',
-    selling: 'What you sell',
     centre: 'Centre',
     moneyDetail: 'Payments, refunds and CSV export',
     profileDetail: 'Address, terms and payout reference',
@@ -106,7 +104,6 @@ export const centres = {
   },
   editorMenu: {
     waiting: 'Queues',
-    guide: 'Guide',
     centresDetail: 'Approve, decline or suspend',
   },
   centreReview: {

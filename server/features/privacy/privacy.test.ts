@@ -1,0 +1,252 @@
+import {parse} from 'csv-parse/sync';
+import {afterEach, beforeAll, expect, test} from 'vitest';
+import {
+  book,
+  newBoat,
+  newSession,
+  ok,
+  seatsTaken,
+} from '../../testing/bookings';
+import {type Checkpoint, checkpoint} from '../../testing/checkpoint';
+import {type SampleWorld, sampleWorld} from '../../testing/routeSamples';
+import {PASSWORD as password} from '../../testing/routeSamples/cast';
+import {DAY, serverForTests} from '../../testing/server';
+import {newCentre, newUser} from '../../testing/world';
+
+const server = serverForTests();
+let world: SampleWorld;
+let saved: Checkpoint;
+
+beforeAll(async () => {
+  world = await sampleWorld(server);
+  saved = await checkpoint(server);
+});
+afterEach(() => saved.undo());
+
+type Person = Awaited<ReturnType<typeof newUser>>;
+
+const signIn = ({email}: Person) =>
+  server.client().post('/auth/session', {email, password});
+const complete = ({id}: Person) =>
+  world.cast.editor.post(`/deletion-requests/${id}/complete`);
+
+async function remove(person: Person) {
+  await ok(person.post('/me/deletion-request'));
+  await ok(complete(person));
+}
+
+/** The tables that hold any of the owner's details, or their account's id. */
+async function tablesWithTraces() {
+  const {owner, personal} = world.cast;
+  const traces = [...personal, 'quillfeather', owner.id].map(trace =>
+    trace.toLowerCase(),
+  );
+  const rows = (await saved.rows()).filter(({row}) => {
+    const text = JSON.stringify(row).toLowerCase();
+    return traces.some(trace => text.includes(trace));
+  });
+  return [...new Set(rows.map(({table}) => table))].sort();
+}
+
+test('after a deletion no table holds a detail of the person, and the ledger keeps its references', async () => {
+  const {owner, centre} = world.cast;
+  const ledger = async () =>
+    (await ok(centre.get('/centre/ledger?limit=100'))).items;
+  const before = await ledger();
+  expect(await tablesWithTraces()).toEqual(
+    expect.arrayContaining([
+      'bookings',
+      'certifications',
+      'companions',
+      'dive_logs',
+      'gear_orders',
+      'guide_feedback',
+      'medical_reads',
+      'medical_records',
+      'messages',
+      'payments',
+      'site_reports',
+      'waitlist',
+      'wallet_files',
+    ]),
+  );
+
+  await remove(owner);
+  expect(await tablesWithTraces()).toEqual([]);
+  expect(await ledger()).toEqual(expect.arrayContaining(before));
+  expect((await signIn(owner)).body.code).toBe('PROFILE_REQUIRED');
+  expect(server.logLines.join().toLowerCase()).not.toContain('quillfeather');
+});
+
+test('a deletion frees what is still to come, and refunds what is over 48 hours away', async () => {
+  const {centre, staff, offer, session: far} = await newBoat(server);
+  const near = await newSession(server, centre, offer.id, {inMs: 2 * DAY});
+  const diver = await newUser(server);
+  const refunded = await book(diver, far.id, 2);
+  await book(diver, near.id, 3);
+  await remove(diver);
+  expect([
+    await seatsTaken(server, far.id),
+    await seatsTaken(server, near.id),
+  ]).toEqual([0, 0]);
+  const {totals, items} = await ok(staff.get('/centre/ledger'));
+  expect(totals).toMatchObject({cardPayments: 60000, cardRefunds: -24000});
+  expect(items[0]).toMatchObject({
+    kind: 'refund',
+    reference: refunded.reference,
+  });
+});
+
+test("the centre's and editors' pages still open after a deletion", async () => {
+  await remove(world.cast.owner);
+  for (const [route, {allow}] of Object.entries(world.samples)) {
+    for (const caller of ['centre', 'editor'] as const) {
+      if (route.startsWith('GET') && allow.includes(caller)) {
+        const {status} = await world.send(caller, route);
+        expect
+          .soft(
+            status === 200 || route.endsWith('/medical'),
+            `${route}: ${status}`,
+          )
+          .toBe(true);
+      }
+    }
+  }
+});
+
+test('a request signs out every device and ends medical sharing, until it is withdrawn', async () => {
+  const {owner} = world.cast;
+  const readMedical = async () =>
+    (await world.send('centre', 'GET /bookings/:id/medical')).status;
+  expect((await complete(owner)).status).toBe(404);
+  const tablet = server.client((await signIn(owner)).body.token);
+  await ok(owner.post('/me/deletion-request'));
+  expect((await tablet.get('/me')).status).toBe(401);
+  expect(await readMedical()).not.toBe(200);
+
+  const again = await ok(signIn(owner));
+  expect(again.user.deletionRequestedAt).not.toBeNull();
+  await ok(server.client(again.token).delete('/me/deletion-request'));
+  expect((await complete(owner)).status).toBe(404);
+  server.clock.advance(31 * DAY);
+  await server.runJobs();
+  expect((await signIn(owner)).status).toBe(200);
+});
+
+test('the queue counts down the days, and the server completes a request on day 30', async () => {
+  const {owner, editor} = world.cast;
+  const summary = await ok(owner.get('/me/deletion-summary'));
+  expect(summary).toEqual({
+    openBookings: 3,
+    openOrders: 3,
+    unreturnedOrders: 1,
+    lastStaffOf: null,
+    lastEditor: false,
+  });
+  server.clock.advance(1);
+  await ok(owner.post('/me/deletion-request'));
+  server.clock.advance(29 * DAY);
+  // Asking again buys no time.
+  await ok(
+    server
+      .client((await signIn(owner)).body.token)
+      .post('/me/deletion-request'),
+  );
+  await server.runJobs();
+  const {next} = await ok(editor.get('/deletion-requests?limit=1'));
+  expect(
+    (await ok(editor.get(`/deletion-requests?cursor=${next}`))).items,
+  ).toMatchObject([{userId: owner.id, daysLeft: 1, unreturnedOrders: 1}]);
+
+  server.clock.advance(DAY);
+  await server.runJobs();
+  expect(await tablesWithTraces()).toEqual([]);
+});
+
+test('a centre left with no staff is suspended, and stays so', async () => {
+  const {editor} = world.cast;
+  const {id, name, staff} = await newCentre(server);
+  const colleague = await newUser(server, {role: 'operator', operatorId: id});
+  const status = async () => (await ok(editor.get(`/operators/${id}`))).status;
+  await remove(colleague);
+  expect(await status()).toBe('approved');
+  expect((await ok(staff.get('/me/deletion-summary'))).lastStaffOf).toBe(name);
+  await remove(staff);
+  expect(await status()).toBe('suspended');
+  expect((await editor.post(`/operators/${id}/approve`)).body.code).toBe(
+    'NO_STAFF',
+  );
+});
+
+test('staff who have worked, and an applicant, leave nothing that names them', async () => {
+  const {centre, otherDiver} = world.cast;
+  const application = await ok(world.send('otherDiver', 'POST /operators'));
+  await remove(otherDiver);
+  await remove(centre);
+  const everything = JSON.stringify(await saved.rows());
+  for (const id of [application.id, otherDiver.id, centre.id]) {
+    expect(everything).not.toContain(id);
+  }
+});
+
+test('of two editors who ask at once, one must stay', async () => {
+  const {editor, otherEditor} = world.cast;
+  const replies = await Promise.all(
+    [editor, otherEditor].map(each => each.post('/me/deletion-request')),
+  );
+  expect(replies.map(({body}) => body.code).sort()).toEqual([
+    'LAST_EDITOR',
+    undefined,
+  ]);
+});
+
+test('the download holds every detail of the person, and no secret of the server', async () => {
+  const {owner, personal} = world.cast;
+  const {bytes, headers} = await owner.get('/me/export');
+  expect(headers['content-disposition']).toContain('attachment');
+  expect([...personal].filter(detail => !bytes.includes(detail))).toEqual([]);
+  expect(bytes.includes('argon2')).toBe(false);
+});
+
+test('every CSV keeps a formula as text, and marks its accents as UTF-8', async () => {
+  const {centre, editor, site} = world.cast;
+  const name = '=1+1 Curaçao';
+  await ok(editor.patch(`/sites/${site.id}`, {name}));
+  await ok(
+    centre.post('/gear-items', {
+      name,
+      category: 'other',
+      salePrice: 100,
+      stock: 1,
+    }),
+  );
+  const exports = [];
+  for (const [route, {allow}] of Object.entries(world.samples).filter(
+    ([each]) => each.startsWith('GET'),
+  )) {
+    const change = route === 'GET /sites/export' ? {query: {}} : {};
+    const {bytes, headers} = await world.send(
+      allow[0] === 'stranger' ? 'owner' : allow[0]!,
+      route,
+      change,
+    );
+    if (String(headers['content-type']).startsWith('text/csv')) {
+      const cells = parse(bytes, {bom: true, relax_column_count: true}).flat();
+      expect.soft(bytes.toString('hex', 0, 3), route).toBe('efbbbf');
+      expect
+        .soft(
+          cells.filter(cell => cell.startsWith('=')),
+          route,
+        )
+        .toEqual([]);
+      exports.push([route, cells.find(cell => cell.startsWith("'="))]);
+    }
+  }
+  expect(Object.fromEntries(exports)).toEqual({
+    'GET /centre/gear.csv': `'${name}`,
+    'GET /centre/ledger.csv': undefined,
+    'GET /dive-logs.csv': "'=2+2 with Renée Quillfeather",
+    'GET /sessions/:id/manifest.csv': `'${world.cast.owner.displayName}`,
+    'GET /sites/export': `'${name}`,
+  });
+});

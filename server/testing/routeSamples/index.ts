@@ -1,0 +1,76 @@
+import {buildApi} from '../../app';
+import {fileForm} from '../files';
+import type {TestServer} from '../server';
+import {accountSamples, centreSamples} from './accounts';
+import {bookingSamples, newTrips, packageSamples} from './bookings';
+import {type Cast, newCast} from './cast';
+import {gearSamples} from './gear';
+import {guideSamples} from './guide';
+import {conditionsSamples, logbookSamples} from './logbook';
+import type {Caller, Sample, Samples} from './sample';
+import {walletSamples} from './wallet';
+
+/** Every feature's routes, as in "GET /bookings/:id". */
+export async function listRoutes({context}: TestServer) {
+  const routes: string[] = [];
+  const listener = {
+    routes(api: TestServer['api']) {
+      api.addHook(
+        'onRoute',
+        ({method, url}) => void routes.push(`${method} ${url}`),
+      );
+    },
+  };
+  const api = await buildApi({
+    ...context,
+    features: [listener, ...context.features],
+  });
+  await api.close();
+  return routes.filter(route => !route.startsWith('HEAD '));
+}
+
+function send(
+  cast: Cast,
+  caller: Caller,
+  route: string,
+  {params = {}, query, body, file, headers}: Sample,
+) {
+  const [method, pattern] = route.split(' ') as [string, string];
+  const path = pattern.replace(/:(\w+)/g, (_, name) =>
+    encodeURIComponent(params[name]!),
+  );
+  const call = cast[caller][method.toLowerCase() as 'get'];
+  return call(
+    `${path}?${new URLSearchParams(query)}`,
+    file === undefined ? body : fileForm(file),
+    headers,
+  );
+}
+
+/**
+ * Fills every feature through the API, and gives a valid request to each
+ * route. They change what they touch: use `checkpoint` between them.
+ */
+export async function sampleWorld(server: TestServer) {
+  const cast = await newCast(server);
+  const trips = await newTrips(cast);
+  const samples: Samples = {
+    ...(await accountSamples(cast)),
+    ...(await centreSamples(cast)),
+    ...(await guideSamples(cast)),
+    ...packageSamples(cast, trips),
+    ...(await bookingSamples(cast, trips)),
+    ...(await gearSamples(cast, trips.confirmed.id)),
+    ...(await logbookSamples(cast)),
+    ...(await conditionsSamples(cast)),
+    ...(await walletSamples(cast, trips.confirmed.id)),
+  };
+  return {
+    cast,
+    samples,
+    send: (caller: Caller, route: string, change: Partial<Sample> = {}) =>
+      send(cast, caller, route, {...samples[route]!, ...change}),
+  };
+}
+
+export type SampleWorld = Awaited<ReturnType<typeof sampleWorld>>;
