@@ -42,10 +42,34 @@ export function amountAsDecimal(amount: number, currency: string): string {
   return (amount / 10 ** exponent).toFixed(exponent);
 }
 
-/** Reads a typed price into minor units. Its own code or a sign may stand beside it. */
+const CURRENCIES_BY_SIGN = {
+  '€': /EUR/,
+  '£': /GBP|EGP|GIP|FKP|SHP/,
+  '[¥￥円]': /JPY|CNY/,
+  '฿': /THB/,
+  '₱': /PHP/,
+  'Rp\\.?': /IDR/,
+};
+const DOLLARS_AND_PESOS =
+  /AUD|BBD|BMD|BND|BSD|BZD|CAD|FJD|HKD|JMD|KYD|NZD|SBD|SGD|TTD|TWD|USD|XCD|ARS|BRL|CLP|COP|DOP|MXN/;
+
+/** Patterns for what may stand beside a price: its code, "€", "$", "A$", "US$". */
+function marksOf(currency: string): string[] {
+  const signs = Object.entries(CURRENCIES_BY_SIGN)
+    .filter(([, codes]) => codes.test(currency))
+    .map(([sign]) => sign);
+  const dollar = `(?:${currency.slice(0, 2)}?)?\\$`;
+  return [
+    currency,
+    ...signs,
+    ...(DOLLARS_AND_PESOS.test(currency) ? [dollar] : []),
+  ];
+}
+
+/** Reads a typed price into minor units. Another currency's sign is an error. */
 export function readAmount(typed: string, currency: string): TypedAmount {
   const exponent = currencyExponent(currency);
-  const mark = `(?:${currency}|Rp\\.?|[A-Z]{0,2}\\$|[€£¥฿₱])`;
+  const mark = `(?:${marksOf(currency).join('|')})`;
   const bare = typed
     .trim()
     .replace(new RegExp(`^${mark}|${mark}$`, 'i'), '')
