@@ -1,5 +1,5 @@
 import {locatedJpeg, fileForm} from '../files';
-import {ok} from '../gear';
+import {ok} from '../bookings';
 import {newUser} from '../world';
 import {type Cast, PASSWORD as password} from './cast';
 import {

@@ -1,5 +1,5 @@
 import {hashPassword} from '../../adapters/secrets';
-import {ok} from '../gear';
+import {ok} from '../bookings';
 import type {TestServer} from '../server';
 import {newCentre, newUser} from '../world';
 import type {Caller} from './sample';

@@ -1,4 +1,5 @@
-import {buy, may, ok, rent} from '../gear';
+import {ok} from '../bookings';
+import {buy, may, rent} from '../gear';
 import {GOOD_CARD as card} from '../world';
 import type {Cast} from './cast';
 import {

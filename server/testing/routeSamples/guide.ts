@@ -1,4 +1,4 @@
-import {ok} from '../gear';
+import {ok} from '../bookings';
 import {newUser} from '../world';
 import type {Cast} from './cast';
 import {EDITOR, OWNER, type Samples, SIGNED_IN} from './sample';

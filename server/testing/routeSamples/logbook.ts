@@ -1,4 +1,4 @@
-import {ok} from '../gear';
+import {ok} from '../bookings';
 import type {Cast} from './cast';
 import {
   ANY_CENTRE,

@@ -1,5 +1,5 @@
 import {fileForm, locatedJpeg} from '../files';
-import {ok} from '../gear';
+import {ok} from '../bookings';
 import type {Cast} from './cast';
 import {CENTRE, OWNER, type Samples, SIGNED_IN} from './sample';
 

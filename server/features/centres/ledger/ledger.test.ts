@@ -1,7 +1,7 @@
 import {parse} from 'csv-parse/sync';
 import {expect, test} from 'vitest';
-import {book, newBoat, newSession} from '../../../testing/bookings';
-import {buy, may, newGearShop, ok, rent} from '../../../testing/gear';
+import {book, newBoat, newSession, ok} from '../../../testing/bookings';
+import {buy, may, newGearShop, rent} from '../../../testing/gear';
 import {DAY, serverForTests} from '../../../testing/server';
 import {newUser} from '../../../testing/world';
 
