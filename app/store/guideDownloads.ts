@@ -48,29 +48,29 @@ export const selectGuideDownloads = addStoredSlice(slice);
 export const removeDownload = slice.actions.removed;
 
 const fetchWhole =
-  (id: string): AppThunk<Promise<ApiError | undefined>> =>
+  (
+    id: string,
+    cursor?: string,
+    earlier: GuideDownload['sites'] = [],
+  ): AppThunk<Promise<ApiError | undefined>> =>
   async dispatch => {
-    let sites: GuideDownload['sites'] = [];
-    for (let cursor: string | null = null; ;) {
-      const {data, error}: {data?: DestinationPart; error?: ApiError} =
-        await request<DestinationPart>({
-          url: `/destinations/${id}/download`,
-          params: {cursor},
-        });
-      if (!data) {
-        if (error?.code === 'NOT_FOUND') {
-          dispatch(removeDownload(id));
-        }
-        return error;
+    const {data, error} = await request<DestinationPart>({
+      url: `/destinations/${id}/download`,
+      params: {cursor},
+    });
+    if (!data) {
+      if (error?.code === 'NOT_FOUND') {
+        dispatch(removeDownload(id));
       }
-      const {items, next, ...place} = data;
-      sites = [...sites, ...items];
-      cursor = next;
-      if (!cursor) {
-        dispatch(slice.actions.arrived({...place, sites, savedAt: Date.now()}));
-        return undefined;
-      }
+      return error;
     }
+    const {items, next, ...place} = data;
+    const sites = [...earlier, ...items];
+    if (next) {
+      return dispatch(fetchWhole(id, next, sites));
+    }
+    dispatch(slice.actions.arrived({...place, sites, savedAt: Date.now()}));
+    return undefined;
   };
 
 /** Resolves to why it failed, if it did. It is then finished when it can be. */
