@@ -24,6 +24,7 @@ const TAGS = [
   'Me',
   'Medical',
   'Package',
+  'Party',
   'Session',
   'Site',
   'SiteReport',
@@ -75,11 +76,7 @@ const baseQuery: BaseQueryFn<
   return {data};
 };
 
-type ApiState = CombinedState<
-  Record<never, never>,
-  Tag,
-  'api'
->;
+type ApiState = CombinedState<Record<never, never>, Tag, 'api'>;
 
 export const repliesRestored = createAction<object>('offline/repliesRestored');
 

@@ -25,3 +25,12 @@ export function dayOf(timestamp: string): string {
 export function clockOf(timestamp: string): string {
   return timestamp.slice(11, 16);
 }
+
+/** An earlier timestamp with the same offset. */
+export function minutesBefore(timestamp: string, minutes: number): string {
+  return moment
+    .parseZone(timestamp)
+    .subtract(minutes, 'minutes')
+    .locale('en')
+    .format();
+}

@@ -10,6 +10,8 @@ interface Props {
   total?: string;
   detail?: string;
   error?: unknown;
+  /** Stands above, where it can't be scrolled out of sight. */
+  notice?: ReactNode;
   children: ReactNode;
 }
 
@@ -17,6 +19,7 @@ export function ActionBar({
   total,
   detail,
   error,
+  notice,
   children,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -25,6 +28,7 @@ export function ActionBar({
     <View style={styles.bar}>
       <Stack style={styles.content}>
         <ErrorNotice error={error} />
+        {notice}
         <Row wrap>
           {hasWords && (
             <View aria-live="polite" style={styles.words}>

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useUnreadCount} from '../../store/inbox';
 import {IconButton} from '../generic/IconButton';
 import {useGo} from '../navigation';
 
@@ -11,6 +12,7 @@ export function InboxButton(): ReactElement {
       icon="bell"
       tone="onSky"
       label={t('home.inbox')}
+      badge={useUnreadCount()}
       onPress={() => go.to('Inbox')}
     />
   );

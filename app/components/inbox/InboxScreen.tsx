@@ -1,8 +1,39 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Page} from '../generic/Page';
+import {useInboxInfiniteQuery, useMarkReadMutation} from '../../store/inbox';
+import {Button} from '../generic/Button';
+import {ErrorNotice} from '../generic/ErrorNotice';
+import {PagedList} from '../generic/PagedList';
+import {MessageRow} from './MessageRow';
 
 export function InboxScreen(): ReactElement {
   const {t} = useTranslation();
-  return <Page title={t('home.inbox')}>{null}</Page>;
+  const query = useInboxInfiniteQuery();
+  const [markRead] = useMarkReadMutation();
+  const [markAllRead, {error}] = useMarkReadMutation();
+  const hasUnread = Boolean(query.data?.pages[0]?.unread);
+  return (
+    <PagedList
+      query={query}
+      title={t('home.inbox')}
+      action={
+        hasUnread && (
+          <Button
+            kind="link"
+            label={t('inbox.markAllRead')}
+            onPress={() => markAllRead({})}
+          />
+        )
+      }
+      header={<ErrorNotice error={error} />}
+      renderItem={message => (
+        <MessageRow
+          message={message}
+          onOpen={() => message.readAt ?? markRead({ids: [message.id]})}
+        />
+      )}
+      empty={{message: t('inbox.empty')}}
+      totals={messages => t('inbox.count', {count: messages.length})}
+    />
+  );
 }

@@ -1,11 +1,31 @@
-import {declareScreens} from '../navigation';
+import type {PackageSearch} from '@dive/domain/models/package';
+import {declareScreens, lazyPart} from '../navigation';
 
 declare global {
   interface ScreenParams {
-    Packages: object;
+    Packages: {
+      [Name in Exclude<keyof PackageSearch, 'cursor' | 'limit'>]?: string;
+    };
+    /** `day` finds a `session` that lies beyond the first page of dates. */
+    Package: {id: string; session?: string; day?: string; divers?: string};
+    TripMove: {id: string};
+    TripSeats: {id: string};
+    Party: object;
+    OwnDetails: object;
+    Companion: {id?: string};
   }
 }
 
 export const packagesScreens = declareScreens(() => import('./screens'), {
   Packages: {path: 'packages', title: 'tabs.packages'},
+  Package: {path: 'packages/:id', title: 'packages.package'},
+  TripMove: {path: 'trips/:id/move', title: 'move.title'},
+  TripSeats: {path: 'trips/:id/divers', title: 'party.who'},
+  Party: {path: 'party', title: 'party.title'},
+  OwnDetails: {path: 'party/me', title: 'party.ownDetails'},
+  Companion: {path: 'party/companion', title: 'party.companion'},
 });
+
+export const PackagesHere = lazyPart(
+  async () => (await import('./search/PackagesHere')).PackagesHere,
+);

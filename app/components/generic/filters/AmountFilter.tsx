@@ -16,7 +16,7 @@ interface Props {
   children?: ReactNode;
 }
 
-function AmountSheet({
+export function AmountSheet({
   label,
   currency,
   value,

@@ -1,0 +1,135 @@
+import type {
+  InboxMessage,
+  MessageFacts,
+  MessageSubject,
+} from '@dive/domain/models/inbox';
+import {dayOf} from '@dive/domain/rules/days';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Format} from '../../services/format/createFormat';
+import {useFormat} from '../../services/format/useFormat';
+import {useUser} from '../../store/hooks';
+import {space} from '../../stylesheets/metrics';
+import {themedStyles} from '../../stylesheets/theme';
+import {Icon} from '../generic/Icon';
+import type {IconName} from '../generic/iconPaths';
+import {Stack} from '../generic/Layout';
+import {Text} from '../generic/Text';
+import {Touchable} from '../generic/Touchable';
+import {useTranslateKey} from '../generic/useErrorText';
+import {type Go, useGo} from '../navigation';
+
+const ICONS: Record<MessageSubject, IconName> = {
+  booking: 'boat',
+  package: 'bell',
+  gear_order: 'tank',
+  site: 'compass',
+  centre: 'shop',
+};
+
+function worded(facts: MessageFacts, format: Format): MessageFacts {
+  return Object.fromEntries(
+    Object.entries(facts).map(([name, value]) => {
+      if (name === 'amount') {
+        return [name, format.money(Number(value), String(facts.currency))];
+      }
+      return [
+        name,
+        name.endsWith('At') ? format.dayAndClock(String(value)) : value,
+      ];
+    }),
+  );
+}
+
+function openSubject(message: InboxMessage, go: Go, isStaff: boolean): void {
+  const {subject, subjectId: id} = message;
+  const {sessionId, startAt} = message.facts;
+  switch (subject) {
+    case 'booking':
+      return go.to('Trip', {id});
+    case 'gear_order':
+      return go.to('GearOrder', {id});
+    case 'site':
+      return go.to('Site', {id});
+    case 'centre':
+      return go.to(isStaff ? 'CentreConsole' : 'Profile');
+    case 'package':
+      return go.to('Package', {
+        id,
+        session: sessionId?.toString(),
+        day: startAt ? dayOf(String(startAt)) : undefined,
+      });
+  }
+}
+
+export function MessageRow({
+  message,
+  onOpen,
+}: {
+  message: InboxMessage;
+  onOpen: () => void;
+}): ReactElement {
+  const {t} = useTranslation();
+  const translate = useTranslateKey();
+  const format = useFormat();
+  const styles = useStyles();
+  const go = useGo();
+  const {role} = useUser();
+  const {kind, facts} = message;
+  const {note, nextDates} = facts;
+  const isUnread = message.readAt === null;
+  return (
+    <Touchable
+      style={styles.row}
+      onPress={() => {
+        onOpen();
+        openSubject(message, go, role === 'operator');
+      }}>
+      <Icon
+        name={ICONS[message.subject]}
+        tone={isUnread ? 'accent' : 'muted'}
+      />
+      <Stack grow gap="xs">
+        <Text variant={isUnread ? 'label' : 'body'}>
+          {translate(
+            `messages.${kind}`,
+            t('inbox.unknownKind'),
+            worded(facts, format),
+          )}
+        </Text>
+        {note ? <Text>{t('inbox.note', {note})}</Text> : null}
+        {Array.isArray(nextDates) && nextDates.length > 0 && (
+          <Text>
+            {t('inbox.nextDates', {
+              dates: format.list(nextDates.map(date => format.day(date))),
+            })}
+          </Text>
+        )}
+        <Text variant="small" tone="muted">
+          {format.localDayAndClock(message.createdAt)}
+        </Text>
+      </Stack>
+      {isUnread && (
+        <View role="img" aria-label={t('inbox.unread')} style={styles.dot} />
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    gap: space.m,
+    paddingVertical: space.m,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.hairline,
+  },
+  dot: {
+    width: 10,
+    height: 10,
+    marginTop: 6,
+    borderRadius: 5,
+    backgroundColor: colors.accent,
+  },
+}));

@@ -1,0 +1,25 @@
+import type {Booking} from '@dive/domain/models/booking';
+import type {PackageDetail} from '@dive/domain/models/package';
+import {skipToken} from '@reduxjs/toolkit/query';
+import {usePackageQuery} from '../../../store/packages';
+import {useTrip} from '../../../store/trips';
+import type {Query} from '../../generic/query';
+
+export interface TripAndPackage {
+  booking: Booking;
+  pack: PackageDetail;
+}
+
+export function useTripAndPackage(id: string): Query<TripAndPackage> {
+  const trip = useTrip(id);
+  const booking = trip.data;
+  const offer = usePackageQuery(booking?.packageId ?? skipToken);
+  const pack = offer.currentData;
+  const {error, isFetching, refetch} = booking ? offer : trip;
+  return {
+    data: booking && pack && {booking, pack},
+    error,
+    isFetching,
+    refetch,
+  };
+}

@@ -1,0 +1,54 @@
+import type {PackageDetail} from '@dive/domain/models/package';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../services/format/useFormat';
+import {photoUrl} from '../../../services/photoUrl';
+import {Facts} from '../../generic/Facts';
+import {Photo} from '../../generic/Photo';
+import {Text} from '../../generic/Text';
+import {useGo} from '../../navigation';
+
+export function PackageFacts({pack}: {pack: PackageDetail}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const {plannedDepthM, requiredCertLevel: level} = pack;
+  return (
+    <>
+      {pack.photoId && (
+        <Photo url={photoUrl(pack.photoId)} label={pack.title} ratio={2} />
+      )}
+      {pack.description ? <Text>{pack.description}</Text> : null}
+      <Facts
+        columns={2}
+        items={[
+          {label: t('packages.centre'), value: pack.operator.name},
+          {
+            label: t('packages.level'),
+            value:
+              level === 'none' ? t('packages.noCard') : t(`levels.${level}`),
+          },
+          ...pack.sites.map(({id, name}) => ({
+            label: t('packages.site'),
+            value: name,
+            onPress: () => go.push('Site', {id}),
+          })),
+          plannedDepthM !== null && {
+            label: t('packages.depth'),
+            value: t('packages.toDepth', {depth: format.depth(plannedDepthM)}),
+          },
+          {label: t('packages.dives'), value: pack.dives},
+          {label: t('packages.minAge'), value: pack.minAge},
+          {label: t('packages.included'), value: pack.included, wide: true},
+          {
+            label: t('packages.gearIncluded'),
+            value: format.list(
+              pack.includedGear.map(kind => t(`gearCategories.${kind}`)),
+            ),
+            wide: true,
+          },
+        ]}
+      />
+    </>
+  );
+}

@@ -1,0 +1,162 @@
+import type {BookingRequest} from '@dive/domain/models/booking';
+import {
+  diverCount,
+  MAX_DIVERS,
+  type PackageDetail,
+} from '@dive/domain/models/package';
+import type {OfferedSession} from '@dive/domain/models/session';
+import {plannedDive} from '@dive/domain/rules/suitability';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {usePackageQuery} from '../../../store/packages';
+import {Notice} from '../../generic/Notice';
+import {Page} from '../../generic/Page';
+import {dataToShow, type Query} from '../../generic/query';
+import {QueryPage} from '../../generic/QueryPage';
+import {StaleBanner} from '../../generic/StaleBanner';
+import {Stepper} from '../../generic/Stepper';
+import {type ScreenProps, useGo, useOnReturn} from '../../navigation';
+import {FlightPicker} from '../party/FlightPicker';
+import {PartyCheck} from '../party/PartyCheck';
+import {type PartyDraft, peopleIn, toChoice} from '../party/partyDraft';
+import {PartyPicker} from '../party/PartyPicker';
+import {useWarnedRequest} from '../../generic/useWarnedRequest';
+import {WarningSheet} from '../party/WarningSheet';
+import {SessionPicker} from '../sessions/SessionPicker';
+import {chooseSession, useSessions} from '../sessions/useSessions';
+import {BeforeYouGo} from './BeforeYouGo';
+import {BookBar} from './BookBar';
+import {PackageFacts} from './PackageFacts';
+import {useHoldSeats, useOwnHold} from './useHoldSeats';
+
+interface Props extends ScreenProps<'Package'> {
+  pack: PackageDetail;
+  query: Query<PackageDetail>;
+}
+
+function Offer({pack, query, params}: Props): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const {party} = pack;
+  const [divers, setDivers] = useState(
+    diverCount.safeParse(Number(params.divers)).data ?? 1,
+  );
+  const [draft, setDraft] = useState<PartyDraft>({
+    personIds: [party.self.id],
+    flight: null,
+  });
+  const sessions = useSessions(pack, params.day);
+  const session = pack.onSale
+    ? chooseSession(sessions, params.session, 1)
+    : undefined;
+  const hold = useOwnHold(session?.id);
+  const holdSeats = useHoldSeats(hold);
+  const booking = useWarnedRequest<BookingRequest>(async request => {
+    go.to('Checkout', {bookingId: (await holdSeats(request)).id});
+  });
+
+  function chooseDate(id: string | undefined): void {
+    booking.clearError();
+    go.setParams({session: id, day: undefined});
+  }
+
+  function chooseParty(next: PartyDraft, count?: number): void {
+    const named = peopleIn(party, next).map(person => person.id);
+    const hasUnnamed = divers > peopleIn(party, draft).length;
+    const seats = count ?? Math.max(named.length, hasUnnamed ? divers : 1);
+    booking.clearError();
+    setDivers(seats);
+    setDraft({...next, personIds: named.slice(0, seats)});
+  }
+
+  function book({id, endAt}: OfferedSession): Promise<void> {
+    // A refusal refreshes the seats, which must not change the day shown.
+    go.setParams({session: id});
+    return booking.start({
+      sessionId: id,
+      divers,
+      ...toChoice(party, draft, endAt),
+    });
+  }
+
+  return (
+    <Page
+      title={pack.title}
+      banner={<StaleBanner query={query} />}
+      onRefresh={query.refetch}
+      footer={
+        session && (
+          <BookBar
+            key={session.id}
+            pack={pack}
+            session={session}
+            divers={divers}
+            isHeld={hold !== undefined}
+            error={booking.error}
+            onBook={() => book(session)}
+            onWait={booking.clearError}
+          />
+        )
+      }>
+      <PackageFacts pack={pack} />
+      {pack.onSale ? (
+        <SessionPicker
+          pack={pack}
+          sessions={sessions}
+          chosen={session}
+          divers={divers}
+          onChoose={chooseDate}
+        />
+      ) : (
+        <Notice boxed>{t('refusals.NOT_ON_SALE')}</Notice>
+      )}
+      {hold && (
+        <Notice icon="clock">{t('packages.held', {count: hold.divers})}</Notice>
+      )}
+      {session?.booked && !hold && (
+        <Notice tone="success">{t('packages.alreadyBooked')}</Notice>
+      )}
+      {session && (
+        <>
+          <Stepper
+            label={t('packages.divers')}
+            value={divers}
+            min={1}
+            max={MAX_DIVERS}
+            onChange={count => chooseParty(draft, count)}
+          />
+          <PartyPicker
+            party={party}
+            draft={draft}
+            room={MAX_DIVERS}
+            onChange={chooseParty}
+          />
+          <PartyCheck
+            party={party}
+            draft={draft}
+            divers={divers}
+            dive={plannedDive(pack, session)}
+            own={hold}
+          />
+          <FlightPicker
+            flight={draft.flight}
+            onChange={flight => setDraft({...draft, flight})}
+          />
+        </>
+      )}
+      <BeforeYouGo pack={pack} session={session} />
+      {booking.question && <WarningSheet question={booking.question} />}
+    </Page>
+  );
+}
+
+export function PackageScreen({params}: ScreenProps<'Package'>): ReactElement {
+  const query = usePackageQuery(params.id);
+  useOnReturn(query.refetch);
+  const pack = dataToShow(query);
+  return pack ? (
+    <Offer key={pack.id} pack={pack} query={query} params={params} />
+  ) : (
+    <QueryPage query={query}>{() => null}</QueryPage>
+  );
+}

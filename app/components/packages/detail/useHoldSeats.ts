@@ -1,0 +1,42 @@
+import type {Booking, BookingRequest} from '@dive/domain/models/booking';
+import {statusAt} from '@dive/domain/rules/bookingStatus';
+import {
+  useBookMutation,
+  useCancelTripMutation,
+  useLazyBookingQuery,
+  useNameSeatsMutation,
+} from '../../../store/bookings';
+import {useKnownTrips} from '../../../store/trips';
+import {useServerNow} from '../../generic/useServerNow';
+
+/** The diver's own unpaid hold on a session. */
+export function useOwnHold(sessionId: string | undefined): Booking | undefined {
+  const now = new Date(useServerNow());
+  return useKnownTrips('upcoming').find(
+    trip =>
+      trip.sessionId === sessionId && statusAt(trip, now) === 'pending_payment',
+  );
+}
+
+/** Coming back from Checkout to book again changes the hold, never adds one. */
+export function useHoldSeats(
+  earlier: Booking | undefined,
+): (request: BookingRequest) => Promise<Booking> {
+  const [book] = useBookMutation();
+  const [fetchBooking] = useLazyBookingQuery();
+  const [nameSeats] = useNameSeatsMutation();
+  const [release] = useCancelTripMutation();
+  return async request => {
+    // It may have been paid on another device since the list was fetched.
+    const held = earlier && (await fetchBooking(earlier.id).unwrap());
+    if (held?.status === 'pending_payment') {
+      const {bookerDives, companionIds, flightAt, acknowledged} = request;
+      if (held.divers === request.divers) {
+        const party = {bookerDives, companionIds, flightAt, acknowledged};
+        return nameSeats({id: held.id, ...party}).unwrap();
+      }
+      await release(held.id).unwrap();
+    }
+    return book(request).unwrap();
+  };
+}

@@ -1,0 +1,59 @@
+import type {Warning} from '@dive/domain/models/warning';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../generic/Button';
+import {ErrorNotice} from '../../generic/ErrorNotice';
+import {Columns, Stack} from '../../generic/Layout';
+import {Notice} from '../../generic/Notice';
+import {Section} from '../../generic/Section';
+import {Sheet} from '../../generic/Sheet';
+import {Text} from '../../generic/Text';
+import {useConcernText} from '../../generic/useConcernText';
+import {PackageRow} from '../search/PackageRow';
+import type {Question} from '../../generic/useWarnedRequest';
+
+export function WarningSheet({question}: {question: Question}): ReactElement {
+  const {t} = useTranslation();
+  const concernText = useConcernText();
+  const {warnings, alternatives, confirm, dismiss} = question;
+  // One flight is everyone's, so it is said once.
+  const line = (warning: Warning): string =>
+    warning.name && warning.code !== 'FLIGHT'
+      ? t('common.labelled', {label: warning.name, value: concernText(warning)})
+      : concernText(warning);
+  return (
+    <Sheet
+      visible
+      title={t('concerns.title')}
+      onClose={dismiss}
+      footer={
+        <>
+          <ErrorNotice error={question.error} />
+          <Columns>
+            <Button
+              kind="secondary"
+              label={t('concerns.goBack')}
+              onPress={dismiss}
+            />
+            <Button label={t('concerns.confirm')} onPress={confirm} />
+          </Columns>
+        </>
+      }>
+      {[...new Set(warnings.map(line))].map(text => (
+        <Notice key={text} tone="warning">
+          {text}
+        </Notice>
+      ))}
+      <Text tone="muted">{t('concerns.consequence')}</Text>
+      {alternatives.length > 0 && (
+        <Section title={t('concerns.alternatives')}>
+          <Stack gap="none">
+            {alternatives.map(card => (
+              <PackageRow key={card.id} card={card} onOpen={dismiss} />
+            ))}
+          </Stack>
+        </Section>
+      )}
+    </Sheet>
+  );
+}

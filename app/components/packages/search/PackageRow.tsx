@@ -1,0 +1,68 @@
+import type {PackageCard} from '@dive/domain/models/package';
+import {dayOf} from '@dive/domain/rules/days';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../services/format/useFormat';
+import {DepthThumb} from '../../generic/DepthThumb';
+import {ListRow} from '../../generic/ListRow';
+import type {Tone} from '../../generic/tone';
+import {useGo} from '../../navigation';
+
+interface Props {
+  card: PackageCard;
+  /** The party's size, where the search knows it. */
+  divers?: number;
+  onOpen?: () => void;
+}
+
+export function seatsTone(seatsLeft: number): Tone {
+  if (seatsLeft === 0) {
+    return 'danger';
+  }
+  return seatsLeft === 1 ? 'warning' : 'muted';
+}
+
+export function PackageRow({card, divers, onOpen}: Props): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const {startAt, seatsLeft, days, requiredCertLevel: level} = card;
+
+  function open(): void {
+    onOpen?.();
+    go.push('Package', {
+      id: card.id,
+      session: card.sessionId,
+      day: dayOf(startAt),
+      divers: divers?.toString(),
+    });
+  }
+
+  return (
+    <ListRow
+      thumb={
+        <DepthThumb
+          figure={format.dayOfMonth(startAt)}
+          caption={format.monthOf(startAt)}
+          depthM={card.plannedDepthM}
+        />
+      }
+      title={card.title}
+      subtitle={card.operatorName}
+      detail={[
+        days > 1 ? t('packages.days', {count: days}) : format.clock(startAt),
+        level === 'none' ? t('packages.noCard') : t(`levels.${level}`),
+      ].join(' · ')}
+      figure={format.money(card.pricePerDiver, card.currency)}
+      note={
+        seatsLeft === 0
+          ? t('packages.fullWaitlist')
+          : t(seatsLeft === 1 ? 'packages.lastSeat' : 'packages.seatsLeft', {
+              count: seatsLeft,
+            })
+      }
+      noteTone={seatsTone(seatsLeft)}
+      onPress={open}
+    />
+  );
+}

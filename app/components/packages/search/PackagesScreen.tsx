@@ -1,0 +1,89 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../services/format/useFormat';
+import {
+  type SearchTerms,
+  usePackagesInfiniteQuery,
+} from '../../../store/packages';
+import {Button} from '../../generic/Button';
+import type {Emptiness} from '../../generic/EmptyState';
+import {PagedList} from '../../generic/PagedList';
+import {SearchField} from '../../generic/SearchField';
+import {type ScreenProps, useGo, useOnReturn} from '../../navigation';
+import {PackageFilters} from './PackageFilters';
+import {PackageRow} from './PackageRow';
+import {filtersIn, readTerms, toParams, without} from './searchTerms';
+
+export function PackagesScreen({
+  params,
+}: ScreenProps<'Packages'>): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const terms = readTerms(params);
+  const query = usePackagesInfiniteQuery(terms);
+  useOnReturn(query.refetch);
+  const first = query.data?.pages[0];
+  const change = (next: SearchTerms): void => go.setParams(toParams(next));
+  const byPrice = terms.sort === 'price';
+
+  function advice(): Emptiness {
+    const filters = filtersIn(terms);
+    const relax = first?.relax ?? [];
+    const [best] = relax;
+    if (best) {
+      const names = relax.map(filter => t(`packages.filters.${filter}`));
+      return {
+        message: t('packages.relax', {
+          count: relax.length,
+          filters: format.list(names),
+        }),
+        action: {
+          label: t('packages.removeFilter', {filter: names[0]}),
+          onPress: () => change(without([best])),
+        },
+      };
+    }
+    return filters.length === 0
+      ? {message: t('packages.noneAtAll')}
+      : {
+          message: t('packages.noMatch'),
+          action: {
+            label: t('packages.clearFilters'),
+            onPress: () => change(without(filters)),
+          },
+        };
+  }
+
+  return (
+    <PagedList
+      query={query}
+      title={t('tabs.packages')}
+      action={
+        <Button
+          kind="link"
+          icon="filter"
+          label={t(byPrice ? 'packages.byPrice' : 'packages.byDate')}
+          onPress={() => change({sort: byPrice ? undefined : 'price'})}
+        />
+      }
+      header={
+        <>
+          <SearchField
+            label={t('packages.search')}
+            value={params.q ?? ''}
+            onChange={q => change({q})}
+          />
+          <PackageFilters
+            terms={terms}
+            results={first?.items ?? []}
+            onChange={change}
+          />
+        </>
+      }
+      renderItem={card => <PackageRow card={card} divers={terms.seats} />}
+      empty={advice()}
+      totals={cards => t('packages.count', {count: cards.length})}
+    />
+  );
+}

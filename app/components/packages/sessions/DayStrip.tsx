@@ -1,0 +1,137 @@
+import type {OfferedSession} from '@dive/domain/models/session';
+import {dayOf} from '@dive/domain/rules/days';
+import {type ReactElement, useEffect, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Platform, ScrollView, useWindowDimensions, View} from 'react-native';
+import {useFormat} from '../../../services/format/useFormat';
+import {RADIUS, space} from '../../../stylesheets/metrics';
+import {themedStyles} from '../../../stylesheets/theme';
+import {IconButton} from '../../generic/IconButton';
+import {Row} from '../../generic/Layout';
+import {Text} from '../../generic/Text';
+import {Touchable} from '../../generic/Touchable';
+import type {Sessions} from './useSessions';
+
+const TILE_WIDTH = 56;
+const GAP = 6;
+
+interface Props {
+  sessions: Sessions;
+  chosen: OfferedSession | undefined;
+  onPick: (ofTheDay: OfferedSession[]) => void;
+}
+
+function byDay(sessions: OfferedSession[]): [string, OfferedSession[]][] {
+  const days = new Map<string, OfferedSession[]>();
+  for (const session of sessions) {
+    const day = dayOf(session.startAt);
+    days.set(day, [...(days.get(day) ?? []), session]);
+  }
+  return [...days];
+}
+
+export function DayStrip({sessions, chosen, onPick}: Props): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const strip = useRef<ScrollView>(null);
+  const tapped = useRef<string>(undefined);
+  const width = TILE_WIDTH * Math.max(1, useWindowDimensions().fontScale);
+  const days = byDay(sessions.items);
+  const chosenDay = chosen && dayOf(chosen.startAt);
+  const chosenIndex = days.findIndex(([day]) => day === chosenDay);
+
+  useEffect(() => {
+    // A tile under the thumb is already in view.
+    if (tapped.current !== chosenDay) {
+      const x = Math.max(0, chosenIndex - 2) * (width + GAP);
+      strip.current?.scrollTo({x, animated: false});
+    }
+  }, [chosenDay, chosenIndex, width]);
+
+  function tile(
+    [day, ofTheDay]: [string, OfferedSession[]],
+    index: number,
+  ): ReactElement {
+    const checked = day === chosenDay;
+    const count = Math.max(...ofTheDay.map(session => session.seatsLeft));
+    const seats = count > 0 ? t('sessions.left', {count}) : t('sessions.full');
+    const tone = checked ? 'onSky' : 'muted';
+    const opensMonth = days[index - 1]?.[0].slice(0, 7) !== day.slice(0, 7);
+    return (
+      <View key={day} style={[styles.day, {width}]}>
+        {opensMonth && (
+          <Text variant="small" tone="accent" bold center aria-hidden>
+            {format.monthOf(day)}
+          </Text>
+        )}
+        <Touchable
+          role="radio"
+          aria-checked={checked}
+          aria-label={`${format.day(day)}, ${seats}`}
+          onPress={() => {
+            tapped.current = day;
+            onPick(ofTheDay);
+          }}
+          style={[styles.tile, checked && styles.checked]}>
+          <Text variant="small" tone={tone}>
+            {format.weekdayOf(day)}
+          </Text>
+          <Text variant="figure" tone={count > 0 && !checked ? 'text' : tone}>
+            {format.dayOfMonth(day)}
+          </Text>
+          <Text variant="small" tone={tone} numberOfLines={1}>
+            {seats}
+          </Text>
+        </Touchable>
+      </View>
+    );
+  }
+
+  return (
+    <ScrollView
+      ref={strip}
+      horizontal
+      // A mouse cannot swipe.
+      showsHorizontalScrollIndicator={Platform.OS === 'web'}
+      style={styles.strip}
+      contentContainerStyle={styles.content}>
+      {sessions.showEarlier && (
+        <IconButton
+          icon="back"
+          label={t('sessions.earlier')}
+          onPress={sessions.showEarlier}
+        />
+      )}
+      <Row
+        role="radiogroup"
+        aria-label={t('sessions.day')}
+        align="stretch"
+        style={styles.days}>
+        {days.map(tile)}
+      </Row>
+      {sessions.showLater && (
+        <IconButton
+          icon="forward"
+          label={t('sessions.later')}
+          disabled={sessions.isLoading}
+          onPress={sessions.showLater}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  strip: {flexGrow: 0, marginHorizontal: -space.m},
+  content: {alignItems: 'center', paddingHorizontal: space.m},
+  days: {gap: GAP},
+  day: {justifyContent: 'flex-end', gap: 2},
+  tile: {
+    alignItems: 'center',
+    paddingVertical: 6,
+    borderRadius: RADIUS,
+    backgroundColor: colors.panel,
+  },
+  checked: {backgroundColor: colors.sky},
+}));
