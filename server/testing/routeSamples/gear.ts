@@ -67,6 +67,7 @@ async function newOrders(
     ready: await after(['confirm', 'ready']),
     out: await after(handOver),
     collected: await after(handOver, {lines: [buy(item)]}),
+    extended: await after(handOver),
     held: await hold(),
   };
 }
@@ -80,10 +81,8 @@ export async function gearSamples(
   const spare = await ok(
     centre.post('/gear-items', {...wetsuit, name: 'Spare wetsuit'}),
   );
-  const {paid, confirmed, ready, out, collected, held} = await newOrders(
-    cast,
-    item,
-  );
+  const {paid, confirmed, ready, out, collected, extended, held} =
+    await newOrders(cast, item);
   await ok(centre.post(`/gear-items/${item.id}/service`, {qty: 1}));
   const product = await ok(
     centre.get(`/centre/gear-products/${item.productId}`),
@@ -93,6 +92,9 @@ export async function gearSamples(
   const days = {from: may(3), to: may(5)};
   const lines = [rent(item, 10, 12), buy(item)];
   const longer = {endDate: may(7)};
+  const extension = await ok(
+    cast.owner.post(`/gear-orders/${extended.id}/extensions`, longer),
+  );
   const sizes = [{size: 'L', rentPerDay: 1000, salePrice: 9000, stock: 2}];
   const newProduct = {name: 'Shorty', category: 'wetsuit', sizes};
   const spareProduct = {id: spare.productId};
@@ -153,6 +155,8 @@ export async function gearSamples(
       body: {startDate: may(10)},
     },
     'POST /gear-orders/:id/keep': {allow: OWNER, params: paid},
+    'POST /gear-orders/:id/release': {allow: OWNER, params: held},
+    'GET /gear-extensions/:id': {allow: OWNER, params: {id: extension.id}},
     'POST /gear-orders/:id/extension-quote': {
       allow: OWNER,
       params: out,

@@ -1,0 +1,109 @@
+import {execFile, spawn} from 'node:child_process';
+import {randomBytes} from 'node:crypto';
+import {once} from 'node:events';
+import {mkdtemp, rm} from 'node:fs/promises';
+import {type AddressInfo, createServer} from 'node:net';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {setTimeout as pause} from 'node:timers/promises';
+import {promisify} from 'node:util';
+import pg from 'pg';
+
+const START_LIMIT_MS = 180_000;
+
+async function freePort(): Promise<number> {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const {port} = probe.address() as AddressInfo;
+  await once(probe.close(), 'close');
+  return port;
+}
+
+async function administer(serverUrl: string, statement: string): Promise<void> {
+  const client = new pg.Client(serverUrl);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** A new database on TEST_DATABASE_URL; with none set, the embedded one. */
+async function freshDatabase(): Promise<{
+  url?: string;
+  drop?: () => Promise<void>;
+}> {
+  const serverUrl = process.env.TEST_DATABASE_URL;
+  if (!serverUrl) {
+    return {};
+  }
+  const name = `browser_test_${randomBytes(6).toString('hex')}`;
+  await administer(serverUrl, `CREATE DATABASE ${name}`);
+  return {
+    url: new URL(`/${name}`, serverUrl).href,
+    drop: () => administer(serverUrl, `DROP DATABASE ${name} WITH (FORCE)`),
+  };
+}
+
+const isHealthy = (origin: string): Promise<boolean> =>
+  fetch(`${origin}/health`).then(
+    reply => reply.ok,
+    () => false,
+  );
+
+const CLI = ['--import', 'tsx', 'server/cli.ts'];
+
+export interface RunningServer {
+  origin: string;
+  /** Runs one of the host's commands beside it, and gives what that prints. */
+  run: (...args: string[]) => Promise<string>;
+  stop: () => Promise<void>;
+}
+
+/** The real command, on a free port and a new database. */
+export async function startServer(
+  command: 'demo' | 'serve',
+): Promise<RunningServer> {
+  const port = await freePort();
+  const folder = await mkdtemp(join(tmpdir(), 'dive-browser-test-'));
+  const database = await freshDatabase();
+  const env = {
+    ...process.env,
+    HOST: '127.0.0.1',
+    PORT: String(port),
+    DATA_DIR: folder,
+    DATABASE_URL: database.url,
+    DATA_KEY: database.url && randomBytes(32).toString('base64url'),
+    PAYMENT_GATEWAY: 'test',
+    RATE_LIMITS: 'off',
+  };
+  const server = spawn(process.execPath, [...CLI, command], {
+    env,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  server.stdout.on('data', lines => {
+    // Pino's levels 50 and 60 are errors; the rest would drown the report.
+    if (/"level":[56]0/.test(lines)) {
+      process.stderr.write(lines);
+    }
+  });
+  const exited = once(server, 'exit');
+  const stop = async (): Promise<void> => {
+    server.kill();
+    await exited;
+    await database.drop?.();
+    await rm(folder, {recursive: true, force: true});
+  };
+
+  // WebAuthn works on localhost, but not on 127.0.0.1.
+  const origin = `http://localhost:${port}`;
+  const deadline = Date.now() + START_LIMIT_MS;
+  while (!(await isHealthy(origin))) {
+    if (server.exitCode !== null || Date.now() > deadline) {
+      await stop();
+      throw new Error(`The ${command} server did not start`);
+    }
+    await pause(200);
+  }
+  const run = async (...args: string[]): Promise<string> =>
+    (await promisify(execFile)(process.execPath, [...CLI, ...args], {env}))
+      .stdout;
+  return {origin, run, stop};
+}
