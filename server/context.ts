@@ -25,6 +25,8 @@ export interface Feature {
   personalData?: PersonalData;
   /** Runs in the transaction that cancels the booking. */
   onBookingEnded?: (context: Context, ended: EndedBooking) => Promise<void>;
+  /** Runs in the transaction that sends a session to another site. */
+  onSiteSwapped?: (context: Context, swap: SiteSwap) => Promise<void>;
 }
 
 /** Runs in one process at a time, and must be harmless to repeat. */
@@ -38,6 +40,12 @@ export interface EndedBooking {
   bookingId: string;
   reason: 'diver' | 'operator' | 'weather' | 'expired' | 'moved';
   movedToId?: string;
+}
+
+export interface SiteSwap {
+  sessionId: string;
+  fromSiteId: string;
+  to: {id: string; name: string};
 }
 
 export interface PersonalData {

@@ -15,6 +15,8 @@ export const gearMessages = [
   'gear_trip_cancelled',
   'gear_trip_moved',
   'gear_moved',
+  /** Also has `site`. */
+  'gear_redirected',
   'gear_extended',
   'gear_due_today',
   'gear_overdue',

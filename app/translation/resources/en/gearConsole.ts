@@ -351,6 +351,8 @@ export const gearConsole = {
     gear_trip_moved:
       'Your trip has moved. Do you want to move gear order {{reference}} with it?',
     gear_moved: 'Gear order {{reference}} has moved to its new dates.',
+    gear_redirected:
+      'Gear order {{reference}} will be delivered to {{site}}, where your trip now goes.',
     gear_extended: 'Your rental on order {{reference}} is extended.',
     gear_due_today:
       'The gear of order {{reference}} is due back with {{centre}} today.',

@@ -110,6 +110,16 @@ export function swapSite(
       site,
       note: text,
     });
+    if (outing.site) {
+      const swap = {
+        sessionId,
+        fromSiteId: outing.site.id,
+        to: {id: siteId, name: site},
+      };
+      for (const feature of context.features) {
+        await feature.onSiteSwapped?.(context, swap);
+      }
+    }
   });
 }
 

@@ -1,0 +1,136 @@
+import type {Page} from '@playwright/test';
+import {expect, expectAccessible, openAs, test} from './support';
+
+const press = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', {name, exact: true}).last().click();
+const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text).filter({visible: true});
+
+async function chooseSheet(page: Page, button: string, rows: string[]) {
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, button);
+  await (
+    await chooser
+  ).setFiles({
+    name: 'stock.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(rows.join('\r\n')),
+  });
+}
+
+test('a centre lists an item, then imports its stock', async ({
+  page,
+  operator,
+}) => {
+  await openAs(page, operator, '/centre');
+  await press(page, /^Gear stock/);
+  await press(page, 'List an item');
+  await page.getByRole('textbox', {name: 'Name'}).fill('Shorty');
+  await press(page, /^Category:/);
+  await page.getByRole('radio', {name: 'Wetsuit'}).click();
+  const size = (number: number, field: string) =>
+    page
+      .getByRole('group', {name: `Size ${number}`})
+      .getByRole('textbox', {name: field});
+  await size(1, 'Size').fill('M');
+  await press(page, 'Save');
+  await expect(
+    shown(page, 'Enter a rent per day, a sale price, or both.'),
+  ).toBeVisible();
+  await size(1, 'Rent per day').fill('12,50');
+  await press(page, 'Add a size');
+  await size(2, 'Size').fill('L');
+  await size(2, 'Stock').fill('3');
+  await expectAccessible(page);
+  await press(page, 'Save');
+  await expect(
+    page.getByRole('button', {name: /Shorty.*\$12\.50.*4 of 4 free today/}),
+  ).toBeVisible();
+
+  await press(page, 'Import stock');
+  const header = 'Item;Type;Size;Rent per day;Qty';
+  await chooseSheet(page, 'Choose a CSV file', [header, 'Torch;other;;abc;2']);
+  await expect(shown(page, 'Row 2, Rent per day')).toBeVisible();
+  await chooseSheet(page, 'Choose another file', [
+    header,
+    'Torch;other;;6;2',
+    'Shorty;Wetsuits;Medium;12,50;5',
+  ]);
+  await expect(shown(page, 'Stock 1 → 5')).toBeVisible();
+  await press(page, 'Import 2 rows');
+  await expect(
+    page.getByRole('button', {name: /Shorty.*8 of 8 free today/}),
+  ).toBeVisible();
+  await expect(
+    page.getByRole('button', {name: /Torch.*2 of 2 free today/}),
+  ).toBeVisible();
+});
+
+test('a counter rental takes from the same stock, and comes back damaged', async ({
+  page,
+  operator,
+  diver,
+}) => {
+  const jacket = await operator.post('/gear-items', {
+    name: 'Jacket',
+    category: 'bcd',
+    size: 'M',
+    rentPerDay: 1200,
+    stock: 3,
+  });
+  const free = async () =>
+    (await diver.get(`/gear-items/${jacket.id}`)).available;
+  await openAs(page, operator, '/centre/gear-counter');
+  await page.getByLabel('Customer’s name').fill('Sample Walk-in');
+  await press(page, 'Add gear');
+  await press(page, 'Add Jacket, M, 3 free');
+  await press(page, 'Add Jacket, M, 2 free');
+  await press(page, 'Done');
+  await expect(shown(page, 'Total: $24')).toBeVisible();
+  await press(page, 'Paid at the counter');
+  await expect(shown(page, 'Status: Collected')).toBeVisible();
+  expect(await free()).toBe(1);
+
+  await press(page, 'Returned');
+  await press(page, 'Report damage or loss');
+  await press(page, 'Increase Of those, for service');
+  await page.getByLabel('Damage note').fill('Inflator sticks');
+  await press(page, 'Save return');
+  await press(page, 'Complete');
+  await expect(shown(page, 'Status: Completed')).toBeVisible();
+  await expect(shown(page, 'Inflator sticks')).toBeVisible();
+  await expectAccessible(page);
+  expect(await free()).toBe(2);
+});
+
+test('lowering stock asks about the order that it leaves short, and flags it', async ({
+  page,
+  operator,
+  diver,
+}) => {
+  const torch = await operator.post('/gear-items', {
+    name: 'Torch',
+    category: 'other',
+    salePrice: 6500,
+    stock: 2,
+  });
+  const order = await diver.post('/gear-orders', {
+    fulfilment: 'pickup',
+    lines: [{gearItemId: torch.id, mode: 'buy', qty: 2}],
+  });
+  await diver.post('/payments', {
+    gearOrderId: order.id,
+    card: {number: '4242424242424242', expiry: '12/99', cvc: '123'},
+  });
+  await openAs(page, operator, `/centre/gear/${torch.productId}`);
+  await page.getByRole('textbox', {name: 'Stock'}).fill('1');
+  await press(page, 'Save');
+  await expect(
+    shown(page, `${order.reference}, Test Diver: 1 × Torch`),
+  ).toBeVisible();
+  await press(page, 'Go ahead');
+  await expect(page.getByRole('heading', {name: 'Gear stock'})).toBeVisible();
+  await page.goto('/app/centre/gear-orders');
+  await expect(shown(page, 'Short of 1 × Torch')).toBeVisible();
+  await expectAccessible(page);
+});

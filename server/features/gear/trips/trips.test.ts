@@ -1,0 +1,284 @@
+import {beforeEach, describe, expect, test} from 'vitest';
+import {book, hold, newPackage, ok} from '../../../testing/bookings';
+import {buy, may, newGearShop, rent} from '../../../testing/gear';
+import {MINUTE, serverForTests} from '../../../testing/server';
+import {DECLINED_CARD, newSite} from '../../../testing/world';
+import {gearPersonalData} from '../personalData';
+
+const server = serverForTests();
+let shop: Awaited<ReturnType<typeof newGearShop>>;
+let offer: {id: string};
+let session: {id: string};
+
+const sessionOn = (day: number, start = '06:30') =>
+  ok(
+    shop.staff.post(`/packages/${offer.id}/sessions`, {
+      startAt: `${may(day)}T${start}:00+08:00`,
+      endAt: `${may(day)}T16:00:00+08:00`,
+      capacity: 8,
+    }),
+  );
+const kitFor = (booking: {id: string}, rest: object = {}) =>
+  ok(shop.diver.post('/gear-kits', {bookingId: booking.id, ...rest}));
+const statusOf = async (booking: {id: string}) =>
+  (await ok(shop.diver.get(`/bookings/${booking.id}`))).status;
+
+beforeEach(async () => {
+  server.clock.set('2027-04-25T01:00:00Z');
+  shop = await newGearShop(server);
+  offer = await newPackage(shop.centre, {includedGear: ['tank']});
+  session = await sessionOn(3);
+});
+
+describe('kit for a booking', () => {
+  test('each diver gets their size, delivered to the trip, and sizes are remembered', async () => {
+    const medium = await shop.list({size: 'M', stock: 1});
+    const dearer = await shop.list({
+      name: 'Thick wetsuit',
+      size: 'M',
+      rentPerDay: 1800,
+    });
+    const fins = await shop.list({
+      name: 'Fins',
+      category: 'mask_fins',
+      size: '42–43',
+      rentPerDay: 500,
+      stock: 3,
+    });
+    await shop.list({name: 'Tank', category: 'tank', stock: 9});
+    await ok(
+      shop.diver.put('/party/self', {
+        gearSizes: {wetsuit: 'medium', mask_fins: '42'},
+      }),
+    );
+    const friend = await ok(
+      shop.diver.post('/companions', {
+        name: 'Sample Friend',
+        gearSizes: {wetsuit: 'M'},
+      }),
+    );
+    const booking = await hold(shop.diver, session.id, 3, {
+      companionIds: [friend.id],
+    });
+
+    const kit = await kitFor(booking, {
+      people: [{seat: 3, sizes: {wetsuit: 'M', mask_fins: '50'}}],
+    });
+    expect(
+      kit.people.map((person: {picks: object[]}) => person.picks),
+    ).toMatchObject([
+      [{gearItemId: medium.id}, {gearItemId: fins.id}],
+      [{gearItemId: dearer.id}, {gap: 'size_unknown'}],
+      [{gap: 'none_free'}, {gap: 'size_not_stocked'}],
+    ]);
+    expect(kit).toMatchObject({
+      total: 3800,
+      order: {
+        deliverySiteId: shop.centre.site.id,
+        handover: {date: may(3), time: '06:00'},
+      },
+    });
+
+    const lines = [...kit.order.lines, {...rent(fins, 3, 3), seat: 2}];
+    const order = await ok(shop.hold(lines, {...kit.order, lines}));
+    expect(order.lines.at(-1).forName).toBe('Sample Friend');
+    expect(await ok(shop.diver.get('/party'))).toMatchObject({
+      self: {gearSizes: {mask_fins: '42'}},
+      companions: [{gearSizes: {wetsuit: 'M', mask_fins: '42–43'}}],
+    });
+    expect((await kitFor(booking)).order.lines).toEqual([]);
+    expect(
+      (await kitFor(booking, {replaces: order.id})).order.lines,
+    ).toHaveLength(4);
+    expect(
+      (await shop.staff.post('/gear-kits', {bookingId: booking.id})).status,
+    ).toBe(404);
+  });
+
+  test('with no delivery or too little notice, the proposal says so', async () => {
+    await shop.list();
+    const booking = await book(shop.diver, (await sessionOn(3, '10:00')).id);
+    await shop.configure({deliversTo: 'none', noticeHours: 24});
+    expect((await kitFor(booking)).order).toMatchObject({
+      fulfilment: 'pickup',
+      handover: {time: '09:30'},
+    });
+    shop.at(2, '12:00');
+    expect((await kitFor(booking)).tooLate).toBe(true);
+    expect(
+      await ok(shop.diver.get('/gear-products?nextTrip=true')),
+    ).toMatchObject({
+      trip: {operatorId: shop.centre.id, startDate: may(3)},
+      items: [{name: 'Wetsuit'}],
+    });
+  });
+
+  test('seats and kit are paid together, all or nothing', async () => {
+    const suit = await shop.list();
+    const lapsing = await ok(shop.hold([rent(suit, 3, 3)]));
+    server.clock.advance(10 * MINUTE);
+    const booking = await hold(shop.diver, session.id, 2);
+    server.clock.advance(5 * MINUTE);
+    expect(
+      (await shop.pay({bookingId: booking.id, gearOrderId: lapsing.id})).body
+        .code,
+    ).toBe('HOLD_EXPIRED');
+    expect(await statusOf(booking)).toBe('pending_payment');
+
+    const order = await ok(
+      shop.diver.post('/gear-orders', (await kitFor(booking)).order),
+    );
+    const both = {bookingId: booking.id, gearOrderId: order.id};
+    expect(
+      (await shop.diver.post('/payments', {...both, card: DECLINED_CARD}))
+        .status,
+    ).toBe(402);
+    expect([await statusOf(booking), (await shop.read(order)).status]).toEqual([
+      'pending_payment',
+      'pending_payment',
+    ]);
+    const {paymentRef} = await ok(shop.pay(both));
+    expect(await shop.read(order)).toMatchObject({
+      status: 'paid',
+      paymentRef,
+      movements: [{amount: 1500}],
+    });
+    expect(await ok(shop.diver.get(`/bookings/${booking.id}`))).toMatchObject({
+      status: 'paid',
+      paymentRef,
+      movements: [{amount: 24000}],
+    });
+  });
+});
+
+describe('when the trip changes', () => {
+  const callOff = () =>
+    ok(shop.staff.post(`/sessions/${session.id}/cancel`, {reason: 'weather'}));
+
+  async function bookWithKit() {
+    const suit = await shop.list({stock: 5});
+    const booking = await book(shop.diver, session.id);
+    const {lines, ...terms} = (await kitFor(booking)).order;
+    return {suit, booking, order: await shop.order(lines, terms)};
+  }
+
+  test('weather refunds what was rented only for it, and nothing else', async () => {
+    const {suit, booking, order} = await bookWithKit();
+    const mixed = await shop.order(
+      [rent(suit, 3, 3), buy(suit), rent(suit, 3, 5)],
+      {bookingId: booking.id},
+    );
+    await callOff();
+    expect(await shop.read(order)).toMatchObject({
+      status: 'cancelled',
+      cancelReason: 'weather',
+      refunded: 1500,
+    });
+    expect(await shop.read(mixed)).toMatchObject({
+      status: 'paid',
+      refunded: 1500,
+      tripChange: 'cancelled',
+      lines: [{cancelled: true}, {cancelled: false}, {cancelled: false}],
+    });
+    expect(await shop.free(suit, 3)).toBe(3);
+    expect(
+      (await ok(shop.diver.post(`/gear-orders/${mixed.id}/cancel`))).refunded,
+    ).toBe(mixed.total);
+  });
+
+  test('gear paid for with a booking belongs to it, without being told', async () => {
+    const booking = await hold(shop.diver, session.id);
+    const order = await ok(shop.hold([rent(await shop.list(), 3, 3)]));
+    await ok(shop.pay({bookingId: booking.id, gearOrderId: order.id}));
+    await ok(shop.staff.post(`/bookings/${booking.id}/cancel`));
+    expect(await shop.read(order)).toMatchObject({
+      status: 'cancelled',
+      refunded: 1500,
+    });
+  });
+
+  test('gear that another dive that day needs is kept', async () => {
+    const {order} = await bookWithKit();
+    const second = await book(shop.diver, (await sessionOn(3, '13:00')).id, 1, {
+      bookerDives: false,
+    });
+    await callOff();
+    expect(await shop.read(order)).toMatchObject({
+      status: 'paid',
+      bookingId: second.id,
+    });
+  });
+
+  test("a diver's own cancellation only offers the same for the gear", async () => {
+    const {booking, order} = await bookWithKit();
+    await ok(shop.diver.post(`/bookings/${booking.id}/cancel`));
+    expect(await shop.read(order)).toMatchObject({
+      status: 'paid',
+      tripChange: 'cancelled',
+      canCancel: true,
+    });
+    expect(
+      (await ok(shop.diver.post(`/gear-orders/${order.id}/keep`))).tripChange,
+    ).toBeNull();
+  });
+
+  test('the gear can follow a moved booking to its day and time', async () => {
+    const {suit, booking, order} = await bookWithKit();
+    const sessionId = (await sessionOn(10, '09:00')).id;
+    const moved = await ok(
+      shop.diver.post(`/bookings/${booking.id}/move`, {sessionId}),
+    );
+    const {items} = await ok(
+      shop.diver.get(`/gear-orders?booking=${moved.id}`),
+    );
+    expect(items).toMatchObject([
+      {tripChange: 'moved', moveTo: {startDate: may(10)}},
+    ]);
+    expect(
+      await ok(
+        shop.diver.post(`/gear-orders/${order.id}/move`, items[0].moveTo),
+      ),
+    ).toMatchObject({
+      tripChange: null,
+      handover: {date: may(10), from: '08:30', to: '09:00'},
+    });
+    expect([await shop.free(suit, 3), await shop.free(suit, 10)]).toEqual([
+      5, 4,
+    ]);
+  });
+
+  test('a delivery follows its trip to another site', async () => {
+    const {order} = await bookWithKit();
+    const {id: siteId} = await newSite(server, {
+      destinationId: shop.centre.destinationId,
+    });
+    await ok(shop.staff.put(`/sessions/${session.id}/site`, {siteId}));
+    expect((await shop.read(order)).deliverySiteId).toBe(siteId);
+    expect(await shop.inbox()).toContain('gear_redirected');
+  });
+});
+
+test('erasing an account cancels its gear under the 48-hour rule, and blanks its details', async () => {
+  const suit = await shop.list({size: 'XL', stock: 2});
+  const details = {phone: '+1 202 555 0199', meetingNote: 'Room 12'};
+  const orders = [
+    await shop.order([rent(suit, 3, 3)], details),
+    await shop.order([rent(suit, 9, 9)], details),
+  ];
+  const {context} = server;
+  expect(
+    JSON.stringify(await gearPersonalData.collect(context, shop.diver.id)),
+  ).toContain('Room 12');
+  shop.at(2);
+  await context.transaction(() =>
+    gearPersonalData.erase!(context, shop.diver.id),
+  );
+  const kept = await Promise.all(orders.map(shop.read));
+  expect(kept).toMatchObject([
+    {status: 'cancelled', refunded: 0},
+    {status: 'cancelled', refunded: 1500},
+  ]);
+  expect(JSON.stringify(kept)).not.toMatch(
+    /Room 12|555 0199|Sample Diver|"XL"/,
+  );
+});
