@@ -1,16 +1,55 @@
-import {declareScreens} from '../navigation';
+import {declareScreens, lazyPart} from '../navigation';
 import {CartButton} from './CartButton';
 
 declare global {
   interface ScreenParams {
-    Gear: object;
+    Gear: {operator?: string};
+    GearItem: {
+      id: string;
+      mode?: string;
+      from?: string;
+      to?: string;
+      size?: string;
+      /** The key of the cart's line that is being edited. */
+      line?: string;
+    };
     Cart: object;
+    GearKit: {bookingId: string};
+    GearOrder: {id: string};
+    GearExtend: {id: string};
   }
 }
 
 export const gearScreens = declareScreens(() => import('./screens'), {
   Gear: {path: 'gear', title: 'tabs.gear', HeaderRight: CartButton},
+  GearItem: {
+    path: 'gear/:id',
+    title: 'gear.item.title',
+    HeaderRight: CartButton,
+  },
   Cart: {path: 'cart', title: 'home.cart'},
+  GearKit: {path: 'kit/:bookingId', title: 'gear.kit.title'},
+  GearOrder: {path: 'orders/:id', title: 'gear.order.title'},
+  GearExtend: {path: 'orders/:id/extend', title: 'gear.extend.action'},
 });
 
+const parts = (): Promise<typeof import('./parts')> => import('./parts');
+
+export const AddKit = lazyPart(async () => (await parts()).AddKit);
+export const DeliveringCentres = lazyPart(
+  async () => (await parts()).DeliveringCentres,
+);
+export const ExtensionLines = lazyPart(
+  async () => (await parts()).ExtensionLines,
+);
+export const OrderHandover = lazyPart(
+  async () => (await parts()).OrderHandover,
+);
+export const OrderLines = lazyPart(async () => (await parts()).OrderLines);
+export const OrderRow = lazyPart(async () => (await parts()).OrderRow);
+export const TripGear = lazyPart(async () => (await parts()).TripGear);
+
 export {CartButton};
+export {GearFact} from './order/GearFact';
+export {GearPicture} from './GearPicture';
+export {useGearWords} from './useGearWords';

@@ -1,8 +1,0 @@
-import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Page} from '../generic/Page';
-
-export function CartScreen(): ReactElement {
-  const {t} = useTranslation();
-  return <Page title={t('home.cart')}>{null}</Page>;
-}

@@ -1,8 +1,0 @@
-import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Page} from '../generic/Page';
-
-export function GearScreen(): ReactElement {
-  const {t} = useTranslation();
-  return <Page title={t('tabs.gear')}>{null}</Page>;
-}

@@ -1,0 +1,52 @@
+import type {GearShop} from '@dive/domain/models/gearShop';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../services/format/useFormat';
+import {Facts} from '../generic/Facts';
+import {timeSpan} from './useGearWords';
+
+interface Run {
+  first: number;
+  last: number;
+  hours: string;
+}
+
+/** Joins neighbouring weekdays that have the same hours. Closed days have none. */
+function runsOf(openingHours: GearShop['openingHours']): Run[] {
+  const runs: Run[] = [];
+  for (let weekday = 1; weekday <= 7; weekday++) {
+    const hours = openingHours
+      .filter(span => span.weekday === weekday)
+      .map(timeSpan)
+      .sort()
+      .join(', ');
+    const run = runs[runs.length - 1];
+    if (run?.hours === hours) {
+      run.last = weekday;
+    } else {
+      runs.push({first: weekday, last: weekday, hours});
+    }
+  }
+  return runs;
+}
+
+export function ShopFacts({shop}: {shop: GearShop}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const week = runsOf(shop.openingHours).map(run => {
+    const first = format.weekday(run.first, 'short');
+    const last = format.weekday(run.last, 'short');
+    return t('gear.handover.openSpan', {
+      days: first === last ? first : t('gear.handover.weekdays', {first, last}),
+      hours: run.hours || t('gear.handover.closed'),
+    });
+  });
+  return (
+    <Facts
+      items={[
+        {label: t('gear.handover.address'), value: shop.shopAddressText},
+        {label: t('gear.handover.open'), value: week.join(' · ')},
+      ]}
+    />
+  );
+}

@@ -1,0 +1,111 @@
+import {MAX_LINE_QTY} from '@dive/domain/models/gearOrder';
+import type {QuotedLine} from '@dive/domain/models/gearQuote';
+import {lineTotal} from '@dive/domain/rules/gearPrices';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../services/format/useFormat';
+import {
+  type CartItem,
+  type CartShop,
+  editCart,
+  itemPut,
+  itemsRemoved,
+  lineKey,
+} from '../../../store/cart';
+import {useAppDispatch} from '../../../store/hooks';
+import {IconButton} from '../../generic/IconButton';
+import {Row} from '../../generic/Layout';
+import {ListRow} from '../../generic/ListRow';
+import {Notice} from '../../generic/Notice';
+import {Stepper} from '../../generic/Stepper';
+import {useGo} from '../../navigation';
+import {GearPicture} from '../GearPicture';
+import {Shortage} from '../Shortage';
+import {useGearWords} from '../useGearWords';
+
+interface Props {
+  shop: CartShop;
+  item: CartItem;
+  quoted: QuotedLine | undefined;
+}
+
+export function CartRow({shop, item, quoted}: Props): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const words = useGearWords();
+  const dispatch = useAppDispatch();
+  const go = useGo();
+  const key = lineKey(item);
+  const name = words.itemName(quoted ?? item);
+  const unitPrice = quoted?.unitPrice ?? item.unitPrice;
+  const money = (amount: number): string => format.money(amount, shop.currency);
+  const change = (changed: Partial<CartItem>): void =>
+    dispatch(
+      editCart(itemPut({shop, item: {...item, ...changed}, replacing: key})),
+    );
+  const edit = (): void =>
+    go.to('GearItem', {
+      id: item.productId,
+      mode: item.mode,
+      size: item.gearItemId,
+      from: item.startDate ?? undefined,
+      to: item.endDate ?? undefined,
+      line: key,
+    });
+
+  return (
+    <ListRow
+      testID="cart-line"
+      thumb={
+        <GearPicture
+          category={item.category}
+          photoId={item.photoId}
+          size={56}
+        />
+      }
+      title={name}
+      detail={words.sum({...item, unitPrice}, shop.currency)}
+      figure={money(lineTotal(unitPrice, item))}
+      footer={
+        <>
+          {unitPrice !== item.unitPrice && (
+            <Notice tone="warning">
+              {t(
+                item.mode === 'rent'
+                  ? 'gear.cart.dayPriceChanged'
+                  : 'gear.cart.priceChanged',
+                {
+                  before: money(item.unitPrice),
+                  now: money(unitPrice),
+                },
+              )}
+            </Notice>
+          )}
+          {quoted && <Shortage line={quoted} onChange={change} />}
+          <Row spread wrap>
+            <Row gap="none">
+              <IconButton
+                icon="edit"
+                label={t('gear.cart.edit', {name})}
+                onPress={edit}
+              />
+              <IconButton
+                icon="trash"
+                label={t('common.removeNamed', {label: name})}
+                onPress={() => dispatch(editCart(itemsRemoved([key])))}
+              />
+            </Row>
+            <Stepper
+              hideLabel
+              label={t('gear.cart.quantityOf', {name})}
+              value={item.qty}
+              min={1}
+              max={MAX_LINE_QTY}
+              onChange={qty => change({qty})}
+            />
+          </Row>
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import type {Booking} from '@dive/domain/models/booking';
+import type {QuotedLine} from '@dive/domain/models/gearQuote';
+import {dayOf} from '@dive/domain/rules/days';
+import {rentalPeriod} from '@dive/domain/rules/gearPrices';
+import {
+  type Cart,
+  type CartItem,
+  handoverChanged,
+  lineKey,
+  toLine,
+} from '../../../store/cart';
+import {useGearQuoteQuery} from '../../../store/gearCatalogue';
+import {useAppDispatch} from '../../../store/hooks';
+import {useKnownTrips} from '../../../store/trips';
+import {useOnReturn} from '../../navigation';
+import {type OrderForm, useOrderForm} from '../handover/useOrderForm';
+import type {Query} from '../../generic/query';
+
+interface CartOrder {
+  form: OrderForm;
+  quote: Query<unknown>;
+  quotedFor: (item: CartItem) => QuotedLine | undefined;
+  /** A booking with the same centre that starts during the rental. */
+  coinciding: Booking | undefined;
+}
+
+export function useCartOrder(cart: Cart): CartOrder {
+  const dispatch = useAppDispatch();
+  const {items, handover, orderId} = cart;
+  const period = rentalPeriod(items);
+  const coinciding = useKnownTrips('upcoming').find(
+    ({operatorId, status, startAt}) =>
+      operatorId === cart.shop?.id &&
+      (status === 'paid' || status === 'confirmed') &&
+      period &&
+      period.startDate <= dayOf(startAt) &&
+      dayOf(startAt) <= period.endDate,
+  );
+  const trip = cart.apartFromTrip ? undefined : coinciding;
+  const quote = useGearQuoteQuery({
+    lines: items.map(toLine),
+    bookingId: trip?.id,
+    // The site matters only for the extra window that meets a trip.
+    deliverySiteId: trip && (handover.deliverySiteId ?? trip.site?.id),
+    replaces: orderId,
+  });
+  useOnReturn(quote.refetch);
+
+  const quotedFor: CartOrder['quotedFor'] = item =>
+    quote.data?.lines.find(line => lineKey(line) === lineKey(item));
+  const form = useOrderForm({
+    lines: items.map(item => ({
+      ...item,
+      unitPrice: quotedFor(item)?.unitPrice ?? item.unitPrice,
+    })),
+    offer: quote.data,
+    trip,
+    handover: {phone: coinciding?.bookerPhone ?? undefined, ...handover},
+    onChange: change => dispatch(handoverChanged(change)),
+    replaces: orderId,
+  });
+  return {form, quote, quotedFor, coinciding};
+}

@@ -1,0 +1,108 @@
+import {MAX_RENTAL_DAYS, type GearMode} from '@dive/domain/models/gearItem';
+import {
+  GEAR_CATEGORIES,
+  type GearCategory,
+} from '@dive/domain/models/gearSizes';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDestinationChoicesQuery} from '../../../store/centres';
+import {useGearShopsQuery} from '../../../store/gearCatalogue';
+import {ChipRow} from '../../generic/Chip';
+import {ChoiceFilter} from '../../generic/filters/ChoiceFilter';
+import {DateRangeFilter} from '../../generic/filters/DateRangeFilter';
+import type {DayRange} from '../../generic/form/dayRange';
+import {SearchField} from '../../generic/SearchField';
+import {ModeChoice} from './ModeChoice';
+
+export interface Filters {
+  mode: GearMode;
+  q?: string;
+  dates?: DayRange;
+  destination?: string;
+  operator?: string;
+  category?: GearCategory;
+}
+
+const MAX_SEARCH_LENGTH = 100;
+
+interface Props {
+  filters: Filters;
+  centreName: string | undefined;
+  today: string;
+  onChange: (change: Partial<Filters>) => void;
+}
+
+export function CatalogueFilters({
+  filters,
+  centreName,
+  today,
+  onChange,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const [placeSearch, setPlaceSearch] = useState('');
+  const [centreSearch, setCentreSearch] = useState('');
+  const places = useDestinationChoicesQuery(placeSearch);
+  const centres = useGearShopsQuery({
+    q: centreSearch || undefined,
+    destination: filters.destination,
+    limit: 50,
+  });
+  return (
+    <>
+      <ModeChoice value={filters.mode} onChange={mode => onChange({mode})} />
+      <SearchField
+        label={t('gear.catalogue.search')}
+        value={filters.q ?? ''}
+        onChange={q => onChange({q: q.slice(0, MAX_SEARCH_LENGTH)})}
+      />
+      <ChipRow>
+        {filters.mode === 'rent' && (
+          <DateRangeFilter
+            label={t('gear.dates')}
+            value={filters.dates}
+            min={today}
+            maxDays={MAX_RENTAL_DAYS}
+            onChange={dates => onChange({dates})}
+          />
+        )}
+        <ChoiceFilter
+          label={t('gear.centre')}
+          options={(centres.data?.items ?? []).map(shop => ({
+            value: shop.id,
+            label: shop.name,
+            detail: shop.destinationName,
+          }))}
+          loading={centres.isFetching}
+          loadError={centres.error}
+          onSearch={setCentreSearch}
+          selectedLabel={centreName}
+          value={filters.operator}
+          onChange={operator => onChange({operator})}
+        />
+        <ChoiceFilter
+          label={t('gear.catalogue.category')}
+          options={GEAR_CATEGORIES.map(value => ({
+            value,
+            label: t(`gear.categories.${value}`),
+          }))}
+          value={filters.category}
+          onChange={category => onChange({category})}
+        />
+        <ChoiceFilter
+          label={t('gear.catalogue.destination')}
+          options={(places.data?.items ?? []).map(place => ({
+            value: place.id,
+            label: place.name,
+          }))}
+          loading={places.isFetching}
+          loadError={places.error}
+          onSearch={setPlaceSearch}
+          value={filters.destination}
+          onChange={destination =>
+            onChange({destination, ...(destination && {operator: undefined})})
+          }
+        />
+      </ChipRow>
+    </>
+  );
+}

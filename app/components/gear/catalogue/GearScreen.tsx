@@ -1,0 +1,104 @@
+import {id} from '@dive/domain/models/common';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {today} from '../../../services/format/dates';
+import {
+  type CatalogueFilter,
+  useGearProductsInfiniteQuery,
+} from '../../../store/gearCatalogue';
+import {PagedList} from '../../generic/PagedList';
+import {Text} from '../../generic/Text';
+import {type ScreenProps, useOnReturn} from '../../navigation';
+import {CatalogueFilters, type Filters} from './CatalogueFilters';
+import {ProductRow} from './ProductRow';
+
+function searchFor({dates, q, ...filters}: Filters): CatalogueFilter {
+  return {
+    ...filters,
+    q: q?.trim() || undefined,
+    ...(filters.mode === 'rent' && dates),
+  };
+}
+
+function Catalogue({operator}: {operator: string | undefined}): ReactElement {
+  const {t} = useTranslation();
+  // Until the diver changes something, the server follows the next trip.
+  const [chosen, setChosen] = useState<Filters | undefined>(
+    operator ? {mode: 'rent', operator} : undefined,
+  );
+  const query = useGearProductsInfiniteQuery(
+    chosen ? searchFor(chosen) : {mode: 'rent', nextTrip: true},
+  );
+  useOnReturn(query.refetch);
+
+  const firstPage = query.data?.pages[0];
+  const trip = chosen ? null : firstPage?.trip;
+  const filters: Filters = chosen ?? {
+    mode: 'rent',
+    ...(trip && {
+      operator: trip.operatorId,
+      dates: {from: trip.startDate, to: trip.endDate},
+    }),
+  };
+  const {mode, q, operator: centre, destination, category, dates} = filters;
+  const ofCentre = firstPage?.items.find(item => item.operatorId === centre);
+  const [centreName, setCentreName] = useState<string>();
+  const narrowed = q || centre || destination || category;
+
+  return (
+    <PagedList
+      // Rows that were fetched for other dates must not pass for these.
+      query={{...query, data: query.currentData}}
+      title={t('tabs.gear')}
+      header={
+        <>
+          <CatalogueFilters
+            filters={filters}
+            centreName={ofCentre?.operatorName ?? centreName}
+            today={(ofCentre ?? firstPage?.items[0])?.today ?? today()}
+            onChange={change => {
+              setCentreName(ofCentre?.operatorName ?? centreName);
+              setChosen({...filters, ...change});
+            }}
+          />
+          {trip && (
+            <Text variant="small" tone="muted">
+              {t('gear.catalogue.forTrip', {title: trip.title})}
+            </Text>
+          )}
+        </>
+      }
+      renderItem={product => (
+        <ProductRow
+          product={product}
+          mode={mode}
+          dates={dates}
+          showCentre={!centre}
+        />
+      )}
+      empty={
+        narrowed
+          ? {
+              message: t('gear.catalogue.noMatch'),
+              action: {
+                label: t('gear.catalogue.clearFilters'),
+                onPress: () => setChosen({mode, dates}),
+              },
+            }
+          : {
+              message: t(
+                mode === 'rent'
+                  ? 'gear.catalogue.noRentals'
+                  : 'gear.catalogue.noSales',
+              ),
+            }
+      }
+      totals={products => t('gear.items', {count: products.length})}
+    />
+  );
+}
+
+export function GearScreen({params}: ScreenProps<'Gear'>): ReactElement {
+  const operator = id.safeParse(params.operator).data;
+  return <Catalogue key={operator} operator={operator} />;
+}

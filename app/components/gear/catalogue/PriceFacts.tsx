@@ -1,0 +1,55 @@
+import type {GearOffer} from '@dive/domain/models/gearItem';
+import {countDays} from '@dive/domain/rules/days';
+import type {ReactElement} from 'react';
+import {Trans, useTranslation} from 'react-i18next';
+import {useFormat} from '../../../services/format/useFormat';
+import type {DayRange} from '../../generic/form/dayRange';
+import {Facts} from '../../generic/Facts';
+import {Text} from '../../generic/Text';
+
+interface Props {
+  offer: GearOffer;
+  currency: string;
+  dates?: DayRange;
+  centre?: string;
+}
+
+export function PriceFacts({
+  offer: {rentPerDay, salePrice},
+  currency,
+  dates,
+  centre,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const price = format.money(rentPerDay, currency);
+  const days = dates ? countDays(dates.from, dates.to) : 1;
+  return (
+    <Facts
+      items={[
+        rentPerDay !== null && {
+          label: t('gear.catalogue.perDay'),
+          value:
+            days > 1 ? (
+              <Trans
+                i18nKey="gear.catalogue.forDays"
+                count={days}
+                values={{
+                  price,
+                  total: format.money(rentPerDay * days, currency),
+                }}
+                components={{b: <Text bold />}}
+              />
+            ) : (
+              price
+            ),
+        },
+        {
+          label: t('gear.catalogue.toBuy'),
+          value: format.money(salePrice, currency),
+        },
+        {label: t('gear.centre'), value: centre},
+      ]}
+    />
+  );
+}

@@ -1,0 +1,112 @@
+import type {GearMode, GearProduct} from '@dive/domain/models/gearItem';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {selectCart} from '../../../store/cart';
+import {useAppSelector} from '../../../store/hooks';
+import {space, TOUCH_SIZE} from '../../../stylesheets/metrics';
+import {themedStyles} from '../../../stylesheets/theme';
+import type {DayRange} from '../../generic/form/dayRange';
+import {IconButton} from '../../generic/IconButton';
+import {Row, Stack} from '../../generic/Layout';
+import {Text} from '../../generic/Text';
+import {Touchable} from '../../generic/Touchable';
+import {useGo} from '../../navigation';
+import {usePutInCart} from '../cart/usePutInCart';
+import {GearPicture} from '../GearPicture';
+import {SizeChips} from '../SizeChips';
+import {useGearWords} from '../useGearWords';
+import {stockTone, useStockWords} from '../useStockWords';
+import {cartItemOf, freeIn, offersIn, offerToShow, unitsInCart} from './offers';
+import {PriceFacts} from './PriceFacts';
+
+interface Props {
+  product: GearProduct;
+  mode: GearMode;
+  dates: DayRange | undefined;
+  showCentre: boolean;
+}
+
+export function ProductRow({
+  product,
+  mode,
+  dates,
+  showCentre,
+}: Props): ReactElement | null {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const words = useGearWords();
+  const stockText = useStockWords();
+  const putInCart = usePutInCart();
+  const go = useGo();
+  const [chosenId, setChosenId] = useState<string>();
+  const offers = offersIn(product, mode);
+  const offer = offerToShow(offers, mode, chosenId);
+  const inCart = useAppSelector(state =>
+    offer ? unitsInCart(selectCart(state).items, offer.id) : 0,
+  );
+  if (!offer) {
+    return null;
+  }
+  const free = freeIn(offer, mode);
+  const rentalBasis = dates ? 'dates' : 'today';
+  const item = cartItemOf(product, offer, {mode, qty: 1, dates});
+  const open = (): void =>
+    go.to('GearItem', {id: product.id, mode, size: offer.id, ...dates});
+  // A size is never guessed, and a shortage is explained on the item's page.
+  const isSure =
+    item && free > inCart && (offers.length === 1 || chosenId === offer.id);
+
+  return (
+    <View testID="gear-product" style={styles.row}>
+      <Touchable aria-hidden tabIndex={-1} onPress={open}>
+        <GearPicture category={product.category} photoId={product.photoId} />
+      </Touchable>
+      <Stack grow gap="xs">
+        <Row gap="none" align="start">
+          <Touchable onPress={open} style={styles.words}>
+            <Text variant="row">{product.name}</Text>
+            <PriceFacts
+              offer={offer}
+              currency={product.currency}
+              dates={mode === 'rent' ? dates : undefined}
+              centre={showCentre ? product.operatorName : undefined}
+            />
+          </Touchable>
+          <IconButton
+            icon="plus"
+            label={t('gear.catalogue.add', {
+              name: words.itemName({...product, ...offer}),
+            })}
+            badge={inCart}
+            onPress={isSure ? () => putInCart(product, item) : open}
+          />
+        </Row>
+        <SizeChips
+          sizes={offers}
+          chosenId={offer.id}
+          isFree={size => freeIn(size, mode) > 0}
+          onChoose={size => setChosenId(size.id)}
+        />
+        <Text tone={stockTone(free)}>
+          {stockText(
+            free,
+            mode === 'buy' ? 'sale' : rentalBasis,
+            offer.nextFree,
+          )}
+        </Text>
+      </Stack>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    gap: 10,
+    paddingVertical: 10,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.hairline,
+  },
+  words: {flex: 1, minHeight: TOUCH_SIZE, gap: space.xs},
+}));

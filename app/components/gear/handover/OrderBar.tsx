@@ -1,0 +1,39 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../services/format/useFormat';
+import {ActionBar} from '../../generic/ActionBar';
+import {Button} from '../../generic/Button';
+import {FormTrouble} from './FormTrouble';
+import type {OrderForm} from './useOrderForm';
+
+interface Props {
+  form: OrderForm;
+  currency: string;
+  /** Takes the place of the count of items. */
+  detail?: string | false;
+  disabled: boolean;
+  onPress: () => Promise<void>;
+}
+
+export function OrderBar({
+  form,
+  currency,
+  detail,
+  ...button
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const count = form.lines.reduce((sum, line) => sum + line.qty, 0);
+  const contents =
+    form.fee > 0
+      ? t('gear.cart.withFee', {count, fee: format.money(form.fee, currency)})
+      : t('gear.items', {count});
+  return (
+    <ActionBar
+      total={format.money(form.total, currency)}
+      detail={detail || contents}
+      notice={<FormTrouble form={form} />}>
+      <Button label={t('gear.checkout')} {...button} />
+    </ActionBar>
+  );
+}

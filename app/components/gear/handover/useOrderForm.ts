@@ -1,0 +1,77 @@
+import type {CartLine, GearOrder} from '@dive/domain/models/gearOrder';
+import {lineTotal} from '@dive/domain/rules/gearPrices';
+import {useState} from 'react';
+import {type HandoverDraft, toLine} from '../../../store/cart';
+import {useHoldGearMutation} from '../../../store/gearOrders';
+import {
+  type HandoverOffer,
+  type HandoverPlan,
+  type HandoverProblems,
+  orderFieldsOf,
+  planHandover,
+  problemsOf,
+  type Trip,
+} from './plan';
+
+export type PricedLine = CartLine & {unitPrice: number};
+
+export interface OrderDraft {
+  lines: PricedLine[];
+  /** Missing until the centre's terms have loaded. */
+  offer: HandoverOffer | undefined;
+  trip: Trip | undefined;
+  handover: HandoverDraft;
+  onChange: (change: HandoverDraft) => void;
+  /** The diver's earlier hold, which this order takes the place of. */
+  replaces: string | null | undefined;
+}
+
+export interface OrderForm extends OrderDraft {
+  plan: HandoverPlan | undefined;
+  /** Empty until the diver has tried to go on. */
+  problems: HandoverProblems;
+  fee: number;
+  total: number;
+  error: unknown;
+  /** Holds the gear at the total shown. Gives nothing if that failed. */
+  hold: () => Promise<GearOrder | undefined>;
+}
+
+/** The last step of the cart, of a kit, and of a change at Checkout. */
+export function useOrderForm(draft: OrderDraft): OrderForm {
+  const {lines, offer, trip, handover, replaces} = draft;
+  const [holdGear, holding] = useHoldGearMutation();
+  const [tried, setTried] = useState(false);
+  const plan = offer && planHandover(handover, offer, trip);
+  const problems = plan ? problemsOf(plan, trip) : {};
+  const fee = lines.length > 0 ? (plan?.site?.fee ?? 0) : 0;
+  const total = lines.reduce(
+    (sum, line) => sum + lineTotal(line.unitPrice, line),
+    fee,
+  );
+
+  async function hold(): Promise<GearOrder | undefined> {
+    setTried(true);
+    if (!plan || Object.keys(problems).length > 0) {
+      return undefined;
+    }
+    const {data} = await holdGear({
+      ...orderFieldsOf(plan),
+      lines: lines.map(toLine),
+      bookingId: trip?.id,
+      replaces,
+      expectedTotal: total,
+    });
+    return data;
+  }
+
+  return {
+    ...draft,
+    plan,
+    problems: tried ? problems : {},
+    fee,
+    total,
+    error: holding.error,
+    hold,
+  };
+}

@@ -1,0 +1,104 @@
+import type {Booking} from '@dive/domain/models/booking';
+import type {GearOrder} from '@dive/domain/models/gearOrder';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useGearKitQuery} from '../../../store/gearCatalogue';
+import {useChangeGearOrderMutation} from '../../../store/gearOrders';
+import {Button} from '../../generic/Button';
+import {ErrorNotice} from '../../generic/ErrorNotice';
+import {Columns, Panel, Row, Stack} from '../../generic/Layout';
+import {Notice} from '../../generic/Notice';
+import {Text} from '../../generic/Text';
+import {useGo} from '../../navigation';
+import {GearPicture} from '../GearPicture';
+import {isKit, useHeldKit} from './useHeldKit';
+
+interface Props {
+  booking: Booking;
+  /** The gear that is being paid for with the seats. */
+  order?: GearOrder;
+}
+
+function KitInPayment({booking, order}: Required<Props>): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const [change, {error}] = useChangeGearOrderMutation();
+
+  async function remove(): Promise<void> {
+    if ((await change({id: order.id, step: 'release'})).data) {
+      go.setParams({gearOrderId: undefined});
+    }
+  }
+
+  return (
+    <Stack>
+      <Columns>
+        <Button
+          kind="secondary"
+          label={t('gear.kit.change')}
+          onPress={() => go.to('GearKit', {bookingId: booking.id})}
+        />
+        <Button
+          kind="secondary"
+          label={t('gear.kit.remove')}
+          onPress={remove}
+        />
+      </Columns>
+      <ErrorNotice error={error} />
+    </Stack>
+  );
+}
+
+/** Shows once the centre is known to have something that the party lacks. */
+function KitOffer({booking}: Props): ReactElement | null {
+  const {t} = useTranslation();
+  const go = useGo();
+  const bookingId = booking.id;
+  const held = useHeldKit(bookingId);
+  const {currentData: kit, error} = useGearKitQuery({
+    bookingId,
+    replaces: held?.id,
+  });
+  const people = kit?.people.filter(person => person.picks.length > 0) ?? [];
+  const category = people[0]?.picks[0]?.category;
+
+  if (held && booking.status === 'pending_payment') {
+    return (
+      <Notice
+        boxed
+        action={{
+          label: t('gear.kit.payTogether'),
+          onPress: () => go.setParams({gearOrderId: held.id}),
+        }}>
+        {t('gear.kit.stillHeld')}
+      </Notice>
+    );
+  }
+  if (!category || error) {
+    return null;
+  }
+  return (
+    <Panel>
+      <Row>
+        <GearPicture category={category} size={52} />
+        <Stack grow gap="none">
+          <Text variant="row">{t('gear.kit.offer')}</Text>
+          <Text variant="small" tone="muted">
+            {t('gear.kit.pitch', {count: people.length})}
+          </Text>
+        </Stack>
+        <Button
+          label={t(held ? 'gear.kit.change' : 'gear.kit.add')}
+          onPress={() => go.to('GearKit', {bookingId})}
+        />
+      </Row>
+    </Panel>
+  );
+}
+
+export function AddKit({booking, order}: Props): ReactElement | null {
+  if (!order) {
+    return <KitOffer booking={booking} />;
+  }
+  return isKit(order) ? <KitInPayment booking={booking} order={order} /> : null;
+}

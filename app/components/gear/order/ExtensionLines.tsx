@@ -1,0 +1,37 @@
+import type {GearExtension} from '@dive/domain/models/gearOrder';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../services/format/useFormat';
+import {useGearOrderQuery} from '../../../store/gearOrders';
+import {Stack} from '../../generic/Layout';
+import {ListRow} from '../../generic/ListRow';
+import {useGearWords} from '../useGearWords';
+
+export function ExtensionLines({
+  extension,
+}: {
+  extension: GearExtension;
+}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const words = useGearWords();
+  const {currentData: order} = useGearOrderQuery(extension.orderId);
+  return (
+    <Stack gap="none">
+      {extension.lines.map(({lineId, days, amount}) => {
+        const line = order?.lines.find(({id}) => id === lineId);
+        return (
+          <ListRow
+            key={lineId}
+            title={line ? words.itemName(line) : t('gear.order.fact')}
+            detail={t('gear.order.extraDays', {
+              count: days,
+              day: format.day(extension.endDate),
+            })}
+            figure={format.money(amount, extension.currency)}
+          />
+        );
+      })}
+    </Stack>
+  );
+}

@@ -1,0 +1,169 @@
+import type {GearOrder} from '@dive/domain/models/gearOrder';
+import {isInShop} from '@dive/domain/rules/gearStatus';
+import {type ReactElement, useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../services/format/useFormat';
+import {useGearOrderQuery} from '../../../store/gearOrders';
+import {useMarkReadMutation} from '../../../store/inbox';
+import {useKnownTrips} from '../../../store/trips';
+import {ActionBar} from '../../generic/ActionBar';
+import {Button} from '../../generic/Button';
+import {WithPlaque} from '../../generic/DatePlaque';
+import {Facts} from '../../generic/Facts';
+import {MoneyMovements} from '../../generic/MoneyMovements';
+import {Notice} from '../../generic/Notice';
+import {QueryPage} from '../../generic/QueryPage';
+import {Section} from '../../generic/Section';
+import {Timeline} from '../../generic/Timeline';
+import {type ScreenProps, useGo, useOnReturn} from '../../navigation';
+import {ShopFacts} from '../ShopFacts';
+import {timeSpan, useGearWords} from '../useGearWords';
+import {OrderActions} from './OrderActions';
+import {OrderLines} from './OrderLines';
+import {TripChangeOffer} from './TripChangeOffer';
+
+interface Props {
+  order: GearOrder;
+}
+
+function Standing({order}: Props): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {status, cancelReason, cancelNote, dueBack, reference} = order;
+  const awaitsHandover =
+    isInShop(status) ||
+    (status === 'dispatched' && order.deliverySiteId !== null);
+  return (
+    <>
+      {status === 'pending_payment' && (
+        <Notice tone="warning">{t('gear.order.unpaid')}</Notice>
+      )}
+      {status === 'cancelled' && cancelReason && (
+        <Notice tone="warning" boxed>
+          {[t(`gear.order.cancelled.${cancelReason}`), cancelNote]
+            .join('\n')
+            .trim()}
+        </Notice>
+      )}
+      {dueBack?.overdue ? (
+        <Notice tone="danger" boxed>
+          {t('gear.order.overdueSince', {day: format.day(dueBack.date)})}
+        </Notice>
+      ) : (
+        awaitsHandover && (
+          <Notice>{t('gear.order.showReference', {reference})}</Notice>
+        )
+      )}
+    </>
+  );
+}
+
+function Details({order}: Props): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const words = useGearWords();
+  const go = useGo();
+  const {handover, shop, dueBack, returnMethod} = order;
+  const trip = useKnownTrips('upcoming').find(({id}) => id === order.bookingId);
+  const steps = order.timeline.map(({status, at}) => ({
+    title: words.status(status, order.fulfilment),
+    done: at !== null,
+    detail:
+      format.dayAndClock(at) ??
+      (status === 'returned' && dueBack
+        ? t('gear.order.due', {when: words.moment(dueBack)})
+        : undefined),
+  }));
+  return (
+    <>
+      <WithPlaque date={order.day} figure={handover?.from ?? '–'}>
+        <Facts
+          items={[
+            order.deliverySiteId
+              ? {label: t('gear.order.delivery'), value: order.deliverySiteName}
+              : {label: t('gear.order.pickup'), value: shop.name},
+            {
+              label: t('gear.handover.when'),
+              value: handover?.to && timeSpan(handover),
+            },
+            {label: t('gear.handover.meet'), value: order.meetingNote},
+          ]}
+        />
+      </WithPlaque>
+      <Standing order={order} />
+      <TripChangeOffer order={order} />
+      <Timeline steps={steps} />
+      <OrderLines pictured order={order} />
+      <Facts
+        items={[
+          {
+            label: t('gear.total'),
+            value: format.money(order.total, order.currency),
+          },
+          returnMethod &&
+            dueBack && {
+              label: t('gear.order.dueBack'),
+              value: t(`gear.handover.returnAt.${returnMethod}`, {
+                when: words.moment(dueBack),
+              }),
+            },
+          trip && {
+            label: t('gear.kit.trip'),
+            value: trip.title,
+            onPress: () => go.to('Trip', {id: trip.id}),
+          },
+        ]}
+      />
+      <OrderActions order={order} />
+      <Section title={shop.name} hint={shop.phone}>
+        <ShopFacts shop={shop} />
+      </Section>
+      <MoneyMovements movements={order.movements} />
+    </>
+  );
+}
+
+/** Kit for seats that are not paid for yet is paid together with them. */
+function PayBar({order}: Props): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const seats = useKnownTrips('upcoming').find(
+    ({id, status}) => id === order.bookingId && status === 'pending_payment',
+  );
+  return (
+    <ActionBar total={format.money(order.total, order.currency)}>
+      <Button
+        label={t('gear.checkout')}
+        onPress={() =>
+          go.to('Checkout', {bookingId: seats?.id, gearOrderId: order.id})
+        }
+      />
+    </ActionBar>
+  );
+}
+
+export function GearOrderScreen({
+  params: {id},
+}: ScreenProps<'GearOrder'>): ReactElement {
+  const {t} = useTranslation();
+  const query = useGearOrderQuery(id);
+  const [markRead] = useMarkReadMutation();
+  useOnReturn(query.refetch);
+  const shownStatus = query.error ? undefined : query.currentData?.status;
+  useEffect(() => {
+    if (shownStatus) {
+      void markRead({subjectId: id});
+    }
+  }, [markRead, id, shownStatus]);
+  return (
+    <QueryPage
+      query={{...query, data: query.currentData}}
+      title={({reference}) => t('gear.order.heading', {reference})}
+      footer={order =>
+        order.status === 'pending_payment' && <PayBar order={order} />
+      }>
+      {order => <Details order={order} />}
+    </QueryPage>
+  );
+}

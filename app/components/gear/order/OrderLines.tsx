@@ -1,0 +1,103 @@
+import type {GearOrder, GearOrderLine} from '@dive/domain/models/gearOrder';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../services/format/useFormat';
+import {Stack} from '../../generic/Layout';
+import {ListRow} from '../../generic/ListRow';
+import {Text} from '../../generic/Text';
+import {GearPicture} from '../GearPicture';
+import {useGearWords} from '../useGearWords';
+
+interface Props {
+  order: GearOrder;
+  pictured?: boolean;
+}
+
+type Group = GearOrderLine & {names: string[]};
+
+/** A party's six regulators are one row, which names who they are for. */
+function groupsOf(lines: GearOrderLine[]): Group[] {
+  const groups = new Map<string, Group>();
+  for (const line of lines) {
+    const {gearItemId, mode, startDate, endDate, cancelled, damageNote} = line;
+    const key = [
+      gearItemId,
+      mode,
+      startDate,
+      endDate,
+      cancelled,
+      damageNote,
+    ].join();
+    const group = groups.get(key);
+    groups.set(key, {
+      ...line,
+      qty: line.qty + (group?.qty ?? 0),
+      returnedQty: line.returnedQty + (group?.returnedQty ?? 0),
+      lineTotal: line.lineTotal + (group?.lineTotal ?? 0),
+      names: (group?.names ?? []).concat(line.forName ?? []),
+    });
+  }
+  return [...groups.values()];
+}
+
+export function FeeRow({
+  fee,
+  currency,
+}: {
+  fee: number;
+  currency: string;
+}): ReactElement | null {
+  const {t} = useTranslation();
+  const format = useFormat();
+  return fee > 0 ? (
+    <ListRow
+      title={t('gear.deliveryFee')}
+      figure={format.money(fee, currency)}
+    />
+  ) : null;
+}
+
+export function OrderLines({order, pictured}: Props): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const words = useGearWords();
+  const {currency} = order;
+
+  function noteOn({cancelled, returnedQty: back, qty}: Group): string | false {
+    return cancelled
+      ? t('gear.order.lineRefunded')
+      : back > 0 &&
+          order.status === 'dispatched' &&
+          t('gear.order.lineBack', {back, qty});
+  }
+
+  return (
+    <Stack gap="none">
+      {groupsOf(order.lines).map(line => (
+        <ListRow
+          key={line.id}
+          thumb={pictured && <GearPicture category={line.category} size={56} />}
+          title={
+            line.qty > 1
+              ? t('gear.times', {name: words.itemName(line), qty: line.qty})
+              : words.itemName(line)
+          }
+          detail={words.sum(line, currency)}
+          figure={format.money(line.lineTotal, currency)}
+          note={noteOn(line)}>
+          {line.names.length > 0 && (
+            <Text variant="small" tone="muted">
+              {t('gear.order.forName', {name: format.list(line.names)})}
+            </Text>
+          )}
+          {line.damageNote ? (
+            <Text variant="small" tone="warning">
+              {t('gear.order.damage', {note: line.damageNote})}
+            </Text>
+          ) : null}
+        </ListRow>
+      ))}
+      <FeeRow fee={order.deliveryFee} currency={currency} />
+    </Stack>
+  );
+}

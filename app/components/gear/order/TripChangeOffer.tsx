@@ -1,0 +1,56 @@
+import type {GearOrder} from '@dive/domain/models/gearOrder';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../services/format/useFormat';
+import {Button} from '../../generic/Button';
+import {ErrorNotice} from '../../generic/ErrorNotice';
+import {Panel} from '../../generic/Layout';
+import {Notice} from '../../generic/Notice';
+import {Text} from '../../generic/Text';
+import {useOrderChanges} from './useOrderChanges';
+
+/** Asks what to do with gear whose booking was cancelled or moved. */
+export function TripChangeOffer({
+  order,
+}: {
+  order: GearOrder;
+}): ReactElement | null {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const changes = useOrderChanges(order);
+  const {tripChange, moveTo, reference} = order;
+  if (!tripChange) {
+    return null;
+  }
+  return (
+    <Panel>
+      <Notice tone="warning">
+        {t(
+          tripChange === 'moved'
+            ? 'gear.move.tripMoved'
+            : 'gear.move.tripCancelled',
+          {reference},
+        )}
+      </Notice>
+      <ErrorNotice error={changes.error} />
+      {moveTo && (
+        <Button
+          label={t('gear.move.follow', {
+            dates: format.dayRange(moveTo.startDate, moveTo.endDate),
+          })}
+          onPress={() => changes.moveTo(moveTo.startDate)}
+        />
+      )}
+      {order.canCancel ? (
+        <Button
+          kind={moveTo ? 'danger' : 'primary'}
+          label={t('gear.move.cancel')}
+          onPress={changes.cancel}
+        />
+      ) : (
+        <Text tone="muted">{t('gear.order.tooLate')}</Text>
+      )}
+      <Button kind="link" label={t('gear.move.keep')} onPress={changes.keep} />
+    </Panel>
+  );
+}

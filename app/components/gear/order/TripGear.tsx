@@ -1,0 +1,43 @@
+import type {Booking} from '@dive/domain/models/booking';
+import {Fragment, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  useGearOrderListQuery,
+  useUpcomingOrders,
+} from '../../../store/gearOrders';
+import {Notice} from '../../generic/Notice';
+import {Section} from '../../generic/Section';
+import {AddKit} from '../kit/AddKit';
+import {OrderRow} from './OrderRow';
+import {TripChangeOffer} from './TripChangeOffer';
+
+export function TripGear({booking}: {booking: Booking}): ReactElement {
+  const {t} = useTranslation();
+  const own = useGearOrderListQuery({booking: booking.id});
+  // These are on the device even if this trip was never opened with a signal.
+  const upcoming = useUpcomingOrders().filter(
+    order => order.bookingId === booking.id,
+  );
+  const orders = own.currentData?.items ?? upcoming;
+  const isOpen = booking.status === 'paid' || booking.status === 'confirmed';
+  return (
+    <>
+      {orders.length > 0 && (
+        <Section title={t('gear.handover.title')}>
+          {orders.map(order => (
+            <Fragment key={order.id}>
+              <OrderRow order={order} />
+              <TripChangeOffer order={order} />
+            </Fragment>
+          ))}
+        </Section>
+      )}
+      {orders.length === 0 && own.error && !own.currentData ? (
+        <Notice action={{label: t('common.retry'), onPress: own.refetch}}>
+          {t('gear.order.notChecked')}
+        </Notice>
+      ) : null}
+      {isOpen && <AddKit booking={booking} />}
+    </>
+  );
+}

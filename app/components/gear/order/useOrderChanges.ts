@@ -1,0 +1,57 @@
+import type {GearOrder} from '@dive/domain/models/gearOrder';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../services/format/useFormat';
+import {useChangeGearOrderMutation} from '../../../store/gearOrders';
+import {useConfirm} from '../../generic/useConfirm';
+import {useToast} from '../../generic/useToast';
+
+interface OrderChanges {
+  cancel: () => Promise<void>;
+  /** Whether it moved. */
+  moveTo: (startDate: string) => Promise<boolean>;
+  keep: () => Promise<unknown>;
+  release: () => Promise<unknown>;
+  error: unknown;
+}
+
+export function useOrderChanges(order: GearOrder): OrderChanges {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const [change, {error}] = useChangeGearOrderMutation();
+  const {id} = order;
+  const outstanding = order.movements.reduce(
+    (sum, {amount}) => sum + amount,
+    0,
+  );
+  return {
+    async cancel() {
+      const agreed = await confirm({
+        title: t('gear.order.cancelTitle'),
+        message:
+          outstanding > 0
+            ? t('gear.order.cancelMessage', {
+                amount: format.money(outstanding, order.currency),
+              })
+            : undefined,
+        confirmLabel: t('gear.order.cancel'),
+        cancelLabel: t('gear.order.keepOrder'),
+        danger: true,
+      });
+      if (agreed && (await change({id, step: 'cancel'})).data) {
+        toast(t('gear.order.cancelDone'));
+      }
+    },
+    async moveTo(startDate) {
+      const {data} = await change({id, step: 'move', body: {startDate}});
+      if (data) {
+        toast(t('gear.move.done'));
+      }
+      return data !== undefined;
+    },
+    keep: () => change({id, step: 'keep'}),
+    release: () => change({id, step: 'release'}),
+    error,
+  };
+}

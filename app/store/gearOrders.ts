@@ -1,0 +1,145 @@
+import type {Page} from '@dive/domain/models/common';
+import type {
+  ExtensionQuote,
+  ExtensionRequest,
+  GearExtension,
+  GearOrder,
+  GearOrderQuery,
+  MoveRequest,
+  NewGearOrder,
+} from '@dive/domain/models/gearOrder';
+import {api} from './api';
+import {type Cursor, paged} from './paging';
+import type {AppDispatch, AppThunk} from './slices';
+import {keepWatching} from './watching';
+
+type OrderFilter = Partial<GearOrderQuery>;
+type Extension = {orderId: string} & ExtensionRequest;
+
+/** `release` drops an unpaid hold, and leaves any other order as it is. */
+export type OrderChange =
+  | {id: string; step: 'cancel' | 'keep' | 'release'; body?: undefined}
+  | {id: string; step: 'move'; body: MoveRequest};
+
+export const UPCOMING_ORDERS: OrderFilter = {when: 'upcoming', limit: 50};
+
+const orderUrl = (id: string): string =>
+  `/gear-orders/${encodeURIComponent(id)}`;
+
+/** Files each order of a reply under its own page, which then opens offline. */
+function fileOrders(reply: Promise<GearOrder[]>): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const askedAt = Date.now();
+    const askedBy = getState().session.user?.id;
+    // Whoever made the request shows its failure.
+    const orders = await reply.catch(() => []);
+    if (getState().session.user?.id !== askedBy) {
+      return;
+    }
+    for (const order of orders) {
+      const {isLoading, fulfilledTimeStamp = 0} =
+        gearOrdersApi.endpoints.gearOrder.select(order.id)(getState());
+      if (!isLoading && fulfilledTimeStamp <= askedAt) {
+        void dispatch(
+          gearOrdersApi.util.upsertQueryData('gearOrder', order.id, order),
+        );
+      }
+    }
+  };
+}
+
+function filing<Data>(
+  ordersOf: (data: Data) => GearOrder[],
+): (
+  arg: unknown,
+  request: {dispatch: AppDispatch; queryFulfilled: Promise<{data: Data}>},
+) => Promise<void> {
+  return (_, {dispatch, queryFulfilled}) =>
+    dispatch(fileOrders(queryFulfilled.then(({data}) => ordersOf(data))));
+}
+
+export const gearOrdersApi = api.injectEndpoints({
+  endpoints: build => ({
+    gearOrder: build.query<GearOrder, string>({
+      query: orderUrl,
+      providesTags: ['GearOrder'],
+      extraOptions: {offline: 200},
+    }),
+    gearOrders: build.infiniteQuery<Page<GearOrder>, OrderFilter, Cursor>({
+      ...paged((params: OrderFilter) => ({url: '/gear-orders', params})),
+      providesTags: ['GearOrder'],
+      extraOptions: {offline: true},
+      // Earlier pages were filed when they arrived.
+      onQueryStarted: filing<{pages: Page<GearOrder>[]}>(({pages}) =>
+        pages.slice(-1).flatMap(page => page.items),
+      ),
+    }),
+    gearOrderList: build.query<Page<GearOrder>, OrderFilter>({
+      query: params => ({url: '/gear-orders', params}),
+      providesTags: ['GearOrder'],
+      extraOptions: {offline: true},
+      onQueryStarted: filing<Page<GearOrder>>(page => page.items),
+    }),
+    holdGear: build.mutation<GearOrder, NewGearOrder>({
+      query: body => ({
+        url: '/gear-orders',
+        method: 'POST',
+        body,
+        idempotent: true,
+      }),
+      invalidatesTags: ['GearOrder', 'GearItem'],
+    }),
+    changeGearOrder: build.mutation<GearOrder, OrderChange>({
+      query: ({id, step, body}) => ({
+        url: `${orderUrl(id)}/${step}`,
+        method: 'POST',
+        body,
+      }),
+      invalidatesTags: ['GearOrder', 'GearItem', 'Inbox'],
+    }),
+    extensionQuote: build.query<ExtensionQuote, Extension>({
+      query: ({orderId, ...body}) => ({
+        url: `${orderUrl(orderId)}/extension-quote`,
+        method: 'POST',
+        body,
+      }),
+      providesTags: ['GearItem'],
+      keepUnusedDataFor: 0,
+    }),
+    holdExtension: build.mutation<GearExtension, Extension>({
+      query: ({orderId, ...body}) => ({
+        url: `${orderUrl(orderId)}/extensions`,
+        method: 'POST',
+        body,
+        idempotent: true,
+      }),
+      invalidatesTags: ['GearItem'],
+    }),
+    gearExtension: build.query<GearExtension, string>({
+      query: id => `/gear-extensions/${encodeURIComponent(id)}`,
+      providesTags: ['GearOrder'],
+    }),
+  }),
+});
+
+const {gearOrderList} = gearOrdersApi.endpoints;
+const NO_ORDERS: GearOrder[] = [];
+
+// So that an order never opened still reads offline.
+keepWatching(dispatch => [dispatch(gearOrderList.initiate(UPCOMING_ORDERS))]);
+
+/** The orders at hand, without a request of its own. */
+export function useUpcomingOrders(): GearOrder[] {
+  return gearOrderList.useQueryState(UPCOMING_ORDERS).data?.items ?? NO_ORDERS;
+}
+
+export const {
+  useGearOrderQuery,
+  useGearOrdersInfiniteQuery,
+  useGearOrderListQuery,
+  useHoldGearMutation,
+  useChangeGearOrderMutation,
+  useExtensionQuoteQuery,
+  useHoldExtensionMutation,
+  useGearExtensionQuery,
+} = gearOrdersApi;
