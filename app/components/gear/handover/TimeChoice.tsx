@@ -7,7 +7,7 @@ import type {HandoverDraft} from '../../../store/cart';
 import {SelectInput} from '../../generic/form/SelectField';
 import {Columns} from '../../generic/Layout';
 import {Notice} from '../../generic/Notice';
-import {CallCentre} from '../CallCentre';
+import {CallCentre} from '../../generic/CallCentre';
 import {timeSpan} from '../useGearWords';
 import type {HandoverPlan, Trip} from './plan';
 

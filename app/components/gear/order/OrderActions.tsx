@@ -9,7 +9,7 @@ import {Columns, Stack} from '../../generic/Layout';
 import {Text} from '../../generic/Text';
 import {useServerNow} from '../../generic/useServerNow';
 import {useGo} from '../../navigation';
-import {CallCentre} from '../CallCentre';
+import {CallCentre} from '../../generic/CallCentre';
 import {MoveSheet} from './MoveSheet';
 import {useOrderChanges} from './useOrderChanges';
 

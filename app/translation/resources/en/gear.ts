@@ -243,8 +243,6 @@ export const gear = {
       cancelMessage: '{{amount}} goes back to the card that you paid with.',
       keepOrder: 'Keep order',
       cancelDone: 'Order cancelled',
-      call: 'Call the centre',
-      cannotCall: 'This device cannot make calls. The number is {{phone}}.',
       notChecked: 'Your gear orders could not be loaded.',
     },
     move: {
@@ -305,34 +303,5 @@ export const gear = {
       'The centre needs {{count}} hour’s notice. Choose a later time.',
     GEAR_NOTICE_other:
       'The centre needs {{count}} hours’ notice. Choose a later time.',
-  },
-  messages: {
-    gear_paid: 'Gear order {{reference}} is paid. {{centre}} will confirm it.',
-    gear_confirmed: '{{centre}} confirmed gear order {{reference}}.',
-    gear_ready_pickup:
-      'Gear order {{reference}} is ready to pick up at {{centre}}.',
-    gear_ready_delivery:
-      'Gear order {{reference}} is packed and ready for delivery.',
-    gear_on_its_way: 'Gear order {{reference}} is on its way to the site.',
-    gear_collected: 'You collected gear order {{reference}} from {{centre}}.',
-    gear_returned: 'The gear of order {{reference}} is back with {{centre}}.',
-    gear_completed: 'Gear order {{reference}} is complete.',
-    gear_cancelled: 'You cancelled gear order {{reference}}.',
-    gear_cancelled_by_centre:
-      '{{centre}} cancelled gear order {{reference}}. You get a full refund.',
-    gear_cancelled_with_trip:
-      'Gear order {{reference}} was cancelled with its trip. You get a full refund.',
-    gear_partly_cancelled:
-      'The gear rented for your cancelled trip is refunded. The rest of order {{reference}} stands.',
-    gear_trip_cancelled:
-      'Your trip was cancelled, but gear order {{reference}} stands. Open it to decide what to do.',
-    gear_trip_moved:
-      'Your trip has moved. Open gear order {{reference}} to move the gear too.',
-    gear_moved: 'Gear order {{reference}} has its new dates.',
-    gear_extended: 'The rental in gear order {{reference}} is extended.',
-    gear_due_today:
-      'The gear of order {{reference}} is due back with {{centre}} today.',
-    gear_overdue:
-      'The gear of order {{reference}} is overdue. Please return it, or call {{centre}}.',
   },
 };
