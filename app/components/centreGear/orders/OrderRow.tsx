@@ -2,6 +2,9 @@ import type {CentreGearOrder} from '@dive/domain/models/gearConsole';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
+import {callPhone} from '../../../services/links';
+import {Facts} from '../../generic/Facts';
+import {IconButton} from '../../generic/IconButton';
 import {ListRow} from '../../generic/ListRow';
 import {Notice} from '../../generic/Notice';
 import {useGo} from '../../navigation';
@@ -36,6 +39,7 @@ export function OrderFlags({order}: {order: CentreGearOrder}): ReactElement {
 }
 
 export function OrderRow({order}: {order: CentreGearOrder}): ReactElement {
+  const {t} = useTranslation();
   const format = useFormat();
   const words = useGearWords();
   const go = useGo();
@@ -55,9 +59,23 @@ export function OrderRow({order}: {order: CentreGearOrder}): ReactElement {
       note={words.status(order)}
       noteTone={order.status === 'cancelled' ? 'danger' : 'muted'}
       onPress={() => go.to('CentreGearOrder', {id: order.id})}
+      trailing={
+        step && order.phone ? (
+          <IconButton
+            icon="phone"
+            label={t('gearQueue.call', {name: words.customer(order)})}
+            onPress={() => callPhone(order.phone)}
+          />
+        ) : null
+      }
       footer={
         step && (
           <>
+            <Facts
+              items={[
+                {label: t('gearHandling.meet'), value: order.meetingNote},
+              ]}
+            />
             <OrderFlags order={order} />
             <StepButton key={step} order={order} step={step} inRow />
           </>

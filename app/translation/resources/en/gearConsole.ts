@@ -171,6 +171,7 @@ export const gearConsole = {
     count_one: '{{count}} order',
     count_other: '{{count}} orders',
     deletedCustomer: 'Deleted account',
+    call: 'Call {{name}}',
     pickup: 'Pickup',
     counter: 'Counter',
     deliveryTo: 'Delivery to {{site}}',

@@ -120,12 +120,19 @@ export async function workOfDay(
     lt(gearClaims.endDate, today),
     isNull(gearClaims.endDate),
   );
+  // The driver needs a delivery on the list most once it is on its way.
+  const onItsWay = and(
+    eq(gearOrders.operatorId, operatorId),
+    eq(gearOrders.status, 'dispatched'),
+    eq(gearOrders.day, date),
+    eq(gearOrders.fulfilment, 'delivery_site'),
+  );
   const [packing, threatened, going, coming] = await Promise.all([
     packingList(context, shop, date),
     shortagesOf(context, shop, items),
     findOrders(
       context,
-      goingOutOn(shop, date),
+      or(goingOutOn(shop, date), onItsWay),
       [asc(sites.name), ...byTime],
       MAX_LISTED,
     ),

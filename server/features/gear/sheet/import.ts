@@ -14,7 +14,7 @@ import {type Item, itemColumns, ITS_PRODUCT, lockItems} from '../stock/shelves';
 import {shortagesOf, worsened} from '../stock/shortages';
 import {gearItems, gearProducts} from '../tables';
 import {type ImportPlan, planImport} from './plan';
-import {stockColumns, USUAL_HEADINGS} from './vocabulary';
+import {isTotalRow, stockColumns, USUAL_HEADINGS} from './vocabulary';
 
 const ROWS_PER_STATEMENT = 1000;
 
@@ -76,7 +76,11 @@ export function importStock(
   preview: boolean,
 ): Promise<StockImport> {
   return editingStock(context, operatorId, async shop => {
-    const sheet = readSheet(bytes, stockColumns(shop.currency));
+    const read = readSheet(bytes, stockColumns(shop.currency));
+    const sheet = {
+      ...read,
+      rows: read.rows.filter(row => !isTotalRow(row.cells)),
+    };
     const listed = await listedBy(context, shop);
     const plan = planImport(shop, sheet, listed);
     const {rows, problems} = plan;

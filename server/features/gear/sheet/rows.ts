@@ -70,12 +70,17 @@ export function readRow(
     if (isBlank(cells[column])) {
       return sheet.headings[column] === undefined ? undefined : null;
     }
-    const typed = readAmount(cells[column], currency);
+    const typed = readAmount(cells[column].normalize('NFKC'), currency);
     return typed.ok ? typed.amount : report(column, typed.problem);
   }
 
   function units(): number | undefined {
-    const typed = readNumber(cells.stock);
+    // "1,200" is whole only as thousands, but "5.000" is whole either way.
+    const cell = cells.stock.normalize('NFKC');
+    const typed = readNumber(
+      cell,
+      cell.endsWith('000') ? undefined : 'thousands',
+    );
     if (typed.ok && sizeFields.stock.safeParse(typed.value).success) {
       return typed.value;
     }

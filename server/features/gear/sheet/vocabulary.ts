@@ -81,3 +81,13 @@ export function categoryNamed(cell: string): GearCategory | undefined {
 export function isBlank(cell: string): boolean {
   return /^([-–—]*|n\/?a|none|null)$/i.test(cell);
 }
+
+export function isTotalRow({
+  name,
+  category,
+}: Record<StockColumn, string>): boolean {
+  return (
+    !category &&
+    /^((sub|grand )?tota(l|ls|le|al)|sum|summe|gesamt)$/.test(foldText(name))
+  );
+}
