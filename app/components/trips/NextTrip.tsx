@@ -1,8 +1,116 @@
+import type {Booking} from '@dive/domain/models/booking';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../services/format/useFormat';
+import {useTripsInfiniteQuery} from '../../store/bookings';
+import {useKnownTrips} from '../../store/trips';
+import {ConditionsPanel} from '../conditions';
+import {GearFact} from '../gear';
+import {Button} from '../generic/Button';
+import {Stack} from '../generic/Layout';
+import {Notice} from '../generic/Notice';
 import {PageTitle} from '../generic/PageTitle';
+import {dataToShow} from '../generic/query';
+import {QueryPending} from '../generic/QueryView';
+import {StaleBanner} from '../generic/StaleBanner';
+import {Text} from '../generic/Text';
+import {useServerNow} from '../generic/useServerNow';
+import {useGo, useOnReturn} from '../navigation';
+import {HoldReminder} from './HoldReminder';
+import {isPaidFor, standingOf, wasCalledOff} from './standing';
+import {TripSummary} from './TripSummary';
+
+const WEEK_MS = 7 * 24 * 3_600_000;
+
+/** A trip that was called off must not just vanish from Home. */
+function CalledOff({now}: {now: number}): ReactElement[] {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const isThisWeek = ({startAt, endAt}: Booking): boolean =>
+    Date.parse(endAt) > now && Date.parse(startAt) < now + WEEK_MS;
+  return useKnownTrips('past')
+    .filter(trip => wasCalledOff(trip) && trip.paymentRef && isThisWeek(trip))
+    .map(({id, title, startAt}) => (
+      <Notice
+        key={id}
+        boxed
+        tone="warning"
+        action={{
+          label: t('trips.details'),
+          onPress: () => go.to('Trip', {id}),
+        }}>
+        {t('trips.calledOff', {title, start: format.dayAndClock(startAt)})}
+      </Notice>
+    ));
+}
+
+function Coming({booking}: {booking: Booking}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  return (
+    <>
+      <PageTitle
+        action={
+          <Button
+            kind="link"
+            label={t('confirmation.viewTrip')}
+            onPress={() => go.to('Trip', {id: booking.id})}
+          />
+        }>
+        {t('trips.next')}
+      </PageTitle>
+      <TripSummary booking={booking}>
+        <GearFact booking={booking} />
+      </TripSummary>
+    </>
+  );
+}
+
+function NoTrips(): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const hasDived = useKnownTrips('past').some(isPaidFor);
+  return (
+    <>
+      <PageTitle>{t(hasDived ? 'trips.noneAhead' : 'trips.none')}</PageTitle>
+      <Text>{t('trips.noneHint')}</Text>
+      <Button label={t('trips.find')} onPress={() => go.to('Packages')} />
+    </>
+  );
+}
 
 export function NextTrip(): ReactElement {
   const {t} = useTranslation();
-  return <PageTitle>{t('tabs.home')}</PageTitle>;
+  const now = useServerNow();
+  // The list is kept fresh from launch, so mounting need not ask again.
+  const query = useTripsInfiniteQuery('upcoming', {
+    refetchOnMountOrArgChange: false,
+  });
+  useOnReturn(query.refetch);
+  const trips = dataToShow(query)?.pages[0]?.items;
+  if (!trips) {
+    return (
+      <Stack>
+        <PageTitle>{t('trips.next')}</PageTitle>
+        <QueryPending query={query} rows={2} />
+      </Stack>
+    );
+  }
+  const next = trips.find(
+    trip => isPaidFor(trip) && Date.parse(trip.endAt) > now,
+  );
+  return (
+    <Stack gap="m">
+      <StaleBanner query={query} />
+      {next ? <Coming booking={next} /> : <NoTrips />}
+      <CalledOff now={now} />
+      {trips
+        .filter(trip => standingOf(trip, now) === 'pending_payment')
+        .map(trip => (
+          <HoldReminder key={trip.id} booking={trip} />
+        ))}
+      {next?.site && <ConditionsPanel siteId={next.site.id} compact />}
+    </Stack>
+  );
 }

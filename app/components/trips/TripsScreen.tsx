@@ -1,8 +1,64 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Page} from '../generic/Page';
+import {useFormat} from '../../services/format/useFormat';
+import {TRIP_LISTS} from '../../store/bookings';
+import {OrderRow} from '../gear';
+import {PagedList} from '../generic/PagedList';
+import {Segmented} from '../generic/Segmented';
+import {useServerNow} from '../generic/useServerNow';
+import {type ScreenProps, useGo, useOnReturn} from '../navigation';
+import {TripRow} from './TripRow';
+import {type Entry, isOrder, useTripsAndOrders} from './useTripsAndOrders';
+import {Waitlists} from './Waitlists';
 
-export function TripsScreen(): ReactElement {
+export function TripsScreen({params}: ScreenProps<'Trips'>): ReactElement {
   const {t} = useTranslation();
-  return <Page title={t('tabs.trips')}>{null}</Page>;
+  const format = useFormat();
+  const go = useGo();
+  const now = useServerNow();
+  const when = params.when === 'past' ? 'past' : 'upcoming';
+  const query = useTripsAndOrders(when);
+  useOnReturn(query.refetch);
+
+  function totals(entries: readonly Entry[]): string {
+    const orders = entries.filter(isOrder).length;
+    const bookings = entries.length - orders;
+    return format.list([
+      ...(bookings > 0 ? [t('trips.count', {count: bookings})] : []),
+      ...(orders > 0 ? [t('trips.orderCount', {count: orders})] : []),
+    ]);
+  }
+
+  return (
+    <PagedList
+      query={query}
+      title={t('tabs.trips')}
+      header={
+        <>
+          <Segmented
+            label={t('tabs.trips')}
+            options={TRIP_LISTS.map(value => ({
+              value,
+              label: t(`trips.lists.${value}`),
+            }))}
+            value={when}
+            onChange={value => go.setParams({when: value})}
+          />
+          {when === 'upcoming' && <Waitlists />}
+        </>
+      }
+      renderItem={entry =>
+        isOrder(entry) ? (
+          <OrderRow order={entry} />
+        ) : (
+          <TripRow booking={entry} now={now} />
+        )
+      }
+      empty={{
+        message: t(`trips.empty.${when}`),
+        action: {label: t('trips.find'), onPress: () => go.to('Packages')},
+      }}
+      totals={totals}
+    />
+  );
 }

@@ -1,15 +1,30 @@
+import '../../store/trips';
 import {declareScreens, lazyPart} from '../navigation';
 
 declare global {
   interface ScreenParams {
-    Trips: object;
+    Trips: {when?: string};
+    Trip: {id: string};
   }
 }
 
 export const tripsScreens = declareScreens(() => import('./screens'), {
   Trips: {path: 'trips', title: 'tabs.trips'},
+  Trip: {path: 'trips/:id', title: 'trips.trip'},
 });
 
 export const NextTrip = lazyPart(
   async () => (await import('./NextTrip')).NextTrip,
+);
+
+export const TripSummary = lazyPart(
+  async () => (await import('./TripSummary')).TripSummary,
+);
+
+export const TripShortcuts = lazyPart(
+  async () => (await import('./TripShortcuts')).TripShortcuts,
+);
+
+export const TripTimeline = lazyPart(
+  async () => (await import('./TripTimeline')).TripTimeline,
 );

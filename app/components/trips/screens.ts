@@ -1,1 +1,2 @@
+export {TripScreen} from './TripScreen';
 export {TripsScreen} from './TripsScreen';

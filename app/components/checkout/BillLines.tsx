@@ -1,0 +1,32 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../services/format/useFormat';
+import {ExtensionLines, OrderLines} from '../gear';
+import {Stack} from '../generic/Layout';
+import {ListRow} from '../generic/ListRow';
+import type {Bill} from './bill';
+
+export function BillLines({bill}: {bill: Bill}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {booking, order, extension} = bill;
+  return (
+    <Stack gap="none">
+      {booking && (
+        <ListRow
+          title={booking.title}
+          detail={[
+            format.dayAndClock(booking.startAt),
+            t('packages.times', {
+              divers: booking.divers,
+              price: format.money(booking.pricePerDiver, booking.currency),
+            }),
+          ].join(' · ')}
+          figure={format.money(booking.total, booking.currency)}
+        />
+      )}
+      {order && <OrderLines order={order} />}
+      {extension && <ExtensionLines extension={extension} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,164 @@
+import type {PaymentTargets} from '@dive/domain/models/payment';
+import {type ReactElement, useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../services/format/useFormat';
+import {downloadDestination} from '../../store/guideDownloads';
+import {useAppDispatch} from '../../store/hooks';
+import {paymentsApi} from '../../store/payments';
+import {OrderHandover} from '../gear';
+import {ActionBar} from '../generic/ActionBar';
+import {Button} from '../generic/Button';
+import {EmptyState} from '../generic/EmptyState';
+import {Facts} from '../generic/Facts';
+import {Columns, Panel} from '../generic/Layout';
+import {Page} from '../generic/Page';
+import {QueryPage} from '../generic/QueryPage';
+import {Section} from '../generic/Section';
+import {Text} from '../generic/Text';
+import {type ScreenProps, useGo} from '../navigation';
+import {TripShortcuts, TripSummary} from '../trips';
+import {type Bill, totalOf} from './bill';
+import {BillLines} from './BillLines';
+import {NothingToPay} from './NothingToPay';
+import {readTargets, useBill} from './useBill';
+
+function Reference({
+  label,
+  reference,
+}: {
+  label: string;
+  reference: string;
+}): ReactElement {
+  return (
+    <Panel accessible gap="none" align="center">
+      <Text tone="muted">{label}</Text>
+      <Text variant="title" tone="text" selectable>
+        {reference}
+      </Text>
+    </Panel>
+  );
+}
+
+function NextStep({bill}: {bill: Bill}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const {booking, order, extension} = bill;
+  const orderId = order?.id ?? extension?.orderId;
+  return (
+    <ActionBar>
+      <Columns>
+        <Button
+          kind="secondary"
+          label={t('common.done')}
+          onPress={() => go.to('Home')}
+        />
+        {booking && (
+          <Button
+            label={t('confirmation.viewTrip')}
+            onPress={() => go.replace('Trip', {id: booking.id})}
+          />
+        )}
+        {!booking && orderId && (
+          <Button
+            label={t('confirmation.viewOrder')}
+            onPress={() => go.backTo('GearOrder', {id: orderId})}
+          />
+        )}
+      </Columns>
+    </ActionBar>
+  );
+}
+
+function Receipt({bill, test}: {bill: Bill; test: boolean}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const dispatch = useAppDispatch();
+  const {booking, order} = bill;
+  const {amount, currency} = totalOf(bill);
+
+  // There may be no signal at the site.
+  const destinationId = booking?.destinationId;
+  useEffect(() => {
+    if (destinationId) {
+      dispatch(downloadDestination(destinationId));
+    }
+  }, [dispatch, destinationId]);
+
+  return (
+    <>
+      <Columns>
+        {booking && (
+          <Reference
+            label={t('confirmation.bookingReference')}
+            reference={booking.reference}
+          />
+        )}
+        {order && (
+          <Reference
+            label={t('confirmation.orderReference')}
+            reference={order.reference}
+          />
+        )}
+      </Columns>
+      {booking && <TripSummary booking={booking} />}
+      {booking && <TripShortcuts booking={booking} />}
+      {order && <OrderHandover order={order} />}
+      <Section
+        title={t('confirmation.receipt')}
+        hint={test ? t('checkout.testPayment') : undefined}>
+        <BillLines bill={bill} />
+        <Facts
+          items={[
+            {
+              label: t('confirmation.paid'),
+              value: format.money(amount, currency),
+            },
+          ]}
+        />
+      </Section>
+    </>
+  );
+}
+
+function Confirmation({targets}: {targets: PaymentTargets}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const bill = useBill(targets);
+  const status = paymentsApi.usePaymentStatusQuery(targets);
+  const payment = status.currentData;
+
+  if (payment && payment.state !== 'paid' && !status.isFetching) {
+    return (
+      <Page title={t('confirmation.pageTitle')}>
+        <EmptyState
+          message={t('confirmation.unpaid')}
+          action={{
+            label: t('trips.finishCheckout'),
+            onPress: () => go.replace('Checkout', targets),
+          }}
+        />
+      </Page>
+    );
+  }
+  return (
+    <QueryPage
+      query={
+        payment?.state === 'paid'
+          ? bill
+          : {...status, data: undefined, currentData: undefined}
+      }
+      title={({booking}: Bill) =>
+        t(booking ? 'confirmation.booked' : 'confirmation.ordered')
+      }
+      footer={paid => <NextStep bill={paid} />}>
+      {paid => <Receipt bill={paid} test={payment?.test ?? false} />}
+    </QueryPage>
+  );
+}
+
+export function ConfirmationScreen({
+  params,
+}: ScreenProps<'Confirmation'>): ReactElement {
+  const targets = readTargets(params);
+  return targets ? <Confirmation targets={targets} /> : <NothingToPay />;
+}

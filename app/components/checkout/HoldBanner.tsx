@@ -1,0 +1,38 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../generic/Banner';
+import {type Bill, holdEndOf} from './bill';
+
+const HURRY_MINUTES = 2;
+
+function heldThings({booking, order}: Bill): 'seats' | 'gear' | 'both' {
+  if (!booking) {
+    return 'gear';
+  }
+  return order ? 'both' : 'seats';
+}
+
+/** Counts in minutes, so that a screen reader isn't interrupted each second. */
+export function HoldBanner({
+  bill,
+  now,
+}: {
+  bill: Bill;
+  now: number;
+}): ReactElement | null {
+  const {t} = useTranslation();
+  const leftMs = holdEndOf(bill) - now;
+  if (leftMs <= 0) {
+    return null;
+  }
+  const minutes = Math.floor(leftMs / 60_000);
+  const left =
+    minutes > 0
+      ? t('checkout.minutesLeft', {minutes})
+      : t('checkout.lastMinute');
+  return (
+    <Banner tone={minutes < HURRY_MINUTES ? 'danger' : undefined}>
+      {t(`checkout.held.${heldThings(bill)}`, {left})}
+    </Banner>
+  );
+}

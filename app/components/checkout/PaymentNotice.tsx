@@ -1,0 +1,49 @@
+import {DECLINE_REASONS} from '@dive/domain/models/payment';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ErrorNotice} from '../generic/ErrorNotice';
+import {Notice} from '../generic/Notice';
+import type {Bill} from './bill';
+import {leavesDoubt, type Payment} from './usePayment';
+
+/** Where the payment stands, and what became of the last attempt. */
+export function PaymentNotice({
+  bill,
+  payment,
+}: {
+  bill: Bill;
+  payment: Payment;
+}): ReactElement | null {
+  const {t} = useTranslation();
+  const {state, failure, isCutOff} = payment;
+  if (state === 'unknown' && isCutOff) {
+    return (
+      <Notice tone="warning" icon="offline">
+        {t(failure ? 'checkout.cutOffAfterPaying' : 'checkout.cutOff')}
+      </Notice>
+    );
+  }
+  if (state === 'pending') {
+    return <Notice icon="clock">{t('refusals.PAYMENT_PENDING')}</Notice>;
+  }
+  if (leavesDoubt(failure)) {
+    return state === 'unpaid' ? (
+      <Notice tone="danger">{t('checkout.notCharged')}</Notice>
+    ) : (
+      <Notice icon="clock">{t('checkout.findingOut')}</Notice>
+    );
+  }
+  if (failure?.code !== 'DECLINED') {
+    return <ErrorNotice error={failure} />;
+  }
+  const reason =
+    DECLINE_REASONS.find(known => known === failure.error) ?? 'declined';
+  return (
+    <Notice tone="danger">
+      {[
+        t(`checkout.declines.${reason}`),
+        t(bill.booking ? 'checkout.seatsStillHeld' : 'checkout.gearStillHeld'),
+      ].join(' ')}
+    </Notice>
+  );
+}

@@ -1,0 +1,2 @@
+export {CheckoutScreen} from './CheckoutScreen';
+export {ConfirmationScreen} from './ConfirmationScreen';

@@ -1,0 +1,27 @@
+import type {Booking} from '@dive/domain/models/booking';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Notice} from '../generic/Notice';
+import {useServerNow} from '../generic/useServerNow';
+import {useResumeCheckout} from './useResumeCheckout';
+
+export function HoldReminder({booking}: {booking: Booking}): ReactElement {
+  const {t} = useTranslation();
+  const resume = useResumeCheckout();
+  const leftMs = Date.parse(booking.holdExpiresAt ?? '') - useServerNow();
+  return (
+    <Notice
+      boxed
+      tone="warning"
+      icon="clock"
+      action={{
+        label: t('trips.finishCheckout'),
+        onPress: () => resume(booking),
+      }}>
+      {t('trips.heldFor', {
+        title: booking.title,
+        count: Math.max(1, Math.floor(leftMs / 60_000)),
+      })}
+    </Notice>
+  );
+}

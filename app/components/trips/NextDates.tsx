@@ -1,0 +1,67 @@
+import type {Booking} from '@dive/domain/models/booking';
+import {dayOf} from '@dive/domain/rules/days';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../services/format/useFormat';
+import {usePackageSessionsInfiniteQuery} from '../../store/packages';
+import {Button} from '../generic/Button';
+import {Stack} from '../generic/Layout';
+import {MenuRow} from '../generic/MenuRow';
+import {QueryView} from '../generic/QueryView';
+import {Section} from '../generic/Section';
+import {Text} from '../generic/Text';
+import {useGo} from '../navigation';
+
+const OFFERED = 3;
+
+/** The same package's next sessions with room for the whole party. */
+export function NextDates({booking}: {booking: Booking}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const {packageId, divers, destinationId} = booking;
+  const query = usePackageSessionsInfiniteQuery({
+    packageId,
+    from: dayOf(booking.startAt),
+  });
+  return (
+    <Section title={t('trips.nextDates')}>
+      <QueryView query={query} rows={1}>
+        {({pages: [page]}) => {
+          const dates = (page?.items ?? [])
+            .filter(({id}) => id !== booking.sessionId)
+            .filter(({seatsLeft}) => seatsLeft >= divers)
+            .slice(0, OFFERED);
+          return dates.length === 0 ? (
+            <Text tone="muted">{t('trips.noNextDates')}</Text>
+          ) : (
+            <Stack gap="none">
+              {dates.map(({id, startAt, seatsLeft}) => (
+                <MenuRow
+                  key={id}
+                  label={format.dayAndClock(startAt)}
+                  value={t('packages.seatsLeft', {count: seatsLeft})}
+                  onPress={() =>
+                    go.push('Package', {
+                      id: packageId,
+                      session: id,
+                      day: dayOf(startAt),
+                      divers: String(divers),
+                    })
+                  }
+                />
+              ))}
+            </Stack>
+          );
+        }}
+      </QueryView>
+      <Button
+        kind="link"
+        label={t('trips.otherPackages')}
+        onPress={() =>
+          go.to('Packages', {destination: destinationId, seats: String(divers)})
+        }
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,83 @@
+import type {Booking, DiverAction, Seat} from '@dive/domain/models/booking';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../services/format/useFormat';
+import {Button} from '../generic/Button';
+import {Facts} from '../generic/Facts';
+import {Stack} from '../generic/Layout';
+import {ListRow} from '../generic/ListRow';
+import {Section} from '../generic/Section';
+import {Text} from '../generic/Text';
+import {useConcernText} from '../generic/useConcernText';
+import {useGo} from '../navigation';
+import type {TripChanges} from './useTripChanges';
+
+interface Props {
+  booking: Booking;
+  actions: DiverAction[];
+  onDrop: TripChanges['drop'];
+}
+
+export function TripDivers({booking, actions, onDrop}: Props): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const concernText = useConcernText();
+
+  function row(seat: Seat): ReactElement {
+    const {number, certLevel, age, attendance} = seat;
+    const name = seat.name ?? t('trips.unnamedSeat', {number});
+    return (
+      <ListRow
+        key={number}
+        title={name}
+        detail={[
+          certLevel && t(`levels.${certLevel}`),
+          age !== null && t('party.age', {age}),
+          attendance && t(`trips.attendance.${attendance}`),
+        ]
+          .filter(Boolean)
+          .join(' · ')}
+        trailing={
+          actions.includes('drop') && (
+            <Button
+              kind="link"
+              label={t('trips.drop')}
+              aria-label={t('trips.dropNamed', {name})}
+              onPress={() => onDrop(booking, seat, name)}
+            />
+          )
+        }>
+        {seat.warnings.map(warning => (
+          <Text key={warning.code} variant="small" tone="warning">
+            {concernText(warning)}
+          </Text>
+        ))}
+      </ListRow>
+    );
+  }
+
+  return (
+    <Section
+      title={t('packages.divers')}
+      count={booking.divers}
+      action={
+        actions.includes('name')
+          ? {
+              label: t('trips.nameSeats'),
+              onPress: () => go.to('TripSeats', {id: booking.id}),
+            }
+          : undefined
+      }>
+      <Stack gap="none">{booking.seats.map(row)}</Stack>
+      <Facts
+        items={[
+          {
+            label: t('party.flight'),
+            value: format.dayAndClock(booking.flightAt),
+          },
+        ]}
+      />
+    </Section>
+  );
+}

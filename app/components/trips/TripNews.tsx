@@ -1,0 +1,37 @@
+import type {Booking} from '@dive/domain/models/booking';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../services/format/useFormat';
+import {Panel} from '../generic/Layout';
+import {Section} from '../generic/Section';
+import {Text} from '../generic/Text';
+
+/** What the centre has said, the latest first. */
+export function TripNews({booking}: {booking: Booking}): ReactElement | null {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {cancelNote} = booking;
+  const news = booking.news.filter(({text, site}) => text || site).reverse();
+  const hasOwnNote = cancelNote && !news.some(({text}) => text === cancelNote);
+  if (news.length === 0 && !hasOwnNote) {
+    return null;
+  }
+  return (
+    <Section title={t('trips.news')}>
+      {hasOwnNote ? (
+        <Panel>
+          <Text>{cancelNote}</Text>
+        </Panel>
+      ) : null}
+      {news.map(({site, text, at}, index) => (
+        <Panel key={index} gap="xs">
+          {site && <Text variant="row">{t('trips.siteSwapped', {site})}</Text>}
+          {text ? <Text>{text}</Text> : null}
+          <Text variant="small" tone="muted">
+            {format.dayAndClock(at)}
+          </Text>
+        </Panel>
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,54 @@
+import type {Booking} from '@dive/domain/models/booking';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../services/format/useFormat';
+import {DepthThumb} from '../generic/DepthThumb';
+import {ListRow} from '../generic/ListRow';
+import {Text} from '../generic/Text';
+import {useGo} from '../navigation';
+import {HoldReminder} from './HoldReminder';
+import {STANDING_TONES, standingOf} from './standing';
+
+export function TripRow({
+  booking,
+  now,
+}: {
+  booking: Booking;
+  now: number;
+}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const {id, startAt, currency, refunded} = booking;
+  const standing = standingOf(booking, now);
+  const isThisYear = startAt.slice(0, 4) === booking.now.slice(0, 4);
+  return (
+    <ListRow
+      thumb={
+        <DepthThumb
+          figure={format.dayOfMonth(startAt)}
+          caption={format.monthOf(startAt)}
+          depthM={booking.plannedDepthM}
+        />
+      }
+      title={booking.title}
+      subtitle={booking.operator.name}
+      detail={[
+        isThisYear ? format.dayAndClock(startAt) : format.fullDay(startAt),
+        t('trips.divers', {count: booking.divers}),
+      ].join(' · ')}
+      figure={format.money(booking.total, currency)}
+      note={
+        refunded > 0 &&
+        t('trips.refunded', {amount: format.money(refunded, currency)})
+      }
+      onPress={() => go.to('Trip', {id})}
+      footer={
+        standing === 'pending_payment' && <HoldReminder booking={booking} />
+      }>
+      <Text variant="small" tone={STANDING_TONES[standing]}>
+        {t(`bookingStatus.${standing}`)}
+      </Text>
+    </ListRow>
+  );
+}

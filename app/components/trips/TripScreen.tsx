@@ -1,0 +1,144 @@
+import type {Booking} from '@dive/domain/models/booking';
+import {diverActions} from '@dive/domain/rules/bookingStatus';
+import {clockOf, dayOf} from '@dive/domain/rules/days';
+import {useIsFocused} from '@react-navigation/native';
+import {type ReactElement, useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../services/format/useFormat';
+import {useMarkReadMutation} from '../../store/inbox';
+import {type TripQuery, useTrip} from '../../store/trips';
+import {ConditionsPanel} from '../conditions';
+import {TripGear} from '../gear';
+import {ActionBar} from '../generic/ActionBar';
+import {Button} from '../generic/Button';
+import {MoneyMovements} from '../generic/MoneyMovements';
+import {Notice} from '../generic/Notice';
+import {QueryPage} from '../generic/QueryPage';
+import {useServerNow} from '../generic/useServerNow';
+import {type ScreenProps, useGo, useOnReturn} from '../navigation';
+import {HoldReminder} from './HoldReminder';
+import {NextDates} from './NextDates';
+import {isPaidFor, standingOf, wasCalledOff} from './standing';
+import {TripDetails} from './TripDetails';
+import {TripDivers} from './TripDivers';
+import {TripNews} from './TripNews';
+import {TripOptions} from './TripOptions';
+import {TripTimeline} from './TripTimeline';
+import {TripShortcuts} from './TripShortcuts';
+import {TripSummary} from './TripSummary';
+import {type TripChanges, useTripChanges} from './useTripChanges';
+
+/** As far ahead as the forecast reaches. */
+const FORECAST_MS = 48 * 3_600_000;
+
+/** The centre sees who has read its news, so only a fresh page in view counts. */
+function useMarkSeen(id: string, query: TripQuery): void {
+  const [markRead] = useMarkReadMutation();
+  const isSeen = useIsFocused() && !query.isFetching && !query.error;
+  useEffect(() => {
+    if (isSeen) {
+      markRead({subjectId: id});
+    }
+  }, [isSeen, id, markRead]);
+}
+
+function Outcome({booking}: {booking: Booking}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const standing = standingOf(booking, useServerNow());
+  const {movedToId, refunded, currency} = booking;
+  return (
+    <>
+      {standing === 'pending_payment' && <HoldReminder booking={booking} />}
+      {standing === 'never_confirmed' && (
+        <Notice boxed>{t('trips.neverConfirmed')}</Notice>
+      )}
+      {movedToId && (
+        <Button
+          label={t('trips.seeNewDate')}
+          onPress={() => go.replace('Trip', {id: movedToId})}
+        />
+      )}
+      {refunded > 0 && booking.status === 'cancelled' && (
+        <Notice tone="success">
+          {t('trips.refunded', {amount: format.money(refunded, currency)})}
+        </Notice>
+      )}
+    </>
+  );
+}
+
+function Trip({
+  booking,
+  changes,
+}: {
+  booking: Booking;
+  changes: TripChanges;
+}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const now = useServerNow();
+  const actions = diverActions(booking, new Date(now));
+  const {site, startAt} = booking;
+  const startsInMs = Date.parse(startAt) - now;
+  const isNear = startsInMs < FORECAST_MS && Date.parse(booking.endAt) > now;
+
+  function logDive(): void {
+    go.to('DiveLogForm', {
+      date: dayOf(startAt),
+      entryTime: clockOf(startAt),
+      siteId: site?.id,
+      siteText: site?.name ?? booking.title,
+    });
+  }
+
+  return (
+    <>
+      <TripSummary booking={booking} untitled />
+      <Outcome booking={booking} />
+      <TripNews booking={booking} />
+      {wasCalledOff(booking) && <NextDates booking={booking} />}
+      {isPaidFor(booking) && startsInMs <= 0 && (
+        <Button icon="logbook" label={t('trips.log')} onPress={logDive} />
+      )}
+      <TripShortcuts booking={booking} />
+      {site && isNear && isPaidFor(booking) && (
+        <ConditionsPanel siteId={site.id} compact />
+      )}
+      <TripDivers booking={booking} actions={actions} onDrop={changes.drop} />
+      <TripGear booking={booking} />
+      <TripOptions
+        booking={booking}
+        actions={actions}
+        onCancel={() => changes.cancel(booking)}
+      />
+      <TripTimeline booking={booking} />
+      <MoneyMovements movements={booking.movements} />
+      <TripDetails booking={booking} />
+    </>
+  );
+}
+
+function TripPage({id}: {id: string}): ReactElement {
+  const query = useTrip(id);
+  const changes = useTripChanges();
+  useOnReturn(query.refetch);
+  useMarkSeen(id, query);
+  return (
+    <QueryPage
+      query={query}
+      title={booking => booking.title}
+      footer={booking =>
+        changes.errorFor(booking) ? (
+          <ActionBar error={changes.errorFor(booking)}>{null}</ActionBar>
+        ) : null
+      }>
+      {booking => <Trip booking={booking} changes={changes} />}
+    </QueryPage>
+  );
+}
+
+export function TripScreen({params}: ScreenProps<'Trip'>): ReactElement {
+  return <TripPage key={params.id} id={params.id} />;
+}

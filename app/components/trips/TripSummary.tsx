@@ -1,0 +1,74 @@
+import type {Booking} from '@dive/domain/models/booking';
+import {dayOf} from '@dive/domain/rules/days';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../services/format/useFormat';
+import {WithPlaque} from '../generic/DatePlaque';
+import {Facts} from '../generic/Facts';
+import {Stack} from '../generic/Layout';
+import {Notice} from '../generic/Notice';
+import {Text} from '../generic/Text';
+import {useServerNow} from '../generic/useServerNow';
+import {STANDING_TONES, standingOf} from './standing';
+
+interface Props {
+  booking: Booking;
+  /** The page's own title already names the package. */
+  untitled?: boolean;
+  /** Further facts, above the status. */
+  children?: ReactNode;
+}
+
+export function TripSummary({
+  booking,
+  untitled,
+  children,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const now = useServerNow();
+  const {meetAt, meetings} = booking;
+  const standing = standingOf(booking, now);
+  const tone = STANDING_TONES[standing];
+  // A course that is under way shows its next meeting.
+  const {startAt} =
+    meetings.find(({endAt}) => Date.parse(endAt) > now) ?? booking;
+  const meets = startAt === booking.startAt ? meetAt : startAt;
+  return (
+    <Stack>
+      <WithPlaque date={startAt} figure={format.clock(startAt)}>
+        {!untitled && <Text variant="row">{booking.title}</Text>}
+        <Facts
+          items={[
+            untitled && {
+              label: t('packages.centre'),
+              value: booking.operator.name,
+            },
+            {label: t('packages.site'), value: booking.site?.name},
+            {label: t('packages.divers'), value: booking.divers},
+          ]}
+        />
+      </WithPlaque>
+      <Facts
+        items={[
+          booking.status !== 'cancelled' && {
+            label: t('trips.meet'),
+            value: t('trips.meetAt', {
+              time:
+                dayOf(meets) === dayOf(startAt)
+                  ? format.clock(meets)
+                  : format.dayAndClock(meets),
+              place: booking.meetingPoint,
+            }),
+          },
+        ]}
+      />
+      {children}
+      <Notice
+        tone={tone === 'muted' ? 'info' : tone}
+        icon={standing === 'paid' ? 'clock' : undefined}>
+        {`${t(`bookingStatus.${standing}`)} · ${booking.reference}`}
+      </Notice>
+    </Stack>
+  );
+}

@@ -1,0 +1,61 @@
+import {dayOf} from '@dive/domain/rules/days';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../services/format/useFormat';
+import {useWaitForMutation, useWaitlistQuery} from '../../store/bookings';
+import {ErrorNotice} from '../generic/ErrorNotice';
+import {IconButton} from '../generic/IconButton';
+import {Stack} from '../generic/Layout';
+import {ListRow} from '../generic/ListRow';
+import {Section} from '../generic/Section';
+import {useGo, useOnReturn} from '../navigation';
+
+export function Waitlists(): ReactElement | null {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const {data, refetch} = useWaitlistQuery();
+  const [waitFor, {error}] = useWaitForMutation();
+  useOnReturn(refetch);
+  if (!data?.items.length) {
+    return null;
+  }
+  return (
+    <Section title={t('waitlist.title')} count={data.items.length}>
+      <Stack gap="none">
+        {data.items.map(({sessionId, title, startAt, divers, ...entry}) => {
+          const isFree = entry.seatsLeft >= divers;
+          return (
+            <ListRow
+              key={sessionId}
+              title={title}
+              detail={[
+                format.dayAndClock(startAt),
+                t('trips.divers', {count: divers}),
+              ].join(' · ')}
+              note={t(isFree ? 'waitlist.free' : 'waitlist.notYet')}
+              noteTone={isFree ? 'success' : 'muted'}
+              onPress={() =>
+                go.to('Package', {
+                  id: entry.packageId,
+                  session: sessionId,
+                  day: dayOf(startAt),
+                  divers: String(divers),
+                })
+              }
+              trailing={
+                <IconButton
+                  icon="close"
+                  tone="muted"
+                  label={t('waitlist.leaveNamed', {title})}
+                  onPress={() => waitFor({sessionId, divers: 0})}
+                />
+              }
+            />
+          );
+        })}
+      </Stack>
+      <ErrorNotice error={error} />
+    </Section>
+  );
+}
