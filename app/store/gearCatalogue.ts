@@ -12,7 +12,6 @@ import type {
   QuoteRequest,
 } from '@dive/domain/models/gearQuote';
 import type {
-  DeliveringShops,
   GearShop,
   GearShopQuery,
 } from '@dive/domain/models/gearShop';
@@ -38,10 +37,6 @@ const gearCatalogueApi = api.injectEndpoints({
     gearShops: build.query<Page<GearShop>, Partial<GearShopQuery>>({
       query: params => ({url: '/gear-shops', params}),
     }),
-    deliveringShops: build.query<DeliveringShops, string>({
-      query: siteId => `/sites/${encodeURIComponent(siteId)}/gear-shops`,
-      extraOptions: {offline: true},
-    }),
     gearQuote: build.query<GearQuote, QuoteRequest>({
       query: body => ({url: '/gear-quotes', method: 'POST', body}),
       providesTags: ['GearItem'],
@@ -59,7 +54,6 @@ export const {
   useGearProductsInfiniteQuery,
   useGearProductQuery,
   useGearShopsQuery,
-  useDeliveringShopsQuery,
   useGearQuoteQuery,
   useGearKitQuery,
 } = gearCatalogueApi;

@@ -87,7 +87,7 @@ export const gearOrdersApi = api.injectEndpoints({
         body,
         idempotent: true,
       }),
-      invalidatesTags: ['GearOrder', 'GearItem'],
+      invalidatesTags: ['GearOrder', 'GearItem', 'Party'],
     }),
     changeGearOrder: build.mutation<GearOrder, OrderChange>({
       query: ({id, step, body}) => ({

@@ -36,9 +36,6 @@ export const gearScreens = declareScreens(() => import('./screens'), {
 const parts = (): Promise<typeof import('./parts')> => import('./parts');
 
 export const AddKit = lazyPart(async () => (await parts()).AddKit);
-export const DeliveringCentres = lazyPart(
-  async () => (await parts()).DeliveringCentres,
-);
 export const ExtensionLines = lazyPart(
   async () => (await parts()).ExtensionLines,
 );

@@ -1,4 +1,3 @@
-export {DeliveringCentres} from './catalogue/DeliveringCentres';
 export {OrderHandover} from './handover/OrderHandover';
 export {AddKit} from './kit/AddKit';
 export {ExtensionLines} from './order/ExtensionLines';

@@ -124,7 +124,7 @@ const useStyles = themedStyles(colors => ({
   struck: {textDecorationLine: 'line-through'},
   removable: {
     minWidth: 0,
-    paddingRight: 0,
+    paddingRight: 2,
     borderTopRightRadius: 0,
     borderBottomRightRadius: 0,
   },

@@ -55,7 +55,7 @@ export function CatalogueFilters({
         value={filters.q ?? ''}
         onChange={q => onChange({q: q.slice(0, MAX_SEARCH_LENGTH)})}
       />
-      <ChipRow>
+      <ChipRow scroll>
         {filters.mode === 'rent' && (
           <DateRangeFilter
             label={t('gear.dates')}

@@ -6,6 +6,7 @@ import {
   type CatalogueFilter,
   useGearProductsInfiniteQuery,
 } from '../../../store/gearCatalogue';
+import {usePartyQuery} from '../../../store/party';
 import {PagedList} from '../../generic/PagedList';
 import {Text} from '../../generic/Text';
 import {type ScreenProps, useOnReturn} from '../../navigation';
@@ -30,6 +31,7 @@ function Catalogue({operator}: {operator: string | undefined}): ReactElement {
     chosen ? searchFor(chosen) : {mode: 'rent', nextTrip: true},
   );
   useOnReturn(query.refetch);
+  const {data: party} = usePartyQuery();
 
   const firstPage = query.data?.pages[0];
   const trip = chosen ? null : firstPage?.trip;
@@ -73,7 +75,7 @@ function Catalogue({operator}: {operator: string | undefined}): ReactElement {
           product={product}
           mode={mode}
           dates={dates}
-          showCentre={!centre}
+          showCentre={!centre} savedSizes={party?.self.gearSizes}
         />
       )}
       empty={

@@ -1,4 +1,7 @@
 import type {GearMode, GearProduct} from '@dive/domain/models/gearItem';
+import type {GearSizes} from '@dive/domain/models/gearSizes';
+import {isSized} from '@dive/domain/rules/gearKit';
+import {sizeFits} from '@dive/domain/rules/gearSizeLabels';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -25,6 +28,7 @@ interface Props {
   mode: GearMode;
   dates: DayRange | undefined;
   showCentre: boolean;
+  savedSizes: GearSizes | undefined;
 }
 
 export function ProductRow({
@@ -32,6 +36,7 @@ export function ProductRow({
   mode,
   dates,
   showCentre,
+  savedSizes,
 }: Props): ReactElement | null {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -39,8 +44,10 @@ export function ProductRow({
   const stockText = useStockWords();
   const putInCart = usePutInCart();
   const go = useGo();
-  const [chosenId, setChosenId] = useState<string>();
+  const [tappedId, setTappedId] = useState<string>();
   const offers = offersIn(product, mode);
+  const saved = isSized(product.category) && savedSizes?.[product.category];
+  const chosenId = tappedId ?? offers.find(({size}) => size && saved && sizeFits(size, saved))?.id;
   const offer = offerToShow(offers, mode, chosenId);
   const inCart = useAppSelector(state =>
     offer ? unitsInCart(selectCart(state).items, offer.id) : 0,
@@ -86,7 +93,7 @@ export function ProductRow({
           sizes={offers}
           chosenId={offer.id}
           isFree={size => freeIn(size, mode) > 0}
-          onChoose={size => setChosenId(size.id)}
+          onChoose={size => setTappedId(size.id)}
         />
         <Text tone={stockTone(free)}>
           {stockText(

@@ -15,7 +15,7 @@ export function freeIn(offer: GearOffer, mode: GearMode): number {
   return mode === 'rent' ? offer.available : offer.availableToBuy;
 }
 
-/** The size that the diver chose, or else the first one that can be had. */
+/** The size that the diver chose, or else the one with the most to be had. */
 export function offerToShow(
   offers: GearOffer[],
   mode: GearMode,
@@ -23,8 +23,7 @@ export function offerToShow(
 ): GearOffer | undefined {
   return (
     offers.find(({id}) => id === chosenId) ??
-    offers.find(offer => freeIn(offer, mode) > 0) ??
-    offers[0]
+    [...offers].sort((a, b) => freeIn(b, mode) - freeIn(a, mode))[0]
   );
 }
 

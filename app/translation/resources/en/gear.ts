@@ -80,7 +80,6 @@ export const gear = {
       noRentals: 'No centre rents gear yet.',
       noSales: 'No centre sells gear yet.',
       clearFilters: 'Clear filters',
-      delivering: 'Gear delivered here',
       freeDelivery: 'Free delivery',
       paidDelivery: 'Delivery {{fee}}',
     },
