@@ -75,7 +75,8 @@ function Catalogue({operator}: {operator: string | undefined}): ReactElement {
           product={product}
           mode={mode}
           dates={dates}
-          showCentre={!centre} savedSizes={party?.self.gearSizes}
+          showCentre={!centre}
+          savedSizes={party?.self.gearSizes}
         />
       )}
       empty={

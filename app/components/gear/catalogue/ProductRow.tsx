@@ -47,7 +47,9 @@ export function ProductRow({
   const [tappedId, setTappedId] = useState<string>();
   const offers = offersIn(product, mode);
   const saved = isSized(product.category) && savedSizes?.[product.category];
-  const chosenId = tappedId ?? offers.find(({size}) => size && saved && sizeFits(size, saved))?.id;
+  const chosenId =
+    tappedId ??
+    offers.find(({size}) => size && saved && sizeFits(size, saved))?.id;
   const offer = offerToShow(offers, mode, chosenId);
   const inCart = useAppSelector(state =>
     offer ? unitsInCart(selectCart(state).items, offer.id) : 0,
