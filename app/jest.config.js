@@ -1,5 +1,6 @@
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native',
+  '@noble',
   '@react-native',
   '@react-navigation',
   '@reduxjs',

@@ -1,4 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {takeTurns} from './takeTurns';
 
 /** Android can't read a row above 2 MB, and a character takes up to 3 bytes. */
 const ROW_LENGTH = 400_000;
@@ -6,14 +7,7 @@ const EXTRA_ROW = '\n';
 
 const storage = createAsyncStorage('dive-community');
 
-let lastJob: Promise<unknown> = Promise.resolve();
-
-/** Jobs run in the order asked, so a late write can't undo a later wipe. */
-function inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
-  const result = lastJob.then(job, job);
-  lastJob = result;
-  return result;
-}
+const inTurn = takeTurns();
 
 const rowKey = (key: string, index: number): string =>
   index === 0 ? key : `${key}${EXTRA_ROW}${index}`;

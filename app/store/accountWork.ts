@@ -6,8 +6,10 @@ export interface AccountWork {
   sync?: AppThunk<unknown>;
   /** Changes that exist only on this device; sign-out asks before losing them. */
   countUnsynced?: (state: RootState) => number;
-  /** Removes what the area keeps outside the local store, at sign-out. */
+  /** Removes what it keeps outside the local store, at sign-out or on a 401. */
   cleanUp?: (accountId: string) => Promise<void>;
+  /** Hears a password that the server has just accepted. Must not reject. */
+  onPassword?: (accountId: string, password: string) => Promise<void>;
 }
 
 const areas: AccountWork[] = [];
@@ -22,6 +24,15 @@ export const syncAreas: AppThunk = (dispatch, getState) => {
     areas.forEach(({sync}) => sync && dispatch(sync));
   }
 };
+
+export function passwordAccepted(password: string): AppThunk {
+  return (_dispatch, getState) => {
+    const {user} = getState().session;
+    if (user) {
+      areas.forEach(area => area.onPassword?.(user.id, password));
+    }
+  };
+}
 
 export function selectUnsyncedCount(state: RootState): number {
   return areas.reduce(

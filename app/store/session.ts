@@ -5,7 +5,7 @@ import {restoreLanguage} from '../services/language';
 import {migrateLocalStore} from '../services/localMigrations';
 import {accountPrefix, localStore} from '../services/localStore';
 import {savedSignIn} from '../services/savedSignIn';
-import {cleanUpAreas, syncAreas} from './accountWork';
+import {cleanUpAreas, passwordAccepted, syncAreas} from './accountWork';
 import {api} from './api';
 import {forgetSubmissions} from './idempotency';
 import {adoptSavedReplies, readSavedReplies} from './offlineReplies';
@@ -18,14 +18,18 @@ type AsyncThunk = AppThunk<Promise<void>>;
 let token: string | null = null;
 
 function closeAccount(status: 'expired' | 'signedOut'): AsyncThunk {
-  return dispatch => {
+  return async (dispatch, getState) => {
+    const accountId = getState().session.user?.id;
     token = null;
     setBearer(null);
     forgetSubmissions();
     dispatch(accountSwitched({status, user: null}));
     dispatch(api.util.resetApiState());
     dispatch(adoptSavedReplies({}));
-    return savedSignIn.remove();
+    await Promise.all([
+      savedSignIn.remove(),
+      ...(accountId ? cleanUpAreas(accountId) : []),
+    ]);
   };
 }
 
@@ -91,6 +95,7 @@ export function signIn(body: SignInRequest): AsyncThunk {
       throw error;
     }
     await dispatch(openAccount(data));
+    dispatch(passwordAccepted(body.password));
   };
 }
 
@@ -114,7 +119,6 @@ export const signOut: AsyncThunk = async (dispatch, getState) => {
     dispatch(closeAccount('signedOut')),
     localStore.removeAll(accountPrefix(accountId)),
     deviceFiles.discardCopies(),
-    ...cleanUpAreas(accountId),
   ]);
   for (const step of steps) {
     if (step.status === 'rejected') {

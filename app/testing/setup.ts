@@ -3,14 +3,19 @@ import {setBearer} from '../services/apiClient';
 import {localStore} from '../services/localStore';
 import '../translation';
 import {keystore} from './device';
+import {disk} from './fileSystem';
+import {resetPhoneLock} from './keychain';
 import {resetStandIn, startStandIn, stopStandIn} from './standIn';
 
+jest.mock('@dr.pogodin/react-native-fs', () => require('./fileSystem'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );
 jest.mock('@react-native-community/netinfo', () => require('./device').netInfo);
 jest.mock('react-native-date-picker', () => 'DatePicker');
+jest.mock('react-native-keychain', () => require('./keychain'));
 jest.mock('react-native-localize', () => require('react-native-localize/mock'));
+jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -32,5 +37,7 @@ beforeEach(async () => {
   setBearer(null);
   resetStandIn();
   keystore.clear();
+  disk.clear();
+  resetPhoneLock();
   await localStore.removeAll('');
 });

@@ -2,6 +2,8 @@ import {MIN_PASSWORD_LENGTH, passwordChange} from '@dive/domain/models/account';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useChangePasswordMutation} from '../../store/account';
+import {passwordAccepted} from '../../store/accountWork';
+import {useAppDispatch} from '../../store/hooks';
 import {Button} from '../generic/Button';
 import {FormError} from '../generic/form/FormError';
 import {TextField} from '../generic/form/TextField';
@@ -16,10 +18,12 @@ interface Props {
 export function PasswordForm({currentLabel, onChanged}: Props): ReactElement {
   const {t} = useTranslation();
   const toast = useToast();
+  const dispatch = useAppDispatch();
   const [change] = useChangePasswordMutation();
   const form = useZodForm(passwordChange, {password: '', newPassword: ''});
   const save = form.submit(async values => {
     await change(values).unwrap();
+    dispatch(passwordAccepted(values.newPassword));
     toast(t('password.changed'));
     onChanged?.();
   });

@@ -2,6 +2,7 @@ import {MIN_PASSWORD_LENGTH, recovery} from '@dive/domain/models/account';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRecoverMutation} from '../../store/account';
+import {passwordAccepted} from '../../store/accountWork';
 import {useAppDispatch} from '../../store/hooks';
 import {openAccount} from '../../store/session';
 import {Button} from '../generic/Button';
@@ -17,9 +18,10 @@ export function RecoverScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const [recover] = useRecoverMutation();
   const form = useZodForm(recovery, {email: '', code: '', newPassword: ''});
-  const submit = form.submit(async values =>
-    dispatch(openAccount(await recover(values).unwrap())),
-  );
+  const submit = form.submit(async values => {
+    await dispatch(openAccount(await recover(values).unwrap()));
+    dispatch(passwordAccepted(values.newPassword));
+  });
   return (
     <Page title={t('signIn.recover')}>
       <Text>{t('recovery.use')}</Text>

@@ -5,6 +5,7 @@ import {
   moveFile,
   readFile,
   stat,
+  TemporaryDirectoryPath,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
@@ -26,6 +27,8 @@ import type {DeviceFiles, LocalFile} from './types';
 
 /** Every working copy goes here, so that one deletion removes them all. */
 const FOLDER = `${CachesDirectoryPath}/working-copies`;
+
+const PICKER_FOLDERS = [CachesDirectoryPath, TemporaryDirectoryPath];
 
 const toPath = (uri: string): string =>
   decodeURIComponent(uri.replace(/^file:\/\//, ''));
@@ -82,7 +85,7 @@ export const deviceFiles: DeviceFiles = {
     if (!taken) {
       return {outcome: reply.errorCode === 'permission' ? 'denied' : 'failed'};
     }
-    return shrinkPhoto(maxBytes, async ({longestSide, quality}) =>
+    const choice = await shrinkPhoto(maxBytes, async ({longestSide, quality}) =>
       adopt(
         await Compressor.compress(taken, {
           compressionMethod: 'manual',
@@ -93,6 +96,11 @@ export const deviceFiles: DeviceFiles = {
         }),
       ),
     );
+    // The picker's own copy is full size, and still says where it was taken.
+    if (PICKER_FOLDERS.some(folder => toPath(taken).includes(folder))) {
+      await unlink(toPath(taken)).catch(console.warn);
+    }
+    return choice;
   },
 
   readText: file => readFile(toPath(file.uri), 'utf8'),

@@ -1,0 +1,43 @@
+import type {Wallet} from '@dive/domain/models/wallet';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {isUnreachable} from '../../services/apiError';
+import {useSavedWalletQuery, useWalletQuery} from '../../store/wallet';
+import {EmptyState} from '../generic/EmptyState';
+import {Page} from '../generic/Page';
+import type {Query} from '../generic/query';
+import {QueryPending} from '../generic/QueryView';
+
+/** The device's copy shows at once, and the server's takes over when it comes. */
+export function WalletContents({
+  children,
+}: {
+  children: (wallet: Wallet, query: Query<Wallet>) => ReactNode;
+}): ReactNode {
+  const {t} = useTranslation();
+  const live = useWalletQuery();
+  const saved = useSavedWalletQuery();
+  const query: Query<Wallet> = {
+    data: live.data ?? saved.data?.wallet,
+    fulfilledTimeStamp: live.fulfilledTimeStamp ?? saved.data?.savedAt,
+    isFetching: live.isFetching || saved.isFetching,
+    error: live.error,
+    refetch: live.refetch,
+  };
+  if (query.data) {
+    return children(query.data, query);
+  }
+  return (
+    <Page title={t('home.wallet')}>
+      {isUnreachable(query.error) && !query.isFetching ? (
+        <EmptyState
+          urgent
+          message={t('wallet.copy.missing')}
+          action={{label: t('common.retry'), onPress: query.refetch}}
+        />
+      ) : (
+        <QueryPending query={query} />
+      )}
+    </Page>
+  );
+}

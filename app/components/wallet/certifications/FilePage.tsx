@@ -1,0 +1,52 @@
+import {PDF_TYPE, type WalletFile} from '@dive/domain/models/wallet';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Image, ScrollView, StyleSheet} from 'react-native';
+import {isUnreachable} from '../../../services/apiError';
+import {EmptyState} from '../../generic/EmptyState';
+import {QueryPending} from '../../generic/QueryView';
+import {dataUri} from './cards';
+import {PdfView} from './PdfView';
+import {useFileContent} from './useFileContent';
+
+interface Props {
+  file: WalletFile;
+  label: string;
+  isCurrent: boolean;
+}
+
+export function FilePage({file, label, isCurrent}: Props): ReactElement | null {
+  const {t} = useTranslation();
+  const isPdf = file.type === PDF_TYPE;
+  // A PDF is large, so it is opened only when its turn comes.
+  const isWanted = isCurrent || !isPdf;
+  const query = useFileContent(isWanted ? file.id : undefined);
+  if (!isWanted) {
+    return null;
+  }
+  if (!query.data) {
+    return isUnreachable(query.error) && !query.isFetching ? (
+      <EmptyState
+        message={t('wallet.files.needsSignal')}
+        action={{label: t('common.retry'), onPress: query.refetch}}
+      />
+    ) : (
+      <QueryPending query={query} />
+    );
+  }
+  return isPdf ? (
+    <PdfView base64={query.data} label={label} />
+  ) : (
+    <ScrollView maximumZoomScale={4} contentContainerStyle={styles.fill}>
+      <Image
+        accessible
+        aria-label={label}
+        source={{uri: dataUri(file, query.data)}}
+        resizeMode="contain"
+        style={styles.fill}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({fill: {flex: 1}});

@@ -1,0 +1,21 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../generic/EmptyState';
+import {Page} from '../../generic/Page';
+import {useGo} from '../../navigation';
+
+export function MissingCertification(): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  return (
+    <Page title={t('home.wallet')}>
+      <EmptyState
+        message={t('wallet.card.gone')}
+        action={{
+          label: t('wallet.card.toWallet'),
+          onPress: () => go.backTo('Wallet'),
+        }}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,4 @@
+export interface PdfViewProps {
+  base64: string;
+  label: string;
+}

@@ -1,0 +1,37 @@
+import type {WalletFile} from '@dive/domain/models/wallet';
+import {toByteArray} from 'base64-js';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {deviceFiles} from '../../../services/files/deviceFiles';
+import {asErrand} from '../../../services/wallet/absence';
+import {Button} from '../../generic/Button';
+import {useToast} from '../../generic/useToast';
+import {useFileContent} from './useFileContent';
+
+/** Also the way to a PDF in a browser that can't show one in the page. */
+export function SaveFileButton({file}: {file: WalletFile}): ReactElement {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const {data} = useFileContent(file.id);
+
+  async function save(base64: string): Promise<void> {
+    const name = `certification.${file.type.split('/')[1]}`;
+    const {buffer} = new Uint8Array(toByteArray(base64));
+    const outcome = await asErrand(() =>
+      deviceFiles.save(name, file.type, buffer),
+    );
+    if (outcome !== 'cancelled') {
+      toast(t(outcome === 'saved' ? 'common.saved' : 'common.unexpected'));
+    }
+  }
+
+  return (
+    <Button
+      kind="link"
+      icon="download"
+      label={t('wallet.files.saveCopy')}
+      disabled={!data}
+      onPress={() => data && save(data)}
+    />
+  );
+}

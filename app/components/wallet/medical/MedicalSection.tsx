@@ -1,0 +1,40 @@
+import type {MedicalRecord} from '@dive/domain/models/wallet';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useChangeMedicalMutation} from '../../../store/wallet';
+import {Button} from '../../generic/Button';
+import {ErrorNotice} from '../../generic/ErrorNotice';
+import {SwitchInput} from '../../generic/form/SwitchField';
+import {Section} from '../../generic/Section';
+import {useGo} from '../../navigation';
+import {MedicalFacts} from './MedicalFacts';
+
+export function MedicalSection({
+  record,
+}: {
+  record: MedicalRecord;
+}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const [change, changing] = useChangeMedicalMutation();
+  return (
+    <Section title={t('wallet.medical.title')}>
+      <MedicalFacts record={record} emptyText={t('wallet.medical.empty')} />
+      <Button
+        kind="secondary"
+        icon="edit"
+        label={t('wallet.medical.edit')}
+        onPress={() => go.to('WalletMedical')}
+      />
+      <SwitchInput
+        label={t('wallet.medical.share')}
+        hint={t('wallet.medical.shareHint')}
+        // It moves only once the server has agreed.
+        value={record.shareWithOperators}
+        disabled={changing.isLoading}
+        onChange={shareWithOperators => change({shareWithOperators})}
+      />
+      <ErrorNotice error={changing.error} />
+    </Section>
+  );
+}

@@ -1,0 +1,160 @@
+import type {Done} from '@dive/domain/models/common';
+import type {
+  Certification,
+  CertificationInput,
+  MedicalChange,
+  MedicalRecord,
+  Wallet,
+  WalletFile,
+} from '@dive/domain/models/wallet';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {fromByteArray} from 'base64-js';
+import {uploadRequest} from '../services/files/transfer';
+import type {LocalFile} from '../services/files/types';
+import {
+  loadFile,
+  readSavedWallet,
+  type SavedWallet,
+  saveWallet,
+} from '../services/wallet/offlineCopy';
+import {rememberPassword} from '../services/wallet/offlinePassword';
+import {withVault} from '../services/wallet/vaultAccess';
+import {addAccountWork} from './accountWork';
+import {api} from './api';
+import {
+  addSlice,
+  type AppDispatch,
+  type AppThunk,
+  type RootState,
+} from './slices';
+
+export type CopyStatus = 'saving' | 'complete' | 'incomplete';
+
+interface WalletState {
+  isOpen: boolean;
+  /** Of the copy on this device; unknown until the server has answered. */
+  copy?: CopyStatus;
+}
+
+const slice = createSlice({
+  name: 'wallet',
+  initialState: {isOpen: false} as WalletState,
+  reducers: {
+    walletOpened: state => ({...state, isOpen: true}),
+    walletLocked: state => ({...state, isOpen: false}),
+    copyChanged: (state, {payload}: PayloadAction<CopyStatus>) => ({
+      ...state,
+      copy: payload,
+    }),
+  },
+});
+
+export const selectWallet = addSlice(slice);
+export const {walletOpened, walletLocked} = slice.actions;
+
+let copiesStarted = 0;
+
+function keepCopy(wallet: Wallet): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const accountId = wallet.medical.userId;
+    const isSignedIn = (): boolean => getState().session.user?.id === accountId;
+    if (!isSignedIn()) {
+      return;
+    }
+    const turn = (copiesStarted += 1);
+    dispatch(slice.actions.copyChanged('saving'));
+    const isWhole = await saveWallet(accountId, wallet).catch(() => false);
+    if (turn === copiesStarted && isSignedIn()) {
+      dispatch(slice.actions.copyChanged(isWhole ? 'complete' : 'incomplete'));
+    }
+  };
+}
+
+const accountIdIn = (state: unknown): string =>
+  (state as RootState).session.user?.id ?? '';
+
+/** None of these may be `offline`, which keeps replies unencrypted. */
+export const walletApi = api.injectEndpoints({
+  endpoints: build => ({
+    wallet: build.query<Wallet, void>({
+      query: () => '/me/wallet',
+      providesTags: ['Certification', 'Medical'],
+      async onQueryStarted(_, {dispatch, queryFulfilled}) {
+        const reply = await queryFulfilled.catch(() => null);
+        if (reply) {
+          await (dispatch as AppDispatch)(keepCopy(reply.data));
+        }
+      },
+    }),
+    savedWallet: build.query<SavedWallet | null, void>({
+      queryFn: async (_, {getState}) => ({
+        data: (await readSavedWallet(accountIdIn(getState()))) ?? null,
+      }),
+      keepUnusedDataFor: 0,
+    }),
+    /** The file's content, in base64. */
+    walletFile: build.query<string, string>({
+      async queryFn(id, {getState}) {
+        const {data, error} = await loadFile(accountIdIn(getState()), id);
+        return error ? {error} : {data: fromByteArray(data)};
+      },
+      keepUnusedDataFor: 30,
+    }),
+    uploadWalletFile: build.mutation<WalletFile, LocalFile>({
+      query: file => uploadRequest('/files', file),
+    }),
+    saveCertification: build.mutation<
+      Certification,
+      {id?: string; body: CertificationInput}
+    >({
+      query: ({id, body}) =>
+        id
+          ? {url: `/certifications/${id}`, method: 'PUT', body}
+          : {url: '/certifications', method: 'POST', body, idempotent: true},
+      invalidatesTags: ['Certification', 'Me'],
+    }),
+    deleteCertification: build.mutation<Done, string>({
+      query: id => ({url: `/certifications/${id}`, method: 'DELETE'}),
+      invalidatesTags: ['Certification', 'Me'],
+    }),
+    changeMedical: build.mutation<MedicalRecord, MedicalChange>({
+      query: body => ({url: '/me/medical', method: 'PUT', body}),
+      invalidatesTags: ['Medical'],
+      // The sharing switch must tell the truth even if the refetch fails.
+      async onQueryStarted(_, {dispatch, queryFulfilled}): Promise<void> {
+        const reply = await queryFulfilled.catch(() => null);
+        if (reply) {
+          dispatch(
+            walletApi.util.updateQueryData('wallet', undefined, wallet => {
+              wallet.medical = reply.data;
+            }),
+          );
+        }
+      },
+    }),
+    sharedMedical: build.query<MedicalRecord, string>({
+      query: bookingId => `/bookings/${bookingId}/medical`,
+      providesTags: ['Booking'],
+      keepUnusedDataFor: 0,
+    }),
+  }),
+});
+
+export const {
+  useWalletQuery,
+  useSavedWalletQuery,
+  useWalletFileQuery,
+  useUploadWalletFileMutation,
+  useSaveCertificationMutation,
+  useDeleteCertificationMutation,
+  useChangeMedicalMutation,
+  useSharedMedicalQuery,
+} = walletApi;
+
+addAccountWork({
+  // Before the wallet is ever opened, since that may first happen on a boat.
+  sync: dispatch =>
+    dispatch(walletApi.util.prefetch('wallet', undefined, {force: true})),
+  onPassword: rememberPassword,
+  cleanUp: accountId => withVault(accountId, vault => vault.wipe()),
+});
