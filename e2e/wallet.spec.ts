@@ -1,0 +1,178 @@
+import type {Page} from '@playwright/test';
+import {locatedJpeg} from '../server/testing/files';
+import {SAMPLE_CARD, samplePdf} from '../server/testing/wallet';
+import {type Account, expect, expectAccessible, openAs, PASSWORD, test} from './support';
+import {field, press, signInAs, visibleText} from './support/steps';
+
+const ALLERGY = 'Sample penicillin allergy';
+
+/** Gives the way to say whether the owner passes the next prompts. */
+async function addAuthenticator(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('WebAuthn.enable');
+  const {authenticatorId} = await session.send('WebAuthn.addVirtualAuthenticator', {
+    options: {protocol: 'ctap2', transport: 'internal', hasUserVerification: true, isUserVerified: true},
+  });
+  return (isUserVerified: boolean) =>
+    session.send('WebAuthn.setUserVerified', {authenticatorId, isUserVerified});
+}
+
+async function unlock(page: Page, password = PASSWORD) {
+  await field(page, 'Password').fill(password);
+  await press(page, 'Unlock');
+}
+
+async function attach(page: Page, button: string, name: string, buffer: Buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, button);
+  const mimeType = button === 'PDF' ? 'application/pdf' : 'image/jpeg';
+  await (await chooser).setFiles({name, mimeType, buffer});
+}
+
+async function addCardWithPhoto(page: Page, diver: Account) {
+  const buffer = await locatedJpeg();
+  const upload = await page.request.post('/files', {
+    headers: {Authorization: `Bearer ${diver.token}`},
+    multipart: {file: {name: 'front.jpg', mimeType: 'image/jpeg', buffer}},
+  });
+  await diver.post('/certifications', {...SAMPLE_CARD, files: [(await upload.json()).id]});
+}
+
+/** Every key and value in the browser's storage, with bytes read as text. */
+function storedText(page: Page) {
+  return page.evaluate(async () => {
+    const done = <Value>(request: IDBRequest<Value>) =>
+      new Promise<Value>(resolve => (request.onsuccess = () => resolve(request.result)));
+    const found: unknown[] = [{...localStorage}, {...sessionStorage}];
+    for (const {name} of await indexedDB.databases()) {
+      const database = await done(indexedDB.open(name!));
+      for (const table of Array.from(database.objectStoreNames)) {
+        const store = database.transaction(table).objectStore(table);
+        found.push(await Promise.all([done(store.getAllKeys()), done(store.getAll())]));
+      }
+      database.close();
+    }
+    return JSON.stringify(found, (_, value) =>
+      value instanceof ArrayBuffer ? new TextDecoder().decode(value) : value,
+    );
+  });
+}
+
+/** The lock comes first, so a refusal shows as a return from the wallet's address. */
+async function expectRefusedVisit(page: Page, address = '/app/wallet') {
+  await page.goto(address);
+  await expect(page).toHaveURL('/app/');
+  await expect(page.getByText(ALLERGY)).toHaveCount(0);
+}
+
+test('acceptance 9: the wallet asks for the device unlock, and cancelling returns to Home', async ({page, diver, context}) => {
+  await diver.put('/me/medical', {allergies: ALLERGY});
+  const ownerPasses = await addAuthenticator(page);
+  await ownerPasses(false);
+  await openAs(page, diver);
+  await expectRefusedVisit(page);
+
+  await ownerPasses(true);
+  await press(page, 'Wallet');
+  await expect(visibleText(page, ALLERGY)).toBeVisible();
+  await expect(visibleText(page, 'Saved on this device')).toBeVisible();
+
+  await context.setOffline(true);
+  await press(page, 'Back');
+  await press(page, 'Wallet');
+  await expect(visibleText(page, ALLERGY)).toBeVisible();
+  await context.setOffline(false);
+
+  await ownerPasses(false);
+  await expectRefusedVisit(page, '/app/wallet/medical');
+});
+
+test('acceptance 9: with no authenticator the password opens it, even first on a boat', async ({page, diver, context}) => {
+  await diver.put('/me/medical', {allergies: ALLERGY});
+  await addCardWithPhoto(page, diver);
+  await page.goto('/app/');
+  await signInAs(page, diver.user.email, PASSWORD);
+  await expect.poll(() => storedText(page)).toMatch(/\/file-.*\/password/);
+  expect(await storedText(page)).not.toMatch(/penicillin|S-1234|open-water-demo/);
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+
+  await context.setOffline(true);
+  await page.reload();
+  await press(page, 'Wallet');
+  await press(page, 'Cancel');
+  await expect(page).toHaveURL('/app/');
+  await press(page, 'Wallet');
+  await unlock(page, 'a-wrong-guess');
+  await expect(visibleText(page, 'That is not your password')).toBeVisible();
+  await expectAccessible(page);
+  await unlock(page);
+  await expect(visibleText(page, ALLERGY)).toBeVisible();
+  await expect(visibleText(page, 'Offline – data from')).toBeVisible();
+  await press(page, 'Open file 1 of Open Water');
+  await expect(page.getByRole('img', {name: 'File 1 of 1'})).toHaveJSProperty('naturalWidth', 64);
+});
+
+test('a changed password takes over the lock, and signing out wipes the copy', async ({page, diver, context}) => {
+  const newPassword = 'another-sample-password';
+  await openAs(page, diver, '/wallet');
+  await unlock(page);
+  await expect(visibleText(page, 'Saved on this device')).toBeVisible();
+  await page.goto('/app/profile');
+  await press(page, 'Change password');
+  await field(page, 'Current password').fill(PASSWORD);
+  await field(page, 'New password').fill(newPassword);
+  await press(page, 'Change password');
+  await expect(page).toHaveURL('/app/profile');
+  await press(page, 'Back');
+  await press(page, 'Wallet');
+  await field(page, 'Password').waitFor();
+
+  await context.setOffline(true);
+  await unlock(page);
+  await expect(visibleText(page, 'That is not your password')).toBeVisible();
+  await unlock(page, newPassword);
+  await expect(visibleText(page, 'Certifications').first()).toBeVisible();
+
+  await context.setOffline(false);
+  await page.goto('/app/profile');
+  await press(page, 'Sign out');
+  await expect.poll(() => storedText(page)).not.toContain(diver.user.id);
+});
+
+test('a certification is added through a failed upload, viewed and deleted', async ({page, diver}) => {
+  await addAuthenticator(page);
+  await openAs(page, diver, '/wallet');
+  await press(page, 'Add a certification');
+  await field(page, 'Agency').fill('Sample Agency');
+  await press(page, /^Level:/);
+  await page.getByRole('radio', {name: 'Rescue'}).click();
+  await field(page, 'Card number').fill('R-77');
+  await field(page, 'Issue date').fill('2024-06-15');
+  await attach(page, 'Photos', 'front.jpg', await locatedJpeg(856, 540));
+  await expect(visibleText(page, 'File 1')).toBeVisible();
+  await attach(page, 'PDF', 'card.pdf', samplePdf());
+  await expect(visibleText(page, 'card.pdf')).toBeVisible();
+
+  await page.route('/files', route => route.abort(), {times: 1});
+  await press(page, 'Save');
+  await expect(visibleText(page, 'Not uploaded')).toBeVisible();
+  await expectAccessible(page);
+  await press(page, 'Try again');
+  await expect(visibleText(page, 'No. R-77')).toBeVisible();
+  expect(await diver.get('/me')).toMatchObject({certLevel: 'rescue'});
+  await expectAccessible(page);
+
+  await press(page, 'Open file 2 of Rescue');
+  await expect(visibleText(page, 'File 2 of 2')).toBeVisible();
+  await press(page, 'Previous file');
+  await expect(page.getByRole('img', {name: 'File 1 of 2'})).toBeInViewport({ratio: 0.9});
+  await expectAccessible(page);
+  await press(page, 'Back');
+
+  await press(page, 'Edit Rescue');
+  await field(page, 'Card number').fill('R-78');
+  await press(page, 'Delete certification');
+  await press(page, 'Delete');
+  await expect(visibleText(page, 'No certifications yet')).toBeVisible();
+  expect(await diver.get('/me')).toMatchObject({certLevel: 'none'});
+});
