@@ -1,7 +1,14 @@
 import type {Page} from '@playwright/test';
 import {locatedJpeg} from '../server/testing/files';
 import {SAMPLE_CARD, samplePdf} from '../server/testing/wallet';
-import {type Account, expect, expectAccessible, openAs, PASSWORD, test} from './support';
+import {
+  type Account,
+  expect,
+  expectAccessible,
+  openAs,
+  PASSWORD,
+  test,
+} from './support';
 import {field, press, signInAs, visibleText} from './support/steps';
 
 const ALLERGY = 'Sample penicillin allergy';
@@ -10,9 +17,17 @@ const ALLERGY = 'Sample penicillin allergy';
 async function addAuthenticator(page: Page) {
   const session = await page.context().newCDPSession(page);
   await session.send('WebAuthn.enable');
-  const {authenticatorId} = await session.send('WebAuthn.addVirtualAuthenticator', {
-    options: {protocol: 'ctap2', transport: 'internal', hasUserVerification: true, isUserVerified: true},
-  });
+  const {authenticatorId} = await session.send(
+    'WebAuthn.addVirtualAuthenticator',
+    {
+      options: {
+        protocol: 'ctap2',
+        transport: 'internal',
+        hasUserVerification: true,
+        isUserVerified: true,
+      },
+    },
+  );
   return (isUserVerified: boolean) =>
     session.send('WebAuthn.setUserVerified', {authenticatorId, isUserVerified});
 }
@@ -22,7 +37,12 @@ async function unlock(page: Page, password = PASSWORD) {
   await press(page, 'Unlock');
 }
 
-async function attach(page: Page, button: string, name: string, buffer: Buffer) {
+async function attach(
+  page: Page,
+  button: string,
+  name: string,
+  buffer: Buffer,
+) {
   const chooser = page.waitForEvent('filechooser');
   await press(page, button);
   const mimeType = button === 'PDF' ? 'application/pdf' : 'image/jpeg';
@@ -35,20 +55,27 @@ async function addCardWithPhoto(page: Page, diver: Account) {
     headers: {Authorization: `Bearer ${diver.token}`},
     multipart: {file: {name: 'front.jpg', mimeType: 'image/jpeg', buffer}},
   });
-  await diver.post('/certifications', {...SAMPLE_CARD, files: [(await upload.json()).id]});
+  await diver.post('/certifications', {
+    ...SAMPLE_CARD,
+    files: [(await upload.json()).id],
+  });
 }
 
 /** Every key and value in the browser's storage, with bytes read as text. */
 function storedText(page: Page) {
   return page.evaluate(async () => {
     const done = <Value>(request: IDBRequest<Value>) =>
-      new Promise<Value>(resolve => (request.onsuccess = () => resolve(request.result)));
+      new Promise<Value>(
+        resolve => (request.onsuccess = () => resolve(request.result)),
+      );
     const found: unknown[] = [{...localStorage}, {...sessionStorage}];
     for (const {name} of await indexedDB.databases()) {
       const database = await done(indexedDB.open(name!));
       for (const table of Array.from(database.objectStoreNames)) {
         const store = database.transaction(table).objectStore(table);
-        found.push(await Promise.all([done(store.getAllKeys()), done(store.getAll())]));
+        found.push(
+          await Promise.all([done(store.getAllKeys()), done(store.getAll())]),
+        );
       }
       database.close();
     }
@@ -65,7 +92,11 @@ async function expectRefusedVisit(page: Page, address = '/app/wallet') {
   await expect(page.getByText(ALLERGY)).toHaveCount(0);
 }
 
-test('acceptance 9: the wallet asks for the device unlock, and cancelling returns to Home', async ({page, diver, context}) => {
+test('acceptance 9: the wallet asks for the device unlock, and cancelling returns to Home', async ({
+  page,
+  diver,
+  context,
+}) => {
   await diver.put('/me/medical', {allergies: ALLERGY});
   const ownerPasses = await addAuthenticator(page);
   await ownerPasses(false);
@@ -87,32 +118,73 @@ test('acceptance 9: the wallet asks for the device unlock, and cancelling return
   await expectRefusedVisit(page, '/app/wallet/medical');
 });
 
-test('acceptance 9: with no authenticator the password opens it, even first on a boat', async ({page, diver, context}) => {
-  await diver.put('/me/medical', {allergies: ALLERGY});
-  await addCardWithPhoto(page, diver);
-  await page.goto('/app/');
-  await signInAs(page, diver.user.email, PASSWORD);
-  await expect.poll(() => storedText(page)).toMatch(/\/file-.*\/password/);
-  expect(await storedText(page)).not.toMatch(/penicillin|S-1234|open-water-demo/);
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+test.describe(() => {
+  test.use({serviceWorkers: 'allow'});
 
-  await context.setOffline(true);
-  await page.reload();
-  await press(page, 'Wallet');
-  await press(page, 'Cancel');
-  await expect(page).toHaveURL('/app/');
-  await press(page, 'Wallet');
-  await unlock(page, 'a-wrong-guess');
-  await expect(visibleText(page, 'That is not your password')).toBeVisible();
-  await expectAccessible(page);
-  await unlock(page);
-  await expect(visibleText(page, ALLERGY)).toBeVisible();
-  await expect(visibleText(page, 'Offline – data from')).toBeVisible();
-  await press(page, 'Open file 1 of Open Water');
-  await expect(page.getByRole('img', {name: 'File 1 of 1'})).toHaveJSProperty('naturalWidth', 64);
+  test('acceptance 9: with no authenticator the password opens it, even first on a boat', async ({
+    page,
+    diver,
+    context,
+  }) => {
+    await diver.put('/me/medical', {allergies: ALLERGY});
+    await addCardWithPhoto(page, diver);
+    await page.goto('/app/');
+    await signInAs(page, diver.user.email, PASSWORD);
+    await expect.poll(() => storedText(page)).toMatch(/\/file-.*\/password/);
+    expect(await storedText(page)).not.toMatch(
+      /penicillin|S-1234|open-water-demo/,
+    );
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+
+    await context.setOffline(true);
+    await page.reload();
+    await press(page, 'Wallet');
+    await press(page, 'Cancel');
+    await expect(page).toHaveURL('/app/');
+    await press(page, 'Wallet');
+    await unlock(page, 'a-wrong-guess');
+    await expect(visibleText(page, 'That is not your password')).toBeVisible();
+    await expectAccessible(page);
+    await unlock(page);
+    await expect(visibleText(page, ALLERGY)).toBeVisible();
+    await expect(visibleText(page, 'Offline – data from')).toBeVisible();
+    await press(page, 'Open file 1 of Open Water');
+    await expect(page.getByRole('img', {name: 'File 1 of 1'})).toHaveJSProperty(
+      'naturalWidth',
+      64,
+    );
+  });
 });
 
-test('a changed password takes over the lock, and signing out wipes the copy', async ({page, diver, context}) => {
+test('a hidden tab locks the wallet and keeps a half-typed form', async ({
+  page,
+  diver,
+}) => {
+  const setVisibility = (value: string) =>
+    page.evaluate(state => {
+      Object.defineProperty(document, 'visibilityState', {
+        value: state,
+        configurable: true,
+      });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, value);
+  await openAs(page, diver, '/wallet/medical');
+  await unlock(page);
+  await field(page, 'Allergies').fill(ALLERGY);
+  await setVisibility('hidden');
+  await setVisibility('visible');
+  await expect(field(page, 'Allergies')).toHaveCount(0);
+  await unlock(page);
+  await expectAccessible(page);
+  await press(page, 'Save');
+  await expect(visibleText(page, `Allergies: ${ALLERGY}`)).toBeVisible();
+});
+
+test('a changed password takes over the lock, and signing out wipes the copy', async ({
+  page,
+  diver,
+  context,
+}) => {
   const newPassword = 'another-sample-password';
   await openAs(page, diver, '/wallet');
   await unlock(page);
@@ -139,7 +211,10 @@ test('a changed password takes over the lock, and signing out wipes the copy', a
   await expect.poll(() => storedText(page)).not.toContain(diver.user.id);
 });
 
-test('a certification is added through a failed upload, viewed and deleted', async ({page, diver}) => {
+test('a certification is added through a failed upload, viewed and deleted', async ({
+  page,
+  diver,
+}) => {
   await addAuthenticator(page);
   await openAs(page, diver, '/wallet');
   await press(page, 'Add a certification');
@@ -165,7 +240,9 @@ test('a certification is added through a failed upload, viewed and deleted', asy
   await press(page, 'Open file 2 of Rescue');
   await expect(visibleText(page, 'File 2 of 2')).toBeVisible();
   await press(page, 'Previous file');
-  await expect(page.getByRole('img', {name: 'File 1 of 2'})).toBeInViewport({ratio: 0.9});
+  await expect(page.getByRole('img', {name: 'File 1 of 2'})).toBeInViewport({
+    ratio: 0.9,
+  });
   await expectAccessible(page);
   await press(page, 'Back');
 

@@ -28,7 +28,7 @@ import {
   type RootState,
 } from './slices';
 
-export type CopyStatus = 'saving' | 'complete' | 'incomplete';
+type CopyStatus = 'saving' | 'complete' | 'incomplete';
 
 interface WalletState {
   isOpen: boolean;

@@ -6,7 +6,7 @@ import {Platform} from 'react-native';
  * It is as lenient as a phone: the wrong options open an item with no prompt.
  */
 export const {ACCESS_CONTROL, ACCESSIBLE, ERROR_CODE, STORAGE_TYPE} =
-  jest.requireActual('react-native-keychain');
+  jest.requireActual('../../node_modules/react-native-keychain/src/enums');
 
 const items = new Map<string, {password: string; isGuarded: boolean}>();
 

@@ -35,7 +35,9 @@ export const sampleWallet: Wallet = {
 export function serveWallet() {
   standIn.reply('GET /me/wallet', sampleWallet);
   standIn.reply('GET /files/pdf-1', 'Certificate');
-  standIn.reply('POST /me/wallet/device-key', {key: randomBytes(32).toString('base64')});
+  standIn.reply('POST /me/wallet/device-key', {
+    key: randomBytes(32).toString('base64'),
+  });
 }
 
 export const untilCopied = () =>

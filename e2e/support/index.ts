@@ -33,6 +33,9 @@ export async function expectAccessible(page: Page): Promise<void> {
   ).toEqual([]);
 }
 
+/** Chromium's PDF viewer loads its own parts through the last two. */
+const LOCAL_PROTOCOLS = ['data:', 'chrome:', 'chrome-extension:'];
+
 interface Fixtures {
   diver: Account;
   operator: Centre;
@@ -48,7 +51,7 @@ export const test = base.extend<Fixtures>({
     context.on('weberror', fault => faults.push(String(fault.error().stack)));
     context.on('request', request => {
       const url = new URL(request.url());
-      if (url.protocol !== 'data:' && url.origin !== baseURL) {
+      if (!LOCAL_PROTOCOLS.includes(url.protocol) && url.origin !== baseURL) {
         faults.push(`Request to another host: ${url}`);
       }
     });

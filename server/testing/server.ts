@@ -25,8 +25,10 @@ function settableClock() {
   };
 }
 
-export async function startServer() {
-  const database = await openTestDatabase();
+export async function startServer(
+  given?: Awaited<ReturnType<typeof openTestDatabase>>,
+) {
+  const database = given ?? (await openTestDatabase());
   const clock = settableClock();
   const logLines: string[] = [];
   const context: Context = {

@@ -10,30 +10,9 @@ import {WalletGate} from './lock/WalletGate';
 import {MedicalSection} from './medical/MedicalSection';
 import {Readers} from './medical/Readers';
 
-const COPY_TONES = {
-  saving: 'info',
-  complete: 'success',
-  incomplete: 'warning',
-} as const;
-
-function CopyNotice({onRetry}: {onRetry: () => unknown}): ReactElement | null {
-  const {t} = useTranslation();
-  const status = useAppSelector(state => selectWallet(state).copy);
-  return status ? (
-    <Notice
-      tone={COPY_TONES[status]}
-      action={
-        status === 'incomplete'
-          ? {label: t('common.retry'), onPress: onRetry}
-          : undefined
-      }>
-      {t(`wallet.copy.${status}`)}
-    </Notice>
-  ) : null;
-}
-
 export function WalletScreen(): ReactElement {
   const {t} = useTranslation();
+  const copy = useAppSelector(state => selectWallet(state).copy);
   return (
     <WalletGate>
       {(wallet, query) => (
@@ -41,10 +20,21 @@ export function WalletScreen(): ReactElement {
           title={t('home.wallet')}
           banner={<StaleBanner query={query} />}
           onRefresh={query.refetch}>
+          {copy === 'incomplete' && (
+            <Notice
+              boxed
+              tone="warning"
+              action={{label: t('common.retry'), onPress: query.refetch}}>
+              {t('wallet.copy.incomplete')}
+            </Notice>
+          )}
           <CertificationList wallet={wallet} />
           <MedicalSection record={wallet.medical} />
           <Readers readers={wallet.readers} />
-          <CopyNotice onRetry={query.refetch} />
+          {copy === 'saving' && <Notice>{t('wallet.copy.saving')}</Notice>}
+          {copy === 'complete' && (
+            <Notice tone="success">{t('wallet.copy.complete')}</Notice>
+          )}
         </Page>
       )}
     </WalletGate>

@@ -1,10 +1,23 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import {checkPasswordOffline} from '../../services/wallet/offlinePassword';
-import {deviceFiles, press, relaunch, renderApp, sampleUser, setOnline, standIn} from '../../testing';
+import {
+  deviceFiles,
+  press,
+  relaunch,
+  renderApp,
+  sampleUser,
+  setOnline,
+  standIn,
+} from '../../testing';
 import {disk} from '../../testing/fileSystem';
 import {ERROR_CODE, keychainError, phoneLock} from '../../testing/keychain';
-import {moveApp, serveWallet, untilCopied, watchAppState} from '../../testing/wallet';
+import {
+  moveApp,
+  serveWallet,
+  untilCopied,
+  watchAppState,
+} from '../../testing/wallet';
 
 const SECRET = /Penicillin/;
 const PASSWORD = 'sample-password';
@@ -64,20 +77,21 @@ describe.each(['ios', 'android'])('on %s', system => {
   });
 });
 
-test.each(['/wallet/medical', '/wallet/files/card-1', '/wallet/certification?id=card-1'])(
-  'a link to %s shows nothing before the unlock',
-  async address => {
-    const pass = holdPrompt();
-    await renderApp(address);
-    await untilCopied();
-    await screen.findByText('Your wallet is locked');
-    const anywhere = {includeHiddenElements: true};
-    expect(screen.queryByDisplayValue(SECRET, anywhere)).toBeNull();
-    expect(screen.queryByText(/Advanced/, anywhere)).toBeNull();
-    await pass();
-    await screen.findByRole('button', {name: /^Save/});
-  },
-);
+test.each([
+  '/wallet/medical',
+  '/wallet/files/card-1',
+  '/wallet/certification?id=card-1',
+])('a link to %s shows nothing before the unlock', async address => {
+  const pass = holdPrompt();
+  await renderApp(address);
+  await untilCopied();
+  await screen.findByText('Your wallet is locked');
+  const anywhere = {includeHiddenElements: true};
+  expect(screen.queryByDisplayValue(SECRET, anywhere)).toBeNull();
+  expect(screen.queryByText(/Advanced/, anywhere)).toBeNull();
+  await pass();
+  await screen.findByRole('button', {name: /^Save/});
+});
 
 test('an unlock that ends after the diver left does not open the next visit', async () => {
   const pass = holdPrompt();
@@ -111,7 +125,11 @@ test("Android's camera does not lock it, unless the diver stays away", async () 
   Reflect.set(Platform, 'OS', 'android');
   await renderApp('/wallet/certification');
   let closeCamera!: () => void;
-  deviceFiles.choosePhoto.mockReturnValueOnce(new Promise(resolve => {closeCamera = () => resolve({outcome: 'cancelled'});}));
+  deviceFiles.choosePhoto.mockReturnValueOnce(
+    new Promise(resolve => {
+      closeCamera = () => resolve({outcome: 'cancelled'});
+    }),
+  );
   await press('Camera');
   phoneLock.prompt.mockClear();
   await moveApp('background');
@@ -128,7 +146,9 @@ test("Android's camera does not lock it, unless the diver stays away", async () 
 });
 
 test('a failed or lost keychain item falls back to the password, and mends itself', async () => {
-  phoneLock.prompt.mockRejectedValueOnce(keychainError(ERROR_CODE.INTERNAL_ERROR));
+  phoneLock.prompt.mockRejectedValueOnce(
+    keychainError(ERROR_CODE.INTERNAL_ERROR),
+  );
   await renderApp('/wallet');
   await screen.findByLabelText('Password');
   expect(screen.queryByText(SECRET)).toBeNull();
@@ -149,7 +169,10 @@ describe('with no device lock and no signal', () => {
     standIn.reply('POST /auth/session', {token: 'new', user: sampleUser});
     standIn.reply('GET /me', sampleUser);
     await renderApp('/', null);
-    fireEvent.changeText(await screen.findByLabelText('Email'), sampleUser.email);
+    fireEvent.changeText(
+      await screen.findByLabelText('Email'),
+      sampleUser.email,
+    );
     fireEvent.changeText(screen.getByLabelText('Password'), PASSWORD);
     await press('Sign in or create account');
     await untilCopied();
@@ -162,7 +185,8 @@ describe('with no device lock and no signal', () => {
     await typePassword(PASSWORD);
     await screen.findByText(SECRET);
 
-    const guess = (password: string) => checkPasswordOffline(sampleUser.id, password);
+    const guess = (password: string) =>
+      checkPasswordOffline(sampleUser.id, password);
     for (const attempt of '12345') {
       expect(await guess(attempt)).toBe('wrong');
     }

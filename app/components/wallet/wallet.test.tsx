@@ -1,9 +1,23 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import type {FileChoice} from '../../services/files/types';
 import {localStore} from '../../services/localStore';
-import {deviceFiles, keystore, press, relaunch, renderApp, setOnline, standIn} from '../../testing';
+import {
+  deviceFiles,
+  keystore,
+  press,
+  relaunch,
+  renderApp,
+  setOnline,
+  standIn,
+} from '../../testing';
 import {disk} from '../../testing/fileSystem';
-import {moveApp, sampleWallet, serveWallet, untilCopied, watchAppState} from '../../testing/wallet';
+import {
+  moveApp,
+  sampleWallet,
+  serveWallet,
+  untilCopied,
+  watchAppState,
+} from '../../testing/wallet';
 
 const EDIT = '/wallet/certification?id=card-1';
 const SAVE = 'PUT /certifications/card-1';
@@ -34,13 +48,19 @@ describe('the offline copy', () => {
     await screen.findByText(/^Offline – data from/);
 
     await press('Open file 1 of Advanced');
+    fireEvent(await screen.findByTestId('pager'), 'layout', {
+      nativeEvent: {layout: {width: 390, height: 600}},
+    });
     await screen.findByLabelText('File 1 of 1');
     const stored = async () =>
-      JSON.stringify([await localStore.readAll(''), [...keystore]]) + [...disk.values()].join();
+      JSON.stringify([await localStore.readAll(''), [...keystore]]) +
+      [...disk.values()].join();
     expect(await stored()).toContain('Certificate');
     await moveApp('background');
     await waitFor(async () =>
-      expect(await stored()).not.toMatch(/Certificate|Penicillin|Salbutamol|Asthma|S-1234/),
+      expect(await stored()).not.toMatch(
+        /Certificate|Penicillin|Salbutamol|Asthma|S-1234/,
+      ),
     );
   });
 
@@ -75,8 +95,15 @@ describe('the offline copy', () => {
 
 describe('the certification form', () => {
   test('a failed upload keeps the files, and the retry sends only what is left', async () => {
-    const replies = [{status: 200, body: {id: 'new-1'}}, 'drop', {status: 200, body: {id: 'new-2'}}] as const;
-    standIn.handle('POST /files', () => replies[standIn.calls('POST /files').length - 1]!);
+    const replies = [
+      {status: 200, body: {id: 'new-1'}},
+      'drop',
+      {status: 200, body: {id: 'new-2'}},
+    ] as const;
+    standIn.handle(
+      'POST /files',
+      () => replies[standIn.calls('POST /files').length - 1]!,
+    );
     standIn.reply(SAVE, {});
     await renderApp(EDIT);
     await attachPdf('front.pdf');
@@ -89,7 +116,9 @@ describe('the certification form', () => {
 
     await press('Try again');
     await screen.findByText('Certifications');
-    expect(standIn.calls(SAVE)).toMatchObject([{body: {files: ['pdf-1', 'new-1', 'new-2']}}]);
+    expect(standIn.calls(SAVE)).toMatchObject([
+      {body: {files: ['pdf-1', 'new-1', 'new-2']}},
+    ]);
     expect(deviceFiles.discardCopies).toHaveBeenCalled();
   });
 
@@ -104,7 +133,9 @@ describe('the certification form', () => {
   });
 
   test('takes no PDF over 10 MB, and no fifth file', async () => {
-    deviceFiles.chooseDocument.mockResolvedValueOnce(chosen('big.pdf', 11 * 2 ** 20));
+    deviceFiles.chooseDocument.mockResolvedValueOnce(
+      chosen('big.pdf', 11 * 2 ** 20),
+    );
     await renderApp(EDIT);
     await press('PDF');
     await screen.findByText(/That PDF is over 10 MB/);
@@ -123,7 +154,10 @@ describe('the medical record', () => {
     fireEvent.changeText(screen.getByLabelText('Emergency contact'), 'Sam');
     await press('Save');
     await screen.findByText('Certifications');
-    expect(standIn.calls('PUT /me/medical')[0]?.body).toEqual({allergies: null, emergencyName: 'Sam'});
+    expect(standIn.calls('PUT /me/medical')[0]?.body).toEqual({
+      allergies: null,
+      emergencyName: 'Sam',
+    });
   });
 
   test('the switch stays put when the server has not agreed', async () => {

@@ -13,11 +13,20 @@ const server = serverForTests();
 async function confirmedBooking() {
   const {centre, staff, session} = await newBoat(server);
   const diver = await newUser(server);
-  await ok(diver.put('/me/medical', {allergies: 'Latex', shareWithOperators: true}));
+  await ok(
+    diver.put('/me/medical', {allergies: 'Latex', shareWithOperators: true}),
+  );
   const booking = await book(diver, session.id);
   await ok(staff.post(`/bookings/${booking.id}/confirm`));
   const readers = async () => (await ok(diver.get('/me/wallet'))).readers;
-  return {centre, staff, diver, booking, readers, url: `/bookings/${booking.id}/medical`};
+  return {
+    centre,
+    staff,
+    diver,
+    booking,
+    readers,
+    url: `/bookings/${booking.id}/medical`,
+  };
 }
 
 describe('my record', () => {
@@ -37,8 +46,15 @@ describe('my record', () => {
 
   test('keeps what a change leaves out, also when changes race', async () => {
     const diver = await newUser(server);
-    const changes = [{allergies: 'Latex'}, {medications: 'None'}, {fitToDiveUntil: '2028-01-31'}, {shareWithOperators: true}];
-    await Promise.all(changes.map(change => ok(diver.put('/me/medical', change))));
+    const changes = [
+      {allergies: 'Latex'},
+      {medications: 'None'},
+      {fitToDiveUntil: '2028-01-31'},
+      {shareWithOperators: true},
+    ];
+    await Promise.all(
+      changes.map(change => ok(diver.put('/me/medical', change))),
+    );
     await ok(diver.put('/me/medical', {medications: null, userId: 'other'}));
     expect(await ok(diver.get('/me/medical'))).toMatchObject(
       Object.assign({}, ...changes, {medications: '', userId: diver.id}),
@@ -60,13 +76,17 @@ describe("a centre's read", () => {
   test('acceptance 10: it follows the switch', async () => {
     const {staff, diver, url} = await confirmedBooking();
     await diver.put('/me/medical', {shareWithOperators: false});
-    expect(await staff.get(url)).toMatchObject({status: 403, body: {code: 'MEDICAL_NOT_SHARED'}});
+    expect(await staff.get(url)).toMatchObject({
+      status: 403,
+      body: {code: 'MEDICAL_NOT_SHARED'},
+    });
     await diver.put('/me/medical', {shareWithOperators: true});
     expect(await ok(staff.get(url))).toMatchObject({allergies: 'Latex'});
   });
 
   test('of every combination, exactly one shows the record', async () => {
-    const {centre, staff, diver, booking, url, readers} = await confirmedBooking();
+    const {centre, staff, diver, booking, url, readers} =
+      await confirmedBooking();
     const {db, clock} = server;
     const otherStaff = (await newCentre(server)).staff;
     const states = {
@@ -79,7 +99,9 @@ describe("a centre's read", () => {
     const shown = [];
     for (const [state, values] of Object.entries(states)) {
       for (let facts = 0; facts < 16; facts += 1) {
-        const [shared, diving, approved, staying] = [...facts.toString(2).padStart(4, '0')].map(digit => digit === '1');
+        const [shared, diving, approved, staying] = [
+          ...facts.toString(2).padStart(4, '0'),
+        ].map(digit => digit === '1');
         await diver.put('/me/medical', {shareWithOperators: shared});
         await db
           .update(bookings)
@@ -97,12 +119,23 @@ describe("a centre's read", () => {
         if (status === 200) {
           shown.push({state, shared, diving, approved, staying});
         } else {
-          expect([status, Object.keys(body)]).toEqual([403, ['code', 'message']]);
+          expect([status, Object.keys(body)]).toEqual([
+            403,
+            ['code', 'message'],
+          ]);
         }
         expect((await otherStaff.get(url)).status).toBe(404);
       }
     }
-    expect(shown).toEqual([{state: 'confirmed', shared: true, diving: true, approved: true, staying: true}]);
+    expect(shown).toEqual([
+      {
+        state: 'confirmed',
+        shared: true,
+        diving: true,
+        approved: true,
+        staying: true,
+      },
+    ]);
     expect(await readers()).toMatchObject([{reads: 1}]);
   });
 
@@ -117,13 +150,20 @@ describe("a centre's read", () => {
 
   test('a booking with no account behind it has no record', async () => {
     const {staff, booking, url} = await confirmedBooking();
-    await server.db.update(bookings).set({userId: null}).where(eq(bookings.id, booking.id));
+    await server.db
+      .update(bookings)
+      .set({userId: null})
+      .where(eq(bookings.id, booking.id));
     expect((await staff.get(url)).body.code).toBe('MEDICAL_NOT_DIVING');
   });
 
   test('the diver sees who read it, how often and when', async () => {
     const {centre, staff, booking, url, readers} = await confirmedBooking();
-    const colleague = await newUser(server, {role: 'operator', operatorId: centre.id, displayName: 'Sample Guide'});
+    const colleague = await newUser(server, {
+      role: 'operator',
+      operatorId: centre.id,
+      displayName: 'Sample Guide',
+    });
     for (const reader of [staff, colleague, colleague]) {
       server.clock.advance(HOUR);
       await ok(reader.get(url));
@@ -148,13 +188,18 @@ describe("a centre's read", () => {
     }
   });
 
-  test("a deletion request ends it, and the deletion removes the record", async () => {
+  test('a deletion request ends it, and the deletion removes the record', async () => {
     const {staff, diver, url} = await confirmedBooking();
     await ok(staff.get(url));
     await ok(diver.post('/me/deletion-request'));
     expect((await staff.get(url)).body.code).toBe('MEDICAL_NOT_SHARED');
     const editor = await newUser(server, {role: 'editor'});
     await ok(editor.post(`/deletion-requests/${diver.id}/complete`));
-    expect(await server.db.$count(medicalRecords, eq(medicalRecords.userId, diver.id))).toBe(0);
+    expect(
+      await server.db.$count(
+        medicalRecords,
+        eq(medicalRecords.userId, diver.id),
+      ),
+    ).toBe(0);
   });
 });

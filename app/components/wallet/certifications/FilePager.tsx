@@ -39,6 +39,7 @@ export function FilePager({title, files, first}: Props): ReactElement {
         </PageTitle>
       </View>
       <View
+        testID="pager"
         style={styles.stage}
         onLayout={event => setSize(event.nativeEvent.layout)}>
         {size?.width ? (
