@@ -118,7 +118,7 @@ test('acceptance 9: the wallet asks for the device unlock, and cancelling return
   await expectRefusedVisit(page, '/app/wallet/medical');
 });
 
-test.describe(() => {
+test.describe('with the service worker', () => {
   test.use({serviceWorkers: 'allow'});
 
   test('acceptance 9: with no authenticator the password opens it, even first on a boat', async ({

@@ -24,9 +24,10 @@ import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {randomId} from '../randomId';
 import {shrinkPhoto} from './shrinkPhoto';
 import type {DeviceFiles, LocalFile} from './types';
+import {WORKING_COPIES} from './workingCopies';
 
 /** Every working copy goes here, so that one deletion removes them all. */
-const FOLDER = `${CachesDirectoryPath}/working-copies`;
+const FOLDER = `${CachesDirectoryPath}/${WORKING_COPIES}`;
 
 const PICKER_FOLDERS = [CachesDirectoryPath, TemporaryDirectoryPath];
 

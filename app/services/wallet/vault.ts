@@ -1,10 +1,12 @@
 import type {DeviceKey} from '@dive/domain/models/wallet';
 import {
+  DocumentDirectoryPath,
   exists,
   mkdir,
   moveFile,
   readdir,
   readFile,
+  unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import {xchacha20poly1305} from '@noble/ciphers/chacha.js';
@@ -13,10 +15,17 @@ import {fromByteArray, toByteArray} from 'base64-js';
 import {request} from '../apiClient';
 import {randomId} from '../randomId';
 import {secureStore} from '../secureStore';
-import {OPEN_PDFS_FOLDER, removePath, VAULTS_FOLDER} from './folders';
 import type {Vault} from './vault.types';
 
+/** Both native projects keep the documents folder out of backups. */
+const VAULTS_FOLDER = `${DocumentDirectoryPath}/wallet`;
 const NONCE_BYTES = 24;
+
+async function removePath(path: string): Promise<void> {
+  if (await exists(path)) {
+    await unlink(path);
+  }
+}
 
 /** A nonce must never repeat, but needs no secrecy, so a timed id serves. */
 function newNonce(): Uint8Array {
@@ -83,11 +92,7 @@ export function vaultOf(accountId: string): Vault {
     remove: name => removePath(pathOf(name)),
 
     async wipe() {
-      await Promise.all([
-        secureStore.remove(keyName),
-        removePath(folder),
-        removePath(OPEN_PDFS_FOLDER),
-      ]);
+      await Promise.all([secureStore.remove(keyName), removePath(folder)]);
     },
   };
 }

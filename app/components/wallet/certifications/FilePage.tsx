@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {Image, ScrollView, StyleSheet} from 'react-native';
 import {isUnreachable} from '../../../services/apiError';
 import {EmptyState} from '../../generic/EmptyState';
+import {PdfView} from '../../generic/PdfView';
 import {QueryPending} from '../../generic/QueryView';
 import {dataUri} from './cards';
-import {PdfView} from './PdfView';
 import {useFileContent} from './useFileContent';
 
 interface Props {
@@ -35,7 +35,11 @@ export function FilePage({file, label, isCurrent}: Props): ReactElement | null {
     );
   }
   return isPdf ? (
-    <PdfView base64={query.data} label={label} />
+    <PdfView
+      base64={query.data}
+      label={label}
+      fallback={<EmptyState message={t('wallet.files.pdfFailed')} />}
+    />
   ) : (
     <ScrollView maximumZoomScale={4} contentContainerStyle={styles.fill}>
       <Image

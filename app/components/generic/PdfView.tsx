@@ -1,37 +1,41 @@
-import {mkdir, writeFile} from '@dr.pogodin/react-native-fs';
+import {
+  CachesDirectoryPath,
+  mkdir,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
 import {type ReactElement, useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Pdf from 'react-native-pdf';
-import {randomId} from '../../../services/randomId';
-import {OPEN_PDFS_FOLDER, removePath} from '../../../services/wallet/folders';
-import {themedStyles} from '../../../stylesheets/theme';
-import {EmptyState} from '../../generic/EmptyState';
-import {Skeleton} from '../../generic/Skeleton';
+import {WORKING_COPIES} from '../../services/files/workingCopies';
+import {randomId} from '../../services/randomId';
+import {themedStyles} from '../../stylesheets/theme';
 import type {PdfViewProps} from './PdfView.types';
+import {Skeleton} from './Skeleton';
 
-export function PdfView({base64, label}: PdfViewProps): ReactElement {
-  const {t} = useTranslation();
+const FOLDER = `${CachesDirectoryPath}/${WORKING_COPIES}`;
+
+export function PdfView({base64, label, fallback}: PdfViewProps): ReactElement {
   const styles = useStyles();
   const [uri, setUri] = useState<string>();
   const [hasFailed, setHasFailed] = useState(false);
 
   // Given the data itself, the library would leave a plain copy in its cache.
   useEffect(() => {
-    const path = `${OPEN_PDFS_FOLDER}/${randomId()}.pdf`;
-    const writing = mkdir(OPEN_PDFS_FOLDER)
+    const path = `${FOLDER}/${randomId()}.pdf`;
+    const writing = mkdir(FOLDER)
       .then(() => writeFile(path, base64, 'base64'))
       .then(
         () => setUri(`file://${path}`),
         () => setHasFailed(true),
       );
     return () => {
-      writing.then(() => removePath(path)).catch(console.warn);
+      writing.then(() => unlink(path)).catch(console.warn);
     };
   }, [base64]);
 
   if (hasFailed) {
-    return <EmptyState urgent message={t('wallet.files.pdfFailed')} />;
+    return fallback;
   }
   return uri ? (
     <View aria-label={label} style={styles.pdf}>

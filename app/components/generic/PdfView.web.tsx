@@ -1,14 +1,15 @@
 import {PDF_TYPE} from '@dive/domain/models/wallet';
 import {toByteArray} from 'base64-js';
 import {type ReactElement, useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../generic/EmptyState';
 import type {PdfViewProps} from './PdfView.types';
 
 const FRAME = {flex: 1, border: 0};
 
-export function PdfView({base64, label}: PdfViewProps): ReactElement | null {
-  const {t} = useTranslation();
+export function PdfView({
+  base64,
+  label,
+  fallback,
+}: PdfViewProps): ReactElement | null {
   const [url, setUrl] = useState<string>();
   useEffect(() => {
     const bytes = new Uint8Array(toByteArray(base64));
@@ -18,7 +19,7 @@ export function PdfView({base64, label}: PdfViewProps): ReactElement | null {
   }, [base64]);
 
   if (!navigator.pdfViewerEnabled) {
-    return <EmptyState message={t('wallet.files.pdfFailed')} />;
+    return fallback;
   }
   return url ? (
     <iframe title={label} src={`${url}#toolbar=0&view=FitH`} style={FRAME} />

@@ -1,4 +1,0 @@
-export interface PdfViewProps {
-  base64: string;
-  label: string;
-}
