@@ -108,17 +108,21 @@ function useOrDownloads<Part>(
     : query;
 }
 
-export function useGuideSearch(filter: GuideFilter): ListAnswer<GuideResults> {
-  return useOrDownloads(useGuideSearchInfiniteQuery(filter), guide =>
+export function useGuideSearch(
+  filter: GuideFilter,
+  skip = false,
+): ListAnswer<GuideResults> {
+  return useOrDownloads(useGuideSearchInfiniteQuery(filter, {skip}), guide =>
     searchDownloads(guide, filter),
   );
 }
 
 export function useDestinationList(
   filter: Pick<GuideFilter, 'q' | 'month'>,
+  skip = false,
 ): ListAnswer<Page<DestinationSummary>> {
   return useOrDownloads<Page<DestinationSummary>>(
-    useDestinationsInfiniteQuery(filter),
+    useDestinationsInfiniteQuery(filter, {skip}),
     guide => ({items: searchDownloads(guide, filter).destinations, next: null}),
   );
 }

@@ -1,8 +1,114 @@
+import {
+  type GuideFilter,
+  type GuideResults,
+  guideSearch,
+} from '@dive/domain/models/guideSearch';
+import {asksForSites} from '@dive/domain/rules/siteFilter';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Page} from '../generic/Page';
+import {
+  type ListAnswer,
+  useDestinationList,
+  useGuideSearch,
+} from '../../store/guideOffline';
+import {Banner} from '../generic/Banner';
+import {IconButton} from '../generic/IconButton';
+import {Notice} from '../generic/Notice';
+import {PagedList} from '../generic/PagedList';
+import {Section} from '../generic/Section';
+import {type ScreenProps, useGo, useOnReturn} from '../navigation';
+import {AnimalChips} from './AnimalChips';
+import {GuideFilters} from './GuideFilters';
+import {type Place, PlaceRow} from './PlaceRows';
 
-export function GuideScreen(): ReactElement {
+const filterFields = guideSearch.omit({cursor: true, limit: true}).shape;
+const FILTER_NAMES = Object.keys(filterFields) as (keyof GuideFilter)[];
+
+/** Whatever in the address makes no sense is left out. */
+function readFilter(params: ScreenParams['Guide']): GuideFilter {
+  return Object.fromEntries(
+    FILTER_NAMES.map(name => [
+      name,
+      filterFields[name].safeParse(params[name]).data || undefined,
+    ]),
+  );
+}
+
+type Part = Partial<Omit<GuideResults, 'items'>> & {items: Place[]};
+
+/** Destinations that match are listed above the sites. */
+function listing(
+  data: {pages: Part[]} | undefined,
+): {pages: {items: Place[]}[]} | undefined {
+  return (
+    data && {
+      pages: data.pages.map(({destinations = [], items}) => ({
+        items: [...destinations, ...items],
+      })),
+    }
+  );
+}
+
+export function GuideScreen({params}: ScreenProps<'Guide'>): ReactElement {
   const {t} = useTranslation();
-  return <Page title={t('tabs.guide')}>{null}</Page>;
+  const go = useGo();
+  const filter = readFilter(params);
+  const searching = Boolean(filter.q) || asksForSites(filter);
+  const results = useGuideSearch(filter, !searching);
+  const destinations = useDestinationList({month: filter.month}, searching);
+  const query: ListAnswer<Part> = searching ? results : destinations;
+  useOnReturn(query.refetch);
+  const first = query.error ? undefined : query.data?.pages[0];
+  const clear = (): void =>
+    go.setParams(
+      Object.fromEntries(FILTER_NAMES.map(name => [name, undefined])),
+    );
+
+  return (
+    <PagedList<Place>
+      query={{
+        ...query,
+        data: listing(query.data),
+        currentData: listing(query.currentData),
+      }}
+      title={t('tabs.guide')}
+      action={
+        <IconButton
+          icon="heart"
+          label={t('savedPlaces.title')}
+          onPress={() => go.to('SavedPlaces')}
+        />
+      }
+      banner={query.fromDownloads && <Banner>{t('guide.offline')}</Banner>}
+      header={
+        <>
+          {/* The typed text keeps its spaces, which the filter trims. */}
+          <GuideFilters filter={{...filter, q: params.q}} />
+          {first?.corrected && <Notice>{t('guide.corrected')}</Notice>}
+          {first?.animals && first.animals.length > 0 && (
+            <Section title={t('site.marineLife')}>
+              <AnimalChips scroll animals={first.animals} />
+            </Section>
+          )}
+        </>
+      }
+      renderItem={place => <PlaceRow place={place} />}
+      empty={
+        searching || filter.month
+          ? {
+              message: t(
+                query.fromDownloads ? 'guide.noneDownloaded' : 'guide.noMatch',
+              ),
+              action: {label: t('guide.clear'), onPress: clear},
+            }
+          : {message: t('guide.empty')}
+      }
+      totals={places => {
+        const count = places.filter(place => 'destinationId' in place).length;
+        return count > 0
+          ? t('guide.siteCount', {count})
+          : t('guide.destinationCount', {count: places.length});
+      }}
+    />
+  );
 }

@@ -1,12 +1,37 @@
 import '../../store/guideDownloads';
-import {declareScreens} from '../navigation';
+import {declareScreens, lazyPart} from '../navigation';
 
 declare global {
   interface ScreenParams {
-    Guide: object;
+    Guide: {
+      q?: string;
+      destination?: string;
+      month?: string;
+      level?: string;
+      difficulty?: string;
+      maxDepth?: string;
+      kind?: string;
+      entry?: string;
+    };
+    Destination: {id: string};
+    Site: {id: string};
+    Animal: {name: string};
+    SavedPlaces: object;
+    SiteReport: {siteId: string; id?: string};
+    Correction: {about: string; id: string};
   }
 }
 
 export const guideScreens = declareScreens(() => import('./screens'), {
   Guide: {path: 'guide', title: 'tabs.guide'},
+  Destination: {path: 'destinations/:id', title: 'guide.destination'},
+  Site: {path: 'sites/:id', title: 'guide.site'},
+  Animal: {path: 'animals/:name', title: 'site.marineLife'},
+  SavedPlaces: {path: 'guide/saved', title: 'savedPlaces.title'},
+  SiteReport: {path: 'sites/:siteId/report', title: 'siteReports.formTitle'},
+  Correction: {path: 'corrections/:about/:id', title: 'correction.title'},
 });
+
+export const AnimalsInput = lazyPart(
+  async () => (await import('./AnimalsInput')).AnimalsInput,
+);

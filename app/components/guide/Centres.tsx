@@ -1,0 +1,92 @@
+import type {SitePage} from '@dive/domain/models/site';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../services/format/useFormat';
+import {callPhone} from '../../services/links';
+import {
+  useCentresAtDestinationQuery,
+  useCentresDeliveringToQuery,
+} from '../../store/guideCentres';
+import {IconButton} from '../generic/IconButton';
+import {Stack} from '../generic/Layout';
+import {ListRow} from '../generic/ListRow';
+import {Section} from '../generic/Section';
+import {useToast} from '../generic/useToast';
+import {useGo} from '../navigation';
+import {SidePart} from './SidePart';
+
+export function useCall(): (phone: string) => Promise<void> {
+  const {t} = useTranslation();
+  const toast = useToast();
+  return async phone => {
+    if (!(await callPhone(phone))) {
+      toast(t('destination.dial', {phone}));
+    }
+  };
+}
+
+export function CentresHere({id}: {id: string}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const call = useCall();
+  const query = useCentresAtDestinationQuery(id);
+  return (
+    <Section
+      title={t('destination.centres')}
+      count={query.data?.items.length || undefined}>
+      <SidePart query={query} none={t('destination.noCentres')}>
+        {centres => (
+          <Stack gap="none">
+            {centres.map(centre => (
+              <ListRow
+                key={centre.id}
+                title={centre.name}
+                detail={centre.shopAddressText}
+                onPress={() => go.to('Packages', {operator: centre.id})}
+                trailing={
+                  <IconButton
+                    icon="phone"
+                    label={t('destination.call', {name: centre.name})}
+                    onPress={() => call(centre.phone)}
+                  />
+                }
+              />
+            ))}
+          </Stack>
+        )}
+      </SidePart>
+    </Section>
+  );
+}
+
+export function GearDelivery({site}: {site: SitePage}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const query = useCentresDeliveringToQuery(site.id);
+  return (
+    <Section title={t('site.delivery')}>
+      <SidePart query={query} none={t('site.noDelivery')}>
+        {shops => (
+          <Stack gap="none">
+            {shops.map(shop => (
+              <ListRow
+                key={shop.id}
+                title={shop.name}
+                note={
+                  shop.fee === 0
+                    ? t('site.freeDelivery')
+                    : t('site.deliveryFee', {
+                        fee: format.money(shop.fee, shop.currency),
+                      })
+                }
+                noteTone={shop.fee === 0 ? 'success' : 'text'}
+                onPress={() => go.to('Gear', {operator: shop.id})}
+              />
+            ))}
+          </Stack>
+        )}
+      </SidePart>
+    </Section>
+  );
+}

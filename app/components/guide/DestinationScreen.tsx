@@ -1,0 +1,142 @@
+import type {DestinationPage} from '@dive/domain/models/destination';
+import {suitFor} from '@dive/domain/rules/wetsuit';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useCountryName} from '../../services/format/useCountries';
+import {useDestinationPage} from '../../store/guideOffline';
+import {Button} from '../generic/Button';
+import {CountPill} from '../generic/CountPill';
+import {Facts} from '../generic/Facts';
+import {Row, Stack} from '../generic/Layout';
+import {MenuRow} from '../generic/MenuRow';
+import {QueryPage} from '../generic/QueryPage';
+import {Section} from '../generic/Section';
+import {Text} from '../generic/Text';
+import {heading} from '../generic/aria';
+import {type ScreenProps, useGo} from '../navigation';
+import {PackagesHere} from '../packages';
+import {CentresHere, useCall} from './Centres';
+import {DownloadOffer} from './DownloadOffer';
+import {LocalRules} from './LocalRules';
+import {AboutEntry, BestMonths, PlaceHeading, WishButton} from './PlaceParts';
+import {SiteRow, useWaterRange} from './PlaceRows';
+
+interface Props {
+  destination: DestinationPage;
+}
+
+function DestinationFacts({destination}: Props): ReactElement {
+  const {t} = useTranslation();
+  const countryName = useCountryName();
+  const waterRange = useWaterRange();
+  const [cold, warm = cold] = [
+    destination.waterTempMinC,
+    destination.waterTempMaxC,
+  ].flatMap(celsius =>
+    celsius === null ? [] : t(`suits.${suitFor(celsius)}`),
+  );
+  return (
+    <Facts
+      columns={2}
+      items={[
+        {
+          label: t('destination.country'),
+          value: countryName(destination.country),
+        },
+        {label: t('destination.water'), value: waterRange(destination)},
+        {
+          label: t('destination.suit'),
+          value:
+            cold === warm ? cold : t('destination.suitRange', {warm, cold}),
+          wide: true,
+        },
+      ]}
+    />
+  );
+}
+
+function SitesByArea({destination}: Props): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const {id, sites, siteCount} = destination;
+  const areas = [...new Set(sites.map(site => site.area))];
+  return (
+    <Section title={t('destination.sites')} count={siteCount || undefined}>
+      {sites.length === 0 && (
+        <Text tone="muted">{t('destination.noSites')}</Text>
+      )}
+      {areas.map(area => {
+        const inArea = sites.filter(site => site.area === area);
+        return (
+          <Stack key={area} gap="none">
+            {area ? (
+              <Row spread>
+                <Text variant="label" tone="muted" {...heading(3)}>
+                  {area}
+                </Text>
+                <CountPill count={inArea.length} />
+              </Row>
+            ) : null}
+            {inArea.map(site => (
+              <SiteRow key={site.id} site={site} place="" />
+            ))}
+          </Stack>
+        );
+      })}
+      {siteCount > sites.length && (
+        <Button
+          kind="secondary"
+          label={t('common.seeAll')}
+          onPress={() => go.to('Guide', {destination: id})}
+        />
+      )}
+    </Section>
+  );
+}
+
+function Emergency({destination}: Props): ReactElement | null {
+  const {t} = useTranslation();
+  const call = useCall();
+  const {emergencyNumber: phone, emergencyNote} = destination;
+  return !phone && !emergencyNote ? null : (
+    <Section title={t('destination.emergency')}>
+      {phone && (
+        <MenuRow
+          icon="phone"
+          tone="danger"
+          label={t('destination.call', {name: phone})}
+          onPress={() => call(phone)}
+        />
+      )}
+      {emergencyNote ? <Text>{emergencyNote}</Text> : null}
+    </Section>
+  );
+}
+
+export function DestinationScreen({
+  params: {id},
+}: ScreenProps<'Destination'>): ReactElement {
+  return (
+    <QueryPage
+      key={id}
+      query={useDestinationPage(id)}
+      title={destination => destination.name}
+      action={destination => <WishButton place={destination} />}>
+      {destination => (
+        <>
+          <PlaceHeading place={destination} />
+          <DestinationFacts destination={destination} />
+          {destination.overview ? <Text>{destination.overview}</Text> : null}
+          <DownloadOffer id={destination.id} />
+          <BestMonths place={destination} />
+          <SitesByArea destination={destination} />
+          <LocalRules destination={destination} />
+          <Emergency destination={destination} />
+          <PackagesHere destination={destination.id} />
+          <CentresHere id={destination.id} />
+          <AboutEntry place={destination} />
+        </>
+      )}
+    </QueryPage>
+  );
+}

@@ -1,0 +1,99 @@
+import {CERT_LEVELS} from '@dive/domain/models/common';
+import type {GuideFilter} from '@dive/domain/models/guideSearch';
+import {MONTHS} from '@dive/domain/models/place';
+import {DIFFICULTIES, SITE_KINDS} from '@dive/domain/models/site';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../services/format/useFormat';
+import {useDestinationPage} from '../../store/guideOffline';
+import {Chip, ChipRow} from '../generic/Chip';
+import {ChoiceFilter} from '../generic/filters/ChoiceFilter';
+import {SearchField} from '../generic/SearchField';
+import {useGo} from '../navigation';
+
+const DEPTHS_M = [12, 18, 30, 40];
+const ENTRY_CHOICES = ['shore', 'boat'] as const;
+
+function DestinationChip({id}: {id: string}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  return (
+    <Chip
+      selected
+      label={useDestinationPage(id).data?.name ?? t('guide.destination')}
+      onRemove={() => go.setParams({destination: undefined})}
+    />
+  );
+}
+
+export function GuideFilters({filter}: {filter: GuideFilter}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const setter =
+    (name: keyof GuideFilter) => (value: string | number | undefined) =>
+      go.setParams({[name]: value ? String(value) : undefined});
+  return (
+    <>
+      <SearchField
+        label={t('guide.search')}
+        value={filter.q ?? ''}
+        onChange={setter('q')}
+      />
+      <ChipRow scroll>
+        {filter.destination && <DestinationChip id={filter.destination} />}
+        <ChoiceFilter
+          label={t('guide.month')}
+          value={filter.month}
+          onChange={setter('month')}
+          options={MONTHS.map(value => ({value, label: format.month(value)}))}
+        />
+        <ChoiceFilter
+          label={t('guide.level')}
+          value={filter.level}
+          onChange={setter('level')}
+          options={CERT_LEVELS.map(value => ({
+            value,
+            label: t(`levels.${value}`),
+          }))}
+        />
+        <ChoiceFilter
+          label={t('site.depth')}
+          value={filter.maxDepth}
+          onChange={setter('maxDepth')}
+          options={DEPTHS_M.map(value => ({
+            value,
+            label: t('common.upTo', {amount: format.depth(value)}),
+          }))}
+        />
+        <ChoiceFilter
+          label={t('site.kind')}
+          value={filter.kind}
+          onChange={setter('kind')}
+          options={SITE_KINDS.map(value => ({
+            value,
+            label: t(`siteKinds.${value}`),
+          }))}
+        />
+        <ChoiceFilter
+          label={t('site.difficulty')}
+          value={filter.difficulty}
+          onChange={setter('difficulty')}
+          options={DIFFICULTIES.map(value => ({
+            value,
+            label: t(`difficulties.${value}`),
+          }))}
+        />
+        <ChoiceFilter
+          label={t('site.entry')}
+          value={filter.entry}
+          onChange={setter('entry')}
+          options={ENTRY_CHOICES.map(value => ({
+            value,
+            label: t(`siteEntries.${value}`),
+          }))}
+        />
+      </ChipRow>
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import type {SitePage} from '@dive/domain/models/site';
+import {
+  fitOf,
+  fitOfParty,
+  type SiteFit,
+  usualRouteDepth,
+} from '@dive/domain/rules/siteFit';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {today} from '../../services/format/dates';
+import {useFormat} from '../../services/format/useFormat';
+import {useUser} from '../../store/hooks';
+import {usePartyQuery} from '../../store/party';
+import {Chip, ChipRow} from '../generic/Chip';
+import {Notice} from '../generic/Notice';
+import {toggleValue} from '../generic/option';
+import {Section} from '../generic/Section';
+import {Text} from '../generic/Text';
+import {useGo} from '../navigation';
+
+const toneOf = ({fit}: SiteFit): 'success' | 'warning' =>
+  fit === 'within' || fit === 'topOnly' ? 'success' : 'warning';
+
+/** "Can we all dive this?", for the diver and their saved companions. */
+export function PartyCheck({site}: {site: SitePage}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const user = useUser();
+  const {data: party} = usePartyQuery();
+  const [leftOut, setLeftOut] = useState<string[]>([]);
+  const companions = party?.companions ?? [];
+  const self = {...party?.self, ...user, name: t('siteFit.you')};
+  const divers = [
+    self,
+    ...companions.filter(({id}) => !leftOut.includes(id)),
+  ].map(diver => ({...diver, ...fitOf(diver, site, today())}));
+  const together = fitOfParty(divers);
+  const routeM = usualRouteDepth(site);
+  const figures = (limitM: number): Record<string, string> => ({
+    limit: format.depth(limitM),
+    top: format.depth(site.minDepthM),
+    route: format.depth(routeM ?? site.maxDepthM),
+  });
+  const {fit} = together;
+  const verdict = fit === 'within' || fit === 'topOnly' ? fit : 'notAll';
+  return (
+    <Section
+      title={t(companions.length ? 'siteFit.title' : 'siteFit.titleAlone')}
+      action={{
+        label: t('siteFit.companions'),
+        onPress: () => go.to('Companions'),
+      }}>
+      {companions.length > 0 && (
+        <ChipRow scroll>
+          {companions.map(({id, name}) => (
+            <Chip
+              key={id}
+              label={name}
+              selected={!leftOut.includes(id)}
+              onPress={() => setLeftOut(toggleValue(leftOut, id))}
+            />
+          ))}
+        </ChipRow>
+      )}
+      {divers.length > 1 && (
+        <Notice boxed tone={toneOf(together)}>
+          {t(`siteFit.party.${verdict}`, figures(together.limitM))}
+        </Notice>
+      )}
+      {divers.map(diver => (
+        <Notice key={diver.id} tone={toneOf(diver)}>
+          {t(`siteFit.diver.${diver.fit}`, {
+            ...figures(diver.limitM),
+            name: diver.name,
+            level: t(`levels.${diver.certLevel}`),
+          })}
+        </Notice>
+      ))}
+      <Text variant="small" tone="muted">
+        {routeM === null
+          ? t('siteFit.seabedOnly', {depth: format.depth(site.maxDepthM)})
+          : t('siteFit.askTheCentre')}
+      </Text>
+    </Section>
+  );
+}

@@ -1,0 +1,143 @@
+import type {Destination} from '@dive/domain/models/destination';
+import type {Hazard, Site} from '@dive/domain/models/site';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../services/format/useFormat';
+import {useSetWishMutation, useWishListQuery} from '../../store/guide';
+import {IconButton} from '../generic/IconButton';
+import {Stack} from '../generic/Layout';
+import {MenuRow} from '../generic/MenuRow';
+import {MonthStrip} from '../generic/MonthStrip';
+import {Notice} from '../generic/Notice';
+import {Photo} from '../generic/Photo';
+import {Section} from '../generic/Section';
+import {Sheet} from '../generic/Sheet';
+import {Text} from '../generic/Text';
+import {useErrorText} from '../generic/useErrorText';
+import {useToast} from '../generic/useToast';
+import {useGo} from '../navigation';
+import {photoUrl} from '../uploads';
+import {SourceLink} from './SourceLink';
+
+/** What the pages of a destination and of a site have in common. */
+
+interface Props {
+  place: Destination | Site;
+}
+
+export function WishButton({place: {id, name}}: Props): ReactElement {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const errorText = useErrorText();
+  const {data, isFetching} = useWishListQuery();
+  const [setWish, saving] = useSetWishMutation();
+  const saved = [...(data?.destinations ?? []), ...(data?.sites ?? [])];
+  const onItsWay = saving.isLoading || (saving.isSuccess && isFetching);
+  const wished = onItsWay
+    ? saving.originalArgs?.wished
+    : saved.some(place => place.id === id);
+
+  async function toggle(): Promise<void> {
+    const {error} = await setWish({id, wished: !wished});
+    if (error) {
+      toast(errorText(error));
+    }
+  }
+
+  return (
+    <IconButton
+      icon="heart"
+      filled={wished}
+      label={t(wished ? 'savedPlaces.unwish' : 'savedPlaces.wish', {name})}
+      onPress={toggle}
+    />
+  );
+}
+
+export function PlaceHeading({place}: Props): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <>
+      {place.status !== 'published' && (
+        <Notice boxed icon="eyeOff">
+          {t(`guide.hidden.${place.status}`)}
+        </Notice>
+      )}
+      {place.photoId && (
+        <Photo
+          url={photoUrl(place.photoId, 'full')}
+          label={place.name}
+          credit={place.photoCredit}
+        />
+      )}
+    </>
+  );
+}
+
+export function BestMonths({place}: Props): ReactElement | null {
+  const {t} = useTranslation();
+  return place.bestMonths.length === 0 ? null : (
+    <Section title={t('guide.bestMonths')}>
+      <MonthStrip label={t('guide.bestMonths')} months={place.bestMonths} />
+    </Section>
+  );
+}
+
+export function CheckedNotice({place}: Props): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  return place.checkedOn ? (
+    <Notice tone="success">
+      {t('sources.checked', {date: format.fullDay(place.checkedOn)})}
+    </Notice>
+  ) : (
+    <Notice boxed>{t('sources.unchecked')}</Notice>
+  );
+}
+
+export function AboutEntry({place}: Props): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const [open, setOpen] = useState(false);
+  const isSite = 'destinationId' in place;
+  const facts: Hazard[] = [
+    ...place.sources.map(({fact, source}) => ({
+      text: t(`sources.facts.${fact}`),
+      source,
+    })),
+    ...(isSite ? place.hazards : []),
+  ];
+  return (
+    <Stack gap="none">
+      {facts.length > 0 && (
+        <MenuRow
+          icon="link"
+          label={t('sources.title')}
+          onPress={() => setOpen(true)}
+        />
+      )}
+      <MenuRow
+        icon="edit"
+        label={t('correction.title')}
+        onPress={() =>
+          go.to('Correction', {
+            about: isSite ? 'sites' : 'destinations',
+            id: place.id,
+          })
+        }
+      />
+      <Sheet
+        visible={open}
+        title={t('sources.title')}
+        onClose={() => setOpen(false)}>
+        {place.modelCompiled && <Notice>{t('sources.modelCompiled')}</Notice>}
+        {facts.map(({text, source}, at) => (
+          <Stack key={at} gap="none">
+            <Text>{text}</Text>
+            <SourceLink source={source} />
+          </Stack>
+        ))}
+      </Sheet>
+    </Stack>
+  );
+}

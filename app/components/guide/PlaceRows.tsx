@@ -1,0 +1,100 @@
+import type {DestinationSummary} from '@dive/domain/models/destination';
+import type {SiteSummary} from '@dive/domain/models/site';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useCountryName} from '../../services/format/useCountries';
+import {useFormat} from '../../services/format/useFormat';
+import {DepthThumb} from '../generic/DepthThumb';
+import {ListRow} from '../generic/ListRow';
+import {useGo} from '../navigation';
+import {capitalised, joined, monthRanges} from './wording';
+
+const ANIMALS_IN_A_ROW = 3;
+
+export function SiteRow({
+  site,
+  place = site.destinationName,
+}: {
+  site: SiteSummary;
+  /** Where it is; empty when the page already says so. */
+  place?: string;
+}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const depthM = site.usualDepthM ?? site.maxDepthM;
+  const [figure = '', unit] = format.depth(depthM).split(/\s(?=\S+$)/);
+  return (
+    <ListRow
+      title={site.name}
+      thumb={<DepthThumb figure={figure} caption={unit} depthM={depthM} />}
+      subtitle={joined(
+        place,
+        site.kind && t(`siteKinds.${site.kind}`),
+        !place && site.entry && t(`siteEntries.${site.entry}`),
+      )}
+      detail={capitalised(
+        site.marineLife.slice(0, ANIMALS_IN_A_ROW).join(', '),
+      )}
+      note={t(`difficulties.${site.difficulty}`)}
+      noteTone={site.difficulty === 'advanced' ? 'warning' : 'muted'}
+      onPress={() => go.push('Site', {id: site.id})}
+    />
+  );
+}
+
+export function useWaterRange(): (
+  place: DestinationSummary,
+) => string | undefined {
+  const format = useFormat();
+  return ({waterTempMinC: min, waterTempMaxC: max}) =>
+    min === null || max === null || min === max
+      ? format.temperature(min ?? max)
+      : `${format.temperature(min).replace(/\s\S+$/, '')}–${format.temperature(max)}`;
+}
+
+export function DestinationRow({
+  destination,
+  detail,
+  trailing,
+}: {
+  destination: DestinationSummary;
+  detail?: string;
+  trailing?: ReactNode;
+}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const countryName = useCountryName();
+  const waterRange = useWaterRange();
+  const {id, name, country, bestMonths, siteCount} = destination;
+  const months = monthRanges(bestMonths, format);
+  const season = months
+    ? t('guide.bestIn', {months})
+    : bestMonths.length > 0 && t('guide.allYear');
+  return (
+    <ListRow
+      title={name}
+      thumb={
+        <DepthThumb
+          figure={format.number(siteCount)}
+          caption={t('guide.sitesCaption', {count: siteCount})}
+        />
+      }
+      subtitle={countryName(country)}
+      detail={detail ?? joined(season, waterRange(destination))}
+      trailing={trailing}
+      onPress={() => go.push('Destination', {id})}
+    />
+  );
+}
+
+export type Place = DestinationSummary | SiteSummary;
+
+export function PlaceRow({place}: {place: Place}): ReactElement {
+  return 'destinationId' in place ? (
+    <SiteRow site={place} />
+  ) : (
+    <DestinationRow destination={place} />
+  );
+}

@@ -1,0 +1,132 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../services/format/useFormat';
+import {useWishListQuery} from '../../store/guide';
+import {removeDownload, selectGuideDownloads} from '../../store/guideDownloads';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {
+  useHiddenAuthorsQuery,
+  useShowAuthorMutation,
+} from '../../store/siteReports';
+import {Button} from '../generic/Button';
+import {ErrorNotice} from '../generic/ErrorNotice';
+import {IconButton} from '../generic/IconButton';
+import {Stack} from '../generic/Layout';
+import {ListRow} from '../generic/ListRow';
+import {Notice} from '../generic/Notice';
+import {Page} from '../generic/Page';
+import {Section} from '../generic/Section';
+import {Text} from '../generic/Text';
+import {useConfirm} from '../generic/useConfirm';
+import {DestinationRow, PlaceRow} from './PlaceRows';
+import {SidePart} from './SidePart';
+
+function Downloads(): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const dispatch = useAppDispatch();
+  const {saved, wanted} = useAppSelector(selectGuideDownloads);
+  const downloads = Object.values(saved);
+  const waiting = wanted.filter(id => !saved[id]).length;
+
+  async function remove({id, name}: {id: string; name: string}): Promise<void> {
+    const sure = await confirm({
+      title: t('savedPlaces.remove', {name}),
+      message: t('savedPlaces.removeMessage'),
+      confirmLabel: t('common.remove'),
+    });
+    if (sure) {
+      dispatch(removeDownload(id));
+    }
+  }
+
+  return (
+    <Section
+      title={t('savedPlaces.downloads')}
+      count={downloads.length || undefined}>
+      {waiting > 0 && (
+        <Notice icon="download">
+          {t('savedPlaces.waiting', {count: waiting})}
+        </Notice>
+      )}
+      {downloads.length === 0 && (
+        <Text tone="muted">{t('savedPlaces.noDownloads')}</Text>
+      )}
+      <Stack gap="none">
+        {downloads.map(({destination, savedAt}) => (
+          <DestinationRow
+            key={destination.id}
+            destination={destination}
+            detail={t('savedPlaces.updated', {
+              time: format.localDayAndClock(savedAt),
+            })}
+            trailing={
+              <IconButton
+                icon="trash"
+                tone="muted"
+                label={t('savedPlaces.remove', {name: destination.name})}
+                onPress={() => remove(destination)}
+              />
+            }
+          />
+        ))}
+      </Stack>
+    </Section>
+  );
+}
+
+function HiddenAuthors(): ReactElement | null {
+  const {t} = useTranslation();
+  const authors = useHiddenAuthorsQuery().data?.items ?? [];
+  const [showAuthor, {error}] = useShowAuthorMutation();
+  return authors.length === 0 ? null : (
+    <Section title={t('savedPlaces.hiddenAuthors')}>
+      <ErrorNotice error={error} />
+      <Stack gap="none">
+        {authors.map(({id, name}) => (
+          <ListRow
+            key={id}
+            title={name}
+            trailing={
+              <Button
+                kind="link"
+                label={t('savedPlaces.showAgain')}
+                onPress={() => showAuthor(id)}
+              />
+            }
+          />
+        ))}
+      </Stack>
+    </Section>
+  );
+}
+
+export function SavedPlacesScreen(): ReactElement {
+  const {t} = useTranslation();
+  const query = useWishListQuery();
+  const data = query.data && {
+    items: [...query.data.destinations, ...query.data.sites],
+  };
+  return (
+    <Page title={t('savedPlaces.title')} onRefresh={query.refetch}>
+      <Downloads />
+      <Section
+        title={t('savedPlaces.wishList')}
+        count={data?.items.length || undefined}>
+        <SidePart
+          query={{...query, data, currentData: data}}
+          none={t('savedPlaces.noWishes')}>
+          {places => (
+            <Stack gap="none">
+              {places.map(place => (
+                <PlaceRow key={place.id} place={place} />
+              ))}
+            </Stack>
+          )}
+        </SidePart>
+      </Section>
+      <HiddenAuthors />
+    </Page>
+  );
+}

@@ -1,0 +1,125 @@
+import type {SitePage} from '@dive/domain/models/site';
+import {
+  type ReportFields,
+  reportFields,
+  type SiteReport,
+} from '@dive/domain/models/siteReport';
+import {skipToken} from '@reduxjs/toolkit/query';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {today} from '../../services/format/dates';
+import {useSitePage} from '../../store/guideOffline';
+import {useUser} from '../../store/hooks';
+import {
+  useOwnSiteReportQuery,
+  useSaveSiteReportMutation,
+} from '../../store/siteReports';
+import {ActionBar} from '../generic/ActionBar';
+import {Button} from '../generic/Button';
+import {DateField} from '../generic/form/DateField';
+import {FormError} from '../generic/form/FormError';
+import {MeasureField} from '../generic/form/MeasureField';
+import {TextField} from '../generic/form/TextField';
+import {useField} from '../generic/form/useField';
+import {useLeaveGuard} from '../generic/form/useLeaveGuard';
+import {useZodForm} from '../generic/form/useZodForm';
+import {Columns} from '../generic/Layout';
+import {Notice} from '../generic/Notice';
+import {Page} from '../generic/Page';
+import {QueryPending} from '../generic/QueryView';
+import {useToast} from '../generic/useToast';
+import {type ScreenProps, useGo} from '../navigation';
+import {AnimalsInput} from './AnimalsInput';
+import {StarsInput} from './Stars';
+
+function ReportForm({
+  site,
+  report,
+}: {
+  site: SitePage;
+  report?: SiteReport;
+}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const toast = useToast();
+  const user = useUser();
+  const [saveReport] = useSaveSiteReportMutation();
+  const form = useZodForm(reportFields, {
+    date: report?.date ?? today(),
+    rating: report?.rating ?? null,
+    visibilityM: report?.visibilityM ?? null,
+    animals: report?.animals.map(animal => animal.name) ?? [],
+    tip: report?.tip ?? '',
+  });
+  useLeaveGuard(form);
+  const {control} = form;
+  const rating = useField<number, ReportFields, ReportFields>(
+    control,
+    'rating',
+  );
+  const animals = useField<readonly string[], ReportFields, ReportFields>(
+    control,
+    'animals',
+  );
+  const save = form.submit(async values => {
+    await saveReport({...values, siteId: site.id, id: report?.id}).unwrap();
+    toast(t('siteReports.posted'));
+    go.backTo('Site', {id: site.id});
+  });
+  return (
+    <Page
+      title={t('siteReports.of', {site: site.name})}
+      footer={
+        <ActionBar>
+          <FormError form={form} />
+          <Button
+            label={t(report ? 'common.save' : 'siteReports.post')}
+            onPress={save}
+          />
+        </ActionBar>
+      }>
+      <Notice icon="eye">
+        {t('siteReports.public', {name: user.displayName})}
+      </Notice>
+      <StarsInput label={t('siteReports.rating')} {...rating} />
+      <Columns>
+        <DateField
+          control={control}
+          name="date"
+          label={t('siteReports.date')}
+        />
+        <MeasureField
+          control={control}
+          name="visibilityM"
+          measure="depth"
+          label={t('siteReports.visibility')}
+        />
+      </Columns>
+      <AnimalsInput
+        label={t('siteReports.animals')}
+        offered={site.animals.map(animal => animal.name)}
+        {...animals}
+      />
+      <TextField
+        control={control}
+        name="tip"
+        kind="multiline"
+        label={t('siteReports.tip')}
+      />
+    </Page>
+  );
+}
+
+export function SiteReportScreen({
+  params: {siteId, id},
+}: ScreenProps<'SiteReport'>): ReactElement {
+  const site = useSitePage(siteId);
+  const report = useOwnSiteReportQuery(id ?? skipToken);
+  return site.data && (!id || report.data) ? (
+    <ReportForm site={site.data} report={report.data} />
+  ) : (
+    <Page>
+      <QueryPending query={site.data ? report : site} />
+    </Page>
+  );
+}

@@ -1,0 +1,129 @@
+import type {SitePage} from '@dive/domain/models/site';
+import type {ReportPage, SiteReport} from '@dive/domain/models/siteReport';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../services/format/useFormat';
+import {useSiteReportsInfiniteQuery} from '../../store/siteReports';
+import {Button} from '../generic/Button';
+import {Facts} from '../generic/Facts';
+import {IconButton} from '../generic/IconButton';
+import {Row, Stack} from '../generic/Layout';
+import {ListRow} from '../generic/ListRow';
+import {Section} from '../generic/Section';
+import {Text} from '../generic/Text';
+import {useGo} from '../navigation';
+import {ReportMenu} from './ReportMenu';
+import {SidePart} from './SidePart';
+import {Stars} from './Stars';
+import {capitalised, joined} from './wording';
+
+function ReportRow({
+  report,
+  onMenu,
+}: {
+  report: SiteReport;
+  onMenu: () => void;
+}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  return (
+    <ListRow
+      title={report.authorName}
+      trailing={
+        <IconButton
+          icon="more"
+          tone="muted"
+          label={t('siteReports.options', {name: report.authorName})}
+          onPress={onMenu}
+        />
+      }>
+      <Stack gap="xs">
+        <Row wrap>
+          <Stars rating={report.rating} />
+          <Text variant="small" tone="muted">
+            {joined(
+              format.fullDay(report.date),
+              report.editedAt && t('siteReports.edited'),
+            )}
+          </Text>
+          {report.booked && (
+            <Text variant="small" tone="success">
+              {t('siteReports.booked')}
+            </Text>
+          )}
+        </Row>
+        {report.tip ? <Text>{report.tip}</Text> : null}
+        <Facts
+          items={[
+            {
+              label: t('siteReports.visibility'),
+              value: format.depth(report.visibilityM),
+            },
+            {
+              label: t('siteReports.seen'),
+              value: capitalised(
+                report.animals.map(({name}) => name).join(', '),
+              ),
+            },
+          ]}
+        />
+      </Stack>
+    </ListRow>
+  );
+}
+
+const together = (
+  data: {pages: ReportPage[]} | undefined,
+): {items: SiteReport[]} | undefined =>
+  data && {items: data.pages.flatMap(page => page.items)};
+
+export function SiteReports({site}: {site: SitePage}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const query = useSiteReportsInfiniteQuery(site.id);
+  const [chosen, setChosen] = useState<SiteReport>();
+  const {count, averageRating} = query.data?.pages[0] ?? {};
+  const data = together(query.data);
+  return (
+    <Section
+      title={t('siteReports.title')}
+      count={count || undefined}
+      hint={
+        averageRating
+          ? t('siteReports.average', {rating: format.number(averageRating)})
+          : undefined
+      }>
+      <SidePart
+        query={{...query, data, currentData: data}}
+        none={t('siteReports.none')}>
+        {reports => (
+          <Stack gap="none">
+            {reports.map(report => (
+              <ReportRow
+                key={report.id}
+                report={report}
+                onMenu={() => setChosen(report)}
+              />
+            ))}
+          </Stack>
+        )}
+      </SidePart>
+      {query.hasNextPage && (
+        <Button
+          kind="link"
+          label={t('common.more')}
+          onPress={() => query.fetchNextPage()}
+        />
+      )}
+      <Button
+        kind="secondary"
+        label={t('siteReports.write')}
+        onPress={() => go.to('SiteReport', {siteId: site.id})}
+      />
+      {chosen && (
+        <ReportMenu report={chosen} onClose={() => setChosen(undefined)} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,51 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {openLink} from '../../services/links';
+import {space} from '../../stylesheets/metrics';
+import {Text} from '../generic/Text';
+import {Touchable} from '../generic/Touchable';
+import {useToast} from '../generic/useToast';
+import {sourceName} from './wording';
+
+export function SourceLink({
+  source,
+  official,
+}: {
+  source: string | null | undefined;
+  official?: boolean | null;
+}): ReactElement {
+  const {t} = useTranslation();
+  const toast = useToast();
+  if (!source) {
+    return (
+      <Text variant="small" tone="warning">
+        {t('sources.unsourced')}
+      </Text>
+    );
+  }
+  const name = sourceName(source);
+  const label = t(official ? 'sources.official' : 'sources.source', {name});
+  return name === source ? (
+    <Text variant="small" tone="muted">
+      {label}
+    </Text>
+  ) : (
+    <Touchable
+      role="link"
+      hitSlop={space.m}
+      style={styles.link}
+      onPress={async () =>
+        (await openLink(source)) || toast(t('sources.notOpened'))
+      }>
+      <Text variant="small" tone="accent" style={styles.underlined}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {alignSelf: 'flex-start', flexShrink: 1, paddingVertical: space.xs},
+  underlined: {textDecorationLine: 'underline'},
+});
