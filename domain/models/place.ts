@@ -43,6 +43,7 @@ export const placeFields = z.object({
   /** Short for `status`: true is `draft` and false `published`. */
   draft: z.boolean().nullish(),
 });
+export type PlaceFields = z.infer<typeof placeFields>;
 
 /** The version that was read. If it is no longer current, nothing is saved. */
 export const basedOnVersion = {version: z.int().min(1).nullish()};

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useEditorQueuesQuery} from '../../store/editorQueues';
+import {GuideMenu, GuideQueueRow} from '../editorGuide';
 import {ErrorNotice} from '../generic/ErrorNotice';
 import {Stack} from '../generic/Layout';
 import {MenuRow} from '../generic/MenuRow';
@@ -25,6 +26,7 @@ export function EditorConsoleScreen(): ReactElement {
             count={waiting?.applications || undefined}
             onPress={() => go.to('EditorCentres')}
           />
+          <GuideQueueRow />
           <MenuRow
             icon="trash"
             label={t('deletionQueue.title')}
@@ -34,11 +36,14 @@ export function EditorConsoleScreen(): ReactElement {
         </Stack>
       </Section>
       <Section title={t('tabs.guide')}>
-        <MenuRow
-          icon="wave"
-          label={t('reporting.title')}
-          onPress={() => go.to('EditorConditions')}
-        />
+        <Stack gap="none">
+          <GuideMenu />
+          <MenuRow
+            icon="wave"
+            label={t('reporting.title')}
+            onPress={() => go.to('EditorConditions')}
+          />
+        </Stack>
       </Section>
     </Page>
   );

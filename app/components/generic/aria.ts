@@ -6,7 +6,10 @@ export function toggled(on: boolean | undefined): object {
   return {[Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: on};
 }
 
-export function heading(level: 1 | 2): {role: 'heading'; 'aria-level': number} {
+export function heading(level: 1 | 2 | 3): {
+  role: 'heading';
+  'aria-level': number;
+} {
   return {role: 'heading', 'aria-level': level};
 }
 

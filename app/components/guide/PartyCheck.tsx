@@ -37,7 +37,9 @@ export function PartyCheck({site}: {site: SitePage}): ReactElement {
   ].map(diver => ({...diver, ...fitOf(diver, site, today())}));
   const together = fitOfParty(divers);
   const routeM = usualRouteDepth(site);
-  const figures = (limitM: number): Record<string, string> => ({
+  const figures = (
+    limitM: number,
+  ): Record<'limit' | 'top' | 'route', string> => ({
     limit: format.depth(limitM),
     top: format.depth(site.minDepthM),
     route: format.depth(routeM ?? site.maxDepthM),
@@ -49,7 +51,7 @@ export function PartyCheck({site}: {site: SitePage}): ReactElement {
       title={t(companions.length ? 'siteFit.title' : 'siteFit.titleAlone')}
       action={{
         label: t('siteFit.companions'),
-        onPress: () => go.to('Companions'),
+        onPress: () => go.to('Party'),
       }}>
       {companions.length > 0 && (
         <ChipRow scroll>

@@ -3,6 +3,7 @@ import type {Hazard, Site} from '@dive/domain/models/site';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
+import {photoUrl} from '../../services/photoUrl';
 import {useSetWishMutation, useWishListQuery} from '../../store/guide';
 import {IconButton} from '../generic/IconButton';
 import {Stack} from '../generic/Layout';
@@ -16,7 +17,6 @@ import {Text} from '../generic/Text';
 import {useErrorText} from '../generic/useErrorText';
 import {useToast} from '../generic/useToast';
 import {useGo} from '../navigation';
-import {photoUrl} from '../uploads';
 import {SourceLink} from './SourceLink';
 
 /** What the pages of a destination and of a site have in common. */
@@ -65,7 +65,7 @@ export function PlaceHeading({place}: Props): ReactElement {
       )}
       {place.photoId && (
         <Photo
-          url={photoUrl(place.photoId, 'full')}
+          url={photoUrl(place.photoId)}
           label={place.name}
           credit={place.photoCredit}
         />

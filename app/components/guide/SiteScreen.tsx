@@ -45,7 +45,7 @@ function SiteFacts({site}: Props): ReactElement {
         {
           label: t('guide.destination'),
           value: site.destinationName,
-          onPress: () => go.backTo('Destination', {id: site.destinationId}),
+          onPress: () => go.push('Destination', {id: site.destinationId}),
         },
         {
           label: t('site.difficulty'),

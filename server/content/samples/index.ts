@@ -4,6 +4,7 @@ import {installSampleConditions} from './conditions';
 import {installSampleGear} from './gear';
 import {installSamplePackages} from './packages';
 import {installPeople} from './people';
+import {installSampleReports} from './siteReports';
 import {installSampleWallet} from './wallet';
 
 const SAMPLES_LOCK = 4_170_002;
@@ -22,6 +23,7 @@ export function installSamples(
     await installSamplePackages(context, world);
     await installSampleGear(context, world);
     await installSampleConditions(context, world);
+    await installSampleReports(context, world);
     await installSampleWallet(context, world);
   });
 }

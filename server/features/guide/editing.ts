@@ -14,6 +14,7 @@ import {isTimeZone, localDateAt} from '../../adapters/zones';
 import type {Context} from '../../context';
 import {only} from '../../database/statements';
 import {found, invalidField, Refusal} from '../../refusal';
+import {reindexPackages} from '../packages/searchText';
 import {packages, sessions} from '../packages/tables';
 import {requirePhoto} from '../photos/photos';
 import {changedDestination, changedSite} from './changes';
@@ -154,6 +155,7 @@ export function changeDestination(
     await saveDestination(context, user, entry);
     if (entry.name !== row.name || entry.country !== row.country) {
       await reindexSitesOf(context, id);
+      await reindexPackages(context, {destinationId: id});
     }
     return id;
   });
@@ -178,6 +180,7 @@ export function changeSite(
       throw invalidField('destinationId', 'siteInUse', 'It has packages.');
     }
     await saveSite(context, user, entry);
+    await reindexPackages(context, {siteId: id});
     if (moves) {
       await recountSites(context, [row.destinationId]);
     }

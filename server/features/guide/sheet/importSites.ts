@@ -9,6 +9,7 @@ import {sql} from 'drizzle-orm';
 import {readSheet, type Sheet, type SheetRow} from '../../../adapters/csv/read';
 import type {Context} from '../../../context';
 import {Refusal} from '../../../refusal';
+import {reindexPackages} from '../../packages/searchText';
 import {latestDate} from '../editing';
 import {type SiteEntry, type SiteRow, sortNameOf} from '../rows';
 import {addSites, lockGuide} from '../saving';
@@ -154,6 +155,12 @@ export async function importSites(
       throw new Refusal('SITE_ROWS', 'Some rows have problems.', outcome);
     }
     await addSites(context, entries);
+    const changed = entries.flatMap(each =>
+      each.id ? each.destinationId : [],
+    );
+    for (const destinationId of new Set(changed)) {
+      await reindexPackages(context, {destinationId});
+    }
     return outcome;
   });
 }

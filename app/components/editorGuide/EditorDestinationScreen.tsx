@@ -1,0 +1,180 @@
+import {
+  type Destination,
+  destinationFields,
+  type NewDestination,
+  newDestination,
+} from '@dive/domain/models/destination';
+import {skipToken} from '@reduxjs/toolkit/query';
+import type {ReactElement} from 'react';
+import {useFieldArray, useFormContext} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {today} from '../../services/format/dates';
+import {
+  useDestinationToEditQuery,
+  useSaveDestinationMutation,
+} from '../../store/guideEditing';
+import {CountryField} from '../generic/form/CountryField';
+import {DateField} from '../generic/form/DateField';
+import {MeasureField} from '../generic/form/MeasureField';
+import {SwitchField} from '../generic/form/SwitchField';
+import {TextField} from '../generic/form/TextField';
+import {useZodForm} from '../generic/form/useZodForm';
+import {Columns} from '../generic/Layout';
+import {Page} from '../generic/Page';
+import {QueryPending} from '../generic/QueryView';
+import type {ScreenProps} from '../navigation';
+import {type Edition, PlaceForm} from './PlaceForm';
+import {
+  ClosingFields,
+  FieldList,
+  NameAndStatus,
+  PositionFields,
+} from './SharedFields';
+import {valuesOf} from './valuesOf';
+
+function editionOf(destination: Destination): Edition<NewDestination> {
+  return {
+    // The form edits the rules one by one, and their plain text follows.
+    values: valuesOf<NewDestination>(destinationFields, {
+      ...destination,
+      regulations: undefined,
+    }),
+    version: destination.version,
+  };
+}
+
+function RuleFields(): ReactElement {
+  const {t} = useTranslation();
+  const {control} = useFormContext<NewDestination & {rules: object[]}>();
+  const {fields, append, remove} = useFieldArray({control, name: 'rules'});
+  return (
+    <FieldList
+      title={t('placeFields.rules')}
+      addLabel={t('guideEditor.addRule')}
+      items={fields}
+      onAdd={() => append({text: ''})}
+      onRemove={remove}>
+      {at => (
+        <>
+          <TextField
+            control={control}
+            name={`rules.${at}.text`}
+            kind="multiline"
+            label={t('guideEditor.rule', {number: at + 1})}
+          />
+          <TextField
+            control={control}
+            name={`rules.${at}.source`}
+            kind="url"
+            label={t('guideEditor.source')}
+            hint={t('guideEditor.sourceHint')}
+          />
+          <SwitchField
+            control={control}
+            name={`rules.${at}.official`}
+            label={t('guideEditor.official')}
+          />
+          <TextField
+            control={control}
+            name={`rules.${at}.note`}
+            label={t('guideEditor.note')}
+          />
+          <DateField
+            clearable
+            control={control}
+            name={`rules.${at}.checkedOn`}
+            max={today()}
+            label={t('guideEditor.ruleCheckedOn')}
+          />
+        </>
+      )}
+    </FieldList>
+  );
+}
+
+function DestinationForm({
+  destination,
+  fetchLatest,
+}: {
+  destination?: Destination;
+  fetchLatest: () => Promise<Destination>;
+}): ReactElement {
+  const {t} = useTranslation();
+  const [save] = useSaveDestinationMutation();
+  const opened = destination && editionOf(destination);
+  const form = useZodForm(
+    newDestination,
+    opened?.values ?? {status: 'draft', rules: []},
+  );
+  const {control} = form;
+  return (
+    <PlaceForm
+      title={destination?.name ?? t('guideEditor.destinations.add')}
+      form={form}
+      opened={opened}
+      save={values => save({...values, id: destination?.id}).unwrap()}
+      fetchLatest={() => fetchLatest().then(editionOf)}>
+      <NameAndStatus />
+      <CountryField
+        control={control}
+        name="country"
+        label={t('placeFields.country')}
+      />
+      <TextField
+        control={control}
+        name="timeZone"
+        kind="url"
+        label={t('placeFields.timeZone')}
+        hint={t('guideEditor.timeZoneHint')}
+      />
+      <PositionFields />
+      <TextField
+        control={control}
+        name="overview"
+        kind="multiline"
+        label={t('placeFields.overview')}
+      />
+      <Columns>
+        {(['waterTempMinC', 'waterTempMaxC'] as const).map(name => (
+          <MeasureField
+            key={name}
+            control={control}
+            name={name}
+            measure="temperature"
+            label={t(`placeFields.${name}`)}
+          />
+        ))}
+      </Columns>
+      <TextField
+        control={control}
+        name="emergencyNumber"
+        kind="phone"
+        label={t('placeFields.emergencyNumber')}
+      />
+      <TextField
+        control={control}
+        name="emergencyNote"
+        label={t('placeFields.emergencyNote')}
+      />
+      <RuleFields />
+      <ClosingFields />
+    </PlaceForm>
+  );
+}
+
+export function EditorDestinationScreen({
+  params: {id},
+}: ScreenProps<'EditorDestination'>): ReactElement {
+  const query = useDestinationToEditQuery(id ?? skipToken);
+  return id && !query.currentData ? (
+    <Page>
+      <QueryPending query={query} />
+    </Page>
+  ) : (
+    <DestinationForm
+      key={id}
+      destination={query.currentData}
+      fetchLatest={() => query.refetch().unwrap()}
+    />
+  );
+}

@@ -1,0 +1,104 @@
+import type {QueueItem} from '@dive/domain/models/siteReport';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../services/format/useFormat';
+import {
+  useDecideOnFeedbackMutation,
+  useGuideQueueInfiniteQuery,
+} from '../../store/guideEditing';
+import {Button} from '../generic/Button';
+import {Facts} from '../generic/Facts';
+import {IconButton} from '../generic/IconButton';
+import {Columns} from '../generic/Layout';
+import {ListRow} from '../generic/ListRow';
+import {PagedList} from '../generic/PagedList';
+import {useConfirm} from '../generic/useConfirm';
+import {useErrorText} from '../generic/useErrorText';
+import {useToast} from '../generic/useToast';
+import {useGo} from '../navigation';
+
+function QueueRow({item}: {item: QueueItem}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const toast = useToast();
+  const confirm = useConfirm();
+  const errorText = useErrorText();
+  const [send] = useDecideOnFeedbackMutation();
+  const {id, kind, siteId, placeName} = item;
+
+  async function decide(accepted: boolean): Promise<void> {
+    const sure =
+      !(accepted && kind === 'flag') ||
+      (await confirm({
+        title: t('guideQueue.takeDownTitle'),
+        message: t('guideQueue.takeDownMessage'),
+        confirmLabel: t('guideQueue.flag.accept'),
+        danger: true,
+      }));
+    const error = sure && (await send({id, accepted})).error;
+    if (error) {
+      toast(errorText(error));
+    }
+  }
+
+  return (
+    <ListRow
+      title={placeName}
+      subtitle={item.text}
+      note={t(`guideQueue.reasons.${item.reason ?? 'correction'}`)}
+      noteTone={kind === 'flag' ? 'danger' : 'accent'}
+      trailing={
+        kind === 'correction' && (
+          <IconButton
+            icon="edit"
+            label={t('guideQueue.edit', {name: placeName})}
+            onPress={() =>
+              go.to(siteId ? 'EditorSite' : 'EditorDestination', {
+                id: siteId ?? item.destinationId,
+              })
+            }
+          />
+        )
+      }
+      footer={
+        <>
+          <Facts
+            items={[
+              {label: t('siteReports.seen'), value: item.animals.join(', ')},
+              {label: t('guideQueue.author'), value: item.authorName},
+              {
+                label: t('guideQueue.received'),
+                value: format.localDayAndClock(item.createdAt),
+              },
+            ]}
+          />
+          <Columns>
+            <Button
+              kind="secondary"
+              label={t(`guideQueue.${kind}.dismiss`)}
+              onPress={() => decide(false)}
+            />
+            <Button
+              kind={kind === 'flag' ? 'danger' : 'primary'}
+              label={t(`guideQueue.${kind}.accept`)}
+              onPress={() => decide(true)}
+            />
+          </Columns>
+        </>
+      }
+    />
+  );
+}
+
+export function EditorGuideQueueScreen(): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <PagedList
+      query={useGuideQueueInfiniteQuery()}
+      title={t('guideQueue.title')}
+      renderItem={item => <QueueRow item={item} />}
+      empty={{message: t('guideQueue.empty')}}
+    />
+  );
+}

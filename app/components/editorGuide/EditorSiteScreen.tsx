@@ -1,0 +1,186 @@
+import {
+  DIFFICULTIES,
+  ENTRIES,
+  type NewSite,
+  newSite,
+  type Site,
+  SITE_KINDS,
+  siteFields,
+} from '@dive/domain/models/site';
+import {skipToken} from '@reduxjs/toolkit/query';
+import type {ReactElement} from 'react';
+import {useFormContext} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {
+  useSaveSiteMutation,
+  useSiteToEditQuery,
+} from '../../store/guideEditing';
+import {MeasureField} from '../generic/form/MeasureField';
+import {SelectField} from '../generic/form/SelectField';
+import {SwitchField} from '../generic/form/SwitchField';
+import {TextField} from '../generic/form/TextField';
+import {useZodForm} from '../generic/form/useZodForm';
+import {Columns} from '../generic/Layout';
+import {Page} from '../generic/Page';
+import {QueryPending} from '../generic/QueryView';
+import {Text} from '../generic/Text';
+import type {ScreenProps} from '../navigation';
+import {type Edition, PlaceForm} from './PlaceForm';
+import {ClosingFields, NameAndStatus, PositionFields} from './SharedFields';
+import {HazardFields, MarineLifeFields} from './SiteLifeFields';
+import {useDestinationOptions} from './useDestinationOptions';
+import {valuesOf} from './valuesOf';
+
+const DEPTHS = [
+  'minDepthM',
+  'maxDepthM',
+  'usualDepthM',
+  'seabedDepthM',
+] as const;
+const TEXTS = ['description', 'typicalConditions'] as const;
+
+function editionOf(site: Site): Edition<NewSite> {
+  return {
+    values: valuesOf<NewSite>(siteFields, {
+      ...site,
+      bestMonths: site.ownBestMonths,
+    }),
+    version: site.version,
+  };
+}
+
+function DiveFields(): ReactElement {
+  const {t} = useTranslation();
+  const {control} = useFormContext<NewSite>();
+  return (
+    <>
+      <Columns>
+        {DEPTHS.map(name => (
+          <MeasureField
+            key={name}
+            control={control}
+            name={name}
+            measure="depth"
+            label={t(`placeFields.${name}`)}
+          />
+        ))}
+      </Columns>
+      <Text variant="small" tone="muted">
+        {t('guideEditor.depthsHint')}
+      </Text>
+      <TextField
+        control={control}
+        name="depthNote"
+        label={t('placeFields.depthNote')}
+      />
+      <SelectField
+        control={control}
+        name="difficulty"
+        label={t('placeFields.difficulty')}
+        options={DIFFICULTIES.map(value => ({
+          value,
+          label: t(`difficulties.${value}`),
+        }))}
+      />
+      <Columns>
+        <SelectField
+          clearable
+          control={control}
+          name="kind"
+          label={t('placeFields.kind')}
+          options={SITE_KINDS.map(value => ({
+            value,
+            label: t(`siteKinds.${value}`),
+          }))}
+        />
+        <SelectField
+          clearable
+          control={control}
+          name="entry"
+          label={t('placeFields.entry')}
+          options={ENTRIES.map(value => ({
+            value,
+            label: t(`siteEntries.${value}`),
+          }))}
+        />
+      </Columns>
+      {TEXTS.map(name => (
+        <TextField
+          key={name}
+          control={control}
+          name={name}
+          kind="multiline"
+          label={t(`placeFields.${name}`)}
+        />
+      ))}
+    </>
+  );
+}
+
+function SiteForm({
+  site,
+  fetchLatest,
+}: {
+  site?: Site;
+  fetchLatest: () => Promise<Site>;
+}): ReactElement {
+  const {t} = useTranslation();
+  const [save] = useSaveSiteMutation();
+  const destinations = useDestinationOptions();
+  const opened = site && editionOf(site);
+  const form = useZodForm(
+    newSite,
+    opened?.values ?? {status: 'draft', seasons: [], hazards: []},
+  );
+  const {control} = form;
+  return (
+    <PlaceForm
+      title={site?.name ?? t('guideEditor.sites.add')}
+      form={form}
+      opened={opened}
+      save={values => save({...values, id: site?.id}).unwrap()}
+      fetchLatest={() => fetchLatest().then(editionOf)}>
+      <NameAndStatus />
+      <SelectField
+        {...destinations}
+        control={control}
+        name="destinationId"
+        label={t('placeFields.destinationId')}
+        selectedLabel={site?.destinationName}
+      />
+      <TextField control={control} name="area" label={t('placeFields.area')} />
+      <PositionFields />
+      <DiveFields />
+      <MarineLifeFields />
+      <HazardFields />
+      <ClosingFields
+        monthsHint={t('guideEditor.siteMonthsHint')}
+        aboveTide={
+          <SwitchField
+            control={control}
+            name="noTide"
+            label={t('placeFields.noTide')}
+            hint={t('guideEditor.siteTideHint')}
+          />
+        }
+      />
+    </PlaceForm>
+  );
+}
+
+export function EditorSiteScreen({
+  params: {id},
+}: ScreenProps<'EditorSite'>): ReactElement {
+  const query = useSiteToEditQuery(id ?? skipToken);
+  return id && !query.currentData ? (
+    <Page>
+      <QueryPending query={query} />
+    </Page>
+  ) : (
+    <SiteForm
+      key={id}
+      site={query.currentData}
+      fetchLatest={() => query.refetch().unwrap()}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {DownloadButton} from '../downloads';
+import {SelectInput} from '../generic/form/SelectField';
+import {Page} from '../generic/Page';
+import {Section} from '../generic/Section';
+import {Text} from '../generic/Text';
+import {useGo} from '../navigation';
+import {SheetImport} from '../uploads';
+import {useDestinationOptions} from './useDestinationOptions';
+
+export function EditorSiteSheetScreen(): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const [destination, setDestination] = useState<string | null>(null);
+  return (
+    <Page title={t('siteSheet.title')}>
+      <Section title={t('siteSheet.export')}>
+        <SelectInput
+          {...useDestinationOptions()}
+          clearable
+          label={t('guide.destination')}
+          placeholder={t('common.all')}
+          value={destination}
+          onChange={setDestination}
+        />
+        <DownloadButton
+          label={t('siteSheet.download')}
+          url="/sites/export"
+          params={{destination}}
+          fileName="dive-sites.csv"
+          type="text/csv"
+        />
+      </Section>
+      <Section title={t('siteSheet.import')}>
+        <Text>{t('siteSheet.help')}</Text>
+        <SheetImport
+          url="/sites/import"
+          tags={['Site', 'Destination']}
+          onDone={() => go.replace('EditorPlaces', {list: 'sites'})}
+        />
+      </Section>
+    </Page>
+  );
+}

@@ -1,0 +1,154 @@
+import {
+  MONTHS,
+  PLACE_STATUSES,
+  type PlaceFields,
+} from '@dive/domain/models/place';
+import type {TideConstants} from '@dive/domain/models/tide';
+import type {ReactElement, ReactNode} from 'react';
+import {useFormContext} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {today} from '../../services/format/dates';
+import {useFormat} from '../../services/format/useFormat';
+import {TideFields} from '../conditions';
+import {Button} from '../generic/Button';
+import {ChipsField} from '../generic/form/ChipsField';
+import {DateField} from '../generic/form/DateField';
+import {NumberField} from '../generic/form/NumberField';
+import {TextField} from '../generic/form/TextField';
+import {useField} from '../generic/form/useField';
+import {Columns, Panel} from '../generic/Layout';
+import type {Option} from '../generic/option';
+import {Section} from '../generic/Section';
+import {Segmented} from '../generic/Segmented';
+import {PhotoField} from '../uploads';
+
+/** The fields that destinations and sites share. They find their form by context. */
+
+export function useMonthOptions(): Option<number>[] {
+  const format = useFormat();
+  return MONTHS.map(value => ({value, label: format.month(value, 'short')}));
+}
+
+export function NameAndStatus(): ReactElement {
+  const {t} = useTranslation();
+  const {control} = useFormContext<PlaceFields>();
+  const status = useField<string, PlaceFields, PlaceFields>(control, 'status');
+  return (
+    <>
+      <Segmented
+        label={t('placeFields.status')}
+        value={status.value ?? 'draft'}
+        onChange={status.onChange}
+        options={PLACE_STATUSES.map(value => ({
+          value,
+          label: t(`guideEditor.statuses.${value}`),
+        }))}
+      />
+      <TextField control={control} name="name" label={t('placeFields.name')} />
+    </>
+  );
+}
+
+export function PositionFields(): ReactElement {
+  const {t} = useTranslation();
+  const {control} = useFormContext<PlaceFields>();
+  return (
+    <Columns>
+      {(['lat', 'lon'] as const).map(name => (
+        <NumberField
+          key={name}
+          signed
+          precise
+          control={control}
+          name={name}
+          label={t(`placeFields.${name}`)}
+        />
+      ))}
+    </Columns>
+  );
+}
+
+export function ClosingFields({
+  monthsHint,
+  aboveTide,
+}: {
+  monthsHint?: string;
+  aboveTide?: ReactNode;
+}): ReactElement {
+  const {t} = useTranslation();
+  const {control} = useFormContext<PlaceFields>();
+  const tide = useField<TideConstants, PlaceFields, PlaceFields>(
+    control,
+    'tide',
+  );
+  return (
+    <>
+      <ChipsField
+        control={control}
+        name="bestMonths"
+        label={t('placeFields.bestMonths')}
+        hint={monthsHint}
+        options={useMonthOptions()}
+      />
+      <Section title={t('placeFields.tide')}>
+        {aboveTide}
+        <TideFields value={tide.value} onChange={tide.onChange} />
+      </Section>
+      <Section title={t('placeFields.photoId')} hint={t('common.optional')}>
+        <PhotoField
+          control={control}
+          name="photoId"
+          label={t('placeFields.photoId')}
+        />
+        <TextField
+          control={control}
+          name="photoCredit"
+          label={t('placeFields.photoCredit')}
+        />
+      </Section>
+      <DateField
+        clearable
+        control={control}
+        name="checkedOn"
+        max={today()}
+        label={t('placeFields.checkedOn')}
+        hint={t('guideEditor.checkedHint')}
+      />
+    </>
+  );
+}
+
+interface ListProps {
+  title: string;
+  addLabel: string;
+  items: readonly {id: string}[];
+  onAdd: () => void;
+  onRemove: (at: number) => void;
+  children: (at: number) => ReactNode;
+}
+
+export function FieldList({
+  title,
+  addLabel,
+  items,
+  onAdd,
+  onRemove,
+  children,
+}: ListProps): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Section title={title}>
+      {items.map(({id}, at) => (
+        <Panel key={id}>
+          {children(at)}
+          <Button
+            kind="link"
+            label={t('common.remove')}
+            onPress={() => onRemove(at)}
+          />
+        </Panel>
+      ))}
+      <Button kind="secondary" icon="plus" label={addLabel} onPress={onAdd} />
+    </Section>
+  );
+}
