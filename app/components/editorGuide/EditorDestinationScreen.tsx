@@ -1,6 +1,7 @@
 import {
   type Destination,
   destinationFields,
+  type LocalRule,
   type NewDestination,
   newDestination,
 } from '@dive/domain/models/destination';
@@ -45,7 +46,7 @@ function editionOf(destination: Destination): Edition<NewDestination> {
 
 function RuleFields(): ReactElement {
   const {t} = useTranslation();
-  const {control} = useFormContext<NewDestination & {rules: object[]}>();
+  const {control} = useFormContext<{rules: LocalRule[]}>();
   const {fields, append, remove} = useFieldArray({control, name: 'rules'});
   return (
     <FieldList
