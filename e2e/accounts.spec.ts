@@ -81,7 +81,7 @@ test('a diver downloads their data, asks for deletion, withdraws, asks again, an
   await signInAs(page, email, PASSWORD);
   await page
     .getByRole('dialog')
-    .getByRole('button', {name: 'Keep my account'})
+    .getByRole('button', {name: 'Keep account'})
     .click();
   await expect(visibleText(page, 'Your account will be kept')).toBeVisible();
   await askForDeletion();

@@ -9,15 +9,13 @@ import type {
   OwnCentre,
   Team,
 } from '@dive/domain/models/centre';
-import type {Done, Page} from '@dive/domain/models/common';
-import type {DestinationSummary} from '@dive/domain/models/destination';
+import type {Done} from '@dive/domain/models/common';
 import type {LedgerPage, LedgerRange} from '@dive/domain/models/ledger';
 import {api} from './api';
 import {adoptUser} from './me';
 import {type Cursor, paged} from './paging';
 
 export const {
-  useDestinationChoicesQuery,
   useApplicationQuery,
   useApplyForCentreMutation,
   useWithdrawApplicationMutation,
@@ -31,9 +29,6 @@ export const {
   useLedgerInfiniteQuery,
 } = api.injectEndpoints({
   endpoints: build => ({
-    destinationChoices: build.query<Page<DestinationSummary>, string>({
-      query: q => ({url: '/destinations', params: {q, limit: 100}}),
-    }),
     application: build.query<OwnApplication, void>({
       query: () => '/me/application',
       providesTags: ['Centre'],

@@ -4,10 +4,8 @@ import {
 } from '@dive/domain/models/centre';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  useApplyForCentreMutation,
-  useDestinationChoicesQuery,
-} from '../../store/centres';
+import {useApplyForCentreMutation} from '../../store/centres';
+import {useDestinationMatches} from '../../store/guideOffline';
 import {Button} from '../generic/Button';
 import {FormError} from '../generic/form/FormError';
 import {SelectField} from '../generic/form/SelectField';
@@ -25,19 +23,18 @@ export function ApplicationForm({
   const {t} = useTranslation();
   const [apply] = useApplyForCentreMutation();
   const [search, setSearch] = useState('');
-  const places = useDestinationChoicesQuery(search);
+  const {items: places, ...progress} = useDestinationMatches(search);
   const form = useZodForm(centreApplication, declined ?? EMPTY);
   useLeaveGuard(form);
   return (
     <>
       <SelectField
-        options={(places.data?.items ?? []).map(({id, name}) => ({
+        options={places.map(({id, name}) => ({
           value: id,
           label: name,
         }))}
         onSearch={setSearch}
-        loading={places.isFetching}
-        loadError={places.error}
+        {...progress}
         control={form.control}
         name="destinationId"
         label={t('application.destination')}

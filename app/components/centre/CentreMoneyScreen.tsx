@@ -14,6 +14,7 @@ import {DateRangeFilter} from '../generic/filters/DateRangeFilter';
 import {ListRow} from '../generic/ListRow';
 import {PagedList} from '../generic/PagedList';
 import {dataToShow} from '../generic/query';
+import {Text} from '../generic/Text';
 import {useOnReturn} from '../navigation';
 import {LedgerTotals} from './LedgerTotals';
 
@@ -35,6 +36,7 @@ function EntryRow({entry}: {entry: LedgerEntry}): ReactElement {
 
 export function CentreMoneyScreen(): ReactElement {
   const {t} = useTranslation();
+  const format = useFormat();
   const [range, setRange] = useState<Required<LedgerRange>>();
   const query = useLedgerInfiniteQuery(range ?? {});
   useOnReturn(query.refetch);
@@ -68,6 +70,14 @@ export function CentreMoneyScreen(): ReactElement {
               />
             )}
           </ChipRow>
+          {shown && (
+            <Text tone="muted">
+              {t('ledger.period', {
+                from: format.fullDay(shown.from),
+                to: format.fullDay(shown.to),
+              })}
+            </Text>
+          )}
           {first?.totals && first.items.length > 0 && (
             <>
               <LedgerTotals totals={first.totals} currency={first.currency} />

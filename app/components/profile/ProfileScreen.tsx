@@ -42,6 +42,12 @@ export function ProfileScreen(): ReactElement {
           label={t('profile.details')}
           onPress={() => go.to('ProfileDetails')}
         />
+        <MenuRow
+          icon="users"
+          label={t('party.title')}
+          detail={t('party.manage')}
+          onPress={() => go.to('Party')}
+        />
       </Stack>
       <Preferences />
       <Section title={t('profile.security')}>

@@ -5,8 +5,8 @@ import {
 } from '@dive/domain/models/gearSizes';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDestinationChoicesQuery} from '../../../store/centres';
 import {useGearShopsQuery} from '../../../store/gearCatalogue';
+import {useDestinationMatches} from '../../../store/guideOffline';
 import {ChipRow} from '../../generic/Chip';
 import {ChoiceFilter} from '../../generic/filters/ChoiceFilter';
 import {DateRangeFilter} from '../../generic/filters/DateRangeFilter';
@@ -41,7 +41,7 @@ export function CatalogueFilters({
   const {t} = useTranslation();
   const [placeSearch, setPlaceSearch] = useState('');
   const [centreSearch, setCentreSearch] = useState('');
-  const places = useDestinationChoicesQuery(placeSearch);
+  const {items: places, ...placeProgress} = useDestinationMatches(placeSearch);
   const centres = useGearShopsQuery({
     q: centreSearch || undefined,
     destination: filters.destination,
@@ -90,12 +90,11 @@ export function CatalogueFilters({
         />
         <ChoiceFilter
           label={t('gear.catalogue.destination')}
-          options={(places.data?.items ?? []).map(place => ({
+          options={places.map(place => ({
             value: place.id,
             label: place.name,
           }))}
-          loading={places.isFetching}
-          loadError={places.error}
+          {...placeProgress}
           onSearch={setPlaceSearch}
           value={filters.destination}
           onChange={destination =>

@@ -100,7 +100,7 @@ export const accounts = {
     pending:
       'You asked for this account to be deleted. That can happen at any time, and by {{date}} at the latest.',
     keepTitle: 'Keep your account?',
-    keep: 'Keep my account',
+    keep: 'Keep account',
     notNow: 'Not now',
     withdrawn: 'Your account will be kept',
   },

@@ -78,6 +78,7 @@ export const centres = {
   ledger: {
     title: 'Money',
     dates: 'Dates',
+    period: '{{from}} to {{to}}, in the centre’s time',
     monthBefore: 'Month before',
     cardPayments: 'Card payments',
     cardRefunds: 'Card refunds',
