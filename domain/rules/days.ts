@@ -2,18 +2,21 @@ import moment from 'moment';
 
 const DAY_FORMAT = 'YYYY-MM-DD';
 
+// Moment takes several times as long to read the text itself.
+const inUtc = (date: string): moment.Moment => moment.utc(Date.parse(date));
+
 export function addDays(date: string, days: number): string {
-  return moment.utc(date).add(days, 'days').locale('en').format(DAY_FORMAT);
+  return inUtc(date).add(days, 'days').locale('en').format(DAY_FORMAT);
 }
 
 /** Counts both ends: 3 to 5 May is three days. */
 export function countDays(from: string, to: string): number {
-  return moment.utc(to).diff(moment.utc(from), 'days') + 1;
+  return inUtc(to).diff(inUtc(from), 'days') + 1;
 }
 
 /** 1 is Monday. */
 export function weekdayOf(date: string): number {
-  return moment.utc(date).isoWeekday();
+  return inUtc(date).isoWeekday();
 }
 
 /** The day that a reply's timestamp falls on where it happens. */

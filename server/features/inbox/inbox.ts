@@ -4,10 +4,11 @@ import type {
   InboxPage,
   ReadRequest,
 } from '@dive/domain/models/inbox';
-import {and, desc, eq, inArray, isNull, lt} from 'drizzle-orm';
+import {and, desc, eq, inArray, isNull, lt, sql} from 'drizzle-orm';
 import {z} from 'zod';
 import type {Context} from '../../context';
 import {readCursor, toPage} from '../../database/paging';
+import {statement} from '../../database/statements';
 import {messages} from './tables';
 
 export type Notice = Pick<
@@ -18,16 +19,24 @@ export type Notice = Pick<
   userId: string | null;
 };
 
+const insertMessages = statement<{notices: string; now: Date}>(
+  'insert_messages',
+  p => sql`
+    insert into ${messages} (user_id, kind, subject, subject_id, facts, created_at)
+    select notice.*, ${p.now} from json_to_recordset(${p.notices}::text::json)
+      as notice ("userId" uuid, kind text, subject text, "subjectId" uuid, facts jsonb)`,
+);
+
 export async function notify(
   {db, clock}: Context,
   ...notices: Notice[]
 ): Promise<void> {
-  const createdAt = clock.now();
-  const rows = notices.flatMap(({userId, ...notice}) =>
-    userId ? [{...notice, userId, createdAt}] : [],
-  );
-  if (rows.length > 0) {
-    await db.insert(messages).values(rows);
+  const addressed = notices.filter(notice => notice.userId);
+  if (addressed.length > 0) {
+    await insertMessages(db, {
+      notices: JSON.stringify(addressed),
+      now: clock.now(),
+    });
   }
 }
 

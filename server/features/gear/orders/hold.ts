@@ -3,9 +3,8 @@ import type {GearOrder, NewGearOrder} from '@dive/domain/models/gearOrder';
 import type {ReturnMethod} from '@dive/domain/models/gearShop';
 import {rentalPeriod} from '@dive/domain/rules/gearPrices';
 import {MAX_LIVE_HOLDS} from '@dive/domain/rules/holds';
-import {sql} from 'drizzle-orm';
 import type {Context} from '../../../context';
-import {only, statement} from '../../../database/statements';
+import {only} from '../../../database/statements';
 import {invalidField, Refusal} from '../../../refusal';
 import {once} from '../../housekeeping/once';
 import {feeToSite, requireTrading, type Shop, shopOfItem} from '../shop/shop';
@@ -16,12 +15,6 @@ import {handoverTerms, requireHandover} from './handover';
 import {insertOrder, type OrderFacts} from './insert';
 import {reserveLines} from './plan';
 import {showOrder} from './present';
-
-// One hold at a time for an account, so that its limit holds in a race.
-const lockDiver = statement<{userId: string}>(
-  'gear_lock_diver',
-  p => sql`select pg_advisory_xact_lock(hashtextextended(${p.userId}, 0))`,
-);
 
 async function tripFor(
   context: Context,
@@ -115,9 +108,12 @@ async function hold(
   user: User,
   request: NewGearOrder,
 ): Promise<string> {
-  const shop = await shopOfItem(context, only(request.lines).gearItemId);
+  const shop = await shopOfItem(
+    context,
+    only(request.lines).gearItemId,
+    user.id,
+  );
   requireTrading(shop);
-  await lockDiver(context.db, {userId: user.id});
   const trip = await tripFor(context, user.id, shop, request);
   const facts = await factsOf(context, user, shop, trip, request);
   if (request.replaces) {

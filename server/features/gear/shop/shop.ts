@@ -5,7 +5,7 @@ import {
   type ShopSettings,
 } from '@dive/domain/models/gearShop';
 import {deliveryFeeTo} from '@dive/domain/rules/gearHandover';
-import {and, eq} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
 import {localDateAt} from '../../../adapters/zones';
 import type {Context} from '../../../context';
 import {prepared} from '../../../database/statements';
@@ -40,15 +40,21 @@ const shopById = prepared<{id: string}>()('gear_shop', (db, p) =>
     .where(eq(operators.id, p.id)),
 );
 
-const shopByItem = prepared<{id: string}>()('gear_shop_of_item', (db, p) =>
-  db
-    .select(shopColumns)
-    .from(gearItems)
-    .innerJoin(gearProducts, eq(gearProducts.id, gearItems.productId))
-    .innerJoin(operators, eq(operators.id, gearProducts.operatorId))
-    .innerJoin(destinations, ITS_DESTINATION)
-    .leftJoin(gearShops, ITS_SETTINGS)
-    .where(eq(gearItems.id, p.id)),
+// The lock rides along to save a hold a round trip; with no buyer, none is taken.
+const shopByItem = prepared<{id: string; buyerId: string | null}>()(
+  'gear_shop_of_item',
+  (db, p) =>
+    db
+      .select({
+        shop: shopColumns,
+        turn: sql`pg_advisory_xact_lock(hashtextextended(${p.buyerId}, 0))`,
+      })
+      .from(gearItems)
+      .innerJoin(gearProducts, eq(gearProducts.id, gearItems.productId))
+      .innerJoin(operators, eq(operators.id, gearProducts.operatorId))
+      .innerJoin(destinations, ITS_DESTINATION)
+      .leftJoin(gearShops, ITS_SETTINGS)
+      .where(eq(gearItems.id, p.id)),
 );
 
 export type ShopRow = Awaited<ReturnType<typeof shopById>>[number];
@@ -68,12 +74,15 @@ export async function shopOf({db, clock}: Context, id: string): Promise<Shop> {
   return shopAt(found(row, 'centre'), clock.now());
 }
 
+/** With `buyerId`, waits for that account's other holds, so that their limit survives a race. */
 export async function shopOfItem(
   {db, clock}: Context,
   id: string,
+  buyerId: string | null = null,
 ): Promise<Shop> {
-  const [row] = await shopByItem(db, {id});
-  return shopAt(found(row, 'gear item'), clock.now());
+  const [row] = await shopByItem(db, {id, buyerId});
+  const {shop} = found(row, 'gear item');
+  return shopAt(shop, clock.now());
 }
 
 export function requireTrading({status}: Pick<Shop, 'status'>): void {
