@@ -2,7 +2,7 @@ import type {Shortage} from '@dive/domain/models/gearConsole';
 import {useTranslation} from 'react-i18next';
 import {isApiError} from '../../services/apiError';
 import {useConfirm} from '../generic/useConfirm';
-import {countOrders, useGearWords} from './useGearWords';
+import {countOrders, useConsoleWords} from './useConsoleWords';
 
 const MAX_NAMED = 8;
 
@@ -14,7 +14,7 @@ type Guard = <Result>(
 export function useShortGuard(): Guard {
   const {t} = useTranslation();
   const confirm = useConfirm();
-  const words = useGearWords();
+  const words = useConsoleWords();
   return async change => {
     try {
       return await change(false);

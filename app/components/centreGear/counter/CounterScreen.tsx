@@ -32,7 +32,7 @@ import {Stepper} from '../../generic/Stepper';
 import {Text} from '../../generic/Text';
 import {useToast} from '../../generic/useToast';
 import {useGo} from '../../navigation';
-import {joinFacts} from '../useGearWords';
+import {joinFacts} from '../useConsoleWords';
 import {GearPicker, type Picked} from './GearPicker';
 
 const counterForm = counterOrder
@@ -62,7 +62,7 @@ function CounterLine({
     <ListRow
       title={line.label}
       subtitle={joinFacts([
-        t(`gearCounter.mode.${line.mode}`),
+        t(`gear.modes.${line.mode}`),
         format.money(quoted?.lineTotal, currency),
       ])}
       trailing={
@@ -184,7 +184,7 @@ function CounterForm({shop}: {shop: GearShop}): ReactElement {
       <Facts
         items={[
           quote && {
-            label: t('gearHandling.total'),
+            label: t('gear.total'),
             value: <Text bold>{format.money(quote.total, currency)}</Text>,
           },
         ]}

@@ -13,7 +13,7 @@ import {QueryView} from '../../generic/QueryView';
 import {SearchField} from '../../generic/SearchField';
 import {Segmented} from '../../generic/Segmented';
 import {Sheet} from '../../generic/Sheet';
-import {useGearWords} from '../useGearWords';
+import {useConsoleWords} from '../useConsoleWords';
 
 export interface Picked {
   gearItemId: string;
@@ -40,7 +40,7 @@ export function GearPicker({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
-  const words = useGearWords();
+  const words = useConsoleWords();
   const [mode, setMode] = useState<GearMode>('rent');
   const [q, setQ] = useState('');
   const query = useCounterGearQuery({
@@ -75,7 +75,7 @@ export function GearPicker({
             label={t('gearCounter.modeLabel')}
             options={GEAR_MODES.map(value => ({
               value,
-              label: t(`gearCounter.mode.${value}`),
+              label: t(`gear.modes.${value}`),
             }))}
             value={mode}
             onChange={setMode}

@@ -14,7 +14,7 @@ import {QueryPage} from '../../generic/QueryPage';
 import {Section} from '../../generic/Section';
 import {Text} from '../../generic/Text';
 import {useGo, useOnReturn} from '../../navigation';
-import {countOrders, joinFacts, useGearWords} from '../useGearWords';
+import {countOrders, joinFacts, useConsoleWords} from '../useConsoleWords';
 import {OrderRow} from './OrderRow';
 
 function Group({
@@ -52,7 +52,7 @@ function Orders({
 function Work({day}: {day: GearDay}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
-  const words = useGearWords();
+  const words = useConsoleWords();
   const go = useGo();
   const {threatened, packing, deliveries, pickups, dueBack} = day;
   return (

@@ -8,14 +8,14 @@ import {IconButton} from '../../generic/IconButton';
 import {ListRow} from '../../generic/ListRow';
 import {Notice} from '../../generic/Notice';
 import {useGo} from '../../navigation';
-import {joinFacts, useGearWords} from '../useGearWords';
+import {joinFacts, useConsoleWords} from '../useConsoleWords';
 import {forwardStep, StepButton} from './StepButton';
 
 /** What staff must not miss: gear that is due or late, and units that will lack. */
 export function OrderFlags({order}: {order: CentreGearOrder}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
-  const words = useGearWords();
+  const words = useConsoleWords();
   const {dueBack, lines, shortages} = order;
   return (
     <>
@@ -41,7 +41,7 @@ export function OrderFlags({order}: {order: CentreGearOrder}): ReactElement {
 export function OrderRow({order}: {order: CentreGearOrder}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
-  const words = useGearWords();
+  const words = useConsoleWords();
   const go = useGo();
   const step = forwardStep(order);
   return (

@@ -5,46 +5,57 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {callPhone} from '../../../services/links';
 import {useCentreGearOrderQuery} from '../../../store/centreGear';
+import {GearPicture} from '../../gear';
 import {ActionBar} from '../../generic/ActionBar';
 import {WithPlaque} from '../../generic/DatePlaque';
 import {Facts} from '../../generic/Facts';
 import {Stack} from '../../generic/Layout';
 import {ListRow} from '../../generic/ListRow';
+import {MoneyMovements} from '../../generic/MoneyMovements';
 import {QueryPage} from '../../generic/QueryPage';
 import {Section} from '../../generic/Section';
 import {Text} from '../../generic/Text';
 import {Timeline} from '../../generic/Timeline';
 import type {ScreenProps} from '../../navigation';
-import {joinFacts, useGearWords} from '../useGearWords';
+import {joinFacts, useConsoleWords} from '../useConsoleWords';
 import {OrderFlags} from './OrderRow';
 import {forwardStep, StepButton} from './StepButton';
 
 function Line({
   line,
-  currency,
+  order,
 }: {
   line: GearOrderLine;
-  currency: string;
+  order: CentreGearOrder;
 }): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
-  const words = useGearWords();
+  const words = useConsoleWords();
   const {startDate, endDate, forName, outQty} = line;
   return (
     <ListRow
       title={words.units(line)}
+      thumb={<GearPicture category={line.category} size={44} />}
       detail={joinFacts([
         startDate && endDate
           ? format.dayRange(startDate, endDate)
           : t('gearHandling.purchase'),
         forName && t('gearHandling.forName', {name: forName}),
       ])}
-      figure={format.money(line.lineTotal, currency)}
+      figure={format.money(line.lineTotal, order.currency)}
       note={joinFacts([
         line.cancelled && t('gearHandling.lineRefunded'),
         outQty > 0 && t('gearHandling.lineOut', {qty: outQty}),
         line.returnedQty === line.qty && t('gearHandling.lineBack'),
       ])}>
+      {order.upcoming &&
+        startDate &&
+        startDate > order.day &&
+        startDate > order.shop.today && (
+          <Text tone="warning">
+            {t('gearHandling.laterLine', {date: format.day(startDate)})}
+          </Text>
+        )}
       {line.damageNote ? <Text tone="warning">{line.damageNote}</Text> : null}
     </ListRow>
   );
@@ -53,7 +64,7 @@ function Line({
 function OrderDetails({order}: {order: CentreGearOrder}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
-  const words = useGearWords();
+  const words = useConsoleWords();
   const {currency, phone, returnMethod, cancelReason} = order;
   return (
     <>
@@ -94,22 +105,18 @@ function OrderDetails({order}: {order: CentreGearOrder}): ReactElement {
       <Section title={t('gearHandling.gear')}>
         <Stack gap="none">
           {order.lines.map(line => (
-            <Line key={line.id} line={line} currency={currency} />
+            <Line key={line.id} line={line} order={order} />
           ))}
         </Stack>
         <Facts
           items={[
             order.deliveryFee && {
-              label: t('gearHandling.deliveryFee'),
+              label: t('gear.deliveryFee'),
               value: format.money(order.deliveryFee, currency),
             },
             {
-              label: t('gearHandling.total'),
+              label: t('gear.total'),
               value: format.money(order.total, currency),
-            },
-            order.refunded && {
-              label: t('gearHandling.refunded'),
-              value: format.money(order.refunded, currency),
             },
           ]}
         />
@@ -124,6 +131,7 @@ function OrderDetails({order}: {order: CentreGearOrder}): ReactElement {
           }))}
         />
       </Section>
+      <MoneyMovements movements={order.movements} />
       {order.nextSteps.includes('cancel') && (
         <StepButton order={order} step="cancel" />
       )}

@@ -61,6 +61,11 @@ export function CentreGearOrdersScreen(): ReactElement {
             onChange={date => search({date: date ?? undefined})}
           />
           <ChipRow>
+            <Chip
+              label={t('common.all')}
+              selected={!filter.status}
+              onPress={() => setFilter({...filter, status: undefined})}
+            />
             {GROUPS.map(status => (
               <Chip
                 key={status}
@@ -70,11 +75,6 @@ export function CentreGearOrdersScreen(): ReactElement {
                 onPress={() => setFilter({...filter, status})}
               />
             ))}
-            <Chip
-              label={t('common.all')}
-              selected={!filter.status}
-              onPress={() => setFilter({...filter, status: undefined})}
-            />
           </ChipRow>
         </>
       }

@@ -11,7 +11,7 @@ import {Sheet} from '../../generic/Sheet';
 import {Stepper} from '../../generic/Stepper';
 import {Text} from '../../generic/Text';
 import {useToast} from '../../generic/useToast';
-import {joinFacts, useGearWords} from '../useGearWords';
+import {joinFacts, useConsoleWords} from '../useConsoleWords';
 import type {OrderSheetProps} from './CancelSheet';
 
 interface Entry {
@@ -30,7 +30,7 @@ function ReturnedLine({
   onChange: (entry: Entry) => void;
 }): ReactElement {
   const {t} = useTranslation();
-  const words = useGearWords();
+  const words = useConsoleWords();
   const [reporting, setReporting] = useState(false);
   const {line, back, damaged, lost, damageNote} = entry;
   const title = joinFacts([

@@ -6,7 +6,7 @@ import {useTakeGearStepMutation} from '../../../store/centreGear';
 import {Button} from '../../generic/Button';
 import {ErrorNotice} from '../../generic/ErrorNotice';
 import {useToast} from '../../generic/useToast';
-import {useGearWords} from '../useGearWords';
+import {useConsoleWords} from '../useConsoleWords';
 import {useShortGuard} from '../useShortGuard';
 import {CancelSheet} from './CancelSheet';
 import {ReturnSheet} from './ReturnSheet';
@@ -24,7 +24,7 @@ export function forwardStep(order: CentreGearOrder): GearStep | undefined {
 
 export function StepButton({order, step, inRow}: Props): ReactElement {
   const {t} = useTranslation();
-  const words = useGearWords();
+  const words = useConsoleWords();
   const toast = useToast();
   const guard = useShortGuard();
   const [takeStep] = useTakeGearStepMutation();

@@ -8,11 +8,11 @@ import {Page} from '../../generic/Page';
 import {Text} from '../../generic/Text';
 import {useGo} from '../../navigation';
 import {SheetImport} from '../../uploads';
-import {countOrders, joinFacts, useGearWords} from '../useGearWords';
+import {countOrders, joinFacts, useConsoleWords} from '../useConsoleWords';
 
 function Shortages({shortages}: StockImport): ReactElement | null {
   const {t} = useTranslation();
-  const words = useGearWords();
+  const words = useConsoleWords();
   const title = t('gearShort.title', {count: countOrders(shortages)});
   return shortages.length > 0 ? (
     <Notice tone="warning" boxed>
@@ -24,7 +24,7 @@ function Shortages({shortages}: StockImport): ReactElement | null {
 export function CentreGearImportScreen(): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
-  const words = useGearWords();
+  const words = useConsoleWords();
   const go = useGo();
 
   function figuresOf(

@@ -84,7 +84,7 @@ export function ItemForm({
         label={t('gearStock.category')}
         options={GEAR_CATEGORIES.map(value => ({
           value,
-          label: t(`gearCategories.${value}`),
+          label: t(`gear.categories.${value}`),
         }))}
       />
       <TextField

@@ -24,7 +24,7 @@ import {Section} from '../../generic/Section';
 import {Sheet} from '../../generic/Sheet';
 import {Text} from '../../generic/Text';
 import {useToast} from '../../generic/useToast';
-import {useGearWords} from '../useGearWords';
+import {useConsoleWords} from '../useConsoleWords';
 import {useShortGuard} from '../useShortGuard';
 
 const serviceForm = serviceRequest.safeExtend({itemId: id});
@@ -67,10 +67,10 @@ function ServiceSheet({
         <SelectField
           control={control}
           name="itemId"
-          label={t('gearEditor.size')}
+          label={t('gear.size')}
           options={sizes.map(size => ({
             value: size.id,
-            label: size.size ?? t('gearEditor.oneSize'),
+            label: size.size ?? t('gear.oneSize'),
           }))}
         />
       )}
@@ -106,7 +106,7 @@ export function ServiceSection({
 }): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
-  const words = useGearWords();
+  const words = useConsoleWords();
   const toast = useToast();
   const [adding, setAdding] = useState(false);
   const [end, {error}] = useEndGearServiceMutation();

@@ -55,8 +55,8 @@ export function SizeFields({form, currency, stocked}: Props): ReactElement {
                   <TextField
                     control={control}
                     name={`sizes.${index}.size`}
-                    label={t('gearEditor.size')}
-                    placeholder={t('gearEditor.oneSize')}
+                    label={t('gear.size')}
+                    placeholder={t('gear.oneSize')}
                   />
                   <NumberField
                     control={control}

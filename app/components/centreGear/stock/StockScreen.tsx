@@ -7,6 +7,7 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {useGearStockInfiniteQuery} from '../../../store/centreGear';
+import {GearPicture} from '../../gear';
 import {Button} from '../../generic/Button';
 import {ChipRow} from '../../generic/Chip';
 import {Facts} from '../../generic/Facts';
@@ -17,7 +18,7 @@ import {PagedList} from '../../generic/PagedList';
 import {SearchField} from '../../generic/SearchField';
 import {Text} from '../../generic/Text';
 import {useGo} from '../../navigation';
-import {joinFacts} from '../useGearWords';
+import {joinFacts} from '../useConsoleWords';
 
 function StockRow({product}: {product: StockedProduct}): ReactElement {
   const {t} = useTranslation();
@@ -47,6 +48,9 @@ function StockRow({product}: {product: StockedProduct}): ReactElement {
   return (
     <ListRow
       title={product.name}
+      thumb={
+        <GearPicture category={product.category} photoId={product.photoId} />
+      }
       onPress={() => go.to('CentreGearItem', {id: product.id})}>
       <Facts
         items={[
@@ -96,7 +100,7 @@ export function CentreGearScreen(): ReactElement {
               label={t('gearStock.category')}
               options={GEAR_CATEGORIES.map(value => ({
                 value,
-                label: t(`gearCategories.${value}`),
+                label: t(`gear.categories.${value}`),
               }))}
               value={category}
               onChange={setCategory}

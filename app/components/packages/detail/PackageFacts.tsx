@@ -43,7 +43,7 @@ export function PackageFacts({pack}: {pack: PackageDetail}): ReactElement {
           {
             label: t('packages.gearIncluded'),
             value: format.list(
-              pack.includedGear.map(kind => t(`gearCategories.${kind}`)),
+              pack.includedGear.map(kind => t(`gear.categories.${kind}`)),
             ),
             wide: true,
           },

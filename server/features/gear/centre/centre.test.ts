@@ -233,6 +233,24 @@ describe('stock', () => {
     expect((await shop.read(second)).shortages).toHaveLength(1);
   });
 
+  test('a size that is renamed joins its namesake, and leaves its description alone', async () => {
+    const kept = await shop.list({
+      name: 'Shorty',
+      size: 'S',
+      description: 'Short legs',
+    });
+    const stray = await shop.list({name: 'Shortie', size: 'M'});
+    expect(
+      await ok(shop.staff.patch(`/gear-items/${stray.id}`, {name: 'Shorty'})),
+    ).toMatchObject({
+      productId: kept.productId,
+      description: 'Short legs',
+    });
+    expect((await shop.list({name: 'Shorty', size: 'S'})).productId).not.toBe(
+      kept.productId,
+    );
+  });
+
   test('sizes are edited together, by their own centre only', async () => {
     const sizes = ['S', 'M'].map(size => ({size, rentPerDay: 900, stock: 2}));
     const draft = {name: 'Jacket', category: 'bcd', sizes};

@@ -30,6 +30,8 @@ async function productFor(
   context: Context,
   operatorId: string,
   item: ProductFacts & {id?: string; size?: string | null},
+  /** What a product of its own would start with. */
+  inherited?: ProductFacts,
 ): Promise<string> {
   const {db} = context;
   const sortKey = productKey(item);
@@ -47,7 +49,7 @@ async function productFor(
   }
   const id = randomUUID();
   await db.insert(gearProducts).values({
-    ...productValues(item),
+    ...productValues({...inherited, ...item}),
     id,
     operatorId,
     sortKey: namesake ? `${sortKey} ${id}` : sortKey,
@@ -94,7 +96,7 @@ export async function changeItem(
           'Keep at least one price.',
         );
       }
-      const {rentPerDay, salePrice, stock} = item;
+      const {name, category, size, rentPerDay, salePrice, stock} = item;
       const regrouped = [
         'name',
         'category',
@@ -103,11 +105,16 @@ export async function changeItem(
         'photoId',
       ].some(field => field in change);
       const productId = regrouped
-        ? await productFor(context, shop.id, item)
+        ? await productFor(
+            context,
+            shop.id,
+            {id, name, category, size, ...change},
+            item,
+          )
         : item.productId;
       await context.db
         .update(gearItems)
-        .set({productId, size: item.size || null, rentPerDay, salePrice, stock})
+        .set({productId, size: size || null, rentPerDay, salePrice, stock})
         .where(eq(gearItems.id, id));
       return readItem(context, id, {});
     }),

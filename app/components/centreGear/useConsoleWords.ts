@@ -2,13 +2,14 @@ import type {Shortage} from '@dive/domain/models/gearConsole';
 import type {GearOrder, GearStatus} from '@dive/domain/models/gearOrder';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
+import {timeSpan, useGearWords} from '../gear';
 
 interface Sized {
   name: string;
   size: string | null;
 }
 
-interface GearWords {
+interface ConsoleWords {
   /** "Wetsuit, M" */
   item: (item: Sized) => string;
   /** "2 × Wetsuit, M" */
@@ -20,26 +21,21 @@ interface GearWords {
   shortage: (shortage: Shortage) => string;
 }
 
-export function useGearWords(): GearWords {
+export function useConsoleWords(): ConsoleWords {
   const {t} = useTranslation();
   const format = useFormat();
-  const words: GearWords = {
-    item: ({name, size}) => (size ? t('centreGear.sized', {name, size}) : name),
+  const {itemName, status} = useGearWords();
+  const words: ConsoleWords = {
+    item: itemName,
     units: line =>
       t('centreGear.times', {qty: line.qty, name: words.item(line)}),
     customer: order => order.customerName || t('gearQueue.deletedCustomer'),
-    status: (order, status = order.status) =>
-      t(
-        `gearQueue.status.${status === 'dispatched' ? order.fulfilment : status}`,
-      ),
+    status: (order, which = order.status) => status(which, order.fulfilment),
     place: ({deliverySiteName: site, counter}) =>
       site
         ? t('gearQueue.deliveryTo', {site})
         : t(counter ? 'gearQueue.counter' : 'gearQueue.pickup'),
-    time: ({handover}) =>
-      handover?.to
-        ? t('gearQueue.window', {from: handover.from, to: handover.to})
-        : handover?.from,
+    time: ({handover}) => (handover ? timeSpan(handover) : undefined),
     shortage: short =>
       t('gearShort.line', {
         reference: short.reference,
