@@ -82,6 +82,7 @@ export function AnimalScreen({params}: ScreenProps<'Animal'>): ReactElement {
         return (
           <SiteRow
             site={site}
+            sought={key}
             place={joined(
               site.destinationName,
               season && monthRanges(season.months, format),

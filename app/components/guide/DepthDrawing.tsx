@@ -23,12 +23,17 @@ function Drawing({
   const {t} = useTranslation();
   const colors = useColors();
   const format = useFormat();
-  const {yOf, scaleM, seabed, water, wreck} = crossSection(site, width);
+  const {yOf, scaleM, seabed, water, wreck, topIsInWater} = crossSection(
+    site,
+    width,
+  );
   const limits = DRAWN_LIMITS.filter(level => DEPTH_LIMITS_M[level] <= scaleM);
   return (
     <Svg width={width} height={SECTION_HEIGHT}>
       <Water outline={water} />
-      {wreck && <Path d={wreck} fill={colors.drawingCharcoal} />}
+      {wreck && (
+        <Path d={wreck} fill={colors.drawingCharcoal} fillOpacity={0.7} />
+      )}
       <Path
         d={seabed}
         fill="none"
@@ -41,7 +46,7 @@ function Drawing({
         return (
           <Fragment key={level}>
             <Line
-              x1={width * 0.42}
+              x1={width * 0.52}
               x2={width}
               y1={y}
               y2={y}
@@ -50,7 +55,7 @@ function Drawing({
             />
             <SvgText
               x={width - 6}
-              y={y - 5}
+              y={DEPTH_LIMITS_M[level] > site.maxDepthM ? y + 14 : y - 5}
               textAnchor="end"
               fontFamily={SYSTEM_FONT}
               fontSize={12}
@@ -64,15 +69,15 @@ function Drawing({
       })}
       <SvgText
         {...FIGURE}
-        x={wreck ? width * 0.28 : 6}
-        y={yOf(site.minDepthM) + (wreck ? 8 : 22)}
-        textAnchor={wreck ? 'end' : 'start'}
-        fill={wreck ? colors.text : colors.accent}>
+        x={topIsInWater ? width * 0.28 : 6}
+        y={yOf(site.minDepthM) + (topIsInWater ? 8 : 22)}
+        textAnchor={topIsInWater ? 'end' : 'start'}
+        fill={topIsInWater ? colors.text : colors.accent}>
         {format.depth(site.minDepthM)}
       </SvgText>
       <SvgText
         {...FIGURE}
-        x={width * 0.55}
+        x={width * 0.5}
         y={yOf(site.maxDepthM) + 17}
         textAnchor="end"
         fill={colors.accent}>

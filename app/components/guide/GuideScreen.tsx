@@ -86,13 +86,17 @@ export function GuideScreen({params}: ScreenProps<'Guide'>): ReactElement {
           <GuideFilters filter={{...filter, q: params.q}} />
           {first?.corrected && <Notice>{t('guide.corrected')}</Notice>}
           {first?.animals && first.animals.length > 0 && (
-            <Section title={t('site.marineLife')}>
-              <AnimalChips scroll animals={first.animals} />
-            </Section>
+            <>
+              {' '}
+              <Section title={t('site.marineLife')}>
+                <AnimalChips scroll animals={first.animals} />
+              </Section>
+              <Section title={t('guide.places')} />
+            </>
           )}
         </>
       }
-      renderItem={place => <PlaceRow place={place} />}
+      renderItem={place => <PlaceRow place={place} sought={filter.q} />}
       empty={
         searching || filter.month
           ? {

@@ -1,5 +1,6 @@
 import type {DestinationSummary} from '@dive/domain/models/destination';
 import type {SiteSummary} from '@dive/domain/models/site';
+import {animalWords, matchesTerms, typedWords} from '@dive/domain/rules/search';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCountryName} from '../../services/format/useCountries';
@@ -14,14 +15,22 @@ const ANIMALS_IN_A_ROW = 3;
 export function SiteRow({
   site,
   place = site.destinationName,
+  sought,
 }: {
   site: SiteSummary;
   /** Where it is; empty when the page already says so. */
   place?: string;
+  /** Animals that match these words are named first. */
+  sought?: string;
 }): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const go = useGo();
+  const terms = [typedWords(sought ?? '')];
+  const animals = new Set([
+    ...site.marineLife.filter(name => matchesTerms(animalWords(name), terms)),
+    ...site.marineLife,
+  ]);
   const depthM = site.usualDepthM ?? site.maxDepthM;
   const [figure = '', unit] = format.depth(depthM).split(/\s(?=\S+$)/);
   return (
@@ -33,9 +42,7 @@ export function SiteRow({
         site.kind && t(`siteKinds.${site.kind}`),
         !place && site.entry && t(`siteEntries.${site.entry}`),
       )}
-      detail={capitalised(
-        site.marineLife.slice(0, ANIMALS_IN_A_ROW).join(', '),
-      )}
+      detail={capitalised([...animals].slice(0, ANIMALS_IN_A_ROW).join(', '))}
       note={t(`difficulties.${site.difficulty}`)}
       noteTone={site.difficulty === 'advanced' ? 'warning' : 'muted'}
       onPress={() => go.push('Site', {id: site.id})}
@@ -91,9 +98,15 @@ export function DestinationRow({
 
 export type Place = DestinationSummary | SiteSummary;
 
-export function PlaceRow({place}: {place: Place}): ReactElement {
+export function PlaceRow({
+  place,
+  sought,
+}: {
+  place: Place;
+  sought?: string;
+}): ReactElement {
   return 'destinationId' in place ? (
-    <SiteRow site={place} />
+    <SiteRow site={place} sought={sought} />
   ) : (
     <DestinationRow destination={place} />
   );

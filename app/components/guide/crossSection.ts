@@ -1,4 +1,4 @@
-import type {SiteKind} from '@dive/domain/models/site';
+import type {SiteKind, SiteSummary} from '@dive/domain/models/site';
 
 /** The geometry of a site's cross-section. Only its depths are to scale. */
 
@@ -9,6 +9,8 @@ const FLOOR_Y = SECTION_HEIGHT - 22;
 const SHALLOWEST_SCALE_M = 20;
 const DEEPEST_SCALE_M = 60;
 const WAVE_LENGTH = 46;
+
+type Drawn = Pick<SiteSummary, 'kind' | 'minDepthM' | 'maxDepthM'>;
 
 /** Across the width, and down from the top of the site to its bottom. */
 type Profile = readonly (readonly [across: number, down: number])[];
@@ -45,7 +47,6 @@ const PROFILES: Partial<Record<SiteKind, Profile>> = {
   cave: WALL,
   drift: EVEN,
   muck: EVEN,
-  wreck: FLAT,
 };
 
 // A hull with a deckhouse and a funnel, resting on the bottom.
@@ -64,18 +65,43 @@ const WRECK: Profile = [
   [0.5, 1],
 ];
 
+// A hull that lies down the `SLOPE`.
+const WRECK_ON_SLOPE: Profile = [
+  [0.24, 0.11],
+  [0.25, -0.02],
+  [0.36, 0.12],
+  [0.39, 0.04],
+  [0.45, 0.18],
+  [0.43, 0.28],
+  [0.62, 0.76],
+  [0.6, 0.95],
+  [0.33, 0.2],
+];
+
+/** A wreck that spans most of the water is drawn on a slope, not as a tower. */
+function outlinesOf({kind, minDepthM, maxDepthM}: Drawn): {
+  seabed: Profile;
+  wreck?: Profile;
+} {
+  if (kind !== 'wreck') {
+    return {seabed: (kind && PROFILES[kind]) ?? SLOPE};
+  }
+  return maxDepthM > 3 * minDepthM
+    ? {seabed: SLOPE, wreck: WRECK_ON_SLOPE}
+    : {seabed: FLAT, wreck: WRECK};
+}
+
 export interface CrossSection {
   yOf: (depthM: number) => number;
   scaleM: number;
   seabed: string;
   water: string;
   wreck?: string;
+  /** The site's shallowest point is a wreck's top, not the seabed's edge. */
+  topIsInWater: boolean;
 }
 
-export function crossSection(
-  site: {minDepthM: number; maxDepthM: number; kind: SiteKind | null},
-  width: number,
-): CrossSection {
+export function crossSection(site: Drawn, width: number): CrossSection {
   const scaleM = Math.min(
     Math.max(site.maxDepthM, SHALLOWEST_SCALE_M),
     DEEPEST_SCALE_M,
@@ -89,7 +115,8 @@ export function crossSection(
         ([across, down]) => `${across * width} ${top + down * (bottom - top)}`,
       )
       .join('L')}`;
-  const seabed = line((site.kind && PROFILES[site.kind]) ?? SLOPE);
+  const outlines = outlinesOf(site);
+  const seabed = line(outlines.seabed);
   const waves = Math.max(1, Math.round(width / WAVE_LENGTH));
   const half = width / waves / 2;
   const wave = `q${-half / 2} -8 ${-half} 0t${-half} 0`;
@@ -98,6 +125,7 @@ export function crossSection(
     scaleM,
     seabed,
     water: `${seabed}V${SURFACE_Y - 4}${wave.repeat(waves)}z`,
-    wreck: site.kind === 'wreck' ? `${line(WRECK)}z` : undefined,
+    wreck: outlines.wreck && `${line(outlines.wreck)}z`,
+    topIsInWater: outlines.seabed === FLAT,
   };
 }

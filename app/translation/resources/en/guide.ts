@@ -3,6 +3,7 @@ export const guide = {
     destination: 'Destination',
     site: 'Dive site',
     search: 'Place, site, country or animal',
+    places: 'Places',
     month: 'Month',
     level: 'Level',
     bestMonths: 'Best months',

@@ -92,7 +92,7 @@ export const cairns: StarterDestination = {
       lon: 146.26,
       minDepthM: 5,
       maxDepthM: 20,
-      difficulty: 'easy',
+      difficulty: 'moderate',
       kind: 'reef',
       entry: 'boat',
       description:

@@ -38,10 +38,12 @@ function readChanges(
   for (const key of FIELDS) {
     const [heading, cell] = [headings[key], cells[key]];
     const column: FieldColumn = FIELD_COLUMNS[key];
-    const exported = stored && cellOf(stored, key);
+    const exported = String((stored && cellOf(stored, key)) ?? '').normalize(
+      'NFC',
+    );
     if (
       heading === undefined ||
-      (typeof exported === 'string' && exported.normalize('NFC') === cell) ||
+      (stored && exported === cell) ||
       (key === 'status' && !cell)
     ) {
       continue;
