@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useOwnCentreQuery} from '../../store/centres';
+import {CentreBookingsMenu} from '../centreBookings';
 import {CentreGearMenu} from '../centreGear';
 import {Facts} from '../generic/Facts';
 import {Stack, Panel} from '../generic/Layout';
@@ -27,6 +28,7 @@ export function CentreConsoleScreen(): ReactElement {
           />
         </Panel>
       )}
+      <CentreBookingsMenu waiting={centre?.waitingBookings} />
       <CentreGearMenu />
       <Section title={t('centreMenu.centre')}>
         <Stack gap="none">

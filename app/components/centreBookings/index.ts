@@ -1,3 +1,57 @@
-import type {DeclaredScreen} from '../navigation';
+import {declareScreens, lazyPart} from '../navigation';
 
-export const centreBookingsScreens: DeclaredScreen[] = [];
+declare global {
+  interface ScreenParams {
+    CentrePackages: object;
+    CentrePackageNew: object;
+    CentrePackage: {id: string};
+    CentreSchedule: {id: string};
+    CentreSessions: {package?: string};
+    CentreSession: {id: string};
+    CentreWalkIn: {id: string};
+    CentreBookings: object;
+    CentreBooking: {id: string};
+  }
+}
+
+const access = 'operator';
+
+export const centreBookingsScreens = declareScreens(() => import('./screens'), {
+  CentrePackages: {path: 'centre/packages', title: 'ownPackages.title', access},
+  CentrePackageNew: {
+    path: 'centre/package-new',
+    title: 'ownPackages.add',
+    access,
+  },
+  CentrePackage: {
+    path: 'centre/packages/:id',
+    title: 'packageEditor.title',
+    access,
+  },
+  CentreSchedule: {
+    path: 'centre/packages/:id/schedule',
+    title: 'schedule.title',
+    access,
+  },
+  CentreSessions: {path: 'centre/sessions', title: 'ownSessions.title', access},
+  CentreSession: {path: 'centre/sessions/:id', title: 'manifest.title', access},
+  CentreWalkIn: {
+    path: 'centre/sessions/:id/walk-in',
+    title: 'walkIn.title',
+    access,
+  },
+  CentreBookings: {
+    path: 'centre/bookings',
+    title: 'bookingQueue.title',
+    access,
+  },
+  CentreBooking: {
+    path: 'centre/bookings/:id',
+    title: 'bookingDesk.title',
+    access,
+  },
+});
+
+export const CentreBookingsMenu = lazyPart(
+  async () => (await import('./CentreBookingsMenu')).CentreBookingsMenu,
+);

@@ -9,15 +9,17 @@ export function CountPill({
   count,
   inverse,
 }: {
-  count: number;
+  /** Text for a count that is not exact, such as "99+". */
+  count: number | string;
   /** For a sky-blue ground. */
   inverse?: boolean;
 }): ReactElement {
   const styles = useStyles();
+  const format = useFormat();
   return (
     <View style={[styles.pill, inverse && styles.inverse]}>
       <Text bold tone="onSky">
-        {useFormat().number(count)}
+        {typeof count === 'number' ? format.number(count) : count}
       </Text>
     </View>
   );

@@ -15,7 +15,7 @@ interface Props extends Action {
   icon?: IconName;
   detail?: string;
   value?: string;
-  count?: number;
+  count?: number | string;
   tone?: Tone;
 }
 

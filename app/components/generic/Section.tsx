@@ -10,7 +10,7 @@ import {Text} from './Text';
 interface Props {
   title: string;
   hint?: string;
-  count?: number;
+  count?: number | string;
   action?: Action;
   children?: ReactNode;
 }

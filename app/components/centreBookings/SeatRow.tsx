@@ -1,0 +1,55 @@
+import type {Seat} from '@dive/domain/models/booking';
+import {SIZED_CATEGORIES} from '@dive/domain/models/gearSizes';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {joinFacts} from '../generic/joinFacts';
+import {ListRow} from '../generic/ListRow';
+import {Notice} from '../generic/Notice';
+import {useConcernText} from '../generic/useConcernText';
+
+export function useSeatName(): (seat: Seat) => string {
+  const {t} = useTranslation();
+  return ({name, number}) => name ?? t('centreBookings.unnamed', {number});
+}
+
+/** One diver as the centre needs them: level, age, sizes and what they confirmed. */
+export function SeatRow({
+  seat,
+  footer,
+}: {
+  seat: Seat;
+  footer?: ReactNode;
+}): ReactElement {
+  const {t} = useTranslation();
+  const concernText = useConcernText();
+  const seatName = useSeatName();
+  const {certLevel, age, gearSizes, warnings, attendance} = seat;
+  const sizes = SIZED_CATEGORIES.map(
+    category =>
+      gearSizes[category] &&
+      t('common.labelled', {
+        label: t(`gearCategories.${category}`),
+        value: gearSizes[category],
+      }),
+  );
+  return (
+    <ListRow
+      title={seatName(seat)}
+      subtitle={joinFacts([
+        certLevel ? t(`levels.${certLevel}`) : t('centreBookings.levelUnknown'),
+        age !== null && t('centreBookings.age', {age}),
+      ])}
+      detail={joinFacts(sizes)}
+      note={attendance && t(`manifest.marked.${attendance}`)}
+      noteTone={attendance === 'no_show' ? 'danger' : 'success'}
+      footer={footer}>
+      {warnings.map(warning => (
+        <Notice key={warning.code} tone="warning">
+          {t('centreBookings.confirmedWarning', {
+            warning: concernText(warning),
+          })}
+        </Notice>
+      ))}
+    </ListRow>
+  );
+}

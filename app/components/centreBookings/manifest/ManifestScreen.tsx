@@ -1,0 +1,178 @@
+import type {Manifest} from '@dive/domain/models/bookingConsole';
+import {dayOf} from '@dive/domain/rules/days';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../services/format/useFormat';
+import {useManifestQuery} from '../../../store/centreBookings';
+import {DownloadButton} from '../../downloads';
+import {Button} from '../../generic/Button';
+import {WithPlaque} from '../../generic/DatePlaque';
+import {Facts} from '../../generic/Facts';
+import {IconButton} from '../../generic/IconButton';
+import {Columns} from '../../generic/Layout';
+import {MeetingTimes} from '../../generic/MeetingTimes';
+import {Notice} from '../../generic/Notice';
+import {QueryPage} from '../../generic/QueryPage';
+import {Section} from '../../generic/Section';
+import {Text} from '../../generic/Text';
+import {type ScreenProps, useGo, useOnReturn} from '../../navigation';
+import {News} from './News';
+import {CancelSessionSheet, NoticeSheet, SwapSheet} from './NewsSheets';
+import {Party} from './Party';
+import {useSessionEditing} from './useSessionEditing';
+
+const SHEETS = {
+  notice: NoticeSheet,
+  swap: SwapSheet,
+  cancel: CancelSessionSheet,
+};
+
+function SessionFacts({manifest}: {manifest: Manifest}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {session, site, requiredCertLevel} = manifest;
+  const {startAt, endAt, meetings, seatsTaken: taken, capacity} = session;
+  return (
+    <>
+      <WithPlaque date={startAt} figure={format.clock(startAt)}>
+        <Facts
+          items={[
+            {label: t('manifest.site'), value: site?.name},
+            {
+              label: t('manifest.level'),
+              value: t(`levels.${requiredCertLevel}`),
+            },
+            !session.cancelled && {
+              label: t('schedule.seats'),
+              value: t('ownSessions.taken', {taken, capacity}),
+            },
+            {
+              label: t('manifest.ends'),
+              value:
+                dayOf(endAt) === dayOf(startAt)
+                  ? format.clock(endAt)
+                  : format.dayAndClock(endAt),
+            },
+            {label: t('manifest.waitlist'), value: session.waitlisted || null},
+          ]}
+        />
+      </WithPlaque>
+      {meetings.length > 1 && <MeetingTimes meetings={meetings} />}
+    </>
+  );
+}
+
+function Actions({manifest}: {manifest: Manifest}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const [open, setOpen] = useState<keyof typeof SHEETS>();
+  const OpenSheet = open && SHEETS[open];
+  const {id, cancelled, seatsLeft} = manifest.session;
+  return (
+    <>
+      {cancelled ? (
+        <Notice tone="warning" boxed>
+          {t('manifest.cancelled')}
+        </Notice>
+      ) : (
+        <>
+          <Columns>
+            <Button
+              label={t('walkIn.title')}
+              disabled={seatsLeft === 0}
+              onPress={() => go.to('CentreWalkIn', {id})}
+            />
+            <Button
+              kind="secondary"
+              label={t('sessionNews.notice')}
+              onPress={() => setOpen('notice')}
+            />
+          </Columns>
+          <Columns>
+            <Button
+              kind="secondary"
+              label={t('sessionNews.swap')}
+              onPress={() => setOpen('swap')}
+            />
+            <Button
+              kind="secondary"
+              label={t('sessionNews.cancel')}
+              onPress={() => setOpen('cancel')}
+            />
+          </Columns>
+        </>
+      )}
+      {OpenSheet && (
+        <OpenSheet manifest={manifest} onClose={() => setOpen(undefined)} />
+      )}
+    </>
+  );
+}
+
+function Divers({
+  manifest: {session, bookings},
+}: {
+  manifest: Manifest;
+}): ReactElement {
+  const {t} = useTranslation();
+  const seats = bookings.flatMap(entry => entry.seats);
+  const aboard = seats.filter(({attendance}) => attendance === 'checked_in');
+  if (seats.length === 0) {
+    return <Text tone="muted">{t('manifest.nobody')}</Text>;
+  }
+  return (
+    <Section
+      title={t('manifest.divers')}
+      count={seats.length}
+      hint={
+        session.cancelled
+          ? undefined
+          : t('manifest.checkedIn', {count: aboard.length})
+      }>
+      {bookings.map(entry => (
+        <Party key={entry.id} entry={entry} />
+      ))}
+      <DownloadButton
+        label={t('manifest.export')}
+        url={`/sessions/${session.id}/manifest.csv`}
+        fileName={`manifest-${dayOf(session.startAt)}.csv`}
+        type="text/csv"
+      />
+    </Section>
+  );
+}
+
+export function CentreSessionScreen({
+  params,
+}: ScreenProps<'CentreSession'>): ReactElement {
+  const {t} = useTranslation();
+  const query = useManifestQuery(params.id);
+  const editing = useSessionEditing(query.data);
+  useOnReturn(query.refetch);
+  return (
+    <>
+      <QueryPage
+        query={{...query, data: query.currentData}}
+        title={({session}) => session.title}
+        action={({session}) =>
+          !session.cancelled && (
+            <IconButton
+              icon="edit"
+              label={t('sessionEditor.title')}
+              onPress={editing.open}
+            />
+          )
+        }>
+        {manifest => (
+          <>
+            <SessionFacts manifest={manifest} />
+            <Actions manifest={manifest} />
+            {manifest.news.length > 0 && <News manifest={manifest} />}
+            <Divers manifest={manifest} />
+          </>
+        )}
+      </QueryPage>
+      {editing.sheet}
+    </>
+  );
+}

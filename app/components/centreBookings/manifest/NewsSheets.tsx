@@ -1,0 +1,158 @@
+import {
+  noticeRequest,
+  sessionCancellation,
+  siteSwapRequest,
+} from '@dive/domain/models/session';
+import type {ReactElement} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../services/format/useFormat';
+import {
+  useCancelSessionMutation,
+  usePackageOptionsQuery,
+  useSendNoticeMutation,
+  useSwapSiteMutation,
+} from '../../../store/centreBookings';
+import {SelectField} from '../../generic/form/SelectField';
+import {TextField} from '../../generic/form/TextField';
+import {useZodForm} from '../../generic/form/useZodForm';
+import {Notice} from '../../generic/Notice';
+import {Segmented} from '../../generic/Segmented';
+import {Text} from '../../generic/Text';
+import {useToast} from '../../generic/useToast';
+import {FormSheet, type SessionSheetProps} from '../FormSheet';
+
+const REASONS = ['weather', 'operator'] as const;
+
+export function NoticeSheet({
+  manifest,
+  onClose,
+}: SessionSheetProps): ReactElement {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const [send] = useSendNoticeMutation();
+  const form = useZodForm(noticeRequest, {text: ''});
+  return (
+    <FormSheet
+      title={t('sessionNews.notice')}
+      form={form}
+      action={t('sessionNews.send')}
+      onClose={onClose}
+      onSave={async notice => {
+        await send({...notice, id: manifest.session.id}).unwrap();
+        toast(t('sessionNews.sent'));
+        onClose();
+      }}>
+      <TextField
+        control={form.control}
+        name="text"
+        kind="multiline"
+        label={t('sessionNews.message')}
+        hint={t('sessionNews.inboxHint')}
+      />
+    </FormSheet>
+  );
+}
+
+export function SwapSheet({
+  manifest,
+  onClose,
+}: SessionSheetProps): ReactElement {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const [swap] = useSwapSiteMutation();
+  const {data, isLoading, error} = usePackageOptionsQuery();
+  const form = useZodForm(siteSwapRequest, {note: ''});
+  const others = (data?.sites ?? []).filter(({id}) => id !== manifest.site?.id);
+  return (
+    <FormSheet
+      title={t('sessionNews.swap')}
+      form={form}
+      action={t('sessionNews.swapAndTell')}
+      onClose={onClose}
+      onSave={async change => {
+        await swap({...change, id: manifest.session.id}).unwrap();
+        toast(t('sessionNews.sent'));
+        onClose();
+      }}>
+      <SelectField
+        control={form.control}
+        name="siteId"
+        label={t('sessionNews.newSite')}
+        options={others.map(({id, name}) => ({value: id, label: name}))}
+        loading={isLoading}
+        loadError={error}
+      />
+      <TextField
+        control={form.control}
+        name="note"
+        kind="multiline"
+        label={t('sessionNews.note')}
+        hint={t('sessionNews.inboxHint')}
+      />
+    </FormSheet>
+  );
+}
+
+export function CancelSessionSheet({
+  manifest,
+  onClose,
+}: SessionSheetProps): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const toast = useToast();
+  const [cancel] = useCancelSessionMutation();
+  const form = useZodForm(sessionCancellation, {reason: 'weather', note: ''});
+  const reason = useWatch({control: form.control, name: 'reason'});
+  const paid = manifest.bookings.filter(
+    ({status}) => status !== 'pending_payment',
+  );
+  const totalOf = (walkIn: boolean): number =>
+    paid.reduce(
+      (sum, entry) => sum + (entry.walkIn === walkIn ? entry.total : 0),
+      0,
+    );
+  const [byCard, atCounter] = [totalOf(false), totalOf(true)];
+  const money = (amount: number): string =>
+    format.money(amount, manifest.currency);
+  return (
+    <FormSheet
+      danger
+      title={t('sessionNews.cancel')}
+      form={form}
+      action={t('sessionNews.cancelAndRefund')}
+      onClose={onClose}
+      onSave={async why => {
+        await cancel({...why, id: manifest.session.id}).unwrap();
+        toast(t('sessionNews.cancelled'));
+        onClose();
+      }}>
+      <Segmented
+        label={t('sessionNews.reason')}
+        options={REASONS.map(value => ({
+          value,
+          label: t(`sessionNews.reasons.${value}`),
+        }))}
+        value={reason ?? 'weather'}
+        onChange={value => form.setValue('reason', value)}
+      />
+      <TextField
+        control={form.control}
+        name="note"
+        kind="multiline"
+        label={t('sessionNews.note')}
+      />
+      <Text>{t('sessionNews.cancelEffect')}</Text>
+      {byCard > 0 && (
+        <Notice tone="info">
+          {t('bookingDesk.refundByCard', {amount: money(byCard)})}
+        </Notice>
+      )}
+      {atCounter > 0 && (
+        <Notice tone="warning">
+          {t('bookingDesk.refundAtCounter', {amount: money(atCounter)})}
+        </Notice>
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,111 @@
+import type {Attendance, Seat} from '@dive/domain/models/booking';
+import type {ManifestEntry} from '@dive/domain/models/bookingConsole';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {callPhone} from '../../../services/links';
+import {useMarkAttendanceMutation} from '../../../store/centreBookings';
+import {Chip, ChipRow} from '../../generic/Chip';
+import {ErrorNotice} from '../../generic/ErrorNotice';
+import {IconButton} from '../../generic/IconButton';
+import {joinFacts} from '../../generic/joinFacts';
+import {Panel, Row, Stack} from '../../generic/Layout';
+import {Text} from '../../generic/Text';
+import {useGo} from '../../navigation';
+import {SeatRow, useSeatName} from '../SeatRow';
+
+const MARKS = ['checked_in', 'no_show'] as const;
+
+function AttendanceChips({
+  bookingId,
+  seat,
+}: {
+  bookingId: string;
+  seat: Seat;
+}): ReactElement {
+  const {t} = useTranslation();
+  const name = useSeatName()(seat);
+  const [mark, {error, isLoading}] = useMarkAttendanceMutation();
+  const toggle = (chosen: Attendance): unknown =>
+    mark({
+      id: bookingId,
+      seat: seat.number,
+      attendance: seat.attendance === chosen ? null : chosen,
+    });
+  return (
+    <>
+      <ChipRow>
+        {MARKS.map(value => (
+          <Chip
+            key={value}
+            label={t(`manifest.mark.${value}`)}
+            aria-label={t('common.labelled', {
+              label: t(`manifest.mark.${value}`),
+              value: name,
+            })}
+            selected={seat.attendance === value}
+            disabled={isLoading}
+            onPress={() => toggle(value)}
+          />
+        ))}
+      </ChipRow>
+      <ErrorNotice error={error} />
+    </>
+  );
+}
+
+export function CallButton({
+  entry,
+}: {
+  entry: ManifestEntry;
+}): ReactElement | null {
+  const {t} = useTranslation();
+  const {bookerName: name, bookerPhone} = entry;
+  return bookerPhone ? (
+    <IconButton
+      icon="phone"
+      label={t('manifest.call', {name})}
+      onPress={() => callPhone(bookerPhone)}
+    />
+  ) : null;
+}
+
+/** One booking on the manifest, with each of its divers. */
+export function Party({entry}: {entry: ManifestEntry}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const {id, reference, status} = entry;
+  const aboard = status !== 'pending_payment' && status !== 'cancelled';
+  return (
+    <Stack gap="none" role="group" aria-label={reference}>
+      <Panel>
+        <Row gap="none">
+          <Stack gap="none" grow>
+            <Text variant="label">
+              {joinFacts([entry.bookerName, reference])}
+            </Text>
+            <Text variant="small" tone="muted">
+              {joinFacts([
+                t(`bookingQueue.status.${status}`),
+                entry.walkIn && t('walkIn.tag'),
+                entry.bookerPhone,
+              ])}
+            </Text>
+          </Stack>
+          <CallButton entry={entry} />
+          <IconButton
+            icon="forward"
+            label={t('bookingDesk.heading', {reference})}
+            onPress={() => go.to('CentreBooking', {id})}
+          />
+        </Row>
+      </Panel>
+      {entry.seats.map(seat => (
+        <SeatRow
+          key={seat.number}
+          seat={seat}
+          footer={aboard && <AttendanceChips bookingId={id} seat={seat} />}
+        />
+      ))}
+    </Stack>
+  );
+}

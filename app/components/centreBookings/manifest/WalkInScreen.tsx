@@ -1,0 +1,199 @@
+import {
+  type Manifest,
+  type WalkInRequest,
+  walkInRequest,
+} from '@dive/domain/models/bookingConsole';
+import {CERT_LEVELS} from '@dive/domain/models/common';
+import {MAX_DIVERS} from '@dive/domain/models/package';
+import {bookingTotal} from '@dive/domain/rules/bookingStatus';
+import {dayOf} from '@dive/domain/rules/days';
+import type {ReactElement} from 'react';
+import {useFieldArray} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../services/format/useFormat';
+import {
+  useAddWalkInMutation,
+  useManifestQuery,
+} from '../../../store/centreBookings';
+import {ActionBar} from '../../generic/ActionBar';
+import {Button} from '../../generic/Button';
+import {ErrorNotice} from '../../generic/ErrorNotice';
+import {Facts} from '../../generic/Facts';
+import {DateField} from '../../generic/form/DateField';
+import {FormError} from '../../generic/form/FormError';
+import {SelectField} from '../../generic/form/SelectField';
+import {TextField} from '../../generic/form/TextField';
+import {useLeaveGuard} from '../../generic/form/useLeaveGuard';
+import {useZodForm} from '../../generic/form/useZodForm';
+import {Columns, Stack} from '../../generic/Layout';
+import {Notice} from '../../generic/Notice';
+import {Page} from '../../generic/Page';
+import {QueryPending} from '../../generic/QueryView';
+import {Section} from '../../generic/Section';
+import {Sheet} from '../../generic/Sheet';
+import {Text} from '../../generic/Text';
+import {useConcernText} from '../../generic/useConcernText';
+import {useToast} from '../../generic/useToast';
+import {type Question, useWarnedRequest} from '../../generic/useWarnedRequest';
+import {type ScreenProps, useGo} from '../../navigation';
+
+const NEW_GUEST = {name: '', certLevel: null, birthDate: null};
+
+function WarningsSheet({
+  question,
+  onConfirm,
+}: {
+  question: Question;
+  onConfirm: () => Promise<void>;
+}): ReactElement {
+  const {t} = useTranslation();
+  const concernText = useConcernText();
+  return (
+    <Sheet
+      visible
+      title={t('walkIn.warningTitle')}
+      onClose={question.dismiss}
+      footer={
+        <>
+          <ErrorNotice error={question.error} />
+          <Button label={t('walkIn.sellAnyway')} onPress={onConfirm} />
+        </>
+      }>
+      {question.warnings.map(warning => (
+        <Notice key={`${warning.seat} ${warning.code}`} tone="warning">
+          {t('common.labelled', {
+            label: warning.name,
+            value: concernText(warning),
+          })}
+        </Notice>
+      ))}
+    </Sheet>
+  );
+}
+
+function WalkInForm({manifest}: {manifest: Manifest}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const toast = useToast();
+  const {session, pricePerDiver, currency} = manifest;
+  const [addWalkIn] = useAddWalkInMutation();
+  const form = useZodForm(walkInRequest, {guests: [NEW_GUEST], phone: ''});
+  const {control} = form;
+  const {fields, append, remove} = useFieldArray({control, name: 'guests'});
+  useLeaveGuard(form);
+
+  const {start, question, error} = useWarnedRequest<WalkInRequest>(
+    async sale => {
+      const {reference} = await addWalkIn({...sale, id: session.id}).unwrap();
+      toast(t('walkIn.sold', {reference}));
+      go.backTo('CentreSession', {id: session.id});
+    },
+  );
+  const submit = form.submit(async sale => {
+    await (question ? question.confirm() : start(sale));
+    // Had it been sold, the screen would be gone.
+    return false;
+  });
+
+  return (
+    <Page
+      title={t('walkIn.title')}
+      footer={
+        <ActionBar
+          total={format.money(
+            bookingTotal(pricePerDiver, fields.length),
+            currency,
+          )}
+          detail={t('walkIn.atCounter')}
+          error={error}>
+          <FormError form={form} />
+          <Button label={t('walkIn.sell')} onPress={submit} />
+        </ActionBar>
+      }>
+      <Facts
+        items={[
+          {label: t('schedule.package'), value: session.title},
+          {
+            label: t('schedule.date'),
+            value: format.dayAndClock(session.startAt),
+          },
+          {
+            label: t('schedule.seats'),
+            value: t('ownSessions.free', {count: session.seatsLeft}),
+          },
+        ]}
+      />
+      {fields.map(({id}, index) => {
+        const title = t('walkIn.diver', {number: index + 1});
+        const drop = {label: t('common.remove'), onPress: () => remove(index)};
+        return (
+          <Stack key={id} role="group" aria-label={title}>
+            <Section title={title} action={index > 0 ? drop : undefined}>
+              <TextField
+                control={control}
+                name={`guests.${index}.name`}
+                kind="name"
+                autoComplete="off"
+                label={t('walkIn.name')}
+              />
+              <Columns>
+                <SelectField
+                  clearable
+                  control={control}
+                  name={`guests.${index}.certLevel`}
+                  label={t('manifest.level')}
+                  options={CERT_LEVELS.map(value => ({
+                    value,
+                    label: t(`levels.${value}`),
+                  }))}
+                />
+                <DateField
+                  clearable
+                  control={control}
+                  name={`guests.${index}.birthDate`}
+                  label={t('walkIn.birthDate')}
+                  max={dayOf(session.startAt)}
+                />
+              </Columns>
+            </Section>
+          </Stack>
+        );
+      })}
+      {fields.length < Math.min(MAX_DIVERS, session.seatsLeft) && (
+        <Button
+          kind="link"
+          icon="plus"
+          label={t('walkIn.addDiver')}
+          onPress={() => append(NEW_GUEST)}
+        />
+      )}
+      <TextField
+        control={control}
+        name="phone"
+        kind="phone"
+        autoComplete="off"
+        label={t('walkIn.phone')}
+        hint={t('walkIn.phoneHint')}
+      />
+      <Text variant="small" tone="muted">
+        {t('walkIn.ledgerHint')}
+      </Text>
+      {question && <WarningsSheet question={question} onConfirm={submit} />}
+    </Page>
+  );
+}
+
+export function CentreWalkInScreen({
+  params,
+}: ScreenProps<'CentreWalkIn'>): ReactElement {
+  const {t} = useTranslation();
+  const query = useManifestQuery(params.id);
+  return query.currentData ? (
+    <WalkInForm key={params.id} manifest={query.currentData} />
+  ) : (
+    <Page title={t('walkIn.title')}>
+      <QueryPending query={query} />
+    </Page>
+  );
+}

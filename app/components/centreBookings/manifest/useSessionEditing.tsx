@@ -1,0 +1,80 @@
+import type {Manifest} from '@dive/domain/models/bookingConsole';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../services/format/useFormat';
+import {Button} from '../../generic/Button';
+import {Sheet} from '../../generic/Sheet';
+import {Text} from '../../generic/Text';
+import {useToast} from '../../generic/useToast';
+import {useGo} from '../../navigation';
+import {type EditOutcome, EditSheet} from './EditSheet';
+
+/** Outlives the manifest, which is gone as soon as its session is removed. */
+export function useSessionEditing(manifest: Manifest | undefined): {
+  open: () => void;
+  sheet: ReactElement | null;
+} {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const toast = useToast();
+  const [editing, setEditing] = useState<Manifest>();
+  const [outcome, setOutcome] = useState<EditOutcome>();
+
+  const summary = ({removed, changed}: EditOutcome): string =>
+    t(removed ? 'sessionEditor.removed' : 'sessionEditor.changed', {
+      count: changed,
+    });
+
+  function finish({removed, kept}: EditOutcome): void {
+    if (removed && kept.every(({id}) => id !== editing?.session.id)) {
+      go.backTo('CentreSessions');
+    }
+    setEditing(undefined);
+    setOutcome(undefined);
+  }
+
+  function report(result: EditOutcome): void {
+    if (result.kept.length > 0) {
+      setOutcome(result);
+    } else {
+      toast(summary(result));
+      finish(result);
+    }
+  }
+
+  const open = (): void => setEditing(manifest);
+  if (outcome) {
+    const close = (): void => finish(outcome);
+    return {
+      open,
+      sheet: (
+        <Sheet
+          visible
+          title={summary(outcome)}
+          onClose={close}
+          footer={<Button label={t('common.done')} onPress={close} />}>
+          <Text>{t('sessionEditor.kept', {count: outcome.kept.length})}</Text>
+          {outcome.kept.map(({id, startAt, seatsTaken}) => (
+            <Text key={id} bold>
+              {t('sessionEditor.keptSession', {
+                start: format.dayAndClock(startAt),
+                count: seatsTaken,
+              })}
+            </Text>
+          ))}
+        </Sheet>
+      ),
+    };
+  }
+  return {
+    open,
+    sheet: editing ? (
+      <EditSheet
+        manifest={editing}
+        onDone={report}
+        onClose={() => setEditing(undefined)}
+      />
+    ) : null,
+  };
+}

@@ -1,0 +1,136 @@
+import {
+  type PackageDetail,
+  type PackageFields,
+  packageFields,
+  type PackageOptions,
+} from '@dive/domain/models/package';
+import {type ReactElement, useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  useRemovePackageMutation,
+  useSavePackageMutation,
+} from '../../../store/centreBookings';
+import {ActionBar} from '../../generic/ActionBar';
+import {Button} from '../../generic/Button';
+import {ErrorNotice} from '../../generic/ErrorNotice';
+import {FormError} from '../../generic/form/FormError';
+import {useLeaveGuard} from '../../generic/form/useLeaveGuard';
+import {type Draft, useZodForm} from '../../generic/form/useZodForm';
+import {Page} from '../../generic/Page';
+import {useConfirm} from '../../generic/useConfirm';
+import {useToast} from '../../generic/useToast';
+import {useGo} from '../../navigation';
+import {DivingFields, MeetingFields, OfferFields} from './PackageFields';
+
+const BLANK: Draft<PackageFields> = {
+  type: 'recreational',
+  title: '',
+  description: '',
+  pricePerDiver: null,
+  requiredCertLevel: 'open_water',
+  active: true,
+  siteId: null,
+  otherSiteIds: [],
+  photoId: null,
+  included: '',
+  includedGear: [],
+  dives: null,
+  plannedDepthM: null,
+  minAge: null,
+  meetingPoint: '',
+  meetBeforeMin: 30,
+  cutoffMin: 0,
+};
+
+function RemoveButton({offer}: {offer: PackageDetail}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const [remove, {error}] = useRemovePackageMutation();
+
+  async function ask(): Promise<void> {
+    const agreed = await confirm({
+      title: t('packageEditor.removeTitle', {title: offer.title}),
+      message: t('packageEditor.removeEffect'),
+      confirmLabel: t('common.remove'),
+      danger: true,
+    });
+    if (agreed && (await remove(offer.id)).data) {
+      toast(t('packageEditor.removed'));
+      go.backTo('CentrePackages');
+    }
+  }
+
+  return (
+    <>
+      <Button kind="danger" label={t('packageEditor.remove')} onPress={ask} />
+      <ErrorNotice error={error} />
+    </>
+  );
+}
+
+export function PackageForm({
+  options,
+  offer,
+}: {
+  options: PackageOptions;
+  offer?: PackageDetail;
+}): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const toast = useToast();
+  const [save] = useSavePackageMutation();
+  const form = useZodForm(
+    packageFields,
+    offer ? packageFields.parse(offer) : BLANK,
+  );
+  useLeaveGuard(form);
+
+  // The form may have opened on a stored copy, which a save must not bring back.
+  const {reset} = form;
+  useEffect(() => {
+    if (offer) {
+      reset(packageFields.parse(offer), {keepDirtyValues: true});
+    }
+  }, [offer, reset]);
+
+  const submit = form.submit(async values => {
+    const {id} = await save({...values, id: offer?.id}).unwrap();
+    toast(t('common.saved'));
+    if (offer) {
+      go.backTo('CentrePackages');
+    } else {
+      go.replace('CentreSchedule', {id});
+    }
+  });
+
+  return (
+    <Page
+      title={t(offer ? 'packageEditor.title' : 'ownPackages.add')}
+      footer={
+        <ActionBar>
+          <FormError form={form} />
+          <Button label={t('common.save')} onPress={submit} />
+        </ActionBar>
+      }>
+      <OfferFields form={form} currency={offer?.currency ?? options.currency} />
+      <DivingFields
+        form={form}
+        sites={options.sites}
+        chosen={offer?.sites ?? []}
+      />
+      <MeetingFields form={form} />
+      {offer && (
+        <>
+          <Button
+            kind="secondary"
+            label={t('packageEditor.preview')}
+            onPress={() => go.to('Package', {id: offer.id})}
+          />
+          <RemoveButton offer={offer} />
+        </>
+      )}
+    </Page>
+  );
+}

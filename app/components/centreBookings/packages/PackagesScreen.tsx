@@ -1,0 +1,75 @@
+import type {CentrePackage} from '@dive/domain/models/package';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../services/format/useFormat';
+import {useCentrePackagesInfiniteQuery} from '../../../store/centreBookings';
+import {Button} from '../../generic/Button';
+import {IconButton} from '../../generic/IconButton';
+import {joinFacts} from '../../generic/joinFacts';
+import {Row} from '../../generic/Layout';
+import {ListRow} from '../../generic/ListRow';
+import {PagedList} from '../../generic/PagedList';
+import {useGo} from '../../navigation';
+
+function OwnPackageRow({offer}: {offer: CentrePackage}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const {id, title, active, nextStartAt} = offer;
+  const hidden = active ? 'ownPackages.noDates' : 'ownPackages.paused';
+  const listed = active && nextStartAt !== null;
+  return (
+    <ListRow
+      title={title}
+      subtitle={joinFacts([
+        t(`packages.types.${offer.type}`),
+        t(`levels.${offer.requiredCertLevel}`),
+      ])}
+      detail={
+        nextStartAt &&
+        t('ownPackages.next', {start: format.dayAndClock(nextStartAt)})
+      }
+      figure={format.money(offer.pricePerDiver, offer.currency)}
+      note={t(listed ? 'ownPackages.onSale' : hidden)}
+      noteTone={listed ? 'success' : 'warning'}
+      onPress={() => go.to('CentrePackage', {id})}
+      footer={
+        <Row gap="xl" wrap>
+          <Button
+            kind="link"
+            icon="calendar"
+            label={t('ownSessions.title')}
+            aria-label={t('ownPackages.sessionsOf', {title})}
+            onPress={() => go.push('CentreSessions', {package: id})}
+          />
+          <Button
+            kind="link"
+            icon="plus"
+            label={t('schedule.title')}
+            aria-label={t('ownPackages.addSessionsTo', {title})}
+            onPress={() => go.to('CentreSchedule', {id})}
+          />
+        </Row>
+      }
+    />
+  );
+}
+
+export function CentrePackagesScreen(): ReactElement {
+  const {t} = useTranslation();
+  const go = useGo();
+  const add = {
+    label: t('ownPackages.add'),
+    onPress: () => go.to('CentrePackageNew'),
+  };
+  return (
+    <PagedList
+      query={useCentrePackagesInfiniteQuery()}
+      title={t('ownPackages.title')}
+      action={<IconButton icon="plus" {...add} />}
+      renderItem={offer => <OwnPackageRow offer={offer} />}
+      empty={{message: t('ownPackages.none'), action: add}}
+      totals={offers => t('ownPackages.count', {count: offers.length})}
+    />
+  );
+}

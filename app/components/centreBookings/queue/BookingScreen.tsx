@@ -1,0 +1,129 @@
+import type {Booking} from '@dive/domain/models/booking';
+import {nextStatuses} from '@dive/domain/rules/bookingStatus';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../services/format/useFormat';
+import {callPhone} from '../../../services/links';
+import {useBookingQuery} from '../../../store/bookings';
+import {ActionBar} from '../../generic/ActionBar';
+import {WithPlaque} from '../../generic/DatePlaque';
+import {Facts} from '../../generic/Facts';
+import {joinFacts} from '../../generic/joinFacts';
+import {Stack} from '../../generic/Layout';
+import {MoneyMovements} from '../../generic/MoneyMovements';
+import {Notice} from '../../generic/Notice';
+import {QueryPage} from '../../generic/QueryPage';
+import {Section} from '../../generic/Section';
+import {type ScreenProps, useGo, useOnReturn} from '../../navigation';
+import {TripTimeline} from '../../trips';
+import {SharedMedicalRecord} from '../../wallet';
+import {SeatRow} from '../SeatRow';
+import {Steps} from './Steps';
+
+function BookingDetails({booking}: {booking: Booking}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const {id, status, startAt, bookerPhone, cancelReason, movedToId} = booking;
+  const openManifest = (): void =>
+    go.to('CentreSession', {id: booking.sessionId});
+  return (
+    <>
+      <WithPlaque date={startAt} figure={format.clock(startAt)}>
+        <Facts
+          items={[
+            {
+              label: t('bookingDesk.booker'),
+              value: booking.bookerName || t('bookingDesk.deletedAccount'),
+            },
+            {
+              label: t('bookingDesk.status'),
+              value: t(`bookingQueue.status.${status}`),
+            },
+            {
+              label: t('bookingDesk.total'),
+              value: format.money(booking.total, booking.currency),
+            },
+          ]}
+        />
+      </WithPlaque>
+      <Facts
+        items={[
+          bookerPhone && {
+            label: t('walkIn.phone'),
+            value: bookerPhone,
+            onPress: () => void callPhone(bookerPhone),
+          },
+          {label: t('schedule.package'), value: booking.title},
+          {
+            label: t('packageEditor.level'),
+            value: t(`levels.${booking.requiredCertLevel}`),
+          },
+          {
+            label: t('bookingDesk.flight'),
+            value: format.dayAndClock(booking.flightAt),
+          },
+          cancelReason && {
+            label: t('sessionNews.reason'),
+            value: joinFacts([
+              t(`bookingDesk.reasons.${cancelReason}`),
+              booking.cancelNote,
+            ]),
+          },
+        ]}
+      />
+      {booking.neverConfirmed && (
+        <Notice tone="warning" boxed>
+          {t('bookingDesk.neverConfirmed')}
+        </Notice>
+      )}
+      {movedToId ? (
+        <Notice
+          tone="info"
+          action={{
+            label: t('bookingDesk.openMoved'),
+            onPress: () => go.push('CentreBooking', {id: movedToId}),
+          }}>
+          {t('bookingDesk.moved')}
+        </Notice>
+      ) : null}
+      <Section
+        title={t('manifest.divers')}
+        count={booking.divers}
+        action={{label: t('manifest.title'), onPress: openManifest}}>
+        <Stack gap="none">
+          {booking.seats.map(seat => (
+            <SeatRow key={seat.number} seat={seat} />
+          ))}
+        </Stack>
+      </Section>
+      {booking.userId ? (
+        <SharedMedicalRecord key={status} bookingId={id} />
+      ) : null}
+      <TripTimeline booking={booking} />
+      <MoneyMovements movements={booking.movements} />
+    </>
+  );
+}
+
+export function CentreBookingScreen({
+  params,
+}: ScreenProps<'CentreBooking'>): ReactElement {
+  const {t} = useTranslation();
+  const query = useBookingQuery(params.id);
+  useOnReturn(query.refetch);
+  return (
+    <QueryPage
+      query={{...query, data: query.currentData}}
+      title={({reference}) => t('bookingDesk.heading', {reference})}
+      footer={booking =>
+        nextStatuses(booking.status, 'centre').length > 0 && (
+          <ActionBar>
+            <Steps entry={booking} />
+          </ActionBar>
+        )
+      }>
+      {booking => <BookingDetails booking={booking} />}
+    </QueryPage>
+  );
+}

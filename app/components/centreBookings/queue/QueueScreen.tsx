@@ -1,0 +1,120 @@
+import {QUEUE_ORDER, type QueueEntry} from '@dive/domain/models/bookingConsole';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../services/format/useFormat';
+import {
+  type QueueFilter,
+  useBookingQueueInfiniteQuery,
+} from '../../../store/centreBookings';
+import {Chip, ChipRow} from '../../generic/Chip';
+import {DateInput} from '../../generic/form/DateField';
+import {joinFacts} from '../../generic/joinFacts';
+import {ListRow} from '../../generic/ListRow';
+import {Notice} from '../../generic/Notice';
+import {PagedList} from '../../generic/PagedList';
+import {SearchField} from '../../generic/SearchField';
+import {Section} from '../../generic/Section';
+import {useGo, useOnReturn} from '../../navigation';
+import {shownCount} from '../shownCount';
+import {Steps} from './Steps';
+
+function QueueRow({entry}: {entry: QueueEntry}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const {id, reference, status, seats, cancelReason} = entry;
+  const levels = seats.flatMap(({certLevel}) =>
+    certLevel ? t(`levels.${certLevel}`) : [],
+  );
+  const warnings = seats.flatMap(seat => seat.warnings).length;
+  return (
+    <ListRow
+      title={entry.bookerName || t('bookingDesk.deletedAccount')}
+      subtitle={joinFacts([entry.title, format.dayAndClock(entry.startAt)])}
+      detail={joinFacts([
+        t('bookingQueue.divers', {count: entry.divers}),
+        ...new Set(levels),
+        entry.walkIn && t('walkIn.tag'),
+        cancelReason && t(`bookingDesk.reasons.${cancelReason}`),
+      ])}
+      figure={format.money(entry.total, entry.currency)}
+      note={reference}
+      onPress={() => go.to('CentreBooking', {id})}
+      footer={status === 'paid' && <Steps entry={entry} />}>
+      {entry.neverConfirmed && (
+        <Notice tone="warning">{t('bookingDesk.neverConfirmed')}</Notice>
+      )}
+      {warnings > 0 && status !== 'cancelled' && (
+        <Notice tone="warning">
+          {t('bookingQueue.warnings', {count: warnings})}
+        </Notice>
+      )}
+    </ListRow>
+  );
+}
+
+export function CentreBookingsScreen(): ReactElement {
+  const {t} = useTranslation();
+  const [filter, setFilter] = useState<QueueFilter>({});
+  const query = useBookingQueueInfiniteQuery(filter);
+  useOnReturn(query.refetch);
+  const counts = query.data?.pages[0]?.counts;
+  const entries = query.data?.pages.flatMap(({items}) => items) ?? [];
+  const filtered = Object.values(filter).some(Boolean);
+  const narrow = (change: QueueFilter): void =>
+    setFilter(current => ({...current, ...change}));
+  return (
+    <PagedList
+      query={query}
+      title={t('bookingQueue.title')}
+      header={
+        <>
+          <SearchField
+            label={t('bookingQueue.search')}
+            value={filter.q ?? ''}
+            onChange={q => narrow({q: q || undefined})}
+          />
+          <DateInput
+            clearable
+            label={t('bookingQueue.date')}
+            value={filter.date}
+            onChange={date => narrow({date: date ?? undefined})}
+          />
+          <ChipRow scroll>
+            <Chip
+              label={t('common.all')}
+              selected={!filter.status}
+              onPress={() => narrow({status: undefined})}
+            />
+            {QUEUE_ORDER.map(status => (
+              <Chip
+                key={status}
+                label={t(`bookingQueue.status.${status}`)}
+                selected={filter.status === status}
+                onPress={() => narrow({status})}
+              />
+            ))}
+          </ChipRow>
+        </>
+      }
+      renderItem={(entry, index) => (
+        <>
+          {entry.status !== entries[index - 1]?.status && (
+            <Section
+              title={t(`bookingQueue.status.${entry.status}`)}
+              count={shownCount(counts?.[entry.status])}
+            />
+          )}
+          <QueueRow entry={entry} />
+        </>
+      )}
+      empty={{
+        message: t(filtered ? 'bookingQueue.noMatch' : 'bookingQueue.none'),
+        action: filtered
+          ? {label: t('bookingQueue.showAll'), onPress: () => setFilter({})}
+          : undefined,
+      }}
+      totals={({length}) => t('bookingQueue.count', {count: length})}
+    />
+  );
+}

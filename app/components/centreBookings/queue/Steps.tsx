@@ -1,0 +1,100 @@
+import {cancelRequest} from '@dive/domain/models/booking';
+import type {QueueEntry} from '@dive/domain/models/bookingConsole';
+import {nextStatuses} from '@dive/domain/rules/bookingStatus';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../services/format/useFormat';
+import {
+  useConfirmBookingMutation,
+  useRefuseBookingMutation,
+} from '../../../store/centreBookings';
+import {Button} from '../../generic/Button';
+import {ErrorNotice} from '../../generic/ErrorNotice';
+import {TextField} from '../../generic/form/TextField';
+import {useZodForm} from '../../generic/form/useZodForm';
+import {Columns} from '../../generic/Layout';
+import {Text} from '../../generic/Text';
+import {useToast} from '../../generic/useToast';
+import {FormSheet} from '../FormSheet';
+
+function CancelSheet({
+  entry,
+  onClose,
+}: {
+  entry: QueueEntry;
+  onClose: () => void;
+}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const toast = useToast();
+  const [refuse] = useRefuseBookingMutation();
+  const form = useZodForm(cancelRequest, {note: ''});
+  const {id, reference, status, walkIn} = entry;
+  const refund = walkIn
+    ? 'bookingDesk.refundAtCounter'
+    : 'bookingDesk.refundByCard';
+  return (
+    <FormSheet
+      danger
+      title={t('bookingDesk.cancelTitle', {reference})}
+      form={form}
+      action={t('bookingDesk.cancelConfirm')}
+      onClose={onClose}
+      onSave={async values => {
+        await refuse({...values, id}).unwrap();
+        toast(t('bookingDesk.cancelled', {reference}));
+        onClose();
+      }}>
+      <Text>
+        {status === 'pending_payment'
+          ? t('bookingDesk.nothingPaid')
+          : t(refund, {amount: format.money(entry.total, entry.currency)})}
+      </Text>
+      {!walkIn && (
+        <TextField
+          control={form.control}
+          name="note"
+          kind="multiline"
+          label={t('bookingDesk.note')}
+        />
+      )}
+    </FormSheet>
+  );
+}
+
+/** A button for each step that the status table gives the centre. */
+export function Steps({entry}: {entry: QueueEntry}): ReactElement {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const [confirm, {error}] = useConfirmBookingMutation();
+  const [cancelling, setCancelling] = useState(false);
+  const {id, reference} = entry;
+  const next = nextStatuses(entry.status, 'centre');
+
+  async function confirmBooking(): Promise<void> {
+    if ((await confirm(id)).data) {
+      toast(t('bookingDesk.confirmed', {reference}));
+    }
+  }
+
+  return (
+    <>
+      <ErrorNotice error={error} />
+      <Columns min={120}>
+        {next.includes('cancelled') && (
+          <Button
+            kind="secondary"
+            label={t('bookingDesk.cancel')}
+            onPress={() => setCancelling(true)}
+          />
+        )}
+        {next.includes('confirmed') && (
+          <Button label={t('common.confirm')} onPress={confirmBooking} />
+        )}
+      </Columns>
+      {cancelling && (
+        <CancelSheet entry={entry} onClose={() => setCancelling(false)} />
+      )}
+    </>
+  );
+}

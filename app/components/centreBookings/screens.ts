@@ -1,0 +1,11 @@
+export {CentreSessionScreen} from './manifest/ManifestScreen';
+export {CentreWalkInScreen} from './manifest/WalkInScreen';
+export {
+  CentrePackageNewScreen,
+  CentrePackageScreen,
+} from './packages/PackageScreen';
+export {CentrePackagesScreen} from './packages/PackagesScreen';
+export {CentreBookingScreen} from './queue/BookingScreen';
+export {CentreBookingsScreen} from './queue/QueueScreen';
+export {CentreScheduleScreen} from './sessions/ScheduleScreen';
+export {CentreSessionsScreen} from './sessions/SessionsScreen';

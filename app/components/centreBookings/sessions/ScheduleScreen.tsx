@@ -1,0 +1,148 @@
+import type {PackageDetail} from '@dive/domain/models/package';
+import {MAX_SCHEDULE_DAYS, scheduleRequest} from '@dive/domain/models/session';
+import {addDays, dayOf} from '@dive/domain/rules/days';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../services/format/useFormat';
+import {useAddScheduleMutation} from '../../../store/centreBookings';
+import {usePackageQuery} from '../../../store/packages';
+import {ActionBar} from '../../generic/ActionBar';
+import {Button} from '../../generic/Button';
+import {Facts} from '../../generic/Facts';
+import {ChipsField} from '../../generic/form/ChipsField';
+import {DateInput} from '../../generic/form/DateField';
+import {DateRangeField} from '../../generic/form/DateRangeField';
+import {FormError} from '../../generic/form/FormError';
+import {NumberField} from '../../generic/form/NumberField';
+import {useLeaveGuard} from '../../generic/form/useLeaveGuard';
+import {useZodForm} from '../../generic/form/useZodForm';
+import {Page} from '../../generic/Page';
+import {QueryPending} from '../../generic/QueryView';
+import {Segmented} from '../../generic/Segmented';
+import {useToast} from '../../generic/useToast';
+import {type ScreenProps, useGo} from '../../navigation';
+import {LaterMeetings, SkippedDates, usePlannedDays} from './ScheduleFields';
+import {TimeFields} from './TimeFields';
+
+const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
+const REPEATS = ['weekly', 'once'] as const;
+
+function ScheduleForm({offer}: {offer: PackageDetail}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const go = useGo();
+  const toast = useToast();
+  const [addSchedule] = useAddScheduleMutation();
+  const [repeat, setRepeat] = useState<(typeof REPEATS)[number]>('weekly');
+  const today = dayOf(offer.now);
+  const form = useZodForm(scheduleRequest, {
+    from: addDays(today, 1),
+    to: addDays(today, 30),
+    weekdays: EVERY_DAY,
+    startTime: '09:00',
+    durationMin: 180,
+    capacity: offer.sessions.at(-1)?.capacity ?? 8,
+    skipDates: [],
+    laterMeetings: [],
+  });
+  const {control} = form;
+  useLeaveGuard(form);
+  const planned = usePlannedDays(form);
+
+  function planOneDay(day: string | null): void {
+    form.setValue('from', day ?? '');
+    form.setValue('to', day ?? '');
+    form.setValue('weekdays', EVERY_DAY);
+    form.setValue('skipDates', []);
+  }
+
+  function chooseRepeat(chosen: typeof repeat): void {
+    setRepeat(chosen);
+    if (chosen === 'once') {
+      planOneDay(form.getValues('from'));
+    }
+  }
+
+  const submit = form.submit(async pattern => {
+    const {sessions} = await addSchedule({...pattern, id: offer.id}).unwrap();
+    toast(
+      sessions.length > 0
+        ? t('schedule.added', {count: sessions.length})
+        : t('schedule.alreadyThere'),
+    );
+    go.replace('CentreSessions', {package: offer.id});
+  });
+
+  return (
+    <Page
+      title={t('schedule.title')}
+      footer={
+        <ActionBar>
+          <FormError form={form} />
+          <Button
+            label={t('schedule.add', {count: planned.length})}
+            onPress={submit}
+          />
+        </ActionBar>
+      }>
+      <Facts items={[{label: t('schedule.package'), value: offer.title}]} />
+      <Segmented
+        label={t('schedule.repeat')}
+        options={REPEATS.map(value => ({value, label: t(`schedule.${value}`)}))}
+        value={repeat}
+        onChange={chooseRepeat}
+      />
+      {repeat === 'once' ? (
+        <DateInput
+          label={t('schedule.date')}
+          min={today}
+          value={planned[0]}
+          onChange={planOneDay}
+        />
+      ) : (
+        <>
+          <DateRangeField
+            control={control}
+            label={t('schedule.dates')}
+            fromName="from"
+            toName="to"
+            min={today}
+            maxDays={MAX_SCHEDULE_DAYS}
+          />
+          <ChipsField
+            control={control}
+            name="weekdays"
+            label={t('schedule.weekdays')}
+            options={EVERY_DAY.map(value => ({
+              value,
+              label: format.weekday(value, 'short'),
+            }))}
+          />
+          <SkippedDates form={form} planned={planned} />
+        </>
+      )}
+      <TimeFields control={control} start="startTime" length="durationMin" />
+      <NumberField
+        integer
+        control={control}
+        name="capacity"
+        label={t('schedule.seats')}
+      />
+      <LaterMeetings form={form} />
+    </Page>
+  );
+}
+
+export function CentreScheduleScreen({
+  params,
+}: ScreenProps<'CentreSchedule'>): ReactElement {
+  const {t} = useTranslation();
+  const offer = usePackageQuery(params.id);
+  return offer.currentData ? (
+    <ScheduleForm key={params.id} offer={offer.currentData} />
+  ) : (
+    <Page title={t('schedule.title')}>
+      <QueryPending query={offer} />
+    </Page>
+  );
+}

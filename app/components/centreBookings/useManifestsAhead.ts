@@ -1,0 +1,31 @@
+import {useEffect} from 'react';
+import {serverNow} from '../../services/serverClock';
+import {
+  centreBookingsApi,
+  useCentreSessionsInfiniteQuery,
+} from '../../store/centreBookings';
+import {useAppDispatch} from '../../store/hooks';
+
+const AHEAD_MS = 36 * 3_600_000;
+const MAX_SAVED = 20;
+const FRESH_SECONDS = 60;
+
+/** Saves the next boats' manifests while there is a signal, opened or not. */
+export function useManifestsAhead(): void {
+  const dispatch = useAppDispatch();
+  const {data, fulfilledTimeStamp} = useCentreSessionsInfiniteQuery({});
+  const sessions = data?.pages[0]?.items;
+  useEffect(() => {
+    const until = serverNow() + AHEAD_MS;
+    const soon = (sessions ?? []).filter(
+      ({startAt, seatsTaken}) => seatsTaken > 0 && Date.parse(startAt) < until,
+    );
+    for (const {id} of soon.slice(0, MAX_SAVED)) {
+      dispatch(
+        centreBookingsApi.util.prefetch('manifest', id, {
+          ifOlderThan: FRESH_SECONDS,
+        }),
+      );
+    }
+  }, [dispatch, sessions, fulfilledTimeStamp]);
+}

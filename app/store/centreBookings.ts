@@ -1,0 +1,200 @@
+import type {Booking, CancelRequest} from '@dive/domain/models/booking';
+import type {
+  AttendanceRequest,
+  BookingQueue,
+  Manifest,
+  QueueQuery,
+  WalkInRequest,
+} from '@dive/domain/models/bookingConsole';
+import type {Page} from '@dive/domain/models/common';
+import type {
+  CentrePackage,
+  DivePackage,
+  PackageFields,
+  PackageOptions,
+} from '@dive/domain/models/package';
+import type {
+  CentreSession,
+  CentreSessionsQuery,
+  NoticeRequest,
+  Schedule,
+  ScheduleRequest,
+  SessionCancellation,
+  SessionChange,
+  SessionsChanged,
+  SessionScope,
+  SiteSwapRequest,
+} from '@dive/domain/models/session';
+import {api} from './api';
+import {BOOKING_EFFECTS} from './bookings';
+import {type Cursor, paged} from './paging';
+import type {AppDispatch} from './slices';
+
+export type QueueFilter = Omit<QueueQuery, 'cursor' | 'limit'>;
+export type SessionFilter = Omit<CentreSessionsQuery, 'cursor' | 'limit'>;
+
+type About<Body> = Body & {id: string};
+
+const SESSIONS_PER_PAGE = 50;
+const SALES = [...BOOKING_EFFECTS, 'Ledger'] as const;
+const PLANS = ['Package', 'Session'] as const;
+
+/** Shows the reply at once, and keeps it in case the signal goes. */
+async function keepManifest(
+  _request: unknown,
+  call: {dispatch: AppDispatch; queryFulfilled: Promise<{data: Manifest}>},
+): Promise<void> {
+  // A failed call is reported by its hook.
+  const reply = await call.queryFulfilled.catch(() => null);
+  if (reply) {
+    const {upsertQueryData} = centreBookingsApi.util;
+    call.dispatch(
+      upsertQueryData('manifest', reply.data.session.id, reply.data),
+    );
+  }
+}
+
+export const centreBookingsApi = api.injectEndpoints({
+  endpoints: build => ({
+    centrePackages: build.infiniteQuery<Page<CentrePackage>, void, Cursor>({
+      ...paged<void>(() => ({url: '/centre/packages'})),
+      providesTags: PLANS,
+    }),
+    packageOptions: build.query<PackageOptions, void>({
+      query: () => '/centre/package-options',
+      providesTags: ['Centre', 'Site'],
+    }),
+    savePackage: build.mutation<DivePackage, Partial<About<PackageFields>>>({
+      query: ({id, ...body}) =>
+        id
+          ? {url: `/packages/${id}`, method: 'PATCH', body}
+          : {url: '/packages', method: 'POST', body},
+      invalidatesTags: PLANS,
+    }),
+    removePackage: build.mutation<SessionsChanged, string>({
+      query: id => ({url: `/packages/${id}`, method: 'DELETE'}),
+      invalidatesTags: PLANS,
+    }),
+    centreSessions: build.infiniteQuery<
+      Page<CentreSession>,
+      SessionFilter,
+      Cursor
+    >({
+      ...paged((filter: SessionFilter) => ({
+        url: '/centre/sessions',
+        params: {...filter, limit: SESSIONS_PER_PAGE},
+      })),
+      providesTags: ['Session', 'Booking'],
+      extraOptions: {offline: true},
+    }),
+    addSchedule: build.mutation<Schedule, About<ScheduleRequest>>({
+      query: ({id, ...body}) => ({
+        url: `/packages/${id}/schedules`,
+        method: 'POST',
+        body,
+      }),
+      invalidatesTags: PLANS,
+    }),
+    changeSessions: build.mutation<SessionsChanged, About<SessionChange>>({
+      query: ({id, ...body}) => ({
+        url: `/sessions/${id}`,
+        method: 'PATCH',
+        body,
+      }),
+      invalidatesTags: PLANS,
+    }),
+    removeSessions: build.mutation<
+      SessionsChanged,
+      About<{scope: SessionScope}>
+    >({
+      query: ({id, ...params}) => ({
+        url: `/sessions/${id}`,
+        method: 'DELETE',
+        params,
+      }),
+      invalidatesTags: PLANS,
+    }),
+    manifest: build.query<Manifest, string>({
+      query: id => `/sessions/${encodeURIComponent(id)}/manifest`,
+      providesTags: ['Session', 'Booking'],
+      extraOptions: {offline: 60},
+    }),
+    markAttendance: build.mutation<Manifest, About<AttendanceRequest>>({
+      query: ({id, ...body}) => ({
+        url: `/bookings/${id}/attendance`,
+        method: 'PUT',
+        body,
+      }),
+      onQueryStarted: keepManifest,
+    }),
+    sendNotice: build.mutation<Manifest, About<NoticeRequest>>({
+      query: ({id, ...body}) => ({
+        url: `/sessions/${id}/notices`,
+        method: 'POST',
+        body,
+      }),
+      invalidatesTags: ['Booking'],
+    }),
+    swapSite: build.mutation<Manifest, About<SiteSwapRequest>>({
+      query: ({id, ...body}) => ({
+        url: `/sessions/${id}/site`,
+        method: 'PUT',
+        body,
+      }),
+      invalidatesTags: ['Booking', 'Package'],
+    }),
+    cancelSession: build.mutation<Manifest, About<SessionCancellation>>({
+      query: ({id, ...body}) => ({
+        url: `/sessions/${id}/cancel`,
+        method: 'POST',
+        body,
+      }),
+      invalidatesTags: SALES,
+    }),
+    addWalkIn: build.mutation<Booking, About<WalkInRequest>>({
+      query: ({id, ...body}) => ({
+        url: `/sessions/${id}/walk-ins`,
+        method: 'POST',
+        body,
+        idempotent: true,
+      }),
+      invalidatesTags: SALES,
+    }),
+    bookingQueue: build.infiniteQuery<BookingQueue, QueueFilter, Cursor>({
+      ...paged((params: QueueFilter) => ({url: '/centre/bookings', params})),
+      providesTags: ['Booking'],
+    }),
+    confirmBooking: build.mutation<Booking, string>({
+      query: id => ({url: `/bookings/${id}/confirm`, method: 'POST'}),
+      invalidatesTags: ['Booking', 'Medical'],
+    }),
+    refuseBooking: build.mutation<Booking, About<CancelRequest>>({
+      query: ({id, ...body}) => ({
+        url: `/bookings/${id}/cancel`,
+        method: 'POST',
+        body,
+      }),
+      invalidatesTags: SALES,
+    }),
+  }),
+});
+
+export const {
+  useCentrePackagesInfiniteQuery,
+  usePackageOptionsQuery,
+  useSavePackageMutation,
+  useRemovePackageMutation,
+  useCentreSessionsInfiniteQuery,
+  useAddScheduleMutation,
+  useChangeSessionsMutation,
+  useRemoveSessionsMutation,
+  useManifestQuery,
+  useMarkAttendanceMutation,
+  useSendNoticeMutation,
+  useSwapSiteMutation,
+  useCancelSessionMutation,
+  useAddWalkInMutation,
+  useBookingQueueInfiniteQuery,
+  useConfirmBookingMutation,
+  useRefuseBookingMutation,
+} = centreBookingsApi;

@@ -1,0 +1,139 @@
+import {readFile} from 'node:fs/promises';
+import type {Booking} from '@dive/domain/models/booking';
+import type {PackageDetail} from '@dive/domain/models/package';
+import type {Page} from '@playwright/test';
+import {type Account, expect, expectAccessible, openAs, test} from './support';
+
+const CARD = {number: '4242424242424242', expiry: '12/99', cvc: '123'};
+
+const press = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', {name, exact: true}).click();
+const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text).filter({visible: true});
+
+async function book(diver: Account, sessionId: string, divers: number) {
+  const held = await diver.post<Booking>('/bookings', {
+    sessionId,
+    divers,
+    acknowledged: ['CERT_LEVEL'],
+  });
+  await diver.post('/payments', {bookingId: held.id, card: CARD});
+  return held;
+}
+
+test('a centre schedules a month, takes a walk-in and cancels a boat for weather', async ({
+  page,
+  diver,
+  operator,
+}) => {
+  await openAs(page, operator, '/centre');
+  await press(page, /^Packages/);
+  await page.getByRole('button', {name: 'New package'}).first().click();
+  await page.getByLabel('Title').fill('Morning boat');
+  await page.getByLabel('Price per diver').fill('65,50');
+  await expectAccessible(page);
+  await press(page, 'Save');
+
+  await expect(
+    page.getByRole('button', {name: 'Add 30 sessions'}),
+  ).toBeVisible();
+  await press(page, /^Skip a date:/);
+  await page.getByRole('dialog').getByRole('radio').nth(1).click();
+  await press(page, 'Add 29 sessions');
+  await expect(shown(page, '29 sessions added')).toBeVisible();
+  await expect(page).toHaveURL(/centre\/sessions\?package=/);
+
+  const packageId = new URL(page.url()).searchParams.get('package');
+  const {sessions} = await diver.get<PackageDetail>(`/packages/${packageId}`);
+  expect(sessions).toHaveLength(29);
+  const trip = await book(diver, sessions[0]!.id, 2);
+
+  await page
+    .getByRole('button', {name: /^Morning boat/})
+    .first()
+    .click();
+  await press(page, 'Add a walk-in');
+  await page.getByRole('textbox', {name: 'Name'}).fill('Sample Walker');
+  await press(page, /^Level:/);
+  await page.getByRole('dialog').getByRole('radio').first().click();
+  await page.getByLabel('Phone').fill('+1 202 555 0152');
+  await press(page, 'Book');
+  await press(page, 'Book anyway');
+  await expect(shown(page, '3 of 8')).toBeVisible();
+  await press(page, 'Check in: Sample Walker');
+  await expect(shown(page, '1 checked in')).toBeVisible();
+  await expectAccessible(page);
+
+  const download = page.waitForEvent('download');
+  await press(page, 'Export as CSV');
+  expect(await readFile(await (await download).path(), 'utf8')).toMatch(
+    /Sample Walker,none,,CERT_LEVEL,.*checked_in/,
+  );
+
+  await press(page, 'Cancel session');
+  await expect(shown(page, '$131 is refunded by card.')).toBeVisible();
+  await expect(shown(page, /Hand back \$65\.50/)).toBeVisible();
+  await press(page, 'Cancel and refund everyone');
+  const unread = page.getByRole('group', {name: 'Not read yet'});
+  await expect(unread).toContainText('+1 202 555 0152');
+  await expect(unread).toContainText(trip.reference);
+  expect(await diver.get(`/bookings/${trip.id}`)).toMatchObject({
+    cancelReason: 'weather',
+    refunded: 13100,
+  });
+});
+
+test('a centre confirms a booking, moves the boats around it, and reads its manifest offline', async ({
+  page,
+  context,
+  diver,
+  operator,
+}) => {
+  const {id} = await operator.post<PackageDetail>('/packages', {
+    type: 'recreational',
+    title: 'Deep wall',
+    pricePerDiver: 12000,
+    requiredCertLevel: 'advanced',
+  });
+  const {sessions} = await operator.post<PackageDetail>(
+    `/packages/${id}/schedules`,
+    {
+      from: '2099-05-01',
+      to: '2099-05-03',
+      weekdays: [1, 2, 3, 4, 5, 6, 7],
+      startTime: '09:00',
+      durationMin: 180,
+      capacity: 8,
+    },
+  );
+  const trip = await book(diver, sessions[1]!.id, 1);
+
+  await openAs(page, operator, '/centre/bookings');
+  await page.getByRole('searchbox').fill(trip.reference.toLowerCase());
+  await expect(shown(page, 'Booked despite 1 warning')).toBeVisible();
+  await expectAccessible(page);
+  await press(page, 'Confirm');
+  await expect(page.getByRole('heading', {name: 'Confirmed'})).toBeVisible();
+  await press(page, /Deep wall/);
+  await expect(shown(page, /^Confirmed: .*Advanced/)).toBeVisible();
+
+  await openAs(page, operator, `/centre/sessions/${sessions[0]!.id}`);
+  await press(page, 'Edit session');
+  await page.getByRole('radio', {name: 'This and following'}).click();
+  await page.getByLabel('Start').fill('10:00');
+  await press(page, 'Save');
+  await expect(
+    page.getByRole('dialog', {name: '2 sessions changed'}),
+  ).toContainText('09:00, 1 seat taken');
+
+  await openAs(page, operator, '/centre/sessions');
+  await press(page, /09:00/);
+  await expect(page.getByRole('group', {name: trip.reference})).toBeVisible();
+  await page.goBack();
+  await context.setOffline(true);
+  await press(page, /09:00/);
+  await expect(shown(page, /^Offline – data from/)).toBeVisible();
+  await expect(page.getByRole('group', {name: trip.reference})).toContainText(
+    diver.user.displayName,
+  );
+});
