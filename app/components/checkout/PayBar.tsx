@@ -26,7 +26,10 @@ export function PayBar({bill, now, payment, onPay}: Props): ReactElement {
       return bill.order && t('checkout.cancelUntilDispatch');
     }
     return Date.parse(deadline) > now
-      ? t('checkout.cancelBefore', {deadline: format.dayAndClock(deadline)})
+      ? t('checkout.cancelBefore', {
+          day: format.shortDay(deadline),
+          time: format.clock(deadline),
+        })
       : t('checkout.cancelPassed');
   }
 

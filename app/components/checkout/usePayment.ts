@@ -3,12 +3,14 @@ import type {
   PaymentStatus,
   PaymentTargets,
 } from '@dive/domain/models/payment';
-import {useState} from 'react';
+import {useEffectEvent, useLayoutEffect, useState} from 'react';
 import {type ApiError, isUnreachable} from '../../services/apiError';
 import {useAppDispatch} from '../../store/hooks';
 import {pay, paymentsApi} from '../../store/payments';
 
 const POLL_MS = 3000;
+/** Failures that leave nothing to ask about. */
+const SETTLED = ['DECLINED', 'UNAUTHENTICATED'];
 
 export interface Payment {
   /** `unknown` until the server has said what became of any earlier attempt. */
@@ -26,7 +28,10 @@ export function leavesDoubt(failure: ApiError | undefined): boolean {
   return isUnreachable(failure) || failure?.code === 'PAYMENT_PENDING';
 }
 
-export function usePayment(targets: PaymentTargets): Payment {
+export function usePayment(
+  targets: PaymentTargets,
+  holdIsOver: boolean,
+): Payment {
   const dispatch = useAppDispatch();
   const {paymentStatus} = paymentsApi.endpoints;
   const [doubtSince, setDoubtSince] = useState(Date.now);
@@ -48,18 +53,28 @@ export function usePayment(targets: PaymentTargets): Payment {
     skipPollingIfUnfocused: true,
   });
 
+  function findOut(): void {
+    setDoubtSince(Date.now());
+    dispatch(
+      paymentStatus.initiate(targets, {subscribe: false, forceRefetch: true}),
+    );
+  }
+
+  // A hold also ends by being paid, perhaps on another device.
+  const onHoldOver = useEffectEvent(findOut);
+  useLayoutEffect(() => {
+    if (holdIsOver) {
+      onHoldOver();
+    }
+  }, [holdIsOver]);
+
   async function send(card?: Card): Promise<void> {
     setSending(true);
     setFailure(undefined);
     const error = await dispatch(pay(targets, card));
     setFailure(error);
-    if (error?.code !== 'DECLINED') {
-      setDoubtSince(Date.now());
-    }
-    if (error && error.code !== 'UNAUTHENTICATED') {
-      dispatch(
-        paymentStatus.initiate(targets, {subscribe: false, forceRefetch: true}),
-      );
+    if (error && !SETTLED.includes(error.code)) {
+      findOut();
     }
     setSending(false);
   }

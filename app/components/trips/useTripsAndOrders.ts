@@ -5,6 +5,7 @@ import {type TripList, useTripsInfiniteQuery} from '../../store/bookings';
 import {
   UPCOMING_ORDERS,
   useGearOrdersInfiniteQuery,
+  useUpcomingOrders,
 } from '../../store/gearOrders';
 import type {ListQuery} from '../generic/PagedList';
 import {interleave} from './interleave';
@@ -22,6 +23,8 @@ export function useTripsAndOrders(when: TripList): ListQuery<Entry> {
   const orders = useGearOrdersInfiniteQuery(
     when === 'upcoming' ? UPCOMING_ORDERS : {when},
   );
+  // These are on the device even if this list has never been opened.
+  const kept = useUpcomingOrders();
   const both = [trips, orders];
   const booked = trips.currentData?.pages.flatMap(page => page.items);
   const ordered = orders.currentData?.pages.flatMap(page => page.items);
@@ -31,7 +34,10 @@ export function useTripsAndOrders(when: TripList): ListQuery<Entry> {
     booked && !isEarly
       ? interleave<Entry>(
           {items: booked, hasMore: trips.hasNextPage && !trips.error},
-          {items: ordered ?? [], hasMore: orders.hasNextPage && !orders.error},
+          {
+            items: ordered ?? (when === 'upcoming' ? kept : []),
+            hasMore: orders.hasNextPage && !orders.error,
+          },
           (trip, order) =>
             when === 'upcoming'
               ? dayOfEntry(trip) <= dayOfEntry(order)

@@ -1,19 +1,45 @@
-import {SIZED_CATEGORIES} from '@dive/domain/models/gearSizes';
+import {
+  SIZED_CATEGORIES,
+  type SizedCategory,
+} from '@dive/domain/models/gearSizes';
 import type {ReactElement} from 'react';
 import type {Control, FieldPath, FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {today} from '../../../services/format/dates';
 import {DateField} from '../../generic/form/DateField';
-import {TextField} from '../../generic/form/TextField';
+import {TextBox} from '../../generic/form/TextField';
+import {useField} from '../../generic/form/useField';
 import {Columns} from '../../generic/Layout';
 import {Section} from '../../generic/Section';
+
+interface Props<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+}
+
+function SizeField<Values extends FieldValues, Output>({
+  control,
+  category,
+}: Props<Values, Output> & {category: SizedCategory}): ReactElement {
+  const {t} = useTranslation();
+  const field = useField<string, Values, Output>(
+    control,
+    `gearSizes.${category}` as FieldPath<Values>,
+  );
+  return (
+    <TextBox
+      {...field}
+      // An emptied size is unknown again, not a missing answer.
+      onChange={size => field.onChange(size.trim() ? size : null)}
+      label={t(`party.sizeOf.${category}`)}
+      kind="code"
+    />
+  );
+}
 
 /** What is asked about the booker and their companions alike. */
 export function PersonFields<Values extends FieldValues, Output>({
   control,
-}: {
-  control: Control<Values, unknown, Output>;
-}): ReactElement {
+}: Props<Values, Output>): ReactElement {
   const {t} = useTranslation();
   return (
     <>
@@ -28,13 +54,7 @@ export function PersonFields<Values extends FieldValues, Output>({
       <Section title={t('party.sizes')} hint={t('party.sizesHint')}>
         <Columns min={100}>
           {SIZED_CATEGORIES.map(category => (
-            <TextField
-              key={category}
-              control={control}
-              name={`gearSizes.${category}` as FieldPath<Values>}
-              label={t(`party.sizeOf.${category}`)}
-              kind="code"
-            />
+            <SizeField key={category} control={control} category={category} />
           ))}
         </Columns>
       </Section>

@@ -29,7 +29,7 @@ export function WarningSheet({question}: {question: Question}): ReactElement {
       footer={
         <>
           <ErrorNotice error={question.error} />
-          <Columns>
+          <Columns min={200}>
             <Button
               kind="secondary"
               label={t('concerns.goBack')}

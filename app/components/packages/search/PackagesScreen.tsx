@@ -9,6 +9,7 @@ import {Button} from '../../generic/Button';
 import type {Emptiness} from '../../generic/EmptyState';
 import {PagedList} from '../../generic/PagedList';
 import {SearchField} from '../../generic/SearchField';
+import {Text} from '../../generic/Text';
 import {type ScreenProps, useGo, useOnReturn} from '../../navigation';
 import {PackageFilters} from './PackageFilters';
 import {PackageRow} from './PackageRow';
@@ -79,6 +80,11 @@ export function PackagesScreen({
             results={first?.items ?? []}
             onChange={change}
           />
+          {byPrice && !terms.currency && !terms.destination && (
+            <Text variant="small" tone="muted">
+              {t('packages.currenciesApart')}
+            </Text>
+          )}
         </>
       }
       renderItem={card => <PackageRow card={card} divers={terms.seats} />}

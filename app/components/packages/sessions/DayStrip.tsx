@@ -60,7 +60,7 @@ export function DayStrip({sessions, chosen, onPick}: Props): ReactElement {
     const opensMonth = days[index - 1]?.[0].slice(0, 7) !== day.slice(0, 7);
     return (
       <View key={day} style={[styles.day, {width}]}>
-        {opensMonth && (
+        {(opensMonth || checked) && (
           <Text variant="small" tone="accent" bold center aria-hidden>
             {format.monthOf(day)}
           </Text>

@@ -24,6 +24,7 @@ export const booking = {
     currency: 'Currency',
     currencyHint: 'Only packages priced in this currency are shown.',
     upTo: 'Up to {{amount}} ({{currency}})',
+    currenciesApart: 'Each currency is listed on its own.',
     byDate: 'Sorted by date',
     byPrice: 'Sorted by price',
     count_one: '{{count}} package',

@@ -23,7 +23,7 @@ export const payments = {
     cvc: 'Security code',
     pay: 'Pay',
     confirmFree: 'Confirm',
-    cancelBefore: 'Free cancellation before {{deadline}}',
+    cancelBefore: 'Free cancellation before {{day}}, {{time}}',
     cancelPassed: 'Free cancellation has ended: it starts within 48 hours',
     cancelUntilDispatch: 'Free cancellation until it leaves the shop',
     checking: 'Checking',

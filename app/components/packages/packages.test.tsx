@@ -1,0 +1,113 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {press, renderApp, standIn} from '../../testing';
+import {
+  hoursAhead,
+  sampleBooking,
+  samplePackage,
+  sampleSession,
+} from '../../testing/sampleTrip';
+
+const HOLD = 'POST /bookings';
+const address = `/packages/${samplePackage.id}`;
+
+beforeEach(() => standIn.reply(`GET ${address}`, samplePackage));
+
+test('a search drops nonsense from its address, and offers the filter to relax', async () => {
+  standIn.reply('GET /packages', {items: [], next: null, relax: ['price']});
+  await renderApp('/packages?type=bogus&seats=9&maxPrice=5000&currency=JPY');
+  await screen.findByText(/Up to .*5,000 \(JPY\)/);
+  await press('Search without “Max price”');
+  await waitFor(() =>
+    expect(standIn.calls('GET /packages').map(call => call.query)).toEqual([
+      {sort: 'date', maxPrice: '5000', currency: 'JPY'},
+      {sort: 'date'},
+    ]),
+  );
+});
+
+test('refusals show in place, and a 401 returns to Sign-in', async () => {
+  await renderApp(address);
+  standIn.force(HOLD, 409, {code: 'SEATS', seatsLeft: 1});
+  await press('Book');
+  await screen.findByText('Only 1 seat left');
+
+  standIn.force(HOLD, 422, {issues: [{path: '', message: 'companion'}]});
+  await press('Book');
+  await screen.findByText(/no longer saved/);
+
+  standIn.force(HOLD, 401);
+  await press('Book');
+  await screen.findByText(/You were signed out/);
+});
+
+test('a confirmed hold that timed out is repeated under the same key', async () => {
+  const warning = {code: 'AGE', age: 9, minAge: 10, seat: 1, name: 'Child'};
+  standIn.force(HOLD, 409, {code: 'CONFIRM', warnings: [warning]});
+  await renderApp(address);
+  await press('Book');
+  await screen.findByText(/Child: Aged 9 on the day/);
+
+  standIn.force(HOLD, 'timeout');
+  await press('Confirm and continue');
+  await screen.findByText(/took too long/);
+  await press('Go back');
+  standIn.reply(HOLD, sampleBooking());
+  await press('Book');
+  await screen.findByText(/Seats held/);
+
+  const [, lost, repeated] = standIn.calls(HOLD);
+  expect(repeated?.body).toMatchObject({acknowledged: ['AGE']});
+  expect(repeated?.headers['idempotency-key']).toBe(
+    lost?.headers['idempotency-key'],
+  );
+});
+
+test('a link to a day beyond the first page books that day', async () => {
+  const far = {...sampleSession, id: 'far', startAt: hoursAhead(9000)};
+  standIn.reply(`GET ${address}`, {...samplePackage, nextSessions: 'more'});
+  standIn.reply(`GET ${address}/sessions`, {items: [far], next: null});
+  await renderApp(`${address}?day=${far.startAt.slice(0, 10)}`);
+  await press('Book');
+  await waitFor(() =>
+    expect(standIn.calls(HOLD)[0]?.body).toMatchObject({sessionId: 'far'}),
+  );
+});
+
+test('the booker need not dive', async () => {
+  const {party} = samplePackage;
+  const companions = [{...party.self, id: 'friend', name: 'Friend'}];
+  standIn.reply(`GET ${address}`, {
+    ...samplePackage,
+    party: {...party, companions},
+  });
+  await renderApp(address);
+  await press('Friend');
+  await screen.findByText('2 × $120');
+  fireEvent.press(screen.getByRole('button', {name: 'Me'}));
+  await press('Book');
+  await waitFor(() =>
+    expect(standIn.calls(HOLD)[0]?.body).toMatchObject({
+      divers: 1,
+      bookerDives: false,
+      companionIds: ['friend'],
+    }),
+  );
+});
+
+test('a gear size can be emptied again', async () => {
+  const self = {
+    ...samplePackage.party.self,
+    gearSizes: {wetsuit: 'M', bcd: 'S'},
+  };
+  standIn.reply('GET /party', {self, companions: []});
+  await renderApp('/party/me');
+  fireEvent.changeText(await screen.findByLabelText('Wetsuit'), '');
+  await press('Save');
+  await waitFor(() =>
+    expect(standIn.calls('PUT /party/self')[0]?.body).toEqual({
+      birthDate: null,
+      phone: null,
+      gearSizes: {bcd: 'S'},
+    }),
+  );
+});

@@ -1,0 +1,72 @@
+import type {Booking} from '@dive/domain/models/booking';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {press, relaunch, renderApp, setOnline, standIn} from '../../testing';
+import {hoursAhead, sampleBooking} from '../../testing/sampleTrip';
+import {interleave} from './interleave';
+
+const PAID = {status: 'paid', paymentRef: 'ref', holdExpiresAt: null} as const;
+
+function tripIs(booking: Booking, list = 'upcoming') {
+  standIn.reply(`GET /bookings/${booking.id}`, booking);
+  standIn.handle('GET /bookings', ({query}) => ({
+    status: 200,
+    body: {items: query.when === list ? [booking] : [], next: null},
+  }));
+  return booking;
+}
+
+test('a cancellation that comes too late is refused in place', async () => {
+  const {id} = tripIs(sampleBooking(PAID));
+  standIn.force(`POST /bookings/${id}/cancel`, 409, {
+    code: 'CANCELLATION_CLOSED',
+  });
+  await renderApp(`/trips/${id}`);
+  await press('Cancel booking');
+  await screen.findByText(/\$120 is refunded/);
+  fireEvent.press(
+    screen.getAllByRole('button', {name: 'Cancel booking'}).pop()!,
+  );
+  await screen.findByText(/To change or cancel now, contact the operator/);
+});
+
+test('a past trip that was never opened reads offline, and can be logged', async () => {
+  const {id} = tripIs(
+    sampleBooking({...PAID, status: 'confirmed'}, -60),
+    'past',
+  );
+  await renderApp();
+  await screen.findByText('No trips ahead');
+  setOnline(false);
+  await relaunch(`/trips/${id}`);
+  await screen.findByText('Completed · K7M-4QD');
+  await screen.findByText(/Offline – data from/);
+  await screen.findByRole('button', {name: 'Log this dive'});
+  expect(standIn.calls('POST /inbox/read')).toEqual([]);
+});
+
+test('the bell counts unread messages, which are worded with their facts', async () => {
+  const message = {
+    id: 'one',
+    kind: 'refund_made',
+    subject: 'booking',
+    subjectId: 'trip',
+    facts: {amount: 36000, currency: 'JPY'},
+    createdAt: hoursAhead(0),
+    readAt: null,
+  };
+  standIn.reply('GET /inbox', {items: [message], next: null, unread: 1});
+  await renderApp();
+  await press('Inbox: 1');
+  await screen.findByText(/¥36,000 was refunded/);
+});
+
+test('two paged lists merge only as far as both are known', () => {
+  const merge = (hasMore: boolean) =>
+    interleave(
+      {items: [1, 4], hasMore},
+      {items: [2, 3, 9], hasMore: false},
+      (item, rival) => item < rival,
+    );
+  expect(merge(true)).toEqual([1, 2, 3, 4]);
+  expect(merge(false)).toEqual([1, 2, 3, 4, 9]);
+});

@@ -1,0 +1,101 @@
+import type {Booking} from '@dive/domain/models/booking';
+import type {Page, Route} from '@playwright/test';
+import {expect, openAs, test} from './support';
+import {newOuting, paidBooking, payOnCheckout} from './support/outings';
+import {field, press, visibleText} from './support/steps';
+
+const shows = (page: Page, text: string | RegExp) =>
+  expect(visibleText(page, text).first()).toBeVisible();
+const at = (path: string) => (url: URL) => url.pathname === path;
+
+/** The server acts on the request, and its reply never arrives. */
+async function loseReply(route: Route) {
+  await route.fetch();
+  await route.abort();
+}
+
+test('lost replies neither double a hold nor a charge, nor clear the card', async ({
+  page,
+  diver,
+  operator,
+}) => {
+  const {id} = await newOuting(operator);
+  await openAs(page, diver, `/packages/${id}`);
+  await press(page, 'Increase Divers');
+  await page.route(at('/bookings'), route =>
+    route.request().method() === 'POST' ? loseReply(route) : route.abort(),
+  );
+  await press(page, 'Book');
+  await expect(page.getByRole('alert')).toContainText('cannot be reached');
+  await page.unrouteAll({behavior: 'wait'});
+  await press(page, 'Book');
+
+  await page.route(at('/payments'), route => route.abort(), {times: 1});
+  await payOnCheckout(page);
+  await shows(page, /nothing was charged/);
+  await expect(field(page, 'Card number')).toHaveValue('4242 4242 4242 4242');
+
+  await page.route(at('/payments'), loseReply);
+  await page.route(at('/payments/status'), route => route.abort());
+  await press(page, 'Pay');
+  await shows(page, /We cannot tell yet/);
+  await expect(
+    page.getByRole('button', {name: 'Pay', exact: true}),
+  ).toBeHidden();
+  await page.unrouteAll({behavior: 'wait'});
+  await shows(page, 'Booking reference');
+  expect(await diver.get('/bookings')).toMatchObject({
+    items: [{divers: 2, status: 'paid', movements: [{amount: 24000}]}],
+  });
+});
+
+test('a checkout closed while paying resumes, and finds out first', async ({
+  page,
+  diver,
+  operator,
+}) => {
+  const {sessions} = await newOuting(operator);
+  const hold = await diver.post<Booking>('/bookings', {
+    sessionId: sessions[0].id,
+    divers: 1,
+  });
+  // The countdown must not believe a phone that is a day fast.
+  await page.clock.install({time: Date.now() + 24 * 3_600_000});
+  await openAs(page, diver, '/trips');
+  await press(page, 'Finish checkout');
+  await shows(page, /Seats held: 1\d min left/);
+
+  const charged = new Promise(resolve => {
+    page.route(at('/payments'), route => route.fetch().then(resolve));
+  });
+  await payOnCheckout(page);
+  await charged;
+  await page.reload();
+  await shows(page, hold.reference);
+  await expect(page).toHaveURL(/\/confirmation/);
+});
+
+test.describe('with the service worker', () => {
+  test.use({serviceWorkers: 'allow'});
+
+  test('a trip that was never opened reads offline after a restart', async ({
+    page,
+    context,
+    diver,
+    operator,
+  }) => {
+    const {sessions} = await newOuting(operator);
+    const {reference} = await paidBooking(diver, sessions[0], 2);
+    await openAs(page, diver);
+    await shows(page, reference);
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await context.setOffline(true);
+    await page.reload();
+    await page.getByRole('tab', {name: 'Trips'}).click();
+    await press(page, /Reef morning/);
+    await shows(page, 'Payments and refunds');
+    await shows(page, /Offline – data from \d\d:\d\d/);
+    await shows(page, /North jetty/);
+    await shows(page, reference);
+  });
+});

@@ -1,0 +1,71 @@
+import type {Booking} from '@dive/domain/models/booking';
+import type {Session} from '@dive/domain/models/session';
+import type {Page} from '@playwright/test';
+import type {Account, Centre} from './accounts';
+import {field, press} from './steps';
+
+export const APPROVED_CARD = '4242424242424242';
+export const DECLINED_CARD = '4000000000000002';
+
+const HOUR_MS = 3_600_000;
+
+export function inHours(hours: number): string {
+  return new Date(Date.now() + hours * HOUR_MS).toISOString();
+}
+
+export interface Outing {
+  id: string;
+  sessions: [Session, ...Session[]];
+}
+
+/** A package at 12000 a diver, with a boat of 8 at each of these starts. */
+export async function newOuting(
+  operator: Centre,
+  starts = [inHours(72)],
+  details: object = {},
+): Promise<Outing> {
+  const {id} = await operator.post('/packages', {
+    type: 'recreational',
+    title: 'Reef morning',
+    pricePerDiver: 12000,
+    requiredCertLevel: 'none',
+    meetingPoint: 'North jetty',
+    ...details,
+  });
+  const sessions = await Promise.all(
+    starts.map(startAt =>
+      operator.post<Session>(`/packages/${id}/sessions`, {
+        startAt,
+        endAt: new Date(Date.parse(startAt) + 3 * HOUR_MS).toISOString(),
+        capacity: 8,
+      }),
+    ),
+  );
+  return {id, sessions: sessions as Outing['sessions']};
+}
+
+export async function paidBooking(
+  diver: Account,
+  session: {id: string},
+  divers = 1,
+): Promise<Booking> {
+  const booking = await diver.post<Booking>('/bookings', {
+    sessionId: session.id,
+    divers,
+  });
+  await diver.post('/payments', {
+    bookingId: booking.id,
+    card: {number: APPROVED_CARD, expiry: '12/99', cvc: '123'},
+  });
+  return booking;
+}
+
+export async function payOnCheckout(
+  page: Page,
+  number = APPROVED_CARD,
+): Promise<void> {
+  await field(page, 'Card number').fill(number);
+  await field(page, 'Expiry').fill('1299');
+  await field(page, 'Security code').fill('123');
+  await press(page, 'Pay');
+}
