@@ -115,7 +115,7 @@ test('a centre confirms a booking, moves the boats around it, and reads its mani
   await press(page, 'Confirm');
   await expect(page.getByRole('heading', {name: 'Confirmed'})).toBeVisible();
   await press(page, /Deep wall/);
-  await expect(shown(page, /^Confirmed: .*Advanced/)).toBeVisible();
+  await expect(shown(page, /^Accepted warning: .*Advanced/)).toBeVisible();
 
   await openAs(page, operator, `/centre/sessions/${sessions[0]!.id}`);
   await press(page, 'Edit session');

@@ -97,6 +97,7 @@ export type DivePackage = z.infer<typeof divePackage>;
 /** A search result, with the first of its sessions that matches. */
 export const packageCard = packageCore.extend({
   operatorName: z.string(),
+  destinationName: z.string(),
   sessionId: id,
   startAt: timestamp,
   endAt: timestamp,

@@ -28,7 +28,7 @@ export function SeatRow({
     category =>
       gearSizes[category] &&
       t('common.labelled', {
-        label: t(`gearCategories.${category}`),
+        label: t(`gear.categories.${category}`),
         value: gearSizes[category],
       }),
   );

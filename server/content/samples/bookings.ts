@@ -40,7 +40,7 @@ export async function sellSampleSeats(
       continue;
     }
     const guests = Array.from({length: wanted}, (_, seat) => ({
-      name: `Sample Guest ${seat + 1}`,
+      name: `Sample Guest ${parseInt(sessionId.slice(0, 2), 16) + seat + 1}`,
       certLevel: seat % 3 === 0 ? ('rescue' as const) : ('advanced' as const),
     }));
     while (guests.length > 0) {

@@ -139,13 +139,13 @@ function searchSql(p: Params, used: Indexed[], byPrice: boolean): SQL {
         p.required_cert_level as "requiredCertLevel",
         p.planned_depth_m as "plannedDepthM",
         (select name from operators where id = p.operator_id) as "operatorName",
-        (select time_zone from destinations where id = p.destination_id)
-          as "timeZone",
+        d.name as "destinationName", d.time_zone as "timeZone",
         sessions.id as "sessionId", sessions.start_at as "startAt",
         sessions.end_at as "endAt", sessions.meetings,
         ${seatsLeftOf(p.now)} as "seatsLeft"
-      from packages p, sessions
-      where p.id = m.id and sessions.id = m.session_id limit 1
+      from packages p, destinations d, sessions
+      where p.id = m.id and d.id = p.destination_id
+        and sessions.id = m.session_id limit 1
     ) card
     order by ${order}`;
 }

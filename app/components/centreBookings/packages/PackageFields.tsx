@@ -182,7 +182,7 @@ export function DivingFields({
         hint={t('packageEditor.includedGearHint')}
         options={GEAR_CATEGORIES.map(value => ({
           value,
-          label: t(`gearCategories.${value}`),
+          label: t(`gear.categories.${value}`),
         }))}
       />
     </Section>

@@ -48,7 +48,6 @@ export function SkippedDates({
     <>
       <SelectInput
         label={t('schedule.skip')}
-        placeholder={t('common.none')}
         value={null}
         options={planned.map(day => ({value: day, label: format.day(day)}))}
         onChange={day => day && skip([...skipped, day])}

@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {DepthThumb} from '../../generic/DepthThumb';
+import {joinFacts} from '../../generic/joinFacts';
 import {ListRow} from '../../generic/ListRow';
 import type {Tone} from '../../generic/tone';
 import {useGo} from '../../navigation';
@@ -48,7 +49,7 @@ export function PackageRow({card, divers, onOpen}: Props): ReactElement {
         />
       }
       title={card.title}
-      subtitle={card.operatorName}
+      subtitle={joinFacts([card.operatorName, card.destinationName])}
       detail={[
         days > 1 ? t('packages.days', {count: days}) : format.clock(startAt),
         level === 'none' ? t('packages.noCard') : t(`levels.${level}`),

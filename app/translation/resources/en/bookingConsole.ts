@@ -5,7 +5,7 @@ export const bookingConsole = {
     unnamed: 'Diver {{number}}, not named yet',
     levelUnknown: 'Level not given',
     age: 'Age {{age}}',
-    confirmedWarning: 'Confirmed: {{warning}}',
+    confirmedWarning: 'Accepted warning: {{warning}}',
   },
   ownPackages: {
     title: 'Packages',
