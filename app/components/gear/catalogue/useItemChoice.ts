@@ -48,11 +48,15 @@ export interface ItemChoice extends Wish {
 export function useItemChoice(params: ScreenParams['GearItem']): ItemChoice {
   const cart = useAppSelector(selectCart);
   const edited = cart.items.find(item => lineKey(item) === params.line);
+  // Most of a cart is rented for the same days.
+  const lastRental = cart.items.filter(item => item.mode === 'rent').pop();
   const [wish, setWish] = useState<Wish>({
     mode: gearMode.catch('rent').parse(params.mode),
     sizeId: params.size,
     qty: edited?.qty ?? 1,
-    range: {from: params.from, to: params.to},
+    range: params.from
+      ? {from: params.from, to: params.to}
+      : {from: lastRental?.startDate, to: lastRental?.endDate},
   });
   const asked = isAllowedRange(wish.range, {maxDays: MAX_RENTAL_DAYS})
     ? wish.range

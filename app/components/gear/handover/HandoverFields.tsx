@@ -1,25 +1,22 @@
 import {RETURN_METHODS} from '@dive/domain/models/gearShop';
-import {closingTime} from '@dive/domain/rules/gearHandover';
 import {rentalPeriod} from '@dive/domain/rules/gearPrices';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
-import {Facts} from '../../generic/Facts';
 import {SelectInput} from '../../generic/form/SelectField';
 import {TextBox} from '../../generic/form/TextField';
 import {Stack} from '../../generic/Layout';
 import {Notice} from '../../generic/Notice';
 import {Segmented} from '../../generic/Segmented';
 import {ShopFacts} from '../ShopFacts';
-import {useGearWords} from '../useGearWords';
 import {MethodChoice} from './MethodChoice';
+import {ReturnFacts} from './ReturnFacts';
 import {TimeChoice} from './TimeChoice';
 import type {OrderForm} from './useOrderForm';
 
 export function HandoverFields({form}: {form: OrderForm}): ReactElement | null {
   const {t} = useTranslation();
   const format = useFormat();
-  const words = useGearWords();
   const {plan, offer, trip, handover, problems, lines, onChange} = form;
   if (!plan || !offer) {
     return null;
@@ -83,21 +80,12 @@ export function HandoverFields({form}: {form: OrderForm}): ReactElement | null {
         value={handover.phone}
         onChange={phone => onChange({phone})}
       />
-      {period && (
-        <Facts
-          items={[
-            {
-              label: t('gear.handover.return'),
-              value: t(`gear.handover.returnAt.${plan.returnMethod}`, {
-                when: words.moment({
-                  date: period.endDate,
-                  time: closingTime(shop.openingHours, period.endDate),
-                }),
-              }),
-            },
-          ]}
-        />
-      )}
+      <ReturnFacts
+        label={t('gear.handover.return')}
+        lines={lines}
+        method={plan.returnMethod}
+        shop={shop}
+      />
       {period && delivered && shop.collectsAtSite && (
         <Segmented
           label={t('gear.handover.return')}

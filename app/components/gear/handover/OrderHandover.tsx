@@ -10,6 +10,7 @@ import {ShopFacts} from '../ShopFacts';
 import {useGearWords} from '../useGearWords';
 import {ChangeHandover} from './ChangeHandover';
 import {MethodChoice} from './MethodChoice';
+import {ReturnFacts} from './ReturnFacts';
 
 /** On Checkout, a change makes a new hold, which takes the old one's place in the address. */
 export function OrderHandover({order}: {order: GearOrder}): ReactElement {
@@ -18,7 +19,7 @@ export function OrderHandover({order}: {order: GearOrder}): ReactElement {
   const words = useGearWords();
   const go = useGo();
   const [changingTo, setChangingTo] = useState<Fulfilment>();
-  const {fulfilment, deliveryFee, returnMethod, dueBack} = order;
+  const {fulfilment, deliveryFee, returnMethod} = order;
   const unpaid = order.status === 'pending_payment';
   const delivered = fulfilment === 'delivery_site';
   return (
@@ -55,16 +56,16 @@ export function OrderHandover({order}: {order: GearOrder}): ReactElement {
             value: order.meetingNote,
             wide: true,
           },
-          returnMethod &&
-            dueBack && {
-              label: t('gear.handover.return'),
-              value: t(`gear.handover.returnAt.${returnMethod}`, {
-                when: words.moment(dueBack),
-              }),
-              wide: true,
-            },
         ]}
       />
+      {returnMethod && (
+        <ReturnFacts
+          label={t('gear.handover.return')}
+          lines={order.lines}
+          method={returnMethod}
+          shop={order.shop}
+        />
+      )}
       {changingTo && (
         <ChangeHandover
           order={order}

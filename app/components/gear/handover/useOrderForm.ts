@@ -13,7 +13,7 @@ import {
   type Trip,
 } from './plan';
 
-export type PricedLine = CartLine & {unitPrice: number};
+export type PricedLine = CartLine & {name: string; unitPrice: number};
 
 export interface OrderDraft {
   lines: PricedLine[];
@@ -50,6 +50,11 @@ export function useOrderForm(draft: OrderDraft): OrderForm {
     fee,
   );
 
+  const wanted = lines.map(toLine);
+  // A refusal says nothing about lines that have been changed since.
+  const isSameOrder =
+    JSON.stringify(holding.originalArgs?.lines) === JSON.stringify(wanted);
+
   async function hold(): Promise<GearOrder | undefined> {
     setTried(true);
     if (!plan || Object.keys(problems).length > 0) {
@@ -57,7 +62,7 @@ export function useOrderForm(draft: OrderDraft): OrderForm {
     }
     const {data} = await holdGear({
       ...orderFieldsOf(plan),
-      lines: lines.map(toLine),
+      lines: wanted,
       bookingId: trip?.id,
       replaces,
       expectedTotal: total,
@@ -71,7 +76,7 @@ export function useOrderForm(draft: OrderDraft): OrderForm {
     problems: tried ? problems : {},
     fee,
     total,
-    error: holding.error,
+    error: isSameOrder ? holding.error : undefined,
     hold,
   };
 }

@@ -42,17 +42,22 @@ export function SlotRow({
   const gap = isShort(slot)
     ? 'none_free'
     : !unit && !leftOut && (slot.proposal.gap ?? 'none_free');
-  const hasOthers = sizes.length < options.length;
+  const hasOthers = options.length > 1;
+  // A known size needs no chips, which keeps a party of six to a short page.
+  const asksSize =
+    !leftOut &&
+    (slot.proposal.gap || gap) &&
+    sizes.some(({offer}) => offer.size);
 
   return (
     <>
       <ListRow
         thumb={<GearPicture category={slot.category} size={40} />}
-        title={unit?.product.name ?? category}
+        title={unit ? nameOf(unit) : category}
         detail={
           leftOut
             ? t('gear.kit.leftOut')
-            : hasOthers && !gap && t('gear.kit.otherModels')
+            : hasOthers && !gap && t('gear.kit.others')
         }
         figure={unit && priceOf(unit)}
         onPress={hasOthers ? () => setChoosing(true) : undefined}
@@ -67,8 +72,7 @@ export function SlotRow({
           />
         }
         footer={
-          !leftOut &&
-          sizes.some(({offer}) => offer.size) && (
+          asksSize && (
             <SizeChips
               sizes={sizes.map(({offer, free}) => ({
                 ...offer,

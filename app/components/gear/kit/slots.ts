@@ -89,6 +89,7 @@ export function linesOf(
       ? [
           {
             gearItemId: unit.offer.id,
+            name: unit.product.name,
             mode: 'rent',
             qty: 1,
             startDate,

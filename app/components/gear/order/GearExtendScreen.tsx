@@ -37,14 +37,15 @@ function Extend({order}: {order: GearOrder}): ReactElement {
   const [skipped, setSkipped] = useState<string[]>([]);
   const kept = rentals.filter(line => !skipped.includes(line.id));
   const {today} = order.shop;
-  const [dayAfterDue = today] = kept
-    .map(line => addDays(line.endDate, 1))
-    .sort();
+  const daysAfterDue = kept.map(line => addDays(line.endDate, 1)).sort();
+  const [dayAfterDue = today] = daysAfterDue;
   const min = dayAfterDue > today ? dayAfterDue : today;
   const [max = min] = kept
     .map(line => addDays(line.startDate, MAX_RENTAL_DAYS - 1))
     .sort();
-  const [typed, setTyped] = useState<string | null>(min);
+  const [typed, setTyped] = useState<string | null>(
+    daysAfterDue.filter(day => min <= day && day <= max).pop() ?? min,
+  );
   const endDate = localDate.safeParse(typed).data;
   const request =
     endDate && min <= endDate && endDate <= max && kept.length > 0

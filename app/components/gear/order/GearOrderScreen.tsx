@@ -1,4 +1,4 @@
-import type {GearOrder} from '@dive/domain/models/gearOrder';
+import type {GearOrder, GearOrderLine} from '@dive/domain/models/gearOrder';
 import {isInShop} from '@dive/domain/rules/gearStatus';
 import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -16,6 +16,7 @@ import {QueryPage} from '../../generic/QueryPage';
 import {Section} from '../../generic/Section';
 import {Timeline} from '../../generic/Timeline';
 import {type ScreenProps, useGo, useOnReturn} from '../../navigation';
+import {ReturnFacts} from '../handover/ReturnFacts';
 import {ShopFacts} from '../ShopFacts';
 import {timeSpan, useGearWords} from '../useGearWords';
 import {OrderActions} from './OrderActions';
@@ -24,6 +25,19 @@ import {TripChangeOffer} from './TripChangeOffer';
 
 interface Props {
   order: GearOrder;
+}
+
+/** Gear that is out although it was cancelled is due at once. */
+function stillDue(
+  {lines, status}: GearOrder,
+  firstDue: string,
+): GearOrderLine[] {
+  return lines.flatMap(line => {
+    if (line.cancelled || status === 'cancelled') {
+      return line.outQty > 0 ? [{...line, endDate: firstDue}] : [];
+    }
+    return line.returnedQty < line.qty ? [line] : [];
+  });
 }
 
 function Standing({order}: Props): ReactElement {
@@ -100,13 +114,6 @@ function Details({order}: Props): ReactElement {
             label: t('gear.total'),
             value: format.money(order.total, order.currency),
           },
-          returnMethod &&
-            dueBack && {
-              label: t('gear.order.dueBack'),
-              value: t(`gear.handover.returnAt.${returnMethod}`, {
-                when: words.moment(dueBack),
-              }),
-            },
           trip && {
             label: t('gear.kit.trip'),
             value: trip.title,
@@ -114,6 +121,14 @@ function Details({order}: Props): ReactElement {
           },
         ]}
       />
+      {returnMethod && dueBack && (
+        <ReturnFacts
+          label={t('gear.order.dueBack')}
+          lines={stillDue(order, dueBack.date)}
+          method={returnMethod}
+          shop={shop}
+        />
+      )}
       <OrderActions order={order} />
       <Section title={shop.name} hint={shop.phone}>
         <ShopFacts shop={shop} />

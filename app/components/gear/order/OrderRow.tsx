@@ -40,7 +40,7 @@ export function OrderRow({order}: {order: GearOrder}): ReactElement {
       }
       title={t('gear.order.heading', {reference: order.reference})}
       subtitle={summaryOf(order)}
-      detail={`${words.handover(order)} · ${order.shop.name}`}
+      detail={words.handover(order)}
       figure={format.money(order.total, order.currency)}
       note={
         overdue

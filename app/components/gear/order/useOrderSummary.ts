@@ -8,14 +8,14 @@ export function useOrderSummary(): (
 ) => string {
   const {t} = useTranslation();
   return (
-    {lines, status, deliverySiteId, deliverySiteName: site},
+    {lines, status, shop, deliverySiteId, deliverySiteName: site},
     tripSiteId,
   ) => {
     const count = lines
       .filter(line => !line.cancelled || status === 'cancelled')
       .reduce((sum, line) => sum + line.qty, 0);
     if (!deliverySiteId) {
-      return t('gear.order.pickedUp', {count});
+      return t('gear.order.pickedUp', {count, centre: shop.name});
     }
     return deliverySiteId === tripSiteId
       ? t('gear.order.delivered', {count})
