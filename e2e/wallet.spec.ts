@@ -116,6 +116,16 @@ test('acceptance 9: the wallet asks for the device unlock, and cancelling return
 
   await ownerPasses(false);
   await expectRefusedVisit(page, '/app/wallet/medical');
+
+  // A lost passkey looks like cancelling, so the third try offers the password.
+  await expect(async () => {
+    if (await page.getByRole('button', {name: 'Wallet'}).isVisible()) {
+      await press(page, 'Wallet');
+    }
+    await expect(field(page, 'Password')).toBeVisible({timeout: 500});
+  }).toPass();
+  await unlock(page);
+  await expect(visibleText(page, ALLERGY)).toBeVisible();
 });
 
 test.describe('with the service worker', () => {
@@ -154,6 +164,60 @@ test.describe('with the service worker', () => {
       64,
     );
   });
+});
+
+test('acceptance 10: the console shows the medical record only once the diver shares it', async ({
+  page,
+  diver,
+  operator,
+}) => {
+  const inHours = (hours: number) =>
+    new Date(Date.now() + hours * 3_600_000).toISOString();
+  const offer = await operator.post('/packages', {
+    type: 'course',
+    title: 'Sample course',
+    pricePerDiver: 5000,
+  });
+  const session = await operator.post(`/packages/${offer.id}/sessions`, {
+    startAt: inHours(96),
+    endAt: inHours(99),
+    capacity: 4,
+  });
+  await diver.post('/certifications', SAMPLE_CARD);
+  await diver.put('/me/medical', {allergies: ALLERGY});
+  const {id} = await diver.post('/bookings', {
+    sessionId: session.id,
+    divers: 1,
+  });
+  await diver.post('/payments', {
+    bookingId: id,
+    card: {number: '4242 4242 4242 4242', expiry: '12/99', cvc: '123'},
+  });
+  await operator.post(`/bookings/${id}/confirm`);
+  const openBooking = () => openAs(page, operator, `/centre/bookings/${id}`);
+
+  await openBooking();
+  await expect(
+    visibleText(page, 'has not shared a medical record'),
+  ).toBeVisible();
+  await expect(visibleText(page, 'Open Water').first()).toBeVisible();
+  await expect(page.getByText(ALLERGY)).toHaveCount(0);
+
+  await openAs(page, diver, '/wallet');
+  await unlock(page);
+  await expect(visibleText(page, 'Nobody has read')).toBeVisible();
+  await page.getByRole('switch').click();
+  await expect(page.getByRole('switch')).toBeChecked();
+
+  await openBooking();
+  await expect(visibleText(page, ALLERGY)).toBeVisible();
+  await expectAccessible(page);
+  expect(await storedText(page)).not.toContain(ALLERGY);
+
+  await openAs(page, diver, '/wallet');
+  await unlock(page);
+  await expect(visibleText(page, operator.centre.name)).toBeVisible();
+  await expect(visibleText(page, /^Read \d+ times? for booking/)).toBeVisible();
 });
 
 test('a hidden tab locks the wallet and keeps a half-typed form', async ({

@@ -122,6 +122,20 @@ describe('the certification form', () => {
     expect(deviceFiles.discardCopies).toHaveBeenCalled();
   });
 
+  test('an edit that leaves the files alone does not send them', async () => {
+    standIn.reply(SAVE, {});
+    await renderApp(EDIT);
+    fireEvent.changeText(await screen.findByLabelText('Card number'), 'S-9');
+    await press('Save');
+    await screen.findByText('Certifications');
+    expect(standIn.calls(SAVE)[0]?.body).toEqual({
+      agency: 'Sample Agency',
+      level: 'advanced',
+      number: 'S-9',
+      issuedOn: '2024-06-15',
+    });
+  });
+
   test('a denied permission explains Settings and still allows a PDF', async () => {
     deviceFiles.choosePhoto.mockResolvedValueOnce({outcome: 'denied'});
     await renderApp(EDIT);

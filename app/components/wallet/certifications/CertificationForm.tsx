@@ -5,7 +5,7 @@ import {
   MAX_FILES_PER_CERTIFICATION,
   type WalletFile,
 } from '@dive/domain/models/wallet';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {today} from '../../../services/format/dates';
@@ -50,6 +50,7 @@ export function CertificationForm({card, stored}: Props): ReactElement {
   const [saveCard] = useSaveCertificationMutation();
   const [deleteCard, deletion] = useDeleteCertificationMutation();
   const chosen = useChosenFiles();
+  const [filesBefore] = useState(card?.files);
   const form = useZodForm(draft, card ?? {agency: '', number: '', files: []});
   const {control} = form;
   const files = useField(control, 'files');
@@ -58,7 +59,10 @@ export function CertificationForm({card, stored}: Props): ReactElement {
   useLeaveGuard(form);
 
   const save = form.submit(async values => {
-    const body = {...values, files: await chosen.upload(values.files)};
+    const ids = await chosen.upload(values.files);
+    // An untouched list may be old, and would delete another device's files.
+    const isUntouched = ids.join() === filesBefore?.join();
+    const body = {...values, files: isUntouched ? undefined : ids};
     const {error} = await saveCard({id: card?.id, body});
     if (error) {
       if (issuesOf(error).some(({path}) => path === 'files')) {

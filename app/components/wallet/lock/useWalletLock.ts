@@ -1,10 +1,10 @@
 import {
+  NavigationContainerRefContext,
   type NavigationState,
   useIsFocused,
   useNavigation,
-  useNavigationState,
 } from '@react-navigation/native';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useContext, useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {asErrand, watchAbsence} from '../../../services/wallet/absence';
@@ -36,19 +36,27 @@ export function useWalletLock(): WalletLock {
   const user = useUser();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const root = useContext(NavigationContainerRefContext);
   const go = useGo();
   const {answer} = useOverlayControls();
   const isFocused = useIsFocused();
-  const isInside = useNavigationState(isInWallet);
   const isOpen = useAppSelector(state => selectWallet(state).isOpen);
   const [outcome, setOutcome] = useState<UnlockOutcome>();
 
   function open(): void {
     // An answer that comes after the diver left must not open the next visit.
-    if (isInWallet(navigation.getState())) {
-      setOutcome(undefined);
-      dispatch(walletOpened());
+    if (!root || !isInWallet(root.getRootState())) {
+      return;
     }
+    setOutcome(undefined);
+    dispatch(walletOpened());
+    // Outlives this screen, so it locks whichever way the wallet is left.
+    const stop = root.addListener('state', () => {
+      if (!isInWallet(root.getRootState())) {
+        stop();
+        dispatch(walletLocked());
+      }
+    });
   }
 
   async function askDevice(): Promise<void> {
@@ -88,15 +96,6 @@ export function useWalletLock(): WalletLock {
     onArrive();
     return watchAbsence({leave: () => onLeave(), return: () => onReturn()});
   }, [isFocused]);
-
-  useEffect(
-    () => () => {
-      if (!isInWallet(navigation.getState())) {
-        dispatch(walletLocked());
-      }
-    },
-    [isInside, navigation, dispatch],
-  );
 
   return {isOpen, outcome, askDevice, open};
 }
