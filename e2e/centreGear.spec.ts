@@ -1,3 +1,4 @@
+import type {GearShopDetail} from '@dive/domain/models/gearShop';
 import type {Page} from '@playwright/test';
 import {expect, expectAccessible, openAs, test} from './support';
 
@@ -133,4 +134,34 @@ test('lowering stock asks about the order that it leaves short, and flags it', a
   await page.goto('/app/centre/gear-orders');
   await expect(shown(page, 'Short of 1 × Torch')).toBeVisible();
   await expectAccessible(page);
+});
+
+test('a centre closes on Sundays and delivers to one site, for a fee', async ({
+  page,
+  operator,
+  diver,
+}) => {
+  await openAs(page, operator, '/centre/gear-settings');
+  await press(page, 'Remove these hours on Sunday');
+  await page
+    .getByRole('group', {name: 'Saturday'})
+    .getByLabel('Closes')
+    .fill('13:00');
+  await page.getByRole('radio', {name: 'Some sites'}).click();
+  await press(page, 'Add a site');
+  await page.getByRole('checkbox', {name: 'USAT Liberty'}).click();
+  await press(page, 'Done');
+  await page.getByRole('textbox', {name: 'USAT Liberty'}).fill('7,50');
+  await expectAccessible(page);
+  await press(page, 'Save');
+  await expect(
+    page.getByRole('heading', {name: operator.centre.name}),
+  ).toBeVisible();
+  const shop = await diver.get<GearShopDetail>(
+    `/gear-shops/${operator.centre.id}`,
+  );
+  expect(shop.deliverySites).toMatchObject([{fee: 750}]);
+  expect(shop.openingHours.slice(5)).toEqual([
+    {weekday: 6, from: '08:00', to: '13:00'},
+  ]);
 });

@@ -18,6 +18,10 @@ export const itemColumns = {
 };
 export const ITS_PRODUCT = eq(gearProducts.id, gearItems.productId);
 
+// A subquery hides a value from the planner, which would otherwise plan each call anew.
+const anyOf = (ids: unknown): SQL => sql`any((select ${ids}::uuid[])::uuid[])`;
+const at = (instant: unknown): SQL => sql`(select ${instant}::timestamptz)`;
+
 type Ids = {ids: string[]};
 
 const itemsById = prepared<Ids>()('gear_items', (db, p) =>
@@ -25,7 +29,7 @@ const itemsById = prepared<Ids>()('gear_items', (db, p) =>
     .select(itemColumns)
     .from(gearItems)
     .innerJoin(gearProducts, ITS_PRODUCT)
-    .where(sql`${gearItems.id} = any(${p.ids}::uuid[])`),
+    .where(sql`${gearItems.id} = ${anyOf(p.ids)}`),
 );
 
 const lockedById = prepared<Ids & {operatorId: string}>()(
@@ -37,7 +41,7 @@ const lockedById = prepared<Ids & {operatorId: string}>()(
       .innerJoin(gearProducts, ITS_PRODUCT)
       .where(
         and(
-          sql`${gearItems.id} = any(${p.ids}::uuid[])`,
+          sql`${gearItems.id} = ${anyOf(p.ids)}`,
           // A filter, so that the plan never starts from the centre's products.
           sql`(${gearProducts.operatorId} = ${p.operatorId}) is true`,
         ),
@@ -68,13 +72,13 @@ const summed = (p: Record<keyof UseParams, unknown>, counted: SQL): SQL => sql`
   select item_id as "itemId", kind, "out", sum(qty) as qty,
     start_date::text as "startDate", end_date::text as "endDate"
   from ${gearClaims}
-  where item_id = any(${p.ids}::uuid[]) and ${counted}
-    and horizon >= ${p.now}::timestamptz::date - ${sql.raw(String(CLAIM_AFTERLIFE_DAYS))}
-    and (holder_id = any(${p.except}::uuid[])) is not true
+  where item_id = ${anyOf(p.ids)} and ${counted}
+    and horizon >= ${at(p.now)}::date - ${sql.raw(String(CLAIM_AFTERLIFE_DAYS))}
+    and (holder_id = ${anyOf(p.except)}) is not true
   group by item_id, kind, "out", start_date, end_date`;
 
 const liveUses = statement<UseParams, UseRow>('gear_uses', p =>
-  summed(p, sql`(held_until is null or held_until > ${p.now}::timestamptz)`),
+  summed(p, sql`(held_until is null or held_until > ${at(p.now)})`),
 );
 
 // A lapsed hold is deleted before its units are given away, so that a payment
@@ -85,7 +89,7 @@ const usesAfterSweep = statement<UseParams, UseRow>(
     with swept as (
       delete from ${gearClaims} where id = any(array(
         select id from ${gearClaims}
-        where item_id = any(${p.ids}::uuid[]) and held_until <= ${p.now}::timestamptz
+        where item_id = ${anyOf(p.ids)} and held_until <= ${at(p.now)}
         for update skip locked))
       returning id
     ) ${summed(p, sql`id not in (select id from swept)`)}`,
