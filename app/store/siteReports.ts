@@ -31,7 +31,7 @@ export const {
   endpoints: build => ({
     siteReports: build.infiniteQuery<ReportPage, string, Cursor>({
       ...paged((siteId: string) => ({
-        url: `/sites/${siteId}/reports`,
+        url: `/sites/${encodeURIComponent(siteId)}/reports`,
         params: {limit: REPORTS_AT_A_TIME},
       })),
       providesTags: ['SiteReport'],

@@ -121,6 +121,8 @@ export const siteSummary = placeSummary.extend({
   kind: siteKind.nullable(),
   entry: siteEntry.nullable(),
   marineLife: z.array(z.string()),
+  /** `marineLife` under the guide's one name for each animal. */
+  animals: z.array(animal),
   seasons: z.array(z.object({animal: z.string(), months: z.array(z.int())})),
   typicalConditions: z.string(),
 });
@@ -130,8 +132,6 @@ export const site = siteSummary.extend(placeDetails.shape).extend({
   description: z.string(),
   depthNote: z.string(),
   hazards: z.array(z.object({text: z.string(), source: z.string().nullish()})),
-  /** `marineLife` under the guide's one name for each animal. */
-  animals: z.array(animal),
   ownBestMonths: z.array(z.int()),
   noTide: z.boolean(),
   timeZone: z.string(),

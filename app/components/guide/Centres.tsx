@@ -1,4 +1,3 @@
-import type {SitePage} from '@dive/domain/models/site';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
@@ -59,11 +58,11 @@ export function CentresHere({id}: {id: string}): ReactElement {
   );
 }
 
-export function GearDelivery({site}: {site: SitePage}): ReactElement {
+export function GearDelivery({siteId}: {siteId: string}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const go = useGo();
-  const query = useCentresDeliveringToQuery(site.id);
+  const query = useCentresDeliveringToQuery(siteId);
   return (
     <Section title={t('site.delivery')}>
       <SidePart query={query} none={t('site.noDelivery')}>

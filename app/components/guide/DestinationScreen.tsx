@@ -9,7 +9,6 @@ import {CountPill} from '../generic/CountPill';
 import {Facts} from '../generic/Facts';
 import {Row, Stack} from '../generic/Layout';
 import {MenuRow} from '../generic/MenuRow';
-import {QueryPage} from '../generic/QueryPage';
 import {Section} from '../generic/Section';
 import {Text} from '../generic/Text';
 import {heading} from '../generic/aria';
@@ -18,7 +17,8 @@ import {PackagesHere} from '../packages';
 import {CentresHere, useCall} from './Centres';
 import {DownloadOffer} from './DownloadOffer';
 import {LocalRules} from './LocalRules';
-import {AboutEntry, BestMonths, PlaceHeading, WishButton} from './PlaceParts';
+import {PlacePage} from './PlacePage';
+import {BestMonths} from './PlaceParts';
 import {SiteRow, useWaterRange} from './PlaceRows';
 
 interface Props {
@@ -113,30 +113,34 @@ function Emergency({destination}: Props): ReactElement | null {
   );
 }
 
-export function DestinationScreen({
-  params: {id},
-}: ScreenProps<'Destination'>): ReactElement {
+function DestinationOf({id}: {id: string}): ReactElement {
   return (
-    <QueryPage
-      key={id}
-      query={useDestinationPage(id)}
-      title={destination => destination.name}
-      action={destination => <WishButton place={destination} />}>
+    <PlacePage query={useDestinationPage(id)}>
       {destination => (
         <>
-          <PlaceHeading place={destination} />
-          <DestinationFacts destination={destination} />
-          {destination.overview ? <Text>{destination.overview}</Text> : null}
-          <DownloadOffer id={destination.id} />
-          <BestMonths place={destination} />
-          <SitesByArea destination={destination} />
-          <LocalRules destination={destination} />
-          <Emergency destination={destination} />
-          <PackagesHere destination={destination.id} />
-          <CentresHere id={destination.id} />
-          <AboutEntry place={destination} />
+          {destination && (
+            <>
+              <DestinationFacts destination={destination} />
+              {destination.overview ? (
+                <Text>{destination.overview}</Text>
+              ) : null}
+              <DownloadOffer id={destination.id} />
+              <BestMonths place={destination} />
+              <SitesByArea destination={destination} />
+              <LocalRules destination={destination} />
+              <Emergency destination={destination} />
+            </>
+          )}
+          <PackagesHere destination={id} />
+          <CentresHere id={id} />
         </>
       )}
-    </QueryPage>
+    </PlacePage>
   );
+}
+
+export function DestinationScreen({
+  params,
+}: ScreenProps<'Destination'>): ReactElement {
+  return <DestinationOf key={params.id} id={params.id} />;
 }

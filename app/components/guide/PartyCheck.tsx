@@ -1,3 +1,4 @@
+import type {Party} from '@dive/domain/models/party';
 import type {SitePage} from '@dive/domain/models/site';
 import {
   fitOf,
@@ -10,7 +11,6 @@ import {useTranslation} from 'react-i18next';
 import {today} from '../../services/format/dates';
 import {useFormat} from '../../services/format/useFormat';
 import {useUser} from '../../store/hooks';
-import {usePartyQuery} from '../../store/party';
 import {Chip, ChipRow} from '../generic/Chip';
 import {Notice} from '../generic/Notice';
 import {toggleValue} from '../generic/option';
@@ -22,12 +22,17 @@ const toneOf = ({fit}: SiteFit): 'success' | 'warning' =>
   fit === 'within' || fit === 'topOnly' ? 'success' : 'warning';
 
 /** "Can we all dive this?", for the diver and their saved companions. */
-export function PartyCheck({site}: {site: SitePage}): ReactElement {
+export function PartyCheck({
+  site,
+  party,
+}: {
+  site: SitePage;
+  party?: Party;
+}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const go = useGo();
   const user = useUser();
-  const {data: party} = usePartyQuery();
   const [leftOut, setLeftOut] = useState<string[]>([]);
   const companions = party?.companions ?? [];
   const self = {...party?.self, ...user, name: t('siteFit.you')};

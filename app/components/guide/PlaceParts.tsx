@@ -3,19 +3,13 @@ import type {Hazard, Site} from '@dive/domain/models/site';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
-import {photoUrl} from '../../services/photoUrl';
-import {useSetWishMutation, useWishListQuery} from '../../store/guide';
-import {IconButton} from '../generic/IconButton';
 import {Stack} from '../generic/Layout';
 import {MenuRow} from '../generic/MenuRow';
 import {MonthStrip} from '../generic/MonthStrip';
 import {Notice} from '../generic/Notice';
-import {Photo} from '../generic/Photo';
 import {Section} from '../generic/Section';
 import {Sheet} from '../generic/Sheet';
 import {Text} from '../generic/Text';
-import {useErrorText} from '../generic/useErrorText';
-import {useToast} from '../generic/useToast';
 import {useGo} from '../navigation';
 import {SourceLink} from './SourceLink';
 
@@ -23,55 +17,6 @@ import {SourceLink} from './SourceLink';
 
 interface Props {
   place: Destination | Site;
-}
-
-export function WishButton({place: {id, name}}: Props): ReactElement {
-  const {t} = useTranslation();
-  const toast = useToast();
-  const errorText = useErrorText();
-  const {data, isFetching} = useWishListQuery();
-  const [setWish, saving] = useSetWishMutation();
-  const saved = [...(data?.destinations ?? []), ...(data?.sites ?? [])];
-  const onItsWay = saving.isLoading || (saving.isSuccess && isFetching);
-  const wished = onItsWay
-    ? saving.originalArgs?.wished
-    : saved.some(place => place.id === id);
-
-  async function toggle(): Promise<void> {
-    const {error} = await setWish({id, wished: !wished});
-    if (error) {
-      toast(errorText(error));
-    }
-  }
-
-  return (
-    <IconButton
-      icon="heart"
-      filled={wished}
-      label={t(wished ? 'savedPlaces.unwish' : 'savedPlaces.wish', {name})}
-      onPress={toggle}
-    />
-  );
-}
-
-export function PlaceHeading({place}: Props): ReactElement {
-  const {t} = useTranslation();
-  return (
-    <>
-      {place.status !== 'published' && (
-        <Notice boxed icon="eyeOff">
-          {t(`guide.hidden.${place.status}`)}
-        </Notice>
-      )}
-      {place.photoId && (
-        <Photo
-          url={photoUrl(place.photoId)}
-          label={place.name}
-          credit={place.photoCredit}
-        />
-      )}
-    </>
-  );
 }
 
 export function BestMonths({place}: Props): ReactElement | null {

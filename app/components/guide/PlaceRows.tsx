@@ -27,9 +27,10 @@ export function SiteRow({
   const format = useFormat();
   const go = useGo();
   const terms = [typedWords(sought ?? '')];
+  const names = site.animals.map(animal => animal.name);
   const animals = new Set([
-    ...site.marineLife.filter(name => matchesTerms(animalWords(name), terms)),
-    ...site.marineLife,
+    ...names.filter(name => matchesTerms(animalWords(name), terms)),
+    ...names,
   ]);
   const depthM = site.usualDepthM ?? site.maxDepthM;
   const [figure = '', unit] = format.depth(depthM).split(/\s(?=\S+$)/);

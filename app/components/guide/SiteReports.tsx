@@ -1,4 +1,3 @@
-import type {SitePage} from '@dive/domain/models/site';
 import type {ReportPage, SiteReport} from '@dive/domain/models/siteReport';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -77,11 +76,11 @@ const together = (
 ): {items: SiteReport[]} | undefined =>
   data && {items: data.pages.flatMap(page => page.items)};
 
-export function SiteReports({site}: {site: SitePage}): ReactElement {
+export function SiteReports({siteId}: {siteId: string}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const go = useGo();
-  const query = useSiteReportsInfiniteQuery(site.id);
+  const query = useSiteReportsInfiniteQuery(siteId);
   const [chosen, setChosen] = useState<SiteReport>();
   const {count, averageRating} = query.data?.pages[0] ?? {};
   const data = together(query.data);
@@ -119,7 +118,7 @@ export function SiteReports({site}: {site: SitePage}): ReactElement {
       <Button
         kind="secondary"
         label={t('siteReports.write')}
-        onPress={() => go.to('SiteReport', {siteId: site.id})}
+        onPress={() => go.to('SiteReport', {siteId})}
       />
       {chosen && (
         <ReportMenu report={chosen} onClose={() => setChosen(undefined)} />

@@ -1,14 +1,15 @@
+import type {Party} from '@dive/domain/models/party';
 import type {SitePage} from '@dive/domain/models/site';
 import {usualRouteDepth} from '@dive/domain/rules/siteFit';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {useSitePage} from '../../store/guideOffline';
+import {usePartyQuery} from '../../store/party';
 import {ConditionsPanel} from '../conditions';
 import {Facts} from '../generic/Facts';
 import {Stack} from '../generic/Layout';
 import {Notice} from '../generic/Notice';
-import {QueryPage} from '../generic/QueryPage';
 import {Section} from '../generic/Section';
 import {Text} from '../generic/Text';
 import {type ScreenProps, useGo} from '../navigation';
@@ -17,13 +18,8 @@ import {AnimalChips} from './AnimalChips';
 import {GearDelivery} from './Centres';
 import {DepthDrawing} from './DepthDrawing';
 import {PartyCheck} from './PartyCheck';
-import {
-  AboutEntry,
-  BestMonths,
-  CheckedNotice,
-  PlaceHeading,
-  WishButton,
-} from './PlaceParts';
+import {PlacePage} from './PlacePage';
+import {BestMonths, CheckedNotice} from './PlaceParts';
 import {SiteRow} from './PlaceRows';
 import {SiteReports} from './SiteReports';
 import {SiteSwipe} from './SiteSwipe';
@@ -112,18 +108,17 @@ function NearbySites({site}: Props): ReactElement {
   );
 }
 
-function SiteDetails({site}: Props): ReactElement {
+function TheDive({site, party}: Props & {party?: Party}): ReactElement {
   const {t} = useTranslation();
   return (
     <>
-      <PlaceHeading place={site} />
       <SiteSwipe site={site}>
         <SiteFacts site={site} />
         <DepthDrawing site={site} />
       </SiteSwipe>
       {site.description ? <Text>{site.description}</Text> : null}
       {site.depthNote ? <Text tone="muted">{site.depthNote}</Text> : null}
-      <PartyCheck site={site} />
+      <PartyCheck site={site} party={party} />
       {site.hazards.length > 0 && (
         <Section title={t('site.hazards')}>
           {site.hazards.map((hazard, at) => (
@@ -135,30 +130,32 @@ function SiteDetails({site}: Props): ReactElement {
       )}
       <CheckedNotice place={site} />
       {site.animals.length > 0 && <MarineLife site={site} />}
-      <PackagesHere site={site.id} />
-      <BestMonths place={site} />
-      {site.typicalConditions ? (
-        <Section title={t('site.typicalConditions')}>
-          <Text>{site.typicalConditions}</Text>
-        </Section>
-      ) : null}
-      <ConditionsPanel siteId={site.id} />
-      <GearDelivery site={site} />
-      <SiteReports site={site} />
-      {site.nearby.length > 0 && <NearbySites site={site} />}
-      <AboutEntry place={site} />
     </>
   );
 }
 
 function SiteOf({id}: {id: string}): ReactElement {
+  const {t} = useTranslation();
+  const {data: party} = usePartyQuery();
   return (
-    <QueryPage
-      query={useSitePage(id)}
-      title={site => site.name}
-      action={site => <WishButton place={site} />}>
-      {site => <SiteDetails site={site} />}
-    </QueryPage>
+    <PlacePage query={useSitePage(id)}>
+      {site => (
+        <>
+          {site && <TheDive site={site} party={party} />}
+          <PackagesHere site={id} />
+          {site && <BestMonths place={site} />}
+          {site?.typicalConditions ? (
+            <Section title={t('site.typicalConditions')}>
+              <Text>{site.typicalConditions}</Text>
+            </Section>
+          ) : null}
+          <ConditionsPanel siteId={id} />
+          <GearDelivery siteId={id} />
+          <SiteReports siteId={id} />
+          {site && site.nearby.length > 0 && <NearbySites site={site} />}
+        </>
+      )}
+    </PlacePage>
   );
 }
 

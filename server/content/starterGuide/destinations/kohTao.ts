@@ -13,7 +13,8 @@ export const kohTao: StarterDestination = {
   waterTempMinC: 27,
   waterTempMaxC: 31,
   emergencyNumber: '1669',
-  emergencyNote: 'Dial 1669 for an ambulance and 191 for the police.',
+  emergencyNote:
+    'Dial 1669 for an ambulance and 191 for the police (unsourced).',
   sources: {
     timeZone: 'tzdata zone.tab',
     position: null,

@@ -14,7 +14,7 @@ export const komodo: StarterDestination = {
   waterTempMaxC: 29,
   emergencyNumber: '112',
   emergencyNote:
-    'Some districts do not answer 112. For an ambulance, dial 118 or 119.',
+    'Some districts do not answer 112. For an ambulance, dial 118 or 119 (unsourced).',
   sources: {
     timeZone: 'tzdata zone.tab',
     position: null,

@@ -13,7 +13,8 @@ export const okinawa: StarterDestination = {
   waterTempMinC: 21,
   waterTempMaxC: 30,
   emergencyNumber: '119',
-  emergencyNote: 'Dial 119 for an ambulance and 118 for the coast guard.',
+  emergencyNote:
+    'Dial 119 for an ambulance and 118 for the coast guard (unsourced).',
   sources: {
     timeZone: 'tzdata zone.tab',
     position: null,

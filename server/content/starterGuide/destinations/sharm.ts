@@ -13,7 +13,8 @@ export const sharm: StarterDestination = {
   waterTempMinC: 22,
   waterTempMaxC: 28,
   emergencyNumber: '123',
-  emergencyNote: 'Dial 123 for an ambulance and 122 for the police.',
+  emergencyNote:
+    'Dial 123 for an ambulance and 122 for the police (unsourced).',
   sources: {
     timeZone: 'tzdata zone.tab',
     position: null,
