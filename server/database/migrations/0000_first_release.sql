@@ -733,6 +733,8 @@ CREATE INDEX "site_words_tier_word_sort_name_site_id_index" ON "site_words" USIN
 CREATE INDEX "sites_sort_name_id_index" ON "sites" USING btree ("sort_name","id");--> statement-breakpoint
 CREATE INDEX "sites_destination_id_sort_name_id_index" ON "sites" USING btree ("destination_id","sort_name","id");--> statement-breakpoint
 CREATE INDEX "sites_destination_id_area_sort_name_id_index" ON "sites" USING btree ("destination_id","area","sort_name","id");--> statement-breakpoint
+CREATE INDEX "sites_kind_sort_name_id_index" ON "sites" USING btree ("kind","sort_name","id");--> statement-breakpoint
+CREATE INDEX "sites_entry_sort_name_id_index" ON "sites" USING btree ("entry","sort_name","id");--> statement-breakpoint
 CREATE INDEX "sites_unpublished" ON "sites" USING btree ("status","sort_name","id") WHERE "sites"."status" <> 'published';--> statement-breakpoint
 CREATE INDEX "sites_position" ON "sites" USING gist (point("lon", "lat"));--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint

@@ -102,6 +102,8 @@ export const sites = pgTable(
     index().on(table.sortName, table.id),
     index().on(table.destinationId, table.sortName, table.id),
     index().on(table.destinationId, table.area, table.sortName, table.id),
+    index().on(table.kind, table.sortName, table.id),
+    index().on(table.entry, table.sortName, table.id),
     index('sites_unpublished')
       .on(table.status, table.sortName, table.id)
       .where(sql`${table.status} <> 'published'`),
