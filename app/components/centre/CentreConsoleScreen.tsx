@@ -3,21 +3,28 @@ import {useTranslation} from 'react-i18next';
 import {useOwnCentreQuery} from '../../store/centres';
 import {CentreBookingsMenu} from '../centreBookings';
 import {CentreGearMenu} from '../centreGear';
+import {ErrorNotice} from '../generic/ErrorNotice';
 import {Facts} from '../generic/Facts';
 import {Stack, Panel} from '../generic/Layout';
 import {MenuRow} from '../generic/MenuRow';
 import {Notice} from '../generic/Notice';
 import {Page} from '../generic/Page';
 import {Section} from '../generic/Section';
+import {StaleBanner} from '../generic/StaleBanner';
 import {useGo, useOnReturn} from '../navigation';
 
 export function CentreConsoleScreen(): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
-  const {data: centre, refetch} = useOwnCentreQuery();
+  const query = useOwnCentreQuery();
+  const {data: centre, refetch} = query;
   useOnReturn(refetch);
   return (
-    <Page title={centre?.name ?? t('home.centreConsole')} onRefresh={refetch}>
+    <Page
+      title={centre?.name ?? t('home.centreConsole')}
+      banner={<StaleBanner query={query} />}
+      onRefresh={refetch}>
+      {!centre && <ErrorNotice error={query.error} onRetry={refetch} />}
       {centre?.status === 'suspended' && (
         <Panel>
           <Notice tone="warning">{t('centreMenu.suspended')}</Notice>

@@ -15,13 +15,15 @@ import {ListRow} from '../generic/ListRow';
 import {PagedList} from '../generic/PagedList';
 import {dataToShow} from '../generic/query';
 import {Text} from '../generic/Text';
-import {useOnReturn} from '../navigation';
+import {useGo, useOnReturn} from '../navigation';
 import {LedgerTotals} from './LedgerTotals';
 
 function EntryRow({entry}: {entry: LedgerEntry}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
-  const {subject, reference} = entry;
+  const go = useGo();
+  const {subject, subjectId: id, reference} = entry;
+  const screen = subject === 'booking' ? 'CentreBooking' : 'CentreGearOrder';
   return (
     <ListRow
       title={t(`ledger.${subject}`, {reference})}
@@ -30,6 +32,7 @@ function EntryRow({entry}: {entry: LedgerEntry}): ReactElement {
       figure={format.money(entry.amount, entry.currency)}
       note={entry.test && t('ledger.test')}
       noteTone="warning"
+      onPress={id ? () => go.to(screen, {id}) : undefined}
     />
   );
 }
