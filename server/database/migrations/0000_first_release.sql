@@ -687,8 +687,8 @@ CREATE INDEX "users_operator_id_index" ON "users" USING btree ("operator_id");--
 CREATE INDEX "users_editors" ON "users" USING btree ("id") WHERE "users"."role" = 'editor';--> statement-breakpoint
 CREATE INDEX "users_leaving" ON "users" USING btree ("deletion_requested_at","id") WHERE "users"."deletion_requested_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_key" ON "bookings" USING btree ("user_id","idempotency_key") WHERE "bookings"."idempotency_key" is not null;--> statement-breakpoint
-CREATE UNIQUE INDEX "bookings_hold_slot" ON "bookings" USING btree ("user_id","hold_slot") WHERE status = 'pending_payment';--> statement-breakpoint
-CREATE INDEX "bookings_holds" ON "bookings" USING btree ("session_id","hold_expires_at") WHERE status = 'pending_payment';--> statement-breakpoint
+CREATE UNIQUE INDEX "bookings_hold_slot" ON "bookings" USING btree ("user_id","hold_slot") WHERE status = 'pending_payment' and hold_slot is not null;--> statement-breakpoint
+CREATE INDEX "bookings_holds" ON "bookings" USING btree ("session_id","hold_expires_at") WHERE status = 'pending_payment' and hold_expires_at is not null;--> statement-breakpoint
 CREATE INDEX "bookings_session_id_index" ON "bookings" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "bookings_user_id_end_at_start_at_index" ON "bookings" USING btree ("user_id","end_at","start_at");--> statement-breakpoint
 CREATE INDEX "bookings_queue" ON "bookings" USING btree ("operator_id","status","start_at","id","end_at");--> statement-breakpoint

@@ -68,7 +68,7 @@ const outingsById = prepared<{ids: string[]; now: Date}>()(
   'outings_by_id',
   (db, p) =>
     selectOutings(db, p.now, sql<null>`null`).where(
-      sql`${sessions.id} = any(${p.ids}::uuid[])`,
+      sql`${sessions.id} = any((select ${p.ids}::uuid[])::uuid[])`,
     ),
 );
 

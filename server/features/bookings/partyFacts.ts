@@ -68,7 +68,8 @@ function partyFacts(p: Record<keyof PartyQuery, Placeholder>): SQL<PartyFacts> {
     'holds', (
       select json_agg(json_build_object('slot', hold_slot, 'sessionId', session_id,
         'live', hold_expires_at > ${p.now}::timestamptz))
-      from bookings where user_id = ${p.userId} and status = 'pending_payment'),
+      from bookings where user_id = ${p.userId} and status = 'pending_payment'
+        and hold_slot is not null),
     'earlier', (
       select json_build_object('id', id, 'requestDigest', request_digest)
       from bookings where user_id = ${p.userId}

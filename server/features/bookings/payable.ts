@@ -18,8 +18,9 @@ const claimHold = statement<
     )
     select b.operator_id as "operatorId", b.currency, b.total,
       b.status = 'pending_payment' and b.hold_expires_at > ${p.now}
-        and o.status = 'approved' as live
-    from bookings b join operators o on o.id = b.operator_id
+        and (select status = 'approved' from operators where id = b.operator_id)
+        as live
+    from bookings b
     where b.id = ${p.id} and (b.user_id = ${p.userId}) is true`,
 );
 

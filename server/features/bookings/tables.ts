@@ -1,6 +1,6 @@
 import {CANCEL_REASONS, type Seat} from '@dive/domain/models/booking';
 import {CERT_LEVELS} from '@dive/domain/models/common';
-import {isNotNull, sql} from 'drizzle-orm';
+import {isNotNull, type SQL, sql} from 'drizzle-orm';
 import {
   boolean,
   check,
@@ -20,7 +20,10 @@ import {sessions} from '../packages/tables';
 
 export type StoredSeat = Omit<Seat, 'age'> & {birthDate: string | null};
 
-const isHold = sql`status = 'pending_payment'`;
+// Each index of holds names its own column, or the planner would take either
+// for any question: both look empty to it.
+const isHoldWith = (column: string): SQL =>
+  sql.raw(`status = 'pending_payment' and ${column} is not null`);
 
 export const bookings = pgTable(
   'bookings',
@@ -76,10 +79,10 @@ export const bookings = pgTable(
       .where(isNotNull(table.idempotencyKey)),
     uniqueIndex('bookings_hold_slot')
       .on(table.userId, table.holdSlot)
-      .where(isHold),
+      .where(isHoldWith('hold_slot')),
     index('bookings_holds')
       .on(table.sessionId, table.holdExpiresAt)
-      .where(isHold),
+      .where(isHoldWith('hold_expires_at')),
     index().on(table.sessionId),
     index().on(table.userId, table.endAt, table.startAt),
     index('bookings_queue').on(

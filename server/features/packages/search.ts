@@ -50,6 +50,10 @@ function paramsOf(
   const words = search.q ? wordPatterns(search.q) : [];
   const ahead =
     (destination ?? site ?? operator) ? COUNT_AHEAD_IN_PLACE : COUNT_AHEAD;
+  const earliest = new Date(
+    Math.max(now.getTime(), Date.parse(from) - WIDEST_OFFSET_MS),
+  );
+  const isPastStart = search.sort === 'price' || afterStart >= earliest;
   return {
     word: words[0] ?? null,
     words,
@@ -63,15 +67,13 @@ function paramsOf(
     seats: search.seats ?? 0,
     from,
     to,
-    earliest: new Date(
-      Math.max(now.getTime(), Date.parse(from) - WIDEST_OFFSET_MS),
-    ),
+    earliest,
     latest: new Date(Date.parse(to) + DAY_MS + WIDEST_OFFSET_MS),
     now,
-    afterStart,
+    afterStart: afterStart < earliest ? earliest : afterStart,
     afterCurrency,
     afterPrice,
-    afterId,
+    afterId: isPastStart ? afterId : NO_ID,
     sample: seen + limit + ahead + 1,
     limit: limit + 1,
   };

@@ -2,6 +2,7 @@ import type {PackageCard, PackageSearch} from '@dive/domain/models/package';
 import type {Span} from '@dive/domain/rules/suitability';
 import {type Placeholder, type SQL, sql} from 'drizzle-orm';
 import {type Statement, statement} from '../../database/statements';
+import {operators} from '../centres/tables';
 import {seatsLeftOf} from './seats';
 
 /** Filters that have an index, and so change the plan. Null when unused. */
@@ -43,6 +44,14 @@ export type SearchRow = Omit<PackageCard, 'days'> & {
 
 type Params = Record<keyof SearchParams, Placeholder>;
 
+// Listed, because "not approved" cannot use the index of statuses.
+const NOT_SELLING = sql.raw(
+  operators.status.enumValues
+    .filter(status => status !== 'approved')
+    .map(status => `'${status}'`)
+    .join(),
+);
+
 // Hidden from the planner, which otherwise plans every call afresh.
 const opaque = (value: Placeholder, type: string): SQL =>
   sql`(select ${value}::${sql.raw(type)})`;
@@ -62,7 +71,7 @@ function packageFilters(p: Params, used: Indexed[]): SQL {
       and p.price_per_diver <= ${p.maxPrice}::bigint
       and p.type = any(${p.types}::text[])
       and p.required_cert_level = any(${p.levels}::text[])
-    then (select status = 'approved' from operators where id = p.operator_id)
+    then p.operator_id not in (select id from closed)
     end`;
   return sql.join([others, ...used.map(name => indexed[name])], sql` and `);
 }
@@ -92,6 +101,29 @@ function matches(p: Params, used: Indexed[]): SQL {
 }
 
 /**
+ * Sessions in time order, read only as far as the page needs. A row at a time,
+ * because the planner would otherwise fetch and sort the whole range.
+ */
+function walkByDate(p: Params, used: Indexed[]): SQL {
+  return sql`
+    with recursive walked (start_at, package_id) as (
+      select ${p.afterStart}::timestamptz, ${p.afterId}::uuid
+      union all
+      select following.* from walked cross join lateral (
+        select start_at, package_id from sessions
+        where (start_at, package_id) > (walked.start_at, walked.package_id)
+          and start_at <= (select latest from counted) and cancelled_at is null
+          and day >= ${opaque(p.from, 'date')}
+        order by start_at, package_id limit 1
+      ) following
+    )
+    select m.* from walked cross join lateral (
+      ${matches(p, used)} and p.id = walked.package_id limit 1
+    ) m
+    where m.start_at = walked.start_at`;
+}
+
+/**
  * Takes a sample of the matches, which is also the count. If that is all of
  * them, it is sorted. If not, they are common enough that a walk in sort order
  * soon fills the page. Either way the work follows the page, not the tables.
@@ -108,45 +140,44 @@ function searchSql(p: Params, used: Indexed[], byPrice: boolean): SQL {
         ${opaque(p.afterPrice, 'bigint')}, ${afterId})`
     : sql`(${order}) > (${afterStart}, ${afterId})`;
   const isPartial = sql`(select total from counted) = ${p.sample}::int`;
+  const wanted = sql`${isPartial} and ${after}`;
   const walk = byPrice
-    ? sql`select m.* from (${matches(p, used)}) m
-        where ${isPartial} and ${after} order by ${order} limit ${limit}`
-    : sql`select m.* from (
-          select id, package_id, start_at from sessions
-          where ${inDates(p)} and start_at <= (select latest from counted)
-            and (start_at, package_id) > (${afterStart}, ${afterId})
-          order by start_at, package_id offset 0
-        ) walked cross join lateral (
-          ${matches(p, used)} and p.id = walked.package_id limit 1
-        ) m
-        where ${isPartial} and m.session_id = walked.id
-        order by walked.start_at, walked.package_id limit ${limit}`;
+    ? sql`select * from (${matches(p, used)}) m where ${wanted} order by ${order}`
+    : sql`${walkByDate(p, used)} and ${wanted}`;
   return sql`
-    with sample as materialized (
-      ${matches(p, used)} limit ${opaque(p.sample, 'int')}
+    with closed as materialized (
+      select id from operators where status in (${NOT_SELLING})
+    ), sample as materialized (
+      ${matches(p, used)} and (
+        select true from sessions where ${inDates(p)} order by start_at limit 1)
+      limit ${opaque(p.sample, 'int')}
     ), counted as materialized (
       select count(*)::int as total, max(start_at) as latest from sample
     ), page as (
       (select * from sample m where not ${isPartial} and ${after}
         order by ${order} limit ${limit})
-      union all (${walk})
+      union all (${walk} limit ${limit})
     )
-    select card.*, (select total from counted)
+    select card.*, (select total from counted), o.name as "operatorName",
+      d.name as "destinationName", d.time_zone as "timeZone"
     from page m cross join lateral (
       select p.id, p.operator_id as "operatorId", p.site_id as "siteId",
         p.destination_id as "destinationId", p.type, p.title, p.currency,
         p.price_per_diver as "pricePerDiver", p.active, p.photo_id as "photoId",
         p.required_cert_level as "requiredCertLevel",
         p.planned_depth_m as "plannedDepthM",
-        (select name from operators where id = p.operator_id) as "operatorName",
-        d.name as "destinationName", d.time_zone as "timeZone",
         sessions.id as "sessionId", sessions.start_at as "startAt",
         sessions.end_at as "endAt", sessions.meetings,
         ${seatsLeftOf(p.now)} as "seatsLeft"
-      from packages p, destinations d, sessions
-      where p.id = m.id and d.id = p.destination_id
-        and sessions.id = m.session_id limit 1
+      from packages p, sessions
+      where p.id = m.id and sessions.id = m.session_id limit 1
     ) card
+    cross join lateral (
+      select name from operators where id = card."operatorId" limit 1
+    ) o cross join lateral (
+      select name, time_zone from destinations
+      where id = card."destinationId" limit 1
+    ) d
     order by ${order}`;
 }
 
