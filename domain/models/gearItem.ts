@@ -65,7 +65,7 @@ export const gearOffer = z.object({
   rentPerDay: z.int().nullable(),
   salePrice: z.int().nullable(),
   stock: z.int(),
-  /** Free on every day asked for; for what is only sold, free to buy. */
+  /** Free on every day asked for; when buying, or only sold, free to buy. */
   available: z.int(),
   availableToBuy: z.int(),
   /** When none is free: the first later range of the same length with one. */

@@ -51,9 +51,3 @@ export function useConsoleWords(): ConsoleWords {
 export function countOrders(shortages: Shortage[]): number {
   return new Set(shortages.map(short => short.orderId)).size;
 }
-
-export function joinFacts(
-  facts: (string | false | null | undefined)[],
-): string {
-  return facts.filter(Boolean).join(' · ');
-}

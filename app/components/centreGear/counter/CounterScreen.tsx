@@ -24,6 +24,7 @@ import {FormError} from '../../generic/form/FormError';
 import {TextField} from '../../generic/form/TextField';
 import {useLeaveGuard} from '../../generic/form/useLeaveGuard';
 import {useZodForm} from '../../generic/form/useZodForm';
+import {joinFacts} from '../../generic/joinFacts';
 import {Columns, Stack} from '../../generic/Layout';
 import {ListRow} from '../../generic/ListRow';
 import {QueryPage} from '../../generic/QueryPage';
@@ -32,7 +33,6 @@ import {Stepper} from '../../generic/Stepper';
 import {Text} from '../../generic/Text';
 import {useToast} from '../../generic/useToast';
 import {useGo} from '../../navigation';
-import {joinFacts} from '../useConsoleWords';
 import {GearPicker, type Picked} from './GearPicker';
 
 const counterForm = counterOrder

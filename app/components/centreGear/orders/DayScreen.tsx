@@ -7,6 +7,7 @@ import {useGearDayQuery} from '../../../store/centreGear';
 import {Button} from '../../generic/Button';
 import {EmptyState} from '../../generic/EmptyState';
 import {IconButton} from '../../generic/IconButton';
+import {joinFacts} from '../../generic/joinFacts';
 import {Row, Stack} from '../../generic/Layout';
 import {ListRow} from '../../generic/ListRow';
 import {Notice} from '../../generic/Notice';
@@ -14,7 +15,7 @@ import {QueryPage} from '../../generic/QueryPage';
 import {Section} from '../../generic/Section';
 import {Text} from '../../generic/Text';
 import {useGo, useOnReturn} from '../../navigation';
-import {countOrders, joinFacts, useConsoleWords} from '../useConsoleWords';
+import {countOrders, useConsoleWords} from '../useConsoleWords';
 import {OrderRow} from './OrderRow';
 
 function Group({

@@ -5,10 +5,11 @@ import {useFormat} from '../../../services/format/useFormat';
 import {callPhone} from '../../../services/links';
 import {Facts} from '../../generic/Facts';
 import {IconButton} from '../../generic/IconButton';
+import {joinFacts} from '../../generic/joinFacts';
 import {ListRow} from '../../generic/ListRow';
 import {Notice} from '../../generic/Notice';
 import {useGo} from '../../navigation';
-import {joinFacts, useConsoleWords} from '../useConsoleWords';
+import {useConsoleWords} from '../useConsoleWords';
 import {forwardStep, StepButton} from './StepButton';
 
 /** What staff must not miss: gear that is due or late, and units that will lack. */

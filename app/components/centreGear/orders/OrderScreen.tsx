@@ -9,6 +9,7 @@ import {GearPicture} from '../../gear';
 import {ActionBar} from '../../generic/ActionBar';
 import {WithPlaque} from '../../generic/DatePlaque';
 import {Facts} from '../../generic/Facts';
+import {joinFacts} from '../../generic/joinFacts';
 import {Stack} from '../../generic/Layout';
 import {ListRow} from '../../generic/ListRow';
 import {MoneyMovements} from '../../generic/MoneyMovements';
@@ -17,7 +18,7 @@ import {Section} from '../../generic/Section';
 import {Text} from '../../generic/Text';
 import {Timeline} from '../../generic/Timeline';
 import type {ScreenProps} from '../../navigation';
-import {joinFacts, useConsoleWords} from '../useConsoleWords';
+import {useConsoleWords} from '../useConsoleWords';
 import {OrderFlags} from './OrderRow';
 import {forwardStep, StepButton} from './StepButton';
 

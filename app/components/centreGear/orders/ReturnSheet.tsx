@@ -5,13 +5,14 @@ import {useTakeGearStepMutation} from '../../../store/centreGear';
 import {Button} from '../../generic/Button';
 import {ErrorNotice} from '../../generic/ErrorNotice';
 import {TextBox} from '../../generic/form/TextField';
+import {joinFacts} from '../../generic/joinFacts';
 import {Divider, Stack} from '../../generic/Layout';
 import {Notice} from '../../generic/Notice';
 import {Sheet} from '../../generic/Sheet';
 import {Stepper} from '../../generic/Stepper';
 import {Text} from '../../generic/Text';
 import {useToast} from '../../generic/useToast';
-import {joinFacts, useConsoleWords} from '../useConsoleWords';
+import {useConsoleWords} from '../useConsoleWords';
 import type {OrderSheetProps} from './CancelSheet';
 
 interface Entry {

@@ -3,12 +3,13 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {DownloadButton} from '../../downloads';
+import {joinFacts} from '../../generic/joinFacts';
 import {Notice} from '../../generic/Notice';
 import {Page} from '../../generic/Page';
 import {Text} from '../../generic/Text';
 import {useGo} from '../../navigation';
 import {SheetImport} from '../../uploads';
-import {countOrders, joinFacts, useConsoleWords} from '../useConsoleWords';
+import {countOrders, useConsoleWords} from '../useConsoleWords';
 
 function Shortages({shortages}: StockImport): ReactElement | null {
   const {t} = useTranslation();

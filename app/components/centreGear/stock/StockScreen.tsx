@@ -12,13 +12,13 @@ import {Button} from '../../generic/Button';
 import {ChipRow} from '../../generic/Chip';
 import {Facts} from '../../generic/Facts';
 import {ChoiceFilter} from '../../generic/filters/ChoiceFilter';
+import {joinFacts} from '../../generic/joinFacts';
 import {Columns} from '../../generic/Layout';
 import {ListRow} from '../../generic/ListRow';
 import {PagedList} from '../../generic/PagedList';
 import {SearchField} from '../../generic/SearchField';
 import {Text} from '../../generic/Text';
 import {useGo} from '../../navigation';
-import {joinFacts} from '../useConsoleWords';
 
 function StockRow({product}: {product: StockedProduct}): ReactElement {
   const {t} = useTranslation();

@@ -24,7 +24,7 @@ import {
   type Shop,
   shopOfItem,
 } from '../shop/shop';
-import {activeSizes} from '../stock/catalogue';
+import {activeSizes} from '../stock/offers';
 import {readItems, readUses, shelfOf, type Uses} from '../stock/shelves';
 import type {gearItems} from '../tables';
 import {openTripOf} from '../trips/trip';

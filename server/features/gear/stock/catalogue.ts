@@ -4,141 +4,24 @@ import {
   type GearDates,
   type GearItem,
   type GearItemQuery,
-  type GearMode,
-  type GearOffer,
   type GearProduct,
   type GearProductDetail,
 } from '@dive/domain/models/gearItem';
 import {addDays} from '@dive/domain/rules/days';
-import {
-  freeByDay,
-  freeToBuy,
-  freeToRent,
-  nextFreeRange,
-  type Shelf,
-} from '@dive/domain/rules/gearAvailability';
-import {compareSizes} from '@dive/domain/rules/gearSizeLabels';
+import {freeByDay} from '@dive/domain/rules/gearAvailability';
 import {foldText} from '@dive/domain/rules/text';
 import {and, eq, inArray, like, type SQL, sql} from 'drizzle-orm';
 import {z} from 'zod';
 import type {Context} from '../../../context';
 import {readCursor, toPage} from '../../../database/paging';
-import {containing, prepared} from '../../../database/statements';
-import {groupBy} from '../../../groupBy';
+import {containing} from '../../../database/statements';
 import {found} from '../../../refusal';
 import {operators} from '../../centres/tables';
-import {destinations} from '../../guide/tables';
-import {
-  IS_TRADING,
-  ITS_DESTINATION,
-  ITS_SETTINGS,
-  presentShop,
-  type Shop,
-  shopAt,
-  shopColumns,
-} from '../shop/shop';
-import {gearItems, gearProducts, gearShops} from '../tables';
-import {readUses, shelfOf} from './shelves';
+import {IS_TRADING, presentShop} from '../shop/shop';
+import {gearItems, gearProducts} from '../tables';
+import {type LoadedProduct, loadProducts, presentProduct} from './offers';
 
 const CALENDAR_LEAD_DAYS = 7;
-
-type Size = typeof gearItems.$inferSelect & {shelf: Shelf};
-
-export type LoadedProduct = typeof gearProducts.$inferSelect & {
-  shop: Shop;
-  sizes: Size[];
-};
-
-export const activeSizes = prepared<{productIds: string[]}>()(
-  'gear_sizes',
-  (db, p) =>
-    db
-      .select()
-      .from(gearItems)
-      .where(
-        sql`${gearItems.productId} = any(${p.productIds}::uuid[]) and ${gearItems.active}`,
-      ),
-);
-
-const PRICE_OF = {rent: 'rentPerDay', buy: 'salePrice'} as const;
-
-interface Search {
-  where: SQL | undefined;
-  mode?: GearMode;
-  limit: number;
-  /** Orders whose units count as free. */
-  except?: string[];
-}
-
-/** Products in the catalogue's order, each with its sizes and their shelves. */
-export async function loadProducts(
-  context: Context,
-  {where, mode, limit, except}: Search,
-): Promise<LoadedProduct[]> {
-  const {db, clock} = context;
-  const priced = mode
-    ? sql`${gearItems[PRICE_OF[mode]]} is not null`
-    : sql`true`;
-  const hasSize = sql`(select true from ${gearItems}
-    where ${gearItems.productId} = ${gearProducts.id} and ${gearItems.active} and ${priced} limit 1)`;
-  const rows = await db
-    .select({product: gearProducts, shop: shopColumns})
-    .from(gearProducts)
-    .innerJoin(operators, eq(operators.id, gearProducts.operatorId))
-    .innerJoin(destinations, ITS_DESTINATION)
-    .leftJoin(gearShops, ITS_SETTINGS)
-    .where(and(where, hasSize))
-    .orderBy(gearProducts.sortKey, gearProducts.id)
-    .limit(limit);
-  const all = await activeSizes(db, {
-    productIds: rows.map(row => row.product.id),
-  });
-  const items = all
-    .filter(item => !mode || item[PRICE_OF[mode]] !== null)
-    .sort((a, b) => compareSizes(a.size, b.size) || a.id.localeCompare(b.id));
-  const uses = await readUses(context, items, except);
-  const byProduct = groupBy(items, item => item.productId);
-  return rows.map(row => {
-    const shop = shopAt(row.shop, clock.now());
-    const sizes = (byProduct.get(row.product.id) ?? []).map(item => ({
-      ...item,
-      shelf: shelfOf(shop, item, uses),
-    }));
-    return {...row.product, shop, sizes};
-  });
-}
-
-export function presentOffer(size: Size, {from, to}: GearDates): GearOffer {
-  const {shelf, rentPerDay, salePrice} = size;
-  const startDate = from ?? (to && to < shelf.today ? to : shelf.today);
-  const range = {startDate, endDate: to ?? startDate};
-  const availableToBuy = salePrice === null ? 0 : freeToBuy(shelf);
-  const rented = rentPerDay !== null;
-  const available = rented ? freeToRent(shelf, range) : availableToBuy;
-  return {
-    id: size.id,
-    size: size.size,
-    rentPerDay,
-    salePrice,
-    stock: size.stock,
-    available,
-    availableToBuy,
-    nextFree: rented && available === 0 ? nextFreeRange(shelf, range, 1) : null,
-  };
-}
-
-export function presentProduct(
-  {shop, sizes, sortKey, searchText, ...product}: LoadedProduct,
-  dates: GearDates,
-): GearProduct {
-  return {
-    ...product,
-    operatorName: shop.name,
-    currency: shop.currency,
-    today: shop.today,
-    sizes: sizes.map(size => presentOffer(size, dates)),
-  };
-}
 
 function itemsOf(loaded: LoadedProduct, dates: GearDates): GearItem[] {
   const {id: productId, sizes, today, ...facts} = presentProduct(loaded, dates);

@@ -12,7 +12,7 @@ import type {Staff} from '../../../http/access';
 import {found, invalidField, Refusal} from '../../../refusal';
 import {requirePhoto} from '../../photos/photos';
 import {gearItems, gearProducts} from '../tables';
-import {activeSizes} from './catalogue';
+import {activeSizes} from './offers';
 import {
   editingStock,
   type Product,

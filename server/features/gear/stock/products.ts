@@ -7,7 +7,7 @@ import {and, eq, sql} from 'drizzle-orm';
 import type {Context} from '../../../context';
 import {type Shop, shopOf} from '../shop/shop';
 import {gearProducts} from '../tables';
-import {activeSizes} from './catalogue';
+import {activeSizes} from './offers';
 
 export interface ProductFacts {
   name: string;

@@ -8,13 +8,13 @@ import {groupBy} from '../../../groupBy';
 import {found} from '../../../refusal';
 import {shopOf} from '../shop/shop';
 import {gearClaims, gearProducts} from '../tables';
+import {pageOfProducts} from './catalogue';
 import {
   type LoadedProduct,
   loadProducts,
-  pageOfProducts,
   presentOffer,
   presentProduct,
-} from './catalogue';
+} from './offers';
 
 const unitsOf = (uses: Use[]): number =>
   uses.reduce((sum, use) => sum + use.qty, 0);

@@ -14,7 +14,7 @@ import type {Context} from '../../../context';
 import {handoverTerms} from '../orders/handover';
 import {ownHoldIds} from '../orders/read';
 import {describeShop, requireTrading, shopOf} from '../shop/shop';
-import {loadProducts, presentProduct} from '../stock/catalogue';
+import {loadProducts, presentProduct} from '../stock/offers';
 import {gearOrderLines, gearOrders, gearProducts} from '../tables';
 import {rememberSizes, seatsWithSizes} from './sizes';
 import {lockBooking, openTripOf, type Trip} from './trip';
