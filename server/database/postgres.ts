@@ -39,8 +39,9 @@ export async function openPostgres(
     idleTimeoutMillis: 300_000,
     statement_timeout: 30_000,
     lock_timeout: 10_000,
-    // Compiling a plan takes longer than any of our queries runs.
-    options: '-c jit=off -c TimeZone=UTC',
+    // Compiling a plan takes longer than any of our queries runs, and the
+    // default page cost is for spinning disks.
+    options: '-c jit=off -c random_page_cost=1.1 -c TimeZone=UTC',
   });
   pool.on('error', ignoreLostConnection);
   pool.on('connect', client => client.on('error', ignoreLostConnection));
