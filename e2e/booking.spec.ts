@@ -16,10 +16,8 @@ import {
   paidBooking,
   payOnCheckout,
 } from './support/outings';
-import {field, press, signInAs, visibleText} from './support/steps';
+import {field, press, signInAs, shows} from './support/steps';
 
-const shows = (page: Page, text: string | RegExp) =>
-  expect(visibleText(page, text).first()).toBeVisible();
 const inDialog = (page: Page, name: string) =>
   page.getByRole('dialog').getByRole('button', {name, exact: true}).click();
 
@@ -38,7 +36,7 @@ test('a newcomer signs up, books, pays and sees it confirmed', async ({
 
   await press(page, 'Find a package');
   await page.getByRole('searchbox').fill(operator.centre.name);
-  await shows(page, '1 package');
+  await shows(page, /^1 package$/);
   await expectAccessible(page);
   await press(page, /Newcomer reef/);
   await shows(page, 'Before you go');

@@ -1,11 +1,9 @@
 import type {Booking} from '@dive/domain/models/booking';
-import type {Page, Route} from '@playwright/test';
+import type {Route} from '@playwright/test';
 import {expect, openAs, test} from './support';
 import {newOuting, paidBooking, payOnCheckout} from './support/outings';
-import {field, press, visibleText} from './support/steps';
+import {field, press, shows} from './support/steps';
 
-const shows = (page: Page, text: string | RegExp) =>
-  expect(visibleText(page, text).first()).toBeVisible();
 const at = (path: string) => (url: URL) => url.pathname === path;
 
 /** The server acts on the request, and its reply never arrives. */

@@ -1,4 +1,4 @@
-import type {Locator, Page} from '@playwright/test';
+import {expect, type Locator, type Page} from '@playwright/test';
 
 // Covered screens stay in the page, so each of these looks at what shows.
 
@@ -8,6 +8,10 @@ export function field(page: Page, label: string): Locator {
 
 export function visibleText(page: Page, text: string | RegExp): Locator {
   return page.getByText(text).filter({visible: true});
+}
+
+export function shows(page: Page, text: string | RegExp): Promise<void> {
+  return expect(visibleText(page, text).first()).toBeVisible();
 }
 
 export function press(page: Page, name: string | RegExp): Promise<void> {

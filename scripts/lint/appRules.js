@@ -66,6 +66,8 @@ export const appRules = [
         ...colours,
         ...literalText,
       ],
+      // A page calls its slots as functions, and never mounts them.
+      'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
     },
   },
 ];

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {ExtensionLines, OrderLines} from '../gear';
+import {joinFacts} from '../generic/joinFacts';
 import {Stack} from '../generic/Layout';
 import {ListRow} from '../generic/ListRow';
 import type {Bill} from './bill';
@@ -15,13 +16,13 @@ export function BillLines({bill}: {bill: Bill}): ReactElement {
       {booking && (
         <ListRow
           title={booking.title}
-          detail={[
+          detail={joinFacts([
             format.dayAndClock(booking.startAt),
             t('packages.times', {
               divers: booking.divers,
               price: format.money(booking.pricePerDiver, booking.currency),
             }),
-          ].join(' · ')}
+          ])}
           figure={format.money(booking.total, booking.currency)}
         />
       )}

@@ -86,7 +86,7 @@ function Receipt({bill, test}: {bill: Bill; test: boolean}): ReactElement {
 
   return (
     <>
-      <Columns>
+      <Columns min={170}>
         {booking && (
           <Reference
             label={t('confirmation.bookingReference')}

@@ -2,6 +2,7 @@ import type {MoneyMovement} from '@dive/domain/models/payment';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
+import {joinFacts} from './joinFacts';
 import {Stack} from './Layout';
 import {ListRow} from './ListRow';
 import {Section} from './Section';
@@ -21,10 +22,10 @@ export function MoneyMovements({
       <ListRow
         key={index}
         title={t(`movements.${kind === 'transfer' ? direction : kind}`)}
-        detail={[
+        detail={joinFacts([
           format.dayAndClock(movement.at),
           t(`movements.${movement.test ? 'test' : movement.method}`),
-        ].join(' · ')}
+        ])}
         figure={format.money(amount, movement.currency)}
         note={movement.pending && t('movements.pending')}
         noteTone="warning"

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {Button} from '../generic/Button';
 import {Facts} from '../generic/Facts';
+import {joinFacts} from '../generic/joinFacts';
 import {Stack} from '../generic/Layout';
 import {ListRow} from '../generic/ListRow';
 import {Section} from '../generic/Section';
@@ -31,13 +32,11 @@ export function TripDivers({booking, actions, onDrop}: Props): ReactElement {
       <ListRow
         key={number}
         title={name}
-        detail={[
+        detail={joinFacts([
           certLevel && t(`levels.${certLevel}`),
           age !== null && t('party.age', {age}),
           attendance && t(`trips.attendance.${attendance}`),
-        ]
-          .filter(Boolean)
-          .join(' · ')}
+        ])}
         trailing={
           actions.includes('drop') && (
             <Button

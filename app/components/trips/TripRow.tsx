@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {DepthThumb} from '../generic/DepthThumb';
+import {joinFacts} from '../generic/joinFacts';
 import {ListRow} from '../generic/ListRow';
 import {Text} from '../generic/Text';
 import {useGo} from '../navigation';
@@ -33,10 +34,10 @@ export function TripRow({
       }
       title={booking.title}
       subtitle={booking.operator.name}
-      detail={[
+      detail={joinFacts([
         isThisYear ? format.dayAndClock(startAt) : format.fullDay(startAt),
         t('trips.divers', {count: booking.divers}),
-      ].join(' · ')}
+      ])}
       figure={format.money(booking.total, currency)}
       note={
         refunded > 0 &&

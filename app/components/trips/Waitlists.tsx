@@ -5,6 +5,7 @@ import {useFormat} from '../../services/format/useFormat';
 import {useWaitForMutation, useWaitlistQuery} from '../../store/bookings';
 import {ErrorNotice} from '../generic/ErrorNotice';
 import {IconButton} from '../generic/IconButton';
+import {joinFacts} from '../generic/joinFacts';
 import {Stack} from '../generic/Layout';
 import {ListRow} from '../generic/ListRow';
 import {Section} from '../generic/Section';
@@ -29,10 +30,10 @@ export function Waitlists(): ReactElement | null {
             <ListRow
               key={sessionId}
               title={title}
-              detail={[
+              detail={joinFacts([
                 format.dayAndClock(startAt),
                 t('trips.divers', {count: divers}),
-              ].join(' · ')}
+              ])}
               note={t(isFree ? 'waitlist.free' : 'waitlist.notYet')}
               noteTone={isFree ? 'success' : 'muted'}
               onPress={() =>
@@ -56,6 +57,7 @@ export function Waitlists(): ReactElement | null {
         })}
       </Stack>
       <ErrorNotice error={error} />
+      <Section title={t('trips.booked')} />
     </Section>
   );
 }

@@ -7,6 +7,7 @@ import {today} from '../../../services/format/dates';
 import {usePartyQuery} from '../../../store/party';
 import {ActionBar} from '../../generic/ActionBar';
 import {Button} from '../../generic/Button';
+import {joinFacts} from '../../generic/joinFacts';
 import {Stack} from '../../generic/Layout';
 import {MenuRow} from '../../generic/MenuRow';
 import {QueryPage} from '../../generic/QueryPage';
@@ -19,7 +20,7 @@ export function PartyScreen(): ReactElement {
   const go = useGo();
 
   const summary = ({certLevel, birthDate, gearSizes}: Companion): string =>
-    [
+    joinFacts([
       t(`levels.${certLevel}`),
       birthDate && t('party.age', {age: ageOn(birthDate, today())}),
       ...SIZED_CATEGORIES.map(
@@ -30,9 +31,7 @@ export function PartyScreen(): ReactElement {
             value: gearSizes[category],
           }),
       ),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    ]);
 
   return (
     <QueryPage

@@ -50,10 +50,10 @@ export function PackageRow({card, divers, onOpen}: Props): ReactElement {
       }
       title={card.title}
       subtitle={joinFacts([card.operatorName, card.destinationName])}
-      detail={[
+      detail={joinFacts([
         days > 1 ? t('packages.days', {count: days}) : format.clock(startAt),
         level === 'none' ? t('packages.noCard') : t(`levels.${level}`),
-      ].join(' · ')}
+      ])}
       figure={format.money(card.pricePerDiver, card.currency)}
       note={
         seatsLeft === 0

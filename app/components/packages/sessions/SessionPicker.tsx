@@ -9,6 +9,7 @@ import {Chip, ChipRow} from '../../generic/Chip';
 import {ErrorNotice} from '../../generic/ErrorNotice';
 import {Facts} from '../../generic/Facts';
 import {DateInput} from '../../generic/form/DateField';
+import {joinFacts} from '../../generic/joinFacts';
 import {MeetingTimes} from '../../generic/MeetingTimes';
 import {Notice} from '../../generic/Notice';
 import {Section} from '../../generic/Section';
@@ -95,10 +96,10 @@ export function SessionPicker({
           {times.map(({id, startAt, seatsLeft: count}) => (
             <Chip
               key={id}
-              label={[
+              label={joinFacts([
                 format.clock(startAt),
                 count > 0 ? t('sessions.left', {count}) : t('sessions.full'),
-              ].join(' · ')}
+              ])}
               selected={id === chosen?.id}
               onPress={() => onChoose(id)}
             />

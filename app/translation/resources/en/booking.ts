@@ -168,6 +168,7 @@ export const booking = {
     noneHint: 'Book a dive, a course or an excursion, and it will show here.',
     find: 'Find a package',
     seeAll: 'See my trips',
+    booked: 'Booked',
     lists: {upcoming: 'Upcoming', past: 'Past'},
     empty: {
       upcoming: 'No upcoming trips.',
