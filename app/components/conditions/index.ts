@@ -2,8 +2,8 @@ import {declareScreens, lazyPart} from '../navigation';
 
 declare global {
   interface ScreenParams {
-    CentreConditions: {};
-    CentreStations: {};
+    CentreConditions: object;
+    CentreStations: object;
     EditorConditions: {destinationId?: string};
     EditorStations: {destinationId: string};
   }

@@ -13,13 +13,7 @@ import {useGo} from '../navigation';
 const joined = (parts: (string | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
 
-export const DiveRow = memo(function DiveRow({
-  dive,
-  number,
-}: {
-  dive: ShownDive;
-  number: number;
-}): ReactElement {
+function Dive({dive, number}: {dive: ShownDive; number: number}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const go = useGo();
@@ -44,4 +38,7 @@ export const DiveRow = memo(function DiveRow({
       )}
     </ListRow>
   );
-});
+}
+
+/** Scrolling renders the list again, but need not render its rows. */
+export const DiveRow = memo(Dive);

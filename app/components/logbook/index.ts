@@ -3,7 +3,7 @@ import {declareScreens} from '../navigation';
 
 declare global {
   interface ScreenParams {
-    Logbook: {};
+    Logbook: object;
     /** `id` edits a dive. The others pre-fill a new one, as from a booking. */
     DiveLogForm: {
       id?: string;
