@@ -42,7 +42,6 @@ beforeEach(() => {
 
 afterEach(async () => {
   // Unmounting starts the cache's expiry timer, which must not be a real one.
-  screen.unmount();
   await jest.advanceTimersByTimeAsync(MINUTE);
   jest.useRealTimers();
 });

@@ -1,6 +1,7 @@
 import type {SiteConditions} from '@dive/domain/models/conditions';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Notice} from '../generic/Notice';
 import {Section} from '../generic/Section';
 import {Skeleton} from '../generic/Skeleton';
@@ -45,19 +46,21 @@ export function ConditionsPanel({siteId, compact}: Props): ReactElement {
   const {t} = useTranslation();
   const query = useConditions(siteId);
   return (
-    <Section title={t('conditions.title')} hint={t('conditions.localTime')}>
-      <StaleBanner query={query} />
-      {query.data ? (
-        <Conditions key={siteId} conditions={query.data} compact={compact} />
-      ) : query.error ? (
-        <Notice
-          icon="offline"
-          action={{label: t('common.retry'), onPress: query.refetch}}>
-          {t('conditions.unavailable')}
-        </Notice>
-      ) : (
-        <Skeleton rows={2} />
-      )}
-    </Section>
+    <View role="region" aria-label={t('conditions.title')}>
+      <Section title={t('conditions.title')} hint={t('conditions.localTime')}>
+        <StaleBanner query={query} />
+        {query.data ? (
+          <Conditions key={siteId} conditions={query.data} compact={compact} />
+        ) : query.error ? (
+          <Notice
+            icon="offline"
+            action={{label: t('common.retry'), onPress: query.refetch}}>
+            {t('conditions.unavailable')}
+          </Notice>
+        ) : (
+          <Skeleton rows={2} />
+        )}
+      </Section>
+    </View>
   );
 }

@@ -1,6 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDestinationMatchesQuery} from '../../store/placeSearch';
+import {useDestinationMatches} from '../../store/guideOffline';
 import {SelectInput} from '../generic/form/SelectField';
 
 export function DestinationChoice({
@@ -14,20 +14,19 @@ export function DestinationChoice({
 }): ReactElement {
   const {t} = useTranslation();
   const [search, setSearch] = useState('');
-  const {data, isFetching, error} = useDestinationMatchesQuery(search);
+  const {items, ...progress} = useDestinationMatches(search);
   return (
     <SelectInput
       label={t('reporting.destination')}
       value={value}
       selectedLabel={name}
       onChange={chosen => onChange(chosen ?? undefined)}
-      options={(data?.items ?? []).map(place => ({
+      options={items.map(place => ({
         value: place.id,
         label: place.name,
       }))}
       onSearch={setSearch}
-      loading={isFetching}
-      loadError={error}
+      {...progress}
     />
   );
 }

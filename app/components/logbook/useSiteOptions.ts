@@ -3,7 +3,7 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../store/hooks';
 import {selectDives} from '../../store/logbook';
-import {useSiteMatchesQuery} from '../../store/placeSearch';
+import {useSiteMatches} from '../../store/guideOffline';
 import type {OptionSource} from '../generic/OptionSheet';
 
 const OWN_SITES_SHOWN = 10;
@@ -12,7 +12,7 @@ const OWN_SITES_SHOWN = 10;
 export function useSiteOptions(): OptionSource<string> {
   const {t} = useTranslation();
   const [search, setSearch] = useState('');
-  const {currentData, isFetching, error} = useSiteMatchesQuery(search);
+  const {items, ...progress} = useSiteMatches(search);
   const dives = useAppSelector(selectDives);
   const dived = useMemo(
     () => [
@@ -33,7 +33,7 @@ export function useSiteOptions(): OptionSource<string> {
       label,
       detail: t('logbook.divedBefore'),
     }));
-  const others = (currentData?.items ?? [])
+  const others = items
     .filter(site => !own.some(option => option.value === site.id))
     .map(site => ({
       value: site.id,
@@ -43,7 +43,6 @@ export function useSiteOptions(): OptionSource<string> {
   return {
     options: [...own, ...others],
     onSearch: setSearch,
-    loading: isFetching,
-    loadError: error,
+    ...progress,
   };
 }

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import {MAX_LOGBOOK_ENTRIES} from '@dive/domain/models/diveLog';
 import {eq} from 'drizzle-orm';
 import {describe, expect, test} from 'vitest';
@@ -221,6 +222,8 @@ describe('reading', () => {
 
     const seen = new Map();
     for (let since = 0, more = true; more;) {
+      // The embedded database answers at once, so this loop would starve the writes.
+      await nextTurn();
       const wasWriting = writing;
       const {body} = await diver.get(
         `/dive-logs/changes?since=${since}&limit=4`,
