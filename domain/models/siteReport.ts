@@ -6,7 +6,7 @@ export const MAX_RATING = 5;
 
 export const reportFields = z.object({
   date: localDate,
-  rating: z.int('rating').min(1, 'rating').max(MAX_RATING),
+  rating: z.int().min(1).max(MAX_RATING),
   visibilityM: z.number().min(0).max(100).nullish(),
   animals: z.array(animalName).max(30).nullish(),
   tip: text(600).nullish(),

@@ -214,7 +214,6 @@ export const guide = {
     site_report_removed: 'An editor took down your report on {{site}}.',
   },
   validation: {
-    rating: 'Choose one to five stars.',
     notYet: 'That day is still to come.',
     animalName: 'Enter the animal’s name.',
   },

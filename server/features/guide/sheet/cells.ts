@@ -7,10 +7,15 @@ import moment from 'moment';
 export class CellProblem extends Error {}
 
 const METRES_PER_FOOT = 0.3048;
+const SCIENTIFIC = /^-?\d([.,]\d+)?e[-+]?\d{1,2}$/i;
 const FEET = /(^|[\d\s(_])(ft|feet)\b|'$/i;
 
-function numberIn(text: string, threeDigitsMean?: 'decimals'): number {
-  const typed = readNumber(text, threeDigitsMean);
+/** No depth or angle here is in the thousands, so "1,234" is a fraction. */
+function numberIn(text: string): number {
+  if (SCIENTIFIC.test(text)) {
+    return Number(text.replace(',', '.'));
+  }
+  const typed = readNumber(text.normalize('NFKC'), 'decimals');
   if (!typed.ok) {
     throw new CellProblem(typed.problem);
   }
@@ -21,8 +26,7 @@ function numberIn(text: string, threeDigitsMean?: 'decimals'): number {
 export function readDepth(cell: string, heading: string): number {
   const [, digits = '', unit] =
     /^(.*?)\s*(m|met(?:re|er)s?|ft|feet|')?$/is.exec(cell) ?? [];
-  // No site is 1,234 m deep, so three digits are a fraction of a metre.
-  const value = numberIn(digits, 'decimals');
+  const value = numberIn(digits);
   return FEET.test(unit ?? heading)
     ? Number((value * METRES_PER_FOOT).toFixed(4))
     : value;
@@ -35,15 +39,13 @@ export function readDegrees(cell: string, sides: 'NS' | 'EW'): number {
     .replace(side ?? '', '')
     .split(/[°º'′’"″”]+/)
     .filter(part => part.trim());
-  const [minutes = 0, seconds = 0] = finer.map(part =>
-    numberIn(part, 'decimals'),
-  );
+  const [minutes = 0, seconds = 0] = finer.map(part => numberIn(part));
   if (finer.length > 2 || [minutes, seconds].some(n => n < 0 || n >= 60)) {
     throw new CellProblem('number');
   }
-  const size =
-    Math.abs(numberIn(degrees, 'decimals')) + minutes / 60 + seconds / 3600;
-  const negative = /^\s*[-−]/.test(degrees) || side?.toUpperCase() === sides[1];
+  const size = Math.abs(numberIn(degrees)) + minutes / 60 + seconds / 3600;
+  const negative =
+    /^\s*[-−－]/.test(degrees) || side?.toUpperCase() === sides[1];
   return negative && size > 0 ? -size : size;
 }
 

@@ -27,7 +27,7 @@ export interface FieldColumn<Value = unknown> extends Column {
 
 const textColumn = (...names: string[]): FieldColumn<string> => ({
   names,
-  read: cell => cell.replace(/\r\n?/g, '\n'),
+  read: cell => cell.replace(/\r\n?/g, '\n').replace(/\u00a0/g, ' '),
 });
 
 const depthColumn = (...names: string[]): FieldColumn<number> => ({

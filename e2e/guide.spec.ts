@@ -1,0 +1,262 @@
+import {readFile} from 'node:fs/promises';
+import type {Page} from '@playwright/test';
+import {
+  type Account,
+  demoAccount,
+  expect,
+  expectAccessible,
+  newCentre,
+  openAs,
+  test,
+} from './support';
+import {newOuting, payOnCheckout} from './support/outings';
+import {field, press, visibleText} from './support/steps';
+
+const shows = (page: Page, text: string | RegExp) =>
+  expect(visibleText(page, text).first()).toBeVisible();
+
+const heading = (page: Page, name: string) =>
+  expect(page.getByRole('heading', {name, exact: true})).toBeVisible();
+
+const search = (page: Page, text: string) =>
+  page.getByRole('searchbox').fill(text);
+
+async function choose(page: Page, opener: RegExp, name: string | RegExp) {
+  await press(page, opener);
+  await page.getByRole('radio', {name}).click();
+}
+
+async function firstSite(account: Account, q: string) {
+  const {items} = await account.get<{
+    items: [{id: string; destinationId: string}];
+  }>(`/sites?q=${q}`);
+  return items[0];
+}
+
+/** In a destination of its own, far from every other test's. */
+async function newSite(editor: Account, destination: string, name: string) {
+  const position = {lat: -60, lon: 0};
+  const {id} = await editor.post('/destinations', {
+    ...position,
+    name: destination,
+    country: 'NO',
+    timeZone: 'Europe/Oslo',
+  });
+  return editor.post('/sites', {
+    ...position,
+    destinationId: id,
+    name,
+    minDepthM: 5,
+    maxDepthM: 20,
+    difficulty: 'easy',
+  });
+}
+
+test('from "manta" in May to a booking, which downloads the destination', async ({
+  page,
+  diver,
+}) => {
+  const {id: siteId, destinationId} = await firstSite(diver, 'makassar');
+  await newOuting(await newCentre({destinationId}), undefined, {
+    title: 'Makassar mantas',
+    siteId,
+  });
+  await openAs(page, diver, '/guide');
+  await search(page, 'manta');
+  await shows(page, 'German Channel');
+  await choose(page, /^Month/, 'May');
+  await shows(page, '4 dive sites');
+  await expect(visibleText(page, 'German Channel')).toHaveCount(0);
+  await expectAccessible(page);
+
+  await press(page, /Karang Makassar/);
+  await shows(page, 'Usual route: to 12 m');
+  await shows(page, /no certification on record/);
+  await shows(page, /No editor has checked this entry/);
+  await expectAccessible(page);
+  await press(page, /Makassar mantas/);
+  await shows(page, 'Before you go');
+  await press(page, 'Book');
+  await payOnCheckout(page);
+  await shows(page, 'Booking reference');
+  await press(page, 'Done');
+  await page.getByRole('tab', {name: 'Guide'}).click();
+  await press(page, 'Saved places');
+  await expect(
+    page.getByRole('button', {name: 'Remove the download of Komodo'}),
+  ).toBeVisible();
+});
+
+test.describe('with the service worker', () => {
+  test.use({serviceWorkers: 'allow'});
+
+  test('a downloaded destination is searched and read with no signal', async ({
+    page,
+    context,
+    diver,
+  }) => {
+    await openAs(page, diver, '/guide');
+    await search(page, 'palau');
+    await press(page, /^5 sites Palau/);
+    await press(page, 'Add Palau to your wish list');
+    await press(page, 'Download for offline use');
+    await shows(page, /^Downloaded/);
+    await expectAccessible(page);
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+
+    await context.setOffline(true);
+    await page.goto('/app/guide');
+    await shows(page, 'Offline – showing your downloads');
+    await search(page, 'chandalier');
+    await press(page, /Chandelier Cave/);
+    await shows(page, /hung with stalactites/);
+    await press(page, 'Next site');
+    await heading(page, 'Blue Corner');
+
+    const drawing = page.getByRole('img', {name: /^Cross-section/});
+    const {y} = (await drawing.boundingBox())!;
+    await page.mouse.move(320, y + 80);
+    await page.mouse.down();
+    await page.mouse.move(80, y + 80, {steps: 8});
+    await page.mouse.up();
+    await heading(page, 'German Channel');
+
+    await press(page, 'Destination: Palau');
+    await shows(page, 'Jellyfish Lake is closed to scuba.');
+    await shows(page, 'Call 911');
+    await page.goto('/app/animals/mantas');
+    await shows(page, 'German Channel');
+    await page.goto('/app/guide/saved');
+    await expect(
+      page.getByRole('button', {name: /^5 sites Palau/}),
+    ).toHaveCount(2);
+  });
+});
+
+test("an editor's draft stays hidden until it is published", async ({
+  page,
+  diver,
+}) => {
+  const editor = await demoAccount('editor');
+  await openAs(page, editor, '/editor/places/destinations');
+  await press(page, 'Add a destination');
+  await page.getByRole('radio', {name: 'Published'}).click();
+  await field(page, 'Name').fill('Quillmere');
+  await choose(page, /^Country/, 'Albania');
+  await field(page, 'Time zone').fill('Europe/Tirane');
+  await field(page, 'Latitude').fill('40,125');
+  await field(page, 'Longitude').fill('19.5');
+  await press(page, 'Add a regulation');
+  await field(page, 'Regulation 1').fill('Test rule');
+  await press(page, 'Save');
+  await heading(page, 'Destinations');
+
+  await page.goto('/app/editor/places/sites');
+  await press(page, 'Add a dive site');
+  await field(page, 'Name').fill('Zibeline Arch');
+  await press(page, /^Destination:/);
+  await search(page, 'quill');
+  await page.getByRole('radio', {name: /Quillmere/}).click();
+  await field(page, 'Latitude').fill('40.1');
+  await field(page, 'Longitude').fill('19.5');
+  await field(page, 'Min depth (m)').fill('4');
+  await field(page, 'Max depth (m)').fill('18,5');
+  await choose(page, /^Difficulty:/, 'Easy');
+  await field(page, 'Marine life').fill('Groupers, octopus');
+  await expectAccessible(page);
+  await press(page, 'Save');
+  await heading(page, 'Dive sites');
+  expect(await firstSite(diver, 'zibeline')).toBeUndefined();
+
+  await search(page, 'zibeline');
+  await press(page, /Zibeline Arch.*Draft/);
+  await page.getByRole('radio', {name: 'Published'}).click();
+  await press(page, 'Save');
+  await heading(page, 'Dive sites');
+  await openAs(page, diver, '/guide?q=zibeline');
+  await press(page, /Zibeline Arch.*Grouper, octopus/);
+  await shows(page, 'Depth: 4–18.5 m');
+});
+
+test("two editors' changes are merged, and a clash is shown", async ({
+  page,
+}) => {
+  const editor = await demoAccount('editor');
+  const {id} = await newSite(editor, 'Mergeholm', 'Contested Wall');
+  await openAs(page, editor, `/editor/site?id=${id}`);
+  await field(page, 'Description').fill('My words');
+  await editor.patch(`/sites/${id}`, {
+    description: 'Their words',
+    maxDepthM: 25,
+  });
+  await press(page, 'Save');
+  await shows(page, 'Description: Their words');
+  await expect(field(page, 'Description')).toHaveValue('My words');
+  await expect(field(page, 'Max depth (m)')).toHaveValue('25');
+  await press(page, 'Save');
+  await shows(page, /^Saved$/);
+  expect(await editor.get(`/sites/${id}`)).toMatchObject({
+    description: 'My words',
+    maxDepthM: 25,
+  });
+});
+
+test('a report is posted, flagged and taken down', async ({page, diver}) => {
+  const editor = await demoAccount('editor');
+  const {id} = await newSite(editor, 'Reportholm', 'Reported Rock');
+  await openAs(page, diver, `/sites/${id}`);
+  await press(page, 'Write a report');
+  await press(page, 'Post report');
+  await shows(page, 'This is required.');
+  await press(page, '4 stars');
+  await field(page, 'Date of the dive').fill('2025-05-03');
+  await field(page, 'Animals seen').fill('Narwhals');
+  await field(page, 'A tip for other divers').fill('Ride the turtles');
+  await expectAccessible(page);
+  await press(page, 'Post report');
+  await shows(page, 'Seen: Narwhals');
+
+  await openAs(page, editor, '/animals/narwhal');
+  await press(page, /Reported Rock.*Last seen 3 May 2025/);
+  await press(page, 'Options for the report by Test Diver');
+  await press(page, 'Flag as dangerous advice');
+  await shows(page, /An editor will look at it/);
+  await page.goto('/app/editor');
+  await press(page, /Flags and corrections/);
+  await shows(page, 'Ride the turtles');
+  await press(page, 'Take down');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', {name: 'Take down'})
+    .click();
+  await shows(page, 'Nothing is waiting.');
+});
+
+test('sites are exported, edited in a spreadsheet and imported', async ({
+  page,
+}) => {
+  const editor = await demoAccount('editor');
+  const {id} = await newSite(editor, 'Sheetholm', 'Tabular Reef');
+  await openAs(page, editor, '/editor/site-sheet');
+  await press(page, /^Destination:/);
+  await search(page, 'sheetholm');
+  await page.getByRole('radio', {name: /Sheetholm/}).click();
+  const download = page.waitForEvent('download');
+  await press(page, 'Download CSV');
+  const csv = await readFile(await (await download).path(), 'utf8');
+
+  async function upload(difficulty: string) {
+    const chooser = page.waitForEvent('filechooser');
+    await press(page, /^Choose/);
+    const buffer = Buffer.from(csv.replace('easy', difficulty));
+    await (
+      await chooser
+    ).setFiles({name: 'sites.csv', mimeType: 'text/csv', buffer});
+  }
+  await upload('tricky');
+  await shows(page, 'Write easy, moderate or advanced.');
+  await upload('Moderate');
+  await press(page, /^Import/);
+  await heading(page, 'Dive sites');
+  expect((await editor.get(`/sites/${id}`)).difficulty).toBe('moderate');
+});
