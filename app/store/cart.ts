@@ -98,7 +98,7 @@ function follow(cart: Cart, order: GearOrder): void {
     }
   } else if (order.id === cart.orderId) {
     cart.orderId = null;
-    if (order.timeline.some(step => step.status === 'paid' && step.at)) {
+    if (order.status !== 'cancelled' || order.paymentRef) {
       const paid = new Map(order.lines.map(line => [lineKey(line), line.qty]));
       const left = cart.items.map(item => ({
         ...item,

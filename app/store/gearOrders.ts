@@ -122,6 +122,24 @@ export const gearOrdersApi = api.injectEndpoints({
   }),
 });
 
+/** So that an order paid just before the signal went does not read as unpaid. */
+export function rememberOrderPaid(id: string, paymentRef: string): AppThunk {
+  return (dispatch, getState) => {
+    const held = gearOrdersApi.endpoints.gearOrder.select(id)(getState()).data;
+    if (held?.status === 'pending_payment') {
+      void dispatch(
+        gearOrdersApi.util.upsertQueryData('gearOrder', id, {
+          ...held,
+          status: 'paid',
+          holdExpiresAt: null,
+          holdSecondsLeft: null,
+          paymentRef,
+        }),
+      );
+    }
+  };
+}
+
 const {gearOrderList} = gearOrdersApi.endpoints;
 const NO_ORDERS: GearOrder[] = [];
 

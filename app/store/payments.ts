@@ -9,6 +9,7 @@ import {request} from '../services/apiClient';
 import type {ApiError} from '../services/apiError';
 import {api} from './api';
 import {BOOKING_EFFECTS, bookingsApi, rememberBooking} from './bookings';
+import {rememberOrderPaid} from './gearOrders';
 import {idempotencyKeyFor, settleSubmission} from './idempotency';
 import type {AppThunk} from './slices';
 
@@ -41,6 +42,9 @@ function recordPayment(targets: PaymentTargets, receipt: Receipt): AppThunk {
           paymentRef,
         }),
       );
+    }
+    if (targets.gearOrderId) {
+      dispatch(rememberOrderPaid(targets.gearOrderId, receipt.paymentRef));
     }
     dispatch(
       paymentsApi.util.upsertQueryData('paymentStatus', targets, {

@@ -11,7 +11,11 @@ import {holdSeats} from '../../features/bookings/hold';
 import {outingsOf, saleRefusal} from '../../features/bookings/outing';
 import {isUpcoming} from '../../features/bookings/reading';
 import {confirmBooking} from '../../features/bookings/steps';
-import {bookings, companions} from '../../features/bookings/tables';
+import {
+  bookings,
+  companions,
+  diverDetails,
+} from '../../features/bookings/tables';
 import {pay} from '../../features/payments/pay';
 import {sampleId} from './sampleId';
 import type {SampleWorld} from './world';
@@ -80,7 +84,14 @@ export async function installSampleTrip(
       userId: diverId,
       name: 'Sample Partner',
       certLevel: 'advanced',
-      gearSizes: {wetsuit: 'M', bcd: 'M'},
+      gearSizes: {wetsuit: 'M', bcd: 'M', mask_fins: '38'},
+    })
+    .onConflictDoNothing();
+  await db
+    .insert(diverDetails)
+    .values({
+      userId: diverId,
+      gearSizes: {wetsuit: 'L', bcd: 'L', mask_fins: '43'},
     })
     .onConflictDoNothing();
   const account = async (id: string): Promise<User> =>

@@ -181,11 +181,13 @@ function AddBar({product, choice}: Props): ReactElement {
 
 function Item({params}: ScreenProps<'GearItem'>): ReactElement {
   const choice = useItemChoice(params);
+  const {data} = choice.query;
+  const bar = data && <AddBar product={data} choice={choice} />;
   return (
     <QueryPage
       query={choice.query}
       title={product => product.name}
-      footer={product => <AddBar product={product} choice={choice} />}>
+      footer={() => bar}>
       {product => <Details product={product} choice={choice} />}
     </QueryPage>
   );

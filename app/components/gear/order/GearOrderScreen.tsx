@@ -81,7 +81,7 @@ function Details({order}: Props): ReactElement {
   const trip = useKnownTrips('upcoming').find(({id}) => id === order.bookingId);
   const steps = order.timeline.map(({status, at}) => ({
     title: words.status(status, order.fulfilment),
-    done: at !== null,
+    done: at !== null || status === order.status,
     detail:
       format.dayAndClock(at) ??
       (status === 'returned' && dueBack
@@ -158,6 +158,10 @@ function PayBar({order}: Props): ReactElement {
   );
 }
 
+function footerOf(order: GearOrder): ReactElement | null {
+  return order.status === 'pending_payment' ? <PayBar order={order} /> : null;
+}
+
 export function GearOrderScreen({
   params: {id},
 }: ScreenProps<'GearOrder'>): ReactElement {
@@ -175,9 +179,7 @@ export function GearOrderScreen({
     <QueryPage
       query={{...query, data: query.currentData}}
       title={({reference}) => t('gear.order.heading', {reference})}
-      footer={order =>
-        order.status === 'pending_payment' && <PayBar order={order} />
-      }>
+      footer={footerOf}>
       {order => <Details order={order} />}
     </QueryPage>
   );
