@@ -146,9 +146,6 @@ export const gear = {
       closed: 'closed',
       weekdays: '{{first}}–{{last}}',
       openSpan: '{{days}} {{hours}}',
-      notice: 'Notice',
-      noticeHours_one: '{{count}} hour',
-      noticeHours_other: '{{count}} hours',
       return: 'Return',
       returnBy: {site: 'Leave it at the site', shop: 'Bring it to the shop'},
       returnAt: {
