@@ -1,25 +1,13 @@
 import {readFile} from 'node:fs/promises';
-import type {Booking} from '@dive/domain/models/booking';
 import type {PackageDetail} from '@dive/domain/models/package';
 import type {Page} from '@playwright/test';
-import {type Account, expect, expectAccessible, openAs, test} from './support';
-
-const CARD = {number: '4242424242424242', expiry: '12/99', cvc: '123'};
+import {expect, expectAccessible, openAs, test} from './support';
+import {paidBooking} from './support/outings';
 
 const press = (page: Page, name: string | RegExp) =>
   page.getByRole('button', {name, exact: true}).click();
 const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({visible: true});
-
-async function book(diver: Account, sessionId: string, divers: number) {
-  const held = await diver.post<Booking>('/bookings', {
-    sessionId,
-    divers,
-    acknowledged: ['CERT_LEVEL'],
-  });
-  await diver.post('/payments', {bookingId: held.id, card: CARD});
-  return held;
-}
 
 test('a centre schedules a month, takes a walk-in and cancels a boat for weather', async ({
   page,
@@ -46,7 +34,7 @@ test('a centre schedules a month, takes a walk-in and cancels a boat for weather
   const packageId = new URL(page.url()).searchParams.get('package');
   const {sessions} = await diver.get<PackageDetail>(`/packages/${packageId}`);
   expect(sessions).toHaveLength(29);
-  const trip = await book(diver, sessions[0]!.id, 2);
+  const trip = await paidBooking(diver, sessions[0]!, 2, ['CERT_LEVEL']);
 
   await page
     .getByRole('button', {name: /^Morning boat/})
@@ -106,7 +94,7 @@ test('a centre confirms a booking, moves the boats around it, and reads its mani
       capacity: 8,
     },
   );
-  const trip = await book(diver, sessions[1]!.id, 1);
+  const trip = await paidBooking(diver, sessions[1]!, 1, ['CERT_LEVEL']);
 
   await openAs(page, operator, '/centre/bookings');
   await page.getByRole('searchbox').fill(trip.reference.toLowerCase());

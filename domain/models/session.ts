@@ -165,7 +165,7 @@ export type SiteSwapRequest = z.infer<typeof siteSwapRequest>;
 
 /** What a centre has told everyone on a session. */
 export const sessionNews = z.object({
-  kind: z.enum(['notice', 'site_swap', 'weather', 'cancelled']),
+  kind: z.enum(['notice', 'site_swap', 'meeting', 'weather', 'cancelled']),
   text: z.string(),
   /** The new site's name, for a swap. */
   site: z.string().nullable(),

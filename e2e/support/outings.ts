@@ -48,10 +48,12 @@ export async function paidBooking(
   diver: Account,
   session: {id: string},
   divers = 1,
+  acknowledged: string[] = [],
 ): Promise<Booking> {
   const booking = await diver.post<Booking>('/bookings', {
     sessionId: session.id,
     divers,
+    acknowledged,
   });
   await diver.post('/payments', {
     bookingId: booking.id,

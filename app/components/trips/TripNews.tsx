@@ -23,9 +23,12 @@ export function TripNews({booking}: {booking: Booking}): ReactElement | null {
           <Text>{cancelNote}</Text>
         </Panel>
       ) : null}
-      {news.map(({site, text, at}, index) => (
+      {news.map(({kind, site, text, at}, index) => (
         <Panel key={index} gap="xs">
           {site && <Text variant="row">{t('trips.siteSwapped', {site})}</Text>}
+          {kind === 'meeting' && (
+            <Text variant="row">{t('sessionNews.kinds.meeting')}</Text>
+          )}
           {text ? <Text>{text}</Text> : null}
           <Text variant="small" tone="muted">
             {format.dayAndClock(at)}

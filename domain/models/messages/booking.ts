@@ -4,6 +4,8 @@ export const newsMessages = [
   'session_notice',
   /** With `site` and `note`. */
   'site_swapped',
+  /** With `meetAt` and `meetingPoint`. */
+  'meeting_changed',
   /** These two with `note` and `nextDates`, up to three timestamps. */
   'weather_cancelled',
   'session_cancelled',

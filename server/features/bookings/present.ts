@@ -88,6 +88,17 @@ export function presentNews({session, timeZone}: Outing): SessionNews[] {
   }));
 }
 
+export function meetingOf(
+  {offer, centre, timeZone}: Outing,
+  startAt: Date,
+): Pick<Booking, 'meetAt' | 'meetingPoint'> {
+  const meetAt = new Date(startAt.getTime() - offer.meetBeforeMin * 60_000);
+  return {
+    meetAt: zonedTimestamp(meetAt, timeZone),
+    meetingPoint: offer.meetingPoint || centre.shopAddressText,
+  };
+}
+
 export function presentBooking(
   record: BookingRecord,
   outing: Outing,
@@ -124,8 +135,7 @@ export function presentBooking(
     site: outing.site,
     operator: centre,
     terms: booking.terms,
-    meetAt: local(new Date(startAt.getTime() - offer.meetBeforeMin * 60_000)),
-    meetingPoint: offer.meetingPoint || centre.shopAddressText,
+    ...meetingOf(outing, startAt),
     cancelBy: local(cancellationDeadline(startAt)),
     holdExpiresAt:
       entry.status === 'pending_payment' && holdExpiresAt

@@ -1,4 +1,4 @@
-import {id, type Page, type PageQuery, text} from '@dive/domain/models/common';
+import {id, type Page, type PageQuery} from '@dive/domain/models/common';
 import type {
   CentrePackage,
   DivePackage,
@@ -7,7 +7,6 @@ import type {
   PackageRequest,
 } from '@dive/domain/models/package';
 import {and, eq, inArray, sql} from 'drizzle-orm';
-import {z} from 'zod';
 import {localDateAt, zonedTimestamp} from '../../adapters/zones';
 import type {Context} from '../../context';
 import {readCursor, toPage} from '../../database/paging';
@@ -71,7 +70,7 @@ export async function requireSites(
 }
 
 /** Checks what is new, so that a site archived since does not block an edit. */
-async function checked<Change extends PackageChange>(
+export async function checked<Change extends PackageChange>(
   context: Context,
   staff: Staff,
   before: Pick<PackageRow, 'destinationId' | 'siteId' | 'otherSiteIds'>,
@@ -113,32 +112,12 @@ export function addPackage(
   });
 }
 
-export function changePackage(
-  context: Context,
-  staff: Staff,
-  packageId: string,
-  change: PackageChange,
-): Promise<DivePackage> {
-  return context.transaction(async () => {
-    const before = await ownPackage(context, staff, packageId);
-    const row = only(
-      await context.db
-        .update(packages)
-        .set(await checked(context, staff, before, change))
-        .where(eq(packages.id, packageId))
-        .returning(),
-    );
-    await reindexPackages(context, {packageIds: [packageId]});
-    return row;
-  });
-}
-
 export async function listOwnPackages(
   context: Context,
   {operatorId}: Staff,
   {cursor, limit}: PageQuery,
 ): Promise<Page<CentrePackage>> {
-  const after = readCursor(cursor, z.tuple([text(120), id]));
+  const after = readCursor(cursor, id);
   const {timeZone} = await centreOf(context, operatorId);
   const rows = await context.db
     .select({
@@ -154,8 +133,10 @@ export async function listOwnPackages(
       and(
         eq(packages.operatorId, operatorId),
         eq(packages.archived, false),
-        after &&
-          sql`(${packages.title}, ${packages.id}) > (${after[0]}, ${after[1]})`,
+        after
+          ? sql`(${packages.title}, ${packages.id})
+            > ((select title from packages last where last.id = ${after}), ${after})`
+          : undefined,
       ),
     )
     .orderBy(packages.title, packages.id)
@@ -163,7 +144,7 @@ export async function listOwnPackages(
   return toPage(
     rows,
     limit,
-    ({offer}) => [offer.title, offer.id],
+    ({offer}) => offer.id,
     ({offer, nextStartAt}) => ({
       ...offer,
       nextStartAt:

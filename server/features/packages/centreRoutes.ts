@@ -20,13 +20,9 @@ import {
 import type {Context} from '../../context';
 import {OPERATORS, staffOf} from '../../http/access';
 import type {Api} from '../../http/api';
-import {
-  addPackage,
-  changePackage,
-  listOwnPackages,
-  packageOptionsOf,
-} from './catalogue';
+import {addPackage, listOwnPackages, packageOptionsOf} from './catalogue';
 import {listCentreSessions} from './centreSessions';
+import {changePackage} from './packageChanges';
 import {addSchedule, addSession} from './schedules';
 import {changeSessions, removePackage, removeSessions} from './sessionChanges';
 

@@ -230,6 +230,8 @@ describe('search', () => {
     expect(idsOf((await find('', `&site=${site.id}`)).items)).toEqual([
       offer.id,
     ]);
+    const blanks = '&type&destination=&from=&to=&maxPrice=';
+    expect(idsOf((await find('ghar', blanks)).items)).toEqual([offer.id]);
     for (const q of ['%', '_', 'turtle shark']) {
       expect((await find(q)).items).toEqual([]);
     }
@@ -272,6 +274,39 @@ describe('packages', () => {
     expect(
       (await (await newUser(server)).post('/packages', offer)).status,
     ).toBe(403);
+  });
+
+  test('an edit never silently changes a booked trip', async () => {
+    const {centre, staff, offer, session} = await newBoat(server);
+    const elsewhere = await newSite(server, {
+      destinationId: centre.destinationId,
+    });
+    const diver = await newUser(server);
+    const {id} = await book(diver, session.id);
+    await ok(
+      staff.patch(`/packages/${offer.id}`, {
+        siteId: elsewhere.id,
+        meetingPoint: 'North jetty',
+        meetBeforeMin: 45,
+      }),
+    );
+    expect(await ok(diver.get(`/bookings/${id}`))).toMatchObject({
+      site: {id: centre.site.id},
+      news: [{kind: 'meeting', text: '17:15, North jetty'}],
+    });
+    expect((await ok(diver.get('/inbox'))).items).toMatchObject([
+      {kind: 'meeting_changed'},
+    ]);
+  });
+
+  test("a centre's list pages past the longest titles", async () => {
+    const centre = await newCentre(server);
+    const made = [];
+    for (const letter of '一二三') {
+      made.push(await newPackage(centre, {title: letter.repeat(120)}));
+    }
+    const {items} = await allPages(centre.staff, '/centre/packages?limit=1');
+    expect(idsOf(items).sort()).toEqual(idsOf(made).sort());
   });
 
   test('removing one keeps its booked sessions and their trips', async () => {

@@ -96,6 +96,7 @@ function SiteFields({form, sites}: InPackage & {sites: Named[]}): ReactElement {
         control={control}
         name="siteId"
         label={t('packageEditor.site')}
+        hint={t('packageEditor.siteHint')}
         options={options}
       />
       {others.length < MAX_OTHER_SITES && (

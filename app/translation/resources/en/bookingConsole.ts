@@ -31,6 +31,7 @@ export const bookingConsole = {
     activeHint: 'Turn it off to stop new bookings. Existing ones go ahead.',
     diving: 'The diving',
     site: 'Main site',
+    siteHint: 'Booked sessions keep their site until you swap it.',
     otherSites: 'Other sites',
     level: 'Level required',
     minAge: 'Minimum age',
@@ -42,7 +43,8 @@ export const bookingConsole = {
     includedGearHint: 'Divers are not offered these to rent for this dive.',
     onTheDay: 'On the day',
     meetingPoint: 'Meeting point',
-    meetingPointHint: 'Leave it empty to meet at your shop.',
+    meetingPointHint:
+      'Leave it empty to meet at your shop. Booked divers are told if the place or time changes.',
     meetBefore: 'Meet before the start',
     cutoff: 'Online booking closes',
     cutoffHint: 'You can still add walk-ins after that.',
@@ -143,6 +145,7 @@ export const bookingConsole = {
     kinds: {
       notice: 'Notice',
       site_swap: 'Site changed to {{site}}',
+      meeting: 'New meeting point or time',
       weather: 'Cancelled for weather',
       cancelled: 'Cancelled',
     },
@@ -235,6 +238,10 @@ export const bookingConsole = {
     refundByCard: '{{amount}} is refunded by card.',
     refundAtCounter:
       'Hand back {{amount}} at the counter. It is entered in the ledger as refunded.',
+  },
+  messages: {
+    meeting_changed:
+      'For {{title}}, now meet on {{meetAt}} at: {{meetingPoint}}',
   },
   refusals: {
     TOO_MANY_NOTICES:

@@ -6,6 +6,7 @@ import {
   type SiteSwapRequest,
 } from '@dive/domain/models/session';
 import {completionOf} from '@dive/domain/rules/bookingStatus';
+import {clockOf} from '@dive/domain/rules/days';
 import {and, eq, gt, isNull, sql} from 'drizzle-orm';
 import {zonedTimestamp} from '../../../adapters/zones';
 import type {Context} from '../../../context';
@@ -20,7 +21,8 @@ import {sessions} from '../../packages/tables';
 import {endBookings} from '../ending';
 import {withSessions} from '../locking';
 import {tellBookers} from '../messages';
-import {type Outing, outingOf, sessionCancelled} from '../outing';
+import {type Outing, outingOf, outingsOf, sessionCancelled} from '../outing';
+import {meetingOf} from '../present';
 import {isLive} from '../reading';
 import {type BookingRow, bookings} from '../tables';
 import {closeWaitlist} from '../waitlist';
@@ -121,6 +123,21 @@ export function swapSite(
       }
     }
   });
+}
+
+/** Tells of the package's new meeting point or time. Call it inside `withSessions`. */
+export async function announceMeeting(
+  context: Context,
+  sessionIds: string[],
+): Promise<void> {
+  const outings = sessionIds.map(await outingsOf(context, sessionIds));
+  for (const outing of outings.filter(({session}) => !session.cancelledAt)) {
+    const meeting = meetingOf(outing, outing.session.startAt);
+    const text = `${clockOf(meeting.meetAt)}, ${meeting.meetingPoint}`;
+    const news = {kind: 'meeting' as const, text, site: null};
+    const told = await publish(context, outing, news, context.clock.now());
+    await tellBookers(context, outing, told, 'meeting_changed', {...meeting});
+  }
 }
 
 /** The package's next sessions with seats, after the one that is off. */
