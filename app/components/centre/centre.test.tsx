@@ -1,0 +1,72 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {press, renderApp, standIn} from '../../testing';
+
+const centre = {
+  id: '00000000-0000-4000-8000-000000000001',
+  name: 'Sample Centre',
+  destinationId: '00000000-0000-4000-8000-000000000002',
+  destinationName: 'Bali',
+  status: 'approved',
+  statusReason: '',
+  shopAddressText: '1 Sample Harbour Road',
+  currency: 'USD',
+  phone: '+1 202 555 0100',
+  terms: '',
+  payoutAccountRef: '',
+  createdAt: '2027-03-01T10:00:00Z',
+};
+
+test("a centre's profile sends only what was edited", async () => {
+  const own = {...centre, currencyFixed: true, waitingBookings: 0};
+  standIn.reply('GET /centre', own);
+  standIn.reply('PATCH /centre', own);
+  await renderApp('/centre/profile', {role: 'operator', operatorId: centre.id});
+  fireEvent.changeText(
+    await screen.findByLabelText('Payout reference'),
+    'PAYOUT-1',
+  );
+  await press('Save');
+  await screen.findByText('Saved');
+  expect(standIn.calls('PATCH /centre')[0]?.body).toEqual({
+    payoutAccountRef: 'PAYOUT-1',
+  });
+});
+
+test('a declined applicant reads why, and applies again with their details kept', async () => {
+  standIn.reply('GET /me/application', {
+    centre: {...centre, status: 'declined', statusReason: 'No such street'},
+  });
+  standIn.reply('POST /operators', centre);
+  await renderApp('/profile/list-centre');
+  expect(await screen.findByText(/declined: No such street/)).toBeVisible();
+  fireEvent.changeText(screen.getByLabelText('Shop address'), '2 Sample Quay');
+  standIn.reply('GET /me/application', {
+    centre: {...centre, status: 'pending'},
+  });
+  await press('Apply again');
+  expect(await screen.findByText(/is waiting for an editor/)).toBeVisible();
+  expect(standIn.calls('POST /operators')[0]?.body).toMatchObject({
+    destinationId: centre.destinationId,
+    shopAddressText: '2 Sample Quay',
+  });
+});
+
+test('an editor must give a reason to suspend a centre', async () => {
+  const suspend = `POST /operators/${centre.id}/suspend`;
+  standIn.reply('GET /editor/operators', {
+    items: [{...centre, applicant: null}],
+    next: null,
+  });
+  standIn.reply(suspend, centre);
+  await renderApp('/editor/centres', {role: 'editor'});
+  await press(/^Sample Centre/);
+  await press('Suspend');
+  await press('Suspend');
+  expect(await screen.findByText('This is required.')).toBeVisible();
+  fireEvent.changeText(screen.getByLabelText('Reason'), 'No insurance');
+  await press('Suspend');
+  await screen.findByText('Sample Centre was suspended');
+  expect(standIn.calls(suspend)).toMatchObject([
+    {body: {reason: 'No insurance'}},
+  ]);
+});
