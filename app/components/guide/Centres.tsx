@@ -12,7 +12,7 @@ import {ListRow} from '../generic/ListRow';
 import {Section} from '../generic/Section';
 import {useToast} from '../generic/useToast';
 import {useGo} from '../navigation';
-import {SidePart} from './SidePart';
+import {SidePart} from '../generic/SidePart';
 
 export function useCall(): (phone: string) => Promise<void> {
   const {t} = useTranslation();

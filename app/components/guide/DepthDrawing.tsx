@@ -23,8 +23,9 @@ function Drawing({
   const {t} = useTranslation();
   const colors = useColors();
   const format = useFormat();
+  const floorM = site.seabedDepthM ?? site.maxDepthM;
   const {yOf, scaleM, seabed, water, wreck, topIsInWater} = crossSection(
-    site,
+    {...site, floorM},
     width,
   );
   const limits = DRAWN_LIMITS.filter(level => DEPTH_LIMITS_M[level] <= scaleM);
@@ -55,7 +56,7 @@ function Drawing({
             />
             <SvgText
               x={width - 6}
-              y={DEPTH_LIMITS_M[level] > site.maxDepthM ? y + 14 : y - 5}
+              y={DEPTH_LIMITS_M[level] > floorM ? y + 14 : y - 5}
               textAnchor="end"
               fontFamily={SYSTEM_FONT}
               fontSize={12}
@@ -78,10 +79,10 @@ function Drawing({
       <SvgText
         {...FIGURE}
         x={width * 0.5}
-        y={yOf(site.maxDepthM) + 17}
+        y={yOf(floorM) + 17}
         textAnchor="end"
         fill={colors.accent}>
-        {format.depth(site.maxDepthM)}
+        {format.depth(floorM)}
       </SvgText>
     </Svg>
   );

@@ -19,7 +19,7 @@ import {Section} from '../generic/Section';
 import {Text} from '../generic/Text';
 import {useConfirm} from '../generic/useConfirm';
 import {DestinationRow, PlaceRow} from './PlaceRows';
-import {SidePart} from './SidePart';
+import {SidePart} from '../generic/SidePart';
 
 function Downloads(): ReactElement {
   const {t} = useTranslation();

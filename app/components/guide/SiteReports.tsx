@@ -12,7 +12,7 @@ import {Section} from '../generic/Section';
 import {Text} from '../generic/Text';
 import {useGo} from '../navigation';
 import {ReportMenu} from './ReportMenu';
-import {SidePart} from './SidePart';
+import {SidePart} from '../generic/SidePart';
 import {Stars} from './Stars';
 import {capitalised, joined} from './wording';
 

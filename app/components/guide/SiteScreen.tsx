@@ -25,6 +25,8 @@ import {SiteReports} from './SiteReports';
 import {SiteSwipe} from './SiteSwipe';
 import {capitalised, monthRanges} from './wording';
 
+const LONGEST_NAME_IN_A_COLUMN = 14;
+
 interface Props {
   site: SitePage;
 }
@@ -41,6 +43,7 @@ function SiteFacts({site}: Props): ReactElement {
         {
           label: t('guide.destination'),
           value: site.destinationName,
+          wide: site.destinationName.length > LONGEST_NAME_IN_A_COLUMN,
           onPress: () => go.push('Destination', {id: site.destinationId}),
         },
         {

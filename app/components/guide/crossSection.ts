@@ -10,7 +10,7 @@ const SHALLOWEST_SCALE_M = 20;
 const DEEPEST_SCALE_M = 60;
 const WAVE_LENGTH = 46;
 
-type Drawn = Pick<SiteSummary, 'kind' | 'minDepthM' | 'maxDepthM'>;
+type Drawn = Pick<SiteSummary, 'kind' | 'minDepthM'> & {floorM: number};
 
 /** Across the width, and down from the top of the site to its bottom. */
 type Profile = readonly (readonly [across: number, down: number])[];
@@ -79,14 +79,14 @@ const WRECK_ON_SLOPE: Profile = [
 ];
 
 /** A wreck that spans most of the water is drawn on a slope, not as a tower. */
-function outlinesOf({kind, minDepthM, maxDepthM}: Drawn): {
+function outlinesOf({kind, minDepthM, floorM}: Drawn): {
   seabed: Profile;
   wreck?: Profile;
 } {
   if (kind !== 'wreck') {
     return {seabed: (kind && PROFILES[kind]) ?? SLOPE};
   }
-  return maxDepthM > 3 * minDepthM
+  return floorM > 3 * minDepthM
     ? {seabed: SLOPE, wreck: WRECK_ON_SLOPE}
     : {seabed: FLAT, wreck: WRECK};
 }
@@ -103,12 +103,12 @@ export interface CrossSection {
 
 export function crossSection(site: Drawn, width: number): CrossSection {
   const scaleM = Math.min(
-    Math.max(site.maxDepthM, SHALLOWEST_SCALE_M),
+    Math.max(site.floorM, SHALLOWEST_SCALE_M),
     DEEPEST_SCALE_M,
   );
   const yOf = (depthM: number): number =>
     SURFACE_Y + (Math.min(depthM, scaleM) / scaleM) * (FLOOR_Y - SURFACE_Y);
-  const [top, bottom] = [yOf(site.minDepthM), yOf(site.maxDepthM)];
+  const [top, bottom] = [yOf(site.minDepthM), yOf(site.floorM)];
   const line = (profile: Profile): string =>
     `M${profile
       .map(

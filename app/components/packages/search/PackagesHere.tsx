@@ -2,9 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePackagesInfiniteQuery} from '../../../store/packages';
 import {Stack} from '../../generic/Layout';
-import {QueryView} from '../../generic/QueryView';
 import {Section} from '../../generic/Section';
-import {Text} from '../../generic/Text';
+import {SidePart} from '../../generic/SidePart';
 import {useGo} from '../../navigation';
 import {PackageRow} from './PackageRow';
 
@@ -34,19 +33,17 @@ export function PackagesHere({site, destination, title}: Props): ReactElement {
             }
           : undefined
       }>
-      <QueryView query={query}>
-        {({pages: [page]}) =>
-          page?.items.length ? (
-            <Stack gap="none">
-              {page.items.map(card => (
-                <PackageRow key={card.id} card={card} />
-              ))}
-            </Stack>
-          ) : (
-            <Text tone="muted">{t('packages.noneHere')}</Text>
-          )
-        }
-      </QueryView>
+      <SidePart
+        query={{...query, data: first, currentData: first}}
+        none={t('packages.noneHere')}>
+        {cards => (
+          <Stack gap="none">
+            {cards.map(card => (
+              <PackageRow key={card.id} card={card} />
+            ))}
+          </Stack>
+        )}
+      </SidePart>
     </Section>
   );
 }

@@ -47,6 +47,7 @@ export const common = {
     photoMissing: 'The picture could not be loaded.',
     offlineSince: 'Offline – data from {{time}}',
     offline: 'Offline – showing saved data',
+    needsSignal: 'This part needs a connection.',
     notRefreshed: 'Could not refresh – showing saved data',
     unexpected: 'Something went wrong. Please try again.',
     crashTitle: 'Something went wrong',

@@ -21,7 +21,6 @@ export const guide = {
     empty: 'The guide has no destinations yet.',
     clear: 'Clear search and filters',
     offline: 'Offline – showing your downloads',
-    needsSignal: 'This part needs a connection.',
     hidden: {
       draft: 'This is a draft. Only editors can see it.',
       archived: 'This is archived. Only editors can see it.',

@@ -1,10 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isUnreachable} from '../../services/apiError';
-import {ErrorNotice} from '../generic/ErrorNotice';
-import {dataToShow, type Query} from '../generic/query';
-import {Skeleton} from '../generic/Skeleton';
-import {Text} from '../generic/Text';
+import {ErrorNotice} from './ErrorNotice';
+import {dataToShow, type Query} from './query';
+import {Skeleton} from './Skeleton';
+import {Text} from './Text';
 
 interface Props<Item> {
   query: Query<{items: Item[]}>;
@@ -26,7 +26,7 @@ export function SidePart<Item>({
     );
   }
   if (isUnreachable(query.error)) {
-    return <Text tone="muted">{t('guide.needsSignal')}</Text>;
+    return <Text tone="muted">{t('common.needsSignal')}</Text>;
   }
   return query.error ? (
     <ErrorNotice error={query.error} onRetry={query.refetch} />
