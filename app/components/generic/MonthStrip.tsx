@@ -1,11 +1,10 @@
+import {MONTHS} from '@dive/domain/models/place';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useFormat} from '../../services/format/useFormat';
 import {themedStyles} from '../../stylesheets/theme';
 import {Text} from './Text';
-
-export const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 
 export function MonthStrip({
   label,
