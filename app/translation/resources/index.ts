@@ -10,6 +10,7 @@ interface LanguageEntry {
 /** English is the fallback, so it is bundled. Load any other with `import()`. */
 export const LANGUAGES = {
   en: {name: 'English', load: async () => en},
+  de: {name: 'Deutsch', load: async () => (await import('./de')).de},
 } satisfies Record<string, LanguageEntry>;
 
 export type Language = keyof typeof LANGUAGES;
