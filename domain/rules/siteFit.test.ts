@@ -17,6 +17,7 @@ it.each([
   ['advanced', {seabedDepthM: 300}, 'within'],
   ['open_water', {minDepthM: 18}, 'tooDeep'],
   ['open_water', {maxDepthM: 12, difficulty: 'advanced'}, 'harder'],
+  ['advanced', {minDepthM: 28, maxDepthM: 45}, 'tooDeep'],
   ['none', {maxDepthM: 8}, 'noCard'],
 ] as const)('%s at a reef with %j: %s', (certLevel, site, fit) => {
   expect(fitOf({certLevel}, {...REEF, ...site}, DAY).fit).toBe(fit);

@@ -13,6 +13,9 @@ export function usualRouteDepth(site: DivedSite): number | null {
   return site.usualDepthM ?? (maxIsSeabed ? null : site.maxDepthM);
 }
 
+/** Being able to touch the roof of a deep cave is not diving it. */
+const LEAST_USEFUL_RANGE_M = 5;
+
 /** From the best fit to the worst. None of them means "safe". */
 const FITS = ['within', 'topOnly', 'harder', 'tooDeep', 'noCard'] as const;
 
@@ -40,7 +43,7 @@ export function fitOf(
   if (limitM === 0) {
     return {fit: 'noCard', limitM};
   }
-  if (limitM < depthM && limitM <= site.minDepthM) {
+  if (limitM < depthM && limitM - site.minDepthM < LEAST_USEFUL_RANGE_M) {
     return {fit: 'tooDeep', limitM};
   }
   if (concerns.some(concern => concern.code === 'CERT_LEVEL')) {

@@ -99,7 +99,7 @@ export const guide = {
       tooDeep:
         '{{name}} ({{level}}): the site begins at {{top}}, and the limit is {{limit}}.',
       noCard:
-        '{{name}}: no certification on record, so only with an instructor.',
+        '{{name}}: no certification on record. Ask a centre about a course.',
     },
     askTheCentre:
       'This compares cards, ages and depths. The centre decides on the day.',
@@ -127,7 +127,7 @@ export const guide = {
     ruleChecked: 'Checked {{date}}',
     ruleUnchecked: 'Not checked',
     modelCompiled:
-      'A language model compiled this entry from the sources below, and judged difficulty, kind and entry. Positions are not for navigation; most are © OpenStreetMap contributors.',
+      'A language model compiled this entry from the sources below and its general knowledge, and judged difficulty, kind and entry. Positions are not for navigation; most are © OpenStreetMap contributors.',
     facts: {
       position: 'Position',
       timeZone: 'Time zone',
