@@ -2,4 +2,5 @@ export interface Clock {
   now(): Date;
 }
 
-export const systemClock: Clock = {now: () => new Date()};
+/** Through `Date.now`, which the benchmark shifts to the date of its data. */
+export const systemClock: Clock = {now: () => new Date(Date.now())};
