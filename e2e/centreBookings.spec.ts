@@ -125,3 +125,24 @@ test('a centre confirms a booking, moves the boats around it, and reads its mani
     diver.user.displayName,
   );
 });
+
+test('a centre edits a package, then removes it', async ({page, operator}) => {
+  const {id} = await operator.post<PackageDetail>('/packages', {
+    type: 'course',
+    title: 'Old course',
+    pricePerDiver: 30000,
+    minAge: 12,
+  });
+  await openAs(page, operator, `/centre/packages/${id}`);
+  await page.getByLabel('Minimum age').fill('');
+  await press(page, 'Save');
+  await press(page, /^Old course/);
+  expect(await operator.get(`/packages/${id}`)).toMatchObject({
+    minAge: null,
+    pricePerDiver: 30000,
+  });
+  await page.getByLabel('Title').fill('Never saved');
+  await press(page, 'Remove package');
+  await press(page, 'Remove');
+  await expect(shown(page, /^No packages yet/)).toBeVisible();
+});

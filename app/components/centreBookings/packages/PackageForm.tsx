@@ -42,7 +42,13 @@ const BLANK: Draft<PackageFields> = {
   cutoffMin: 0,
 };
 
-function RemoveButton({offer}: {offer: PackageDetail}): ReactElement {
+function RemoveButton({
+  offer,
+  dropEdits,
+}: {
+  offer: PackageDetail;
+  dropEdits: () => void;
+}): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const confirm = useConfirm();
@@ -56,7 +62,11 @@ function RemoveButton({offer}: {offer: PackageDetail}): ReactElement {
       confirmLabel: t('common.remove'),
       danger: true,
     });
-    if (agreed && (await remove(offer.id)).data) {
+    if (!agreed) {
+      return;
+    }
+    dropEdits();
+    if ((await remove(offer.id)).data) {
       toast(t('packageEditor.removed'));
       go.backTo('CentrePackages');
     }
@@ -128,7 +138,7 @@ export function PackageForm({
             label={t('packageEditor.preview')}
             onPress={() => go.to('Package', {id: offer.id})}
           />
-          <RemoveButton offer={offer} />
+          <RemoveButton offer={offer} dropEdits={() => reset()} />
         </>
       )}
     </Page>
