@@ -101,5 +101,7 @@ export const diveLogChanges = z.object({
   items: z.array(diveLogVersion),
   revision: z.number(),
   hasMore: z.boolean(),
+  /** Of all the dives held. A copy that adds up otherwise holds what a restore lost. */
+  checksum: z.number(),
 });
 export type DiveLogChanges = z.infer<typeof diveLogChanges>;

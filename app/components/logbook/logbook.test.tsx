@@ -1,3 +1,5 @@
+import type {DiveLog} from '@dive/domain/models/diveLog';
+import {checksumOf} from '@dive/domain/rules/logbook/merge';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {localStore} from '../../services/localStore';
 import {
@@ -35,6 +37,7 @@ function serveLogs(items: object[]) {
       items: query.since === '0' ? items : [],
       revision: 1,
       hasMore: false,
+      checksum: checksumOf(items as DiveLog[]),
     },
   }));
 }

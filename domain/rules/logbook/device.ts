@@ -5,7 +5,7 @@ import type {
   DiveLogChanges,
   DiveLogVersion,
 } from '../../models/diveLog';
-import {newestFirst} from './details';
+import {newestFirst, toDetails} from './details';
 
 /** The server's logbook as this device last saw it. */
 export interface ServerCopy {
@@ -101,13 +101,56 @@ function withVersions(
   };
 }
 
+/** Queues, under their own times, the versions that the server has lost. */
+function withResent(queue: Queue, lost: DiveLogVersion[]): Queue {
+  const resent = lost.map((version): [string, QueuedChange] => {
+    const updatedAt = Date.parse(version.updatedAt);
+    const details = version.deleted
+      ? null
+      : toDetails(version, version.siteName);
+    return [version.id, {details, madeAt: updatedAt, follows: 0, updatedAt}];
+  });
+  return lost.length > 0 ? {...Object.fromEntries(resent), ...queue} : queue;
+}
+
+/** What the copy holds in a later version than `items`, where one missing there dates from `absent`. */
+function newerThan(
+  copy: ServerCopy,
+  items: DiveLogVersion[],
+  absent: number,
+): DiveLogVersion[] {
+  const times = new Map(
+    items.map(item => [item.id, Date.parse(item.updatedAt)]),
+  );
+  return [...copy.logs, ...copy.deletions].filter(
+    ({id, updatedAt}) => Date.parse(updatedAt) > (times.get(id) ?? absent),
+  );
+}
+
+type Pulled = Pick<DiveLogChanges, 'items' | 'revision'>;
+
+/** Takes the server's whole logbook, and queues whatever is missing from it. */
+export function withWhole(
+  {copy, queue}: DeviceLogbook,
+  {items, revision}: Pulled,
+): DeviceLogbook {
+  return {
+    copy: {...withVersions(EMPTY_LOGBOOK.copy, items), revision},
+    queue: withResent(queue, newerThan(copy, items, -Infinity)),
+  };
+}
+
+/** After a restore, another device may send an older version than this one has. */
 export function withPulled(
   book: DeviceLogbook,
-  {items, revision}: DiveLogChanges,
+  {items, revision}: Pulled,
 ): DeviceLogbook {
   return revision === book.copy.revision && items.length === 0
     ? book
-    : {...book, copy: {...withVersions(book.copy, items), revision}};
+    : {
+        copy: {...withVersions(book.copy, items), revision},
+        queue: withResent(book.queue, newerThan(book.copy, items, Infinity)),
+      };
 }
 
 /** Takes the server's answer to `sent`. A change made since then stays queued. */

@@ -1,4 +1,4 @@
-import type {DiveDetails} from '../../models/diveLog';
+import type {DiveDetails, DiveLogVersion} from '../../models/diveLog';
 import {toDetails} from './details';
 
 export interface Version {
@@ -35,4 +35,15 @@ export function winningTime(
     return Math.max(now, held?.updatedAt ?? now);
   }
   return !held || beats({updatedAt, details}, held) ? updatedAt : undefined;
+}
+
+/** A sum, so that it can follow each change. A full logbook's stays exact. */
+export function checksumOf(
+  versions: readonly Pick<DiveLogVersion, 'deleted' | 'updatedAt'>[],
+): number {
+  return versions.reduce(
+    (sum, {deleted, updatedAt}) =>
+      deleted ? sum : sum + (Date.parse(updatedAt) % 1e10) + 1,
+    0,
+  );
 }

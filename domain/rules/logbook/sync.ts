@@ -7,7 +7,9 @@ import {
   withAnswer,
   withPulled,
   withQueued,
+  withWhole,
 } from './device';
+import {checksumOf} from './merge';
 
 export interface SyncCall {
   method: 'GET' | 'PUT' | 'DELETE';
@@ -36,17 +38,46 @@ const BLOCKING = [
   'RATE_LIMIT',
 ];
 
-async function pull(device: SyncDevice): Promise<SyncError | undefined> {
-  const reply = await device.call<DiveLogChanges>({
+function changesSince(
+  device: SyncDevice,
+  since: number,
+): Promise<SyncReply<DiveLogChanges>> {
+  return device.call({
     method: 'GET',
     url: '/dive-logs/changes',
-    params: {since: device.read().copy.revision ?? 0},
+    params: {since},
   });
+}
+
+async function pullWhole(device: SyncDevice): Promise<SyncError | undefined> {
+  const latest = new Map<string, DiveLogVersion>();
+  let page = {revision: 0, hasMore: true};
+  while (page.hasMore) {
+    const reply = await changesSince(device, page.revision);
+    if (reply.error) {
+      return reply.error;
+    }
+    reply.data.items.forEach(version => latest.set(version.id, version));
+    page = reply.data;
+  }
+  const whole = {items: [...latest.values()], revision: page.revision};
+  device.write(withWhole(device.read(), whole));
+  return undefined;
+}
+
+async function pull(device: SyncDevice): Promise<SyncError | undefined> {
+  const reply = await changesSince(device, device.read().copy.revision ?? 0);
   if (reply.error) {
     return reply.error;
   }
   device.write(withPulled(device.read(), reply.data));
-  return reply.data.hasMore ? pull(device) : undefined;
+  if (reply.data.hasMore) {
+    return pull(device);
+  }
+  // They differ when the host has restored an older backup.
+  return checksumOf(device.read().copy.logs) === reply.data.checksum
+    ? undefined
+    : pullWhole(device);
 }
 
 async function push(

@@ -81,9 +81,9 @@ export async function listChanges(
   {since, limit}: ChangesQuery,
 ): Promise<DiveLogChanges> {
   const [logbook] = await logbookOf(db, {userId});
-  const upTo = logbook?.revision ?? 0;
+  const {revision: upTo = 0, checksum = 0} = logbook ?? {};
   if (upTo <= since) {
-    return {items: [], revision: upTo, hasMore: false};
+    return {items: [], revision: upTo, hasMore: false, checksum};
   }
   const range = {userId, since, upTo, limit: limit + 1};
   const [logs, deletions] = await Promise.all([
@@ -98,6 +98,7 @@ export async function listChanges(
       .map(row => (isLog(row) ? presentLog(row) : presentDeletion(row))),
     revision: last?.revision ?? upTo,
     hasMore: last !== undefined,
+    checksum,
   };
 }
 

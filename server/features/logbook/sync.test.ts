@@ -8,6 +8,7 @@ import {
 import {type SyncCall, syncOnce} from '@dive/domain/rules/logbook/sync';
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
+import {checkpoint} from '../../testing/checkpoint';
 import {
   type Client,
   DAY,
@@ -225,4 +226,42 @@ test('a refused dive stays, marked, and blocks no other', async () => {
   phone.change(IDS[0], 'Fixed');
   await phone.sync();
   expect(phone.book.queue).toEqual({});
+});
+
+test('after an older backup is restored, phones send again what it lacks', async () => {
+  const diver = await newUser(server);
+  const [ahead, behind, fresh] = [
+    newPhone(diver),
+    newPhone(diver),
+    newPhone(diver),
+  ];
+  const [edited, deleted, added] = IDS;
+  const later = randomUUID();
+  ahead.change(edited, 'In the backup');
+  ahead.change(deleted, 'In the backup');
+  await ahead.sync();
+  const backup = await checkpoint(server);
+  ahead.change(added, 'Added');
+  await ahead.sync();
+  await behind.sync();
+  ahead.change(added, 'Added, then edited');
+  ahead.change(edited, 'Edited');
+  ahead.change(deleted, null);
+  await ahead.sync();
+  await backup.undo();
+
+  // This takes the server's revision past the one that the others remember.
+  fresh.change(later, 'Logged since');
+  for (const phone of [fresh, behind, ahead, behind, fresh, ahead]) {
+    expect(await phone.sync()).toBeUndefined();
+  }
+  for (const phone of [ahead, behind, fresh]) {
+    expect(phone.notes()).toEqual({
+      [edited]: 'Edited',
+      [added]: 'Added, then edited',
+      [later]: 'Logged since',
+    });
+    await phone.sync();
+    expect(phone.traffic).toEqual([{method: 'GET', items: 0}]);
+  }
 });

@@ -21,6 +21,8 @@ export const logbooks = pgTable('logbooks', {
     .references(() => users.id, {onDelete: 'cascade'}),
   revision: bigint({mode: 'number'}).notNull(),
   entries: integer().notNull().default(0),
+  /** `checksumOf` its dives. */
+  checksum: bigint({mode: 'number'}).notNull().default(0),
 });
 
 const versionColumns = {

@@ -5,7 +5,7 @@ import {
   MAX_LOGBOOK_ENTRIES,
 } from '@dive/domain/models/diveLog';
 import {latestDateOnEarth, toDetails} from '@dive/domain/rules/logbook/details';
-import {winningTime} from '@dive/domain/rules/logbook/merge';
+import {checksumOf, winningTime} from '@dive/domain/rules/logbook/merge';
 import {and, eq, ne} from 'drizzle-orm';
 import type {Context} from '../../context';
 import {only} from '../../database/statements';
@@ -91,7 +91,7 @@ function applyChange(
   const {db, clock} = context;
   const {userId} = key;
   return context.transaction(async () => {
-    const {revision, entries} = only(
+    const {revision, entries, checksum} = only(
       await lockNextRevision(db, {userId, now: clock.now().getTime()}),
     );
     const held = await heldVersion(context, key);
@@ -115,13 +115,16 @@ function applyChange(
       // No late edit can add this dive either, so it needs no marker.
       return presentDeletion(version);
     }
-    if (!held) {
-      await db
-        .update(logbooks)
-        .set({entries: entries + 1})
-        .where(eq(logbooks.userId, userId));
-    }
-    return replaceVersion(context, version, details, held);
+    const kept = await replaceVersion(context, version, details, held);
+    await db
+      .update(logbooks)
+      .set({
+        entries: held ? entries : entries + 1,
+        checksum:
+          checksum + checksumOf([kept]) - checksumOf(held ? [held] : []),
+      })
+      .where(eq(logbooks.userId, userId));
+    return kept;
   });
 }
 
