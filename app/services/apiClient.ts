@@ -32,7 +32,7 @@ export const http = axios.create({
 export interface Bearer {
   token: string;
   /** Called when the server no longer accepts the token. */
-  onRejected: () => void;
+  onRejected: (error: ApiError) => void;
 }
 
 let bearer: Bearer | null = null;
@@ -91,7 +91,7 @@ export async function request<Data>(
     return {error: {code: 'UNAUTHENTICATED', message: 'The sign-in changed'}};
   }
   if (result.error?.code === 'UNAUTHENTICATED') {
-    sender?.onRejected();
+    sender?.onRejected(result.error);
   }
   return result;
 }

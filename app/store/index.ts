@@ -1,6 +1,7 @@
 import {configureStore, type Store} from '@reduxjs/toolkit';
 import {setupListeners} from '@reduxjs/toolkit/query';
 import {watchForeground, watchOnline} from '../services/connectivity';
+import {sendRevocations} from '../services/revocations';
 import {syncAreas} from './accountWork';
 import {api} from './api';
 import {keepReplies} from './offlineReplies';
@@ -29,18 +30,22 @@ export function createAppStore(): AppStore {
 
 /** Refetches and syncs on reconnection and return. Returns how to stop. */
 function watchDevice({dispatch}: AppStore): () => void {
+  function catchUp(): void {
+    dispatch(syncAreas);
+    sendRevocations();
+  }
   return setupListeners(dispatch, (_dispatch, actions) => {
     const stops = [
       watchOnline(online => {
         dispatch(online ? actions.onOnline() : actions.onOffline());
         if (online) {
-          dispatch(syncAreas);
+          catchUp();
         }
       }),
       watchForeground(inFront => {
         dispatch(inFront ? actions.onFocus() : actions.onFocusLost());
         if (inFront) {
-          dispatch(syncAreas);
+          catchUp();
         }
       }),
     ];

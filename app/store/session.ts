@@ -4,6 +4,7 @@ import {deviceFiles} from '../services/files/deviceFiles';
 import {restoreLanguage} from '../services/language';
 import {migrateLocalStore} from '../services/localMigrations';
 import {accountPrefix, localStore} from '../services/localStore';
+import {queueRevocation, sendRevocations} from '../services/revocations';
 import {savedSignIn} from '../services/savedSignIn';
 import {cleanUpAreas, passwordAccepted, syncAreas} from './accountWork';
 import {api} from './api';
@@ -33,11 +34,32 @@ function closeAccount(status: 'expired' | 'signedOut'): AsyncThunk {
   };
 }
 
+const wipeAccount: AsyncThunk = async (dispatch, getState) => {
+  const accountId = getState().session.user?.id;
+  if (!accountId) {
+    return;
+  }
+  const steps = await Promise.allSettled([
+    dispatch(closeAccount('signedOut')),
+    localStore.removeAll(accountPrefix(accountId)),
+    deviceFiles.discardCopies(),
+  ]);
+  for (const step of steps) {
+    if (step.status === 'rejected') {
+      console.error('Sign-out left data behind', step.reason);
+    }
+  }
+};
+
 function adoptToken(next: string): AppThunk {
   return dispatch => {
     token = next;
-    // The account's stored data stays, so unsynced work survives a 401.
-    setBearer({token, onRejected: () => dispatch(closeAccount('expired'))});
+    setBearer({
+      token,
+      // Unsynced work survives any 401 but a deleted account's.
+      onRejected: ({accountDeleted}) =>
+        dispatch(accountDeleted ? wipeAccount : closeAccount('expired')),
+    });
   };
 }
 
@@ -64,6 +86,7 @@ export const startApp: AsyncThunk = async dispatch => {
     } else {
       dispatch(accountSwitched({status: 'anonymous', user: null}));
     }
+    sendRevocations();
   } catch (error) {
     console.error('The app could not start', error);
     dispatch(accountSwitched({status: 'failed', user: null}));
@@ -109,20 +132,12 @@ export function updateUser(user: User): AsyncThunk {
 }
 
 /** Wipes the account from this device, without waiting for the server. */
-export const signOut: AsyncThunk = async (dispatch, getState) => {
-  const accountId = getState().session.user?.id;
-  if (!accountId) {
-    return;
-  }
-  request({url: '/auth/session', method: 'DELETE'});
-  const steps = await Promise.allSettled([
-    dispatch(closeAccount('signedOut')),
-    localStore.removeAll(accountPrefix(accountId)),
-    deviceFiles.discardCopies(),
-  ]);
-  for (const step of steps) {
-    if (step.status === 'rejected') {
-      console.error('Sign-out left data behind', step.reason);
-    }
+export const signOut: AsyncThunk = async dispatch => {
+  if (token) {
+    await Promise.all([
+      queueRevocation(token).catch(console.warn),
+      dispatch(wipeAccount),
+    ]);
+    sendRevocations();
   }
 };

@@ -1,5 +1,7 @@
+import {createHash} from 'node:crypto';
 import type {Page} from '@dive/domain/models/common';
 import {createSlice} from '@reduxjs/toolkit';
+import {waitFor} from '@testing-library/react-native';
 import {localStore} from '../services/localStore';
 import {keystore} from '../testing/device';
 import {sampleUser} from '../testing/sampleUser';
@@ -139,6 +141,30 @@ test('signing out leaves nothing of the account on the device', async () => {
   await store.dispatch(signOut);
   expect(await localStore.readAll('account/')).toEqual({});
   expect(keystore.size).toBe(0);
+});
+
+test("a deleted account's 401 leaves nothing of it on the device", async () => {
+  store.dispatch(notes.actions.added('Manta'));
+  await readThing('a');
+  standIn.force('GET /things/b', 401, {accountDeleted: true});
+  await readThing('b');
+  expect(store.getState().session.status).toBe('signedOut');
+  expect(await localStore.readAll('account/')).toEqual({});
+  expect(keystore.size).toBe(0);
+});
+
+test('a sign-out with no signal is sent later, and keeps no token meanwhile', async () => {
+  const digest = createHash('sha256').update(diver.token).digest('base64url');
+  const waiting = () => localStore.readAll('device/revocation/');
+  standIn.setReachable(false);
+  await store.dispatch(signOut);
+  expect(await waiting()).toEqual({[digest]: true});
+
+  standIn.reply('POST /auth/revocations', {ok: true});
+  standIn.setReachable(true);
+  await launch();
+  await waitFor(async () => expect(await waiting()).toEqual({}));
+  expect(standIn.calls('POST /auth/revocations').pop()?.body).toEqual({digest});
 });
 
 test('a retry reuses its idempotency key; a change or a success ends it', async () => {

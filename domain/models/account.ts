@@ -60,6 +60,11 @@ export type SignInRequest = z.infer<typeof signInRequest>;
 export const signedIn = z.object({token: z.string(), user});
 export type SignedIn = z.infer<typeof signedIn>;
 
+export const revocation = z.object({
+  /** The token's SHA-256 in base64url, which can end a sign-in but not use it. */
+  digest: z.base64url().length(43),
+});
+
 export const profileChange = profile.extend({units}).partial();
 export type ProfileChange = z.infer<typeof profileChange>;
 

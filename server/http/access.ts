@@ -1,7 +1,7 @@
 import type {User} from '@dive/domain/models/account';
 import type {FastifyRequest} from 'fastify';
 import type {Context} from '../context';
-import {userOfToken} from '../features/accounts/tokens';
+import {isRetired, userOfToken} from '../features/accounts/tokens';
 import {Refusal} from '../refusal';
 import type {Api} from './api';
 
@@ -41,9 +41,13 @@ export function guardRoutes(api: Api, context: Context): void {
     if (access === 'public' || request.is404) {
       return;
     }
-    const user = await userOfToken(context, bearerToken(request));
+    const token = bearerToken(request);
+    const user = await userOfToken(context, token);
     if (!user) {
-      throw new Refusal('UNAUTHENTICATED', 'Sign in first.');
+      const details = (await isRetired(context, token))
+        ? {accountDeleted: true}
+        : {};
+      throw new Refusal('UNAUTHENTICATED', 'Sign in first.', details);
     }
     if (access !== 'account' && user.role !== access) {
       throw new Refusal('FORBIDDEN', `This is for ${access}s.`);

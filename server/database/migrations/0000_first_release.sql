@@ -1,4 +1,9 @@
 CREATE EXTENSION IF NOT EXISTS pg_trgm;--> statement-breakpoint
+CREATE TABLE "retired_tokens" (
+	"digest" text PRIMARY KEY NOT NULL,
+	"user_id" uuid
+);
+--> statement-breakpoint
 CREATE TABLE "tokens" (
 	"digest" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -469,7 +474,8 @@ CREATE TABLE "dive_logs" (
 CREATE TABLE "logbooks" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"revision" bigint NOT NULL,
-	"entries" integer DEFAULT 0 NOT NULL
+	"entries" integer DEFAULT 0 NOT NULL,
+	"checksum" bigint DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "packages" (
@@ -615,6 +621,7 @@ CREATE TABLE "wallet_files" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "retired_tokens" ADD CONSTRAINT "retired_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -682,6 +689,7 @@ ALTER TABLE "medical_reads" ADD CONSTRAINT "medical_reads_booking_id_bookings_id
 ALTER TABLE "medical_reads" ADD CONSTRAINT "medical_reads_reader_id_users_id_fk" FOREIGN KEY ("reader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "medical_records" ADD CONSTRAINT "medical_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallet_files" ADD CONSTRAINT "wallet_files_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "retired_tokens_user_id_index" ON "retired_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "tokens_user_id_index" ON "tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_operator_id_index" ON "users" USING btree ("operator_id");--> statement-breakpoint
 CREATE INDEX "users_editors" ON "users" USING btree ("id") WHERE "users"."role" = 'editor';--> statement-breakpoint

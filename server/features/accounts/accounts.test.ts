@@ -1,5 +1,6 @@
 import {eq} from 'drizzle-orm';
 import {beforeAll, describe, expect, test} from 'vitest';
+import {digest} from '../../adapters/secrets';
 import {DAY, MINUTE, serverForTests} from '../../testing/server';
 import {allowance, GUESS_LIMITS} from './guesses';
 import {addEditor, resetAccount} from './hostJobs';
@@ -39,6 +40,10 @@ test('a token ends at sign-out, or after 90 unused days', async () => {
   const tablet = server.client((await signIn(login)).body.token);
   await phone.delete('/auth/session');
   expect((await phone.get('/me')).status).toBe(401);
+  const {token} = (await signIn(login)).body;
+  expect((await server.client(digest(token)).get('/me')).status).toBe(401);
+  await server.client().post('/auth/revocations', {digest: digest(token)});
+  expect((await server.client(token).get('/me')).status).toBe(401);
   server.clock.advance(89 * DAY);
   expect((await tablet.get('/me')).status).toBe(200);
   server.clock.advance(91 * DAY);

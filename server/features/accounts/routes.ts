@@ -1,10 +1,12 @@
 import {
   profileChange,
+  revocation,
   signedIn,
   signInRequest,
   user,
 } from '@dive/domain/models/account';
 import {done} from '@dive/domain/models/common';
+import {digest} from '../../adapters/secrets';
 import type {Context} from '../../context';
 import {bearerToken, PUBLIC} from '../../http/access';
 import type {Api} from '../../http/api';
@@ -31,7 +33,23 @@ export function accountRoutes(api: Api, context: Context): void {
     '/auth/session',
     {schema: {summary: 'Sign out', response: {200: done}}},
     async request => {
-      await revokeToken(context, bearerToken(request));
+      await revokeToken(context, digest(bearerToken(request)));
+      return {ok: true as const};
+    },
+  );
+
+  api.post(
+    '/auth/revocations',
+    {
+      config: PUBLIC,
+      schema: {
+        summary: 'Revoke a token by its digest, after signing out offline',
+        body: revocation,
+        response: {200: done},
+      },
+    },
+    async request => {
+      await revokeToken(context, request.body.digest);
       return {ok: true as const};
     },
   );

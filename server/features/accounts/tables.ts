@@ -57,6 +57,17 @@ export const tokens = pgTable(
   table => [index().on(table.userId)],
 );
 
+/** Revoked by a deletion, and kept so that their devices can be told to wipe it. */
+export const retiredTokens = pgTable(
+  'retired_tokens',
+  {
+    digest: text().primaryKey(),
+    /** Null once the account is gone, which leaves only a random number. */
+    userId: uuid().references(() => users.id, {onDelete: 'set null'}),
+  },
+  table => [index().on(table.userId)],
+);
+
 /** Wrong passwords and codes, counted here so that every process sees them. */
 export const wrongGuesses = pgTable('wrong_guesses', {
   digest: text().primaryKey(),

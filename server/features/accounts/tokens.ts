@@ -4,7 +4,7 @@ import {digest, newToken} from '../../adapters/secrets';
 import type {Context} from '../../context';
 import {prepared} from '../../database/statements';
 import {presentUser} from './present';
-import {tokens, users} from './tables';
+import {retiredTokens, tokens, users} from './tables';
 
 const DAY_MS = 86_400_000;
 const UNUSED_LIFETIME_MS = 90 * DAY_MS;
@@ -35,14 +35,12 @@ export async function issueToken(
   address = '',
 ): Promise<string> {
   const token = newToken();
-  await db
-    .insert(tokens)
-    .values({
-      digest: digest(token),
-      userId,
-      placeDigest: placeOf(userId, address),
-      usedAt: clock.now(),
-    });
+  await db.insert(tokens).values({
+    digest: digest(token),
+    userId,
+    placeDigest: placeOf(userId, address),
+    usedAt: clock.now(),
+  });
   return token;
 }
 
@@ -64,8 +62,11 @@ export async function userOfToken(
   return presentUser(row.user);
 }
 
-export async function revokeToken({db}: Context, token: string): Promise<void> {
-  await db.delete(tokens).where(eq(tokens.digest, digest(token)));
+export async function revokeToken(
+  {db}: Context,
+  tokenDigest: string,
+): Promise<void> {
+  await db.delete(tokens).where(eq(tokens.digest, tokenDigest));
 }
 
 /** Signs out every device, but for the one that holds `kept`. */
@@ -77,6 +78,36 @@ export async function revokeTokens(
   await db
     .delete(tokens)
     .where(and(eq(tokens.userId, userId), ne(tokens.digest, digest(kept))));
+}
+
+/** Signs out every device, and has each wipe the account when it next calls. */
+export async function retireTokens(
+  {db}: Context,
+  userId: string,
+): Promise<void> {
+  const revoked = await db
+    .delete(tokens)
+    .where(eq(tokens.userId, userId))
+    .returning({digest: tokens.digest, userId: tokens.userId});
+  if (revoked.length > 0) {
+    await db.insert(retiredTokens).values(revoked);
+  }
+}
+
+/** The devices stay signed out, but those yet to call keep what they hold. */
+export async function forgetRetiredTokens(
+  {db}: Context,
+  userId: string,
+): Promise<void> {
+  await db.delete(retiredTokens).where(eq(retiredTokens.userId, userId));
+}
+
+export async function isRetired(
+  {db}: Context,
+  token: string,
+): Promise<boolean> {
+  const ofToken = eq(retiredTokens.digest, digest(token));
+  return (await db.$count(retiredTokens, ofToken)) > 0;
 }
 
 export async function forgetDeadTokens({db, clock}: Context): Promise<void> {

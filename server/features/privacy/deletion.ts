@@ -7,7 +7,7 @@ import {Refusal} from '../../refusal';
 import {changeAccount, lockAccount} from '../accounts/account';
 import {presentUser} from '../accounts/present';
 import {users} from '../accounts/tables';
-import {revokeTokens} from '../accounts/tokens';
+import {forgetRetiredTokens, retireTokens} from '../accounts/tokens';
 import {centreOf} from '../centres/centre';
 import {looseEnds} from './looseEnds';
 
@@ -79,7 +79,7 @@ export function requestDeletion(
     const account = await lockAccount(context, id);
     const deletionRequestedAt =
       account.deletionRequestedAt ?? context.clock.now();
-    await revokeTokens(context, id);
+    await retireTokens(context, id);
     return presentUser(await changeAccount(context, id, {deletionRequestedAt}));
   });
 }
@@ -88,6 +88,7 @@ export async function withdrawDeletion(
   context: Context,
   userId: string,
 ): Promise<User> {
+  await forgetRetiredTokens(context, userId);
   return presentUser(
     await changeAccount(context, userId, {deletionRequestedAt: null}),
   );
@@ -113,6 +114,7 @@ function erase(
     for (const {personalData} of [...features].reverse()) {
       await personalData?.erase?.(context, userId);
     }
+    await retireTokens(context, userId);
     await db.delete(users).where(eq(users.id, userId));
     return true;
   });

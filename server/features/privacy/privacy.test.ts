@@ -10,7 +10,7 @@ import {
 import {type Checkpoint, checkpoint} from '../../testing/checkpoint';
 import {type SampleWorld, sampleWorld} from '../../testing/routeSamples';
 import {PASSWORD as password} from '../../testing/routeSamples/cast';
-import {DAY, serverForTests} from '../../testing/server';
+import {type Client, DAY, serverForTests} from '../../testing/server';
 import {newCentre, newUser} from '../../testing/world';
 
 const server = serverForTests();
@@ -131,6 +131,28 @@ test('a request signs out every device and ends medical sharing, until it is wit
   server.clock.advance(31 * DAY);
   await server.runJobs();
   expect((await signIn(owner)).status).toBe(200);
+});
+
+test('devices are told of a deletion, asked for or done, but not of one withdrawn', async () => {
+  const {owner} = world.cast;
+  const newDevice = async () => server.client((await ok(signIn(owner))).token);
+  const isTold = async (device: Client) => {
+    const {status, body} = await device.get('/me');
+    expect(status).toBe(401);
+    return body.accountDeleted === true;
+  };
+  await ok(owner.post('/me/deletion-request'));
+  expect(await isTold(owner)).toBe(true);
+
+  const tablet = await newDevice();
+  await ok(tablet.delete('/me/deletion-request'));
+  expect(await isTold(owner)).toBe(false);
+
+  await ok(tablet.post('/me/deletion-request'));
+  const laptop = await newDevice();
+  await ok(complete(owner));
+  expect([await isTold(tablet), await isTold(laptop)]).toEqual([true, true]);
+  expect(await isTold(server.client('unknown'))).toBe(false);
 });
 
 test('the queue counts down the days, and the server completes a request on day 30', async () => {

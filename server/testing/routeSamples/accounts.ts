@@ -1,3 +1,4 @@
+import {digest} from '../../adapters/secrets';
 import {locatedJpeg, fileForm} from '../files';
 import {ok} from '../bookings';
 import {newUser} from '../world';
@@ -33,6 +34,7 @@ export async function accountSamples({server, secret}: Cast): Promise<Samples> {
       body: {...signUp, email: 'new@example.com'},
     },
     'DELETE /auth/session': {allow: SIGNED_IN},
+    'POST /auth/revocations': {allow: ANYONE, body: {digest: digest(token)}},
     'POST /auth/verify': {allow: SIGNED_IN, body: {password}},
     'POST /auth/recovery': {allow: ANYONE, body: {email, code, newPassword}},
     'GET /me': {allow: SIGNED_IN},
