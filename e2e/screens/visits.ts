@@ -1,0 +1,95 @@
+import type {World} from './world';
+
+/** The parameters that open each screen, by its name. Every screen needs an entry. */
+export function visits(world: World): Record<string, Record<string, string>> {
+  const {destinationId, days} = world;
+  const site = {id: world.site.id};
+  const outing = {id: world.outing.id};
+  const session = {id: world.session.id};
+  const booking = {id: world.booking.id};
+  const product = {id: world.item.productId};
+  const order = {id: world.order.id};
+  const card = {id: world.card.id};
+  return {
+    SignIn: {},
+    Recover: {},
+
+    Home: {},
+    Packages: {},
+    Package: {...outing, session: world.outing.sessions[3]!.id},
+    Party: {},
+    OwnDetails: {},
+    Companion: {id: world.companion.id},
+    Checkout: {bookingId: world.held.id},
+    Confirmation: {bookingId: booking.id},
+    Trips: {},
+    Trip: booking,
+    TripMove: booking,
+    TripSeats: booking,
+    Gear: {operator: world.accounts.operator.centre.id},
+    GearItem: {...product, ...days, size: world.item.id},
+    Cart: {},
+    GearKit: {bookingId: booking.id},
+    GearOrder: order,
+    GearExtend: order,
+    Guide: {},
+    Destination: {id: destinationId},
+    Site: site,
+    Animal: {name: world.animal.key},
+    SavedPlaces: {},
+    SiteReport: {siteId: site.id},
+    Correction: {about: 'sites', ...site},
+    Logbook: {},
+    DiveLogForm: {id: world.dive.id},
+    Wallet: {},
+    WalletCertification: card,
+    WalletFiles: card,
+    WalletMedical: {},
+    Inbox: {},
+    Profile: {},
+    ProfileDetails: {},
+    ChangePassword: {},
+    RecoveryCode: {},
+    DownloadData: {},
+    DeleteAccount: {},
+    Credits: {},
+    ListCentre: {},
+    JoinCentre: {},
+
+    CentreConsole: {},
+    CentreProfile: {},
+    CentreStaff: {},
+    CentreMoney: {},
+    CentrePackages: {},
+    CentrePackageNew: {},
+    CentrePackage: outing,
+    CentreSchedule: outing,
+    CentreSessions: {},
+    CentreSession: session,
+    CentreWalkIn: session,
+    CentreBookings: {},
+    CentreBooking: booking,
+    CentreGear: {},
+    CentreGearNew: {},
+    CentreGearItem: product,
+    CentreGearImport: {},
+    CentreGearSettings: {},
+    CentreGearOrders: {},
+    CentreGearOrder: order,
+    CentreGearCounter: {},
+    CentreGearDay: {},
+    CentreConditions: {},
+    CentreStations: {},
+
+    EditorConsole: {},
+    EditorCentres: {},
+    EditorDeletions: {},
+    EditorPlaces: {list: 'sites'},
+    EditorDestination: {id: destinationId},
+    EditorSite: site,
+    EditorSiteSheet: {},
+    EditorGuideQueue: {},
+    EditorConditions: {destinationId},
+    EditorStations: {destinationId},
+  };
+}

@@ -1,0 +1,154 @@
+import {randomUUID} from 'node:crypto';
+import type {Page as Listing} from '@dive/domain/models/common';
+import type {GearShopDetail} from '@dive/domain/models/gearShop';
+import {locatedJpeg} from '../../server/testing/files';
+import {SAMPLE_CARD} from '../../server/testing/wallet';
+import {
+  type Account,
+  type Centre,
+  demoAccount,
+  newCentre,
+  newDiver,
+} from '../support';
+import {may, newGear, paidRental} from '../support/gear';
+import {inHours, newOuting, paidBooking} from '../support/outings';
+
+const PERSON = 'Maximiliane Wolkenstein-Rodenegg de la Cruz';
+const CENTRE = 'Tauchsportausbildungszentrum Korallengarten & Söhne';
+const NOTE =
+  'Sample text: meet behind the fishermen’s cooperative, by the blue van. https://example.com/directions/to-the-northern-jetty-by-road';
+const PHONE = '+1 202 555 0166';
+
+async function addTrips(diver: Account, operator: Centre, siteId: string) {
+  await diver.put('/party/self', {
+    birthDate: '1984-07-19',
+    phone: PHONE,
+    gearSizes: {wetsuit: 'M'},
+  });
+  const companion = await diver.post('/companions', {
+    name: 'Bartholomäus Featherstonehaugh-Cholmondeley',
+    birthDate: '1991-11-23',
+    certLevel: 'advanced',
+    gearSizes: {wetsuit: 'XXL'},
+  });
+  const outing = await newOuting(operator, [72, 96, 120, 144].map(inHours), {
+    title: 'Sonnenaufgangswracktauchgang with breakfast and a second tank',
+    description: NOTE,
+    meetingPoint: 'Behind the fishermen’s cooperative at the northern jetty',
+    pricePerDiver: 1_234_550,
+    siteId,
+  });
+  const [session, second, third] = outing.sessions;
+  const booking = await paidBooking(diver, session, 2);
+  await diver.put(`/bookings/${booking.id}/party`, {
+    bookerDives: true,
+    companionIds: [companion.id],
+  });
+  await operator.post(`/bookings/${booking.id}/confirm`);
+  await operator.post(`/sessions/${session.id}/notices`, {text: NOTE});
+  await paidBooking(diver, second!);
+  const held = await diver.post('/bookings', {sessionId: third!.id, divers: 3});
+  return {companion, outing, session, booking, held};
+}
+
+async function addGear(diver: Account, operator: Centre, siteId: string) {
+  const suit = {
+    name: 'Halbtrockentauchanzug with an attached hood, 7 mm',
+    rentPerDay: 123_450,
+    salePrice: 1_234_500,
+  };
+  const item = await newGear(operator, suit);
+  await newGear(operator, {...suit, size: 'XXL'});
+  const delivery = {
+    fulfilment: 'delivery_site',
+    deliverySiteId: siteId,
+    phone: PHONE,
+    meetingNote: NOTE,
+  };
+  await paidRental(diver, item, [3, 5], delivery);
+  const order = await paidRental(diver, item, [3, 5], delivery);
+  for (const step of ['confirm', 'ready', 'dispatch']) {
+    await operator.post(`/gear-orders/${order.id}/${step}`, {});
+  }
+  return {item, order, days: {from: may(3), to: may(5)}};
+}
+
+async function addWallet(diver: Account) {
+  const body = new FormData();
+  body.set('file', new Blob([await locatedJpeg()]), 'front.jpg');
+  const upload = await fetch(`${process.env.DEMO_ORIGIN}/files`, {
+    method: 'POST',
+    headers: {Authorization: `Bearer ${diver.token}`},
+    body,
+  });
+  await diver.put('/me/medical', {
+    conditions: NOTE,
+    emergencyName: PERSON,
+    emergencyPhone: PHONE,
+    shareWithOperators: true,
+  });
+  return diver.post('/certifications', {
+    ...SAMPLE_CARD,
+    level: 'advanced',
+    agency: 'Sample Unterwassersportlehrervereinigung',
+    files: [(await upload.json()).id],
+  });
+}
+
+async function fillEditorQueues(destinationId: string, siteId: string) {
+  const applicant = await newDiver(PERSON);
+  await applicant.post(`/sites/${siteId}/corrections`, {text: NOTE});
+  await applicant.post('/operators', {
+    name: `${CENTRE} ${randomUUID().slice(0, 4)}`,
+    destinationId,
+    shopAddressText: '2 Sample Harbour Road',
+    currency: 'IDR',
+    phone: PHONE,
+  });
+  await (await newDiver(PERSON)).post('/me/deletion-request');
+}
+
+/** A diver and a centre with something on every screen, under long names. */
+export async function newWorld() {
+  const [diver, operator, editor] = await Promise.all([
+    newDiver(PERSON),
+    newCentre({name: `${CENTRE} ${randomUUID().slice(0, 4)}`}),
+    demoAccount('editor'),
+  ]);
+  const {destinationId} = operator.centre;
+  const {deliverySites} = await diver.get<GearShopDetail>(
+    `/gear-shops/${operator.centre.id}`,
+  );
+  const site = deliverySites.find(({name}) => name.includes('Liberty'))!;
+  const card = await addWallet(diver);
+  const dive = await diver.post('/dive-logs', {
+    date: '2024-06-15',
+    siteId: site.id,
+    entryTime: '09:00',
+    bottomMin: 45,
+    maxDepthM: 18.5,
+    visibilityM: 20,
+    notes: NOTE,
+  });
+  await diver.put(`/me/wish-list/${site.id}`);
+  await operator.post('/centre/invitations');
+  await operator.post('/stations', {name: 'Sample Wetterbeobachtungsstation'});
+  await operator.post('/conditions', {
+    siteId: site.id,
+    reports: [{kind: 'reading', airTempC: 29, windKmh: 11, waveHeightM: 0.4}],
+  });
+  await fillEditorQueues(destinationId, site.id);
+  const animals = await diver.get<Listing<{key: string}>>('/animals?q=turtle');
+  return {
+    accounts: {diver, operator, editor},
+    destinationId,
+    site,
+    animal: animals.items[0]!,
+    card,
+    dive,
+    ...(await addTrips(diver, operator, site.id)),
+    ...(await addGear(diver, operator, site.id)),
+  };
+}
+
+export type World = Awaited<ReturnType<typeof newWorld>>;
