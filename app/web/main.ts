@@ -4,6 +4,7 @@ import {createRoot} from 'react-dom/client';
 import {App} from '../App';
 import {preloadParts} from '../components/navigation';
 import {SIGN_IN_KEY} from '../services/savedSignIn';
+import {moveWithinGroup} from './arrowKeys';
 
 /** Leaves the first screen the network and the processor to itself. */
 const PRELOAD_DELAY_MS = 1000;
@@ -17,6 +18,8 @@ setTimeout(async () => {
     await navigator.serviceWorker?.register('/app/sw.js');
   }
 }, PRELOAD_DELAY_MS);
+
+addEventListener('keydown', moveWithinGroup);
 
 const tokenIn = (saved: string | null): unknown =>
   JSON.parse(saved ?? '{}').token;

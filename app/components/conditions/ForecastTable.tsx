@@ -79,7 +79,7 @@ export function ForecastTable({
 }
 
 const useStyles = themedStyles(colors => ({
-  labels: {maxWidth: '35%', gap: space.xs, paddingVertical: space.xs},
+  labels: {maxWidth: '55%', gap: space.xs, paddingVertical: space.xs},
   column: {
     minWidth: 58,
     gap: space.xs,

@@ -5,6 +5,7 @@ import {themedStyles} from '../../stylesheets/theme';
 import {ErrorNotice} from './ErrorNotice';
 import {Row, Stack} from './Layout';
 import {Text} from './Text';
+import {useTextRoom} from './useTextRoom';
 
 interface Props {
   total?: string;
@@ -23,6 +24,7 @@ export function ActionBar({
   children,
 }: Props): ReactElement {
   const styles = useStyles();
+  const room = useTextRoom(110);
   const hasWords = Boolean(total || detail);
   return (
     <View style={styles.bar}>
@@ -31,7 +33,7 @@ export function ActionBar({
         {notice}
         <Row wrap>
           {hasWords && (
-            <View aria-live="polite" style={styles.words}>
+            <View aria-live="polite" style={[room, styles.words]}>
               {total ? <Text variant="row">{total}</Text> : null}
               {detail ? (
                 <Text variant="small" tone="muted">
@@ -56,6 +58,7 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.page,
   },
   content: {...column, paddingHorizontal: space.m, paddingVertical: 10},
-  words: {flexGrow: 1, flexShrink: 1, flexBasis: 110},
-  buttons: {minWidth: 132, maxWidth: '100%'},
+  // The words take nearly all spare width; buttons that wrap fill their line.
+  words: {flexGrow: 100},
+  buttons: {flexGrow: 1, minWidth: 132, maxWidth: '100%'},
 }));

@@ -41,7 +41,7 @@ export function BarChart({
       style={styles.chart}>
       {bars.map((bar, index) => (
         <View key={index} style={styles.column}>
-          <Text {...CAPTION}>{textOf(bar)}</Text>
+          {bar.value > 0 && <Text {...CAPTION}>{textOf(bar)}</Text>}
           <View
             style={[
               styles.bar,

@@ -2,6 +2,7 @@ import {type ReactElement, useContext, useRef, useState} from 'react';
 import {ActivityIndicator} from 'react-native';
 import {RADIUS, space, TOUCH_SIZE} from '../../stylesheets/metrics';
 import {themedStyles, useColors} from '../../stylesheets/theme';
+import {usePressOnEnter} from './form/enterKey';
 import {Icon} from './Icon';
 import type {IconName} from './iconPaths';
 import {Text} from './Text';
@@ -63,6 +64,11 @@ export function Button({
     }
   }
 
+  usePressOnEnter(
+    onPress,
+    kind === 'danger' || rest.disabled ? undefined : press,
+  );
+
   return (
     <OnSkyContext value={onSky && kind === 'link'}>
       <Touchable
@@ -94,7 +100,7 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.s,
-    paddingHorizontal: space.l,
+    paddingHorizontal: space.m,
     paddingVertical: space.xs,
     borderRadius: RADIUS,
   },

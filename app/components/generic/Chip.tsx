@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
-import {space, TOUCH_SIZE} from '../../stylesheets/metrics';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {COLUMN_WIDTH, space, TOUCH_SIZE} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
 import {toggled} from './aria';
 import {CountPill} from './CountPill';
@@ -68,9 +68,8 @@ export function Chip({
       {onRemove && (
         <Touchable
           aria-label={t('common.removeNamed', {label})}
-          hitSlop={{right: space.s}}
           onPress={() => onRemove()}
-          style={styles.target}>
+          style={[styles.target, styles.crossTarget]}>
           <View
             style={[styles.pill, styles.cross, selected && styles.selected]}>
             <Icon name="close" tone={tone} size={16} />
@@ -89,7 +88,9 @@ export function ChipRow({
   children: ReactNode;
 }): ReactElement {
   const styles = useStyles();
-  return scroll ? (
+  // A mouse cannot swipe, and a desk has the room.
+  const isWide = useWindowDimensions().width > COLUMN_WIDTH;
+  return scroll && !isWide ? (
     <ScrollView
       horizontal
       keyboardShouldPersistTaps="handled"
@@ -116,6 +117,7 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.m,
+    paddingVertical: 2,
     borderRadius: PILL_HEIGHT / 2,
     backgroundColor: colors.panel,
   },
@@ -128,9 +130,8 @@ const useStyles = themedStyles(colors => ({
     borderTopRightRadius: 0,
     borderBottomRightRadius: 0,
   },
+  crossTarget: {flexShrink: 0, marginLeft: -1},
   cross: {
-    minWidth: 36,
-    marginLeft: -1,
     paddingHorizontal: 0,
     borderTopLeftRadius: 0,
     borderBottomLeftRadius: 0,

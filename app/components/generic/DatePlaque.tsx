@@ -5,12 +5,13 @@ import {RADIUS, space} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
 import {Row, Stack} from './Layout';
 import {Text} from './Text';
+import {useTextRoom} from './useTextRoom';
 
 interface Props {
   /** A day or a timestamp. */
   date: string;
   /** What stands on the blue tile: a time, or a dive's number. */
-  figure: string | number;
+  figure: string | number | undefined;
 }
 
 export function DatePlaque({date, figure}: Props): ReactElement {
@@ -22,11 +23,13 @@ export function DatePlaque({date, figure}: Props): ReactElement {
         <Text tone="accent">{format.weekdayOf(date, 'long')}</Text>
         <Text>{format.shortDay(date)}</Text>
       </View>
-      <View style={styles.tile}>
-        <Text variant="figure" tone="onSky">
-          {figure}
-        </Text>
-      </View>
+      {figure !== undefined && (
+        <View style={styles.tile}>
+          <Text variant="figure" tone="onSky">
+            {figure}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }
@@ -37,9 +40,10 @@ export function WithPlaque({
   ...plaque
 }: Props & {children: ReactNode}): ReactElement {
   const styles = useStyles();
+  const room = useTextRoom(160);
   return (
     <Row align="end" style={styles.beside}>
-      <Stack gap="xs" style={styles.words}>
+      <Stack gap="xs" style={room}>
         {children}
       </Stack>
       <View>
@@ -73,5 +77,4 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.sky,
   },
   beside: {flexWrap: 'wrap-reverse'},
-  words: {flexGrow: 1, flexShrink: 1, flexBasis: 160},
 }));

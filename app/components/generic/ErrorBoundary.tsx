@@ -1,6 +1,10 @@
 import {Component, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {reloadApp} from '../../services/reloadApp';
+import {Button} from './Button';
 import {EmptyState} from './EmptyState';
+import {Row} from './Layout';
 import {Page} from './Page';
 
 interface Props {
@@ -19,6 +23,17 @@ function Crashed({onLeave}: {onLeave: () => void}): ReactElement {
         message={t('common.crashMessage')}
         action={{label: t('common.crashAction'), onPress: onLeave}}
       />
+      {/* A browser never asks twice for code that it failed to fetch. */}
+      {reloadApp && (
+        <Row style={styles.centred}>
+          <Button
+            kind="link"
+            icon="refresh"
+            label={t('common.crashReload')}
+            onPress={reloadApp}
+          />
+        </Row>
+      )}
     </Page>
   );
 }
@@ -47,3 +62,7 @@ export class ErrorBoundary extends Component<Props, {crashed: boolean}> {
     );
   }
 }
+
+const styles = StyleSheet.create({
+  centred: {justifyContent: 'center', marginTop: -32},
+});

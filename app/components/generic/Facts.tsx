@@ -51,8 +51,11 @@ export function Facts({
           <Touchable
             key={index}
             onPress={onPress}
-            hitSlop={space.m}
-            style={cell}>
+            style={[
+              cell,
+              styles.target,
+              !paired && facts[index - 1]?.onPress && styles.belowTarget,
+            ]}>
             {line}
           </Touchable>
         ) : (
@@ -65,9 +68,20 @@ export function Facts({
   );
 }
 
+/** How far a link's target reaches over the plain lines around it. */
+const REACH = 9;
+
 const styles = StyleSheet.create({
   facts: {flexDirection: 'row', flexWrap: 'wrap', marginVertical: -3},
   whole: {width: '100%', paddingVertical: 3},
-  half: {width: '50%', paddingVertical: 3, paddingRight: space.s},
+  // A long fact takes the whole line.
+  half: {
+    minWidth: '50%',
+    maxWidth: '100%',
+    paddingVertical: 3,
+    paddingRight: space.s,
+  },
+  target: {paddingVertical: 3 + REACH, marginVertical: -REACH, zIndex: 1},
+  belowTarget: {marginTop: REACH},
   link: {textDecorationLine: 'underline'},
 });

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Text} from './Text';
 
 export interface Figure {
@@ -8,10 +8,16 @@ export interface Figure {
 }
 
 export function Figures({items}: {items: readonly Figure[]}): ReactElement {
+  const {width, fontScale} = useWindowDimensions();
+  // Equal columns, so that a second line stands under the first.
+  const columns = Math.min(items.length, width / fontScale < 340 ? 2 : 4);
   return (
     <View style={styles.figures}>
       {items.map(({label, value}) => (
-        <View key={label} accessible style={styles.figure}>
+        <View
+          key={label}
+          accessible
+          style={[styles.figure, {minWidth: `${100 / columns}%`}]}>
           <Text variant="figure">{value ?? '–'}</Text>
           <Text variant="small" tone="muted">
             {label}
@@ -29,5 +35,5 @@ const styles = StyleSheet.create({
     rowGap: 8,
     marginRight: -10,
   },
-  figure: {flexGrow: 1, minWidth: 64, maxWidth: '100%', paddingRight: 10},
+  figure: {maxWidth: '100%', paddingRight: 10},
 });

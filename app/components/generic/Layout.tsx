@@ -8,6 +8,7 @@ import {StyleSheet, View, type ViewProps} from 'react-native';
 import {RADIUS, type Space, space} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
 import {OnSkyContext} from './tone';
+import {useTextRoom} from './useTextRoom';
 
 const ALIGNMENTS = {
   start: 'flex-start',
@@ -67,13 +68,13 @@ export function Columns({
   min?: number;
   children: ReactNode;
 }): ReactElement {
-  const styles = useStyles();
+  const room = useTextRoom(min);
   return (
     <Row wrap align="start">
       {Children.toArray(children)
         .filter(isValidElement)
         .map(child => (
-          <View key={child.key} style={[styles.cell, {flexBasis: min}]}>
+          <View key={child.key} style={room}>
             {child}
           </View>
         ))}
@@ -99,7 +100,6 @@ const useStyles = themedStyles(colors => ({
   row: {flexDirection: 'row'},
   wrap: {flexWrap: 'wrap'},
   spread: {justifyContent: 'space-between'},
-  cell: {flexGrow: 1, flexShrink: 1},
   panel: {
     backgroundColor: colors.panel,
     borderRadius: RADIUS,

@@ -6,6 +6,7 @@ import {Row, Stack} from './Layout';
 import {Text} from './Text';
 import type {Tone} from './tone';
 import {Touchable} from './Touchable';
+import {useTextRoom} from './useTextRoom';
 
 interface Props {
   title: string;
@@ -38,12 +39,13 @@ export function ListRow({
   testID,
 }: Props): ReactElement {
   const styles = useStyles();
+  const room = useTextRoom(140);
   const hasFigure = Boolean(figure) || figure === 0;
   const content = (
     <>
       {thumb ? <View style={styles.thumb}>{thumb}</View> : null}
       <View style={styles.middle}>
-        <View style={styles.words}>
+        <View style={[room, styles.words]}>
           <Text variant="row">{title}</Text>
           {subtitle ? <Text>{subtitle}</Text> : null}
           {detail ? (
@@ -110,7 +112,7 @@ const useStyles = themedStyles(colors => ({
     justifyContent: 'flex-end',
     columnGap: space.s,
   },
-  words: {flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 1},
+  words: {gap: 1},
   figures: {alignItems: 'flex-end', maxWidth: '100%'},
   right: {textAlign: 'right'},
   note: {textAlign: 'right', maxWidth: 120},

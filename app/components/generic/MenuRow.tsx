@@ -6,10 +6,11 @@ import type {Action} from './Button';
 import {CountPill} from './CountPill';
 import {Icon} from './Icon';
 import type {IconName} from './iconPaths';
-import {Stack} from './Layout';
+import {Row, Stack} from './Layout';
 import {Text} from './Text';
 import type {Tone} from './tone';
 import {Touchable} from './Touchable';
+import {useTextRoom} from './useTextRoom';
 
 interface Props extends Action {
   icon?: IconName;
@@ -29,24 +30,23 @@ export function MenuRow({
   tone,
 }: Props): ReactElement {
   const styles = useStyles();
+  const room = useTextRoom(150);
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
       {icon && <Icon name={icon} tone={tone} />}
-      <Stack grow gap="none">
-        <Text variant="row" tone={tone}>
-          {label}
-        </Text>
-        {detail ? (
-          <Text variant="small" tone="muted">
-            {detail}
+      <Row grow wrap gap="xs">
+        <Stack gap="none" style={room}>
+          <Text variant="row" tone={tone}>
+            {label}
           </Text>
-        ) : null}
-      </Stack>
-      {value ? (
-        <Text tone="muted" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+          {detail ? (
+            <Text variant="small" tone="muted">
+              {detail}
+            </Text>
+          ) : null}
+        </Stack>
+        {value ? <Text tone="muted">{value}</Text> : null}
+      </Row>
       {count !== undefined && <CountPill count={count} />}
       <Icon name="forward" tone="muted" size={16} />
     </Touchable>
@@ -63,5 +63,4 @@ const useStyles = themedStyles(colors => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.hairline,
   },
-  value: {maxWidth: '45%', textAlign: 'right'},
 }));

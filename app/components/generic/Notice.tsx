@@ -1,4 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from './aria';
 import {type Action, Button} from './Button';
 import {Icon} from './Icon';
@@ -41,9 +42,15 @@ export function Notice({
           aria-live={urgent ? 'assertive' : undefined}>
           {children}
         </Text>
-        {action && <Button kind="link" {...action} />}
+        {action && (
+          <View style={styles.action}>
+            <Button kind="link" {...action} />
+          </View>
+        )}
       </Stack>
     </Row>
   );
   return boxed ? <Panel>{line}</Panel> : line;
 }
+
+const styles = StyleSheet.create({action: {marginTop: -6, marginBottom: -10}});

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {foldText} from '@dive/domain/rules/text';
 import {space, TOUCH_SIZE} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
+import {radio} from './aria';
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
 import {ErrorNotice} from './ErrorNotice';
@@ -56,6 +57,8 @@ export function OptionSheet<Value extends OptionValue>({
       )
     : options;
 
+  const stop = shown.find(({value}) => chosen.includes(value)) ?? shown[0];
+
   function close(): void {
     onSearch?.('');
     onClose();
@@ -93,14 +96,15 @@ export function OptionSheet<Value extends OptionValue>({
       {shown.length === 0 && !loading && !loadError && (
         <EmptyState message={t(search ? 'common.noMatches' : 'common.none')} />
       )}
-      <View role={many ? 'group' : 'radiogroup'}>
+      <View role={many ? 'group' : 'radiogroup'} aria-label={title}>
         {shown.map(option => {
           const checked = chosen.includes(option.value);
           return (
             <Touchable
               key={option.value}
-              role={many ? 'checkbox' : 'radio'}
-              aria-checked={checked}
+              {...(many
+                ? {role: 'checkbox', 'aria-checked': checked}
+                : radio(checked, option === stop))}
               onPress={() => pick(option)}
               style={styles.option}>
               <Stack grow gap="none">

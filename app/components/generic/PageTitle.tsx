@@ -3,6 +3,10 @@ import {StyleSheet} from 'react-native';
 import {heading} from './aria';
 import {Row} from './Layout';
 import {Text} from './Text';
+import {useTextRoom} from './useTextRoom';
+
+/** Already large, it grows less than other text, so that its words stay whole. */
+const MAX_TITLE_SCALE = 1.2;
 
 export function PageTitle({
   action,
@@ -11,9 +15,14 @@ export function PageTitle({
   action?: ReactNode;
   children: ReactNode;
 }): ReactElement {
+  const room = useTextRoom(140);
   return (
-    <Row spread>
-      <Text variant="title" {...heading(1)}>
+    <Row wrap>
+      <Text
+        variant="title"
+        {...heading(1)}
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        style={room}>
         {children}
       </Text>
       {action ? (
@@ -26,5 +35,5 @@ export function PageTitle({
 }
 
 const styles = StyleSheet.create({
-  action: {marginVertical: -6, maxWidth: '55%'},
+  action: {marginVertical: -9, maxWidth: '100%'},
 });

@@ -6,6 +6,7 @@ import {type Action, Button} from './Button';
 import {CountPill} from './CountPill';
 import {Row, Stack} from './Layout';
 import {Text} from './Text';
+import {useTextRoom} from './useTextRoom';
 
 interface Props {
   title: string;
@@ -22,10 +23,11 @@ export function Section({
   action,
   children,
 }: Props): ReactElement {
+  const room = useTextRoom(140);
   return (
-    <Stack style={styles.section}>
-      <Row>
-        <View style={styles.words}>
+    <Stack style={children === undefined ? styles.overRows : styles.section}>
+      <Row wrap>
+        <View style={[room, styles.words]}>
           <Text variant="section" {...heading(2)}>
             {title}
           </Text>
@@ -49,13 +51,14 @@ export function Section({
 
 const styles = StyleSheet.create({
   section: {marginTop: space.xs},
+  // A list puts no gap before a heading that stands among its rows.
+  overRows: {marginTop: space.m},
   words: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: space.s,
   },
   hint: {paddingTop: space.xs},
-  action: {marginVertical: -space.m, maxWidth: '45%'},
+  action: {marginVertical: -space.m, maxWidth: '100%'},
 });

@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {RADIUS, space, TOUCH_SIZE} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
+import {radio} from './aria';
 import type {Option, OptionValue} from './option';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -21,6 +22,8 @@ export function Segmented<Value extends OptionValue>({
   onChange,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
+  const {fontScale} = useWindowDimensions();
+  const stop = options.find(option => option.value === value) ?? options[0];
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => {
@@ -28,10 +31,13 @@ export function Segmented<Value extends OptionValue>({
         return (
           <Touchable
             key={option.value}
-            role="radio"
-            aria-checked={checked}
+            {...radio(checked, option === stop)}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, checked && styles.checked]}>
+            style={[
+              styles.segment,
+              {flexBasis: 84 * fontScale},
+              checked && styles.checked,
+            ]}>
             <Text
               variant="label"
               bold={checked}
@@ -56,7 +62,6 @@ const useStyles = themedStyles(colors => ({
   },
   segment: {
     flexGrow: 1,
-    flexBasis: 84,
     minHeight: TOUCH_SIZE - 4,
     justifyContent: 'center',
     padding: space.xs,

@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {openLink} from '../../services/links';
-import {space} from '../../stylesheets/metrics';
 import {Text} from '../generic/Text';
 import {Touchable} from '../generic/Touchable';
 import {useToast} from '../generic/useToast';
@@ -33,7 +32,6 @@ export function SourceLink({
   ) : (
     <Touchable
       role="link"
-      hitSlop={space.m}
       style={styles.link}
       onPress={async () =>
         (await openLink(source)) || toast(t('sources.notOpened'))
@@ -46,6 +44,11 @@ export function SourceLink({
 }
 
 const styles = StyleSheet.create({
-  link: {alignSelf: 'flex-start', flexShrink: 1, paddingVertical: space.xs},
+  link: {
+    alignSelf: 'flex-start',
+    flexShrink: 1,
+    paddingVertical: 14,
+    marginVertical: -10,
+  },
   underlined: {textDecorationLine: 'underline'},
 });

@@ -90,7 +90,7 @@ function Details({order}: Props): ReactElement {
   }));
   return (
     <>
-      <WithPlaque date={order.day} figure={handover?.from ?? '–'}>
+      <WithPlaque date={order.day} figure={handover?.from}>
         <Facts
           items={[
             order.deliverySiteId

@@ -3,6 +3,7 @@ import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {TextInput, type TextInputProps, View} from 'react-native';
 import {useColors} from '../../../stylesheets/theme';
+import {KEEP_FOCUS_ON_ENTER} from '../aria';
 import {IconButton} from '../IconButton';
 import {useInputStyles} from '../inputStyles';
 import {Text} from '../Text';
@@ -51,7 +52,8 @@ export function TextBox({
   inputRef,
   kind = 'text',
   unit,
-  onSubmit,
+  onEnter,
+  onSubmit = onEnter,
   ...input
 }: TextBoxProps): ReactElement {
   const {t} = useTranslation();
@@ -78,7 +80,8 @@ export function TextBox({
             value={value ?? ''}
             secureTextEntry={secret && !revealed}
             placeholderTextColor={colors.muted}
-            enterKeyHint={onSubmit && 'go'}
+            {...(kind !== 'multiline' && KEEP_FOCUS_ON_ENTER)}
+            enterKeyHint={onSubmit === onEnter ? undefined : 'go'}
             onChangeText={onChange}
             onSubmitEditing={onSubmit && (() => onSubmit())}
             onFocus={() => setFocused(true)}

@@ -29,6 +29,7 @@ export function WhenPicker({
   mode,
   value,
   onChange,
+  onEnter,
   min,
   max = LAST_DAY,
 }: WhenPickerProps): ReactElement {
@@ -51,6 +52,7 @@ export function WhenPicker({
             {...(mode === 'date' && {min, max})}
             value={value ?? ''}
             onChange={event => onChange(event.target.value || null)}
+            onKeyDown={({key}) => key === 'Enter' && onEnter?.()}
             onFocus={() => setFocused(true)}
             onBlur={() => setFocused(false)}
             style={{...BARE_INPUT, ...theme}}

@@ -9,6 +9,7 @@ import {
 import type {TextInput} from 'react-native';
 import {useFormat} from '../../../services/format/useFormat';
 import {useTranslateKey} from '../useErrorText';
+import {submitOnEnter} from './enterKey';
 import {type LimitText, type Problem, wordProblem} from './problems';
 
 export interface Labelled {
@@ -25,6 +26,7 @@ export interface Editable<Value, Changed = Value | null> extends Labelled {
 export interface Typed {
   onBlur?: () => void;
   inputRef?: Ref<TextInput>;
+  onEnter?: () => void;
 }
 
 /** The props of a field: those of its input, with the form supplying the value. */
@@ -66,6 +68,7 @@ export function useField<Value, Values extends FieldValues, Output>(
     onChange: field.onChange,
     onBlur: field.onBlur,
     inputRef: field.ref,
+    onEnter: submitOnEnter(control),
     error: error?.problem
       ? wordProblem(
           error.problem,

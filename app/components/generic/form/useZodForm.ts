@@ -12,6 +12,7 @@ import type {z} from 'zod';
 import {isApiError} from '../../../services/apiError';
 import {issuesOf, useTranslateKey} from '../useErrorText';
 import {checkValues} from './checkValues';
+import {markAsSubmit} from './enterKey';
 import {wordProblem} from './problems';
 import {fieldFor, type ProblemError} from './useField';
 
@@ -96,27 +97,28 @@ export function useZodForm<Input extends FieldValues, Output>(
     }
   }
 
-  const submit: ZodForm<Input, Output>['submit'] = save => async () => {
-    if (saving.current) {
-      return;
-    }
-    saving.current = true;
-    setFailure(undefined);
-    try {
-      await form.handleSubmit(async values => {
-        try {
-          if ((await save(values)) !== false) {
-            // What was saved is no longer a change that could be lost.
-            form.reset(form.getValues(), {keepValues: true});
+  const submit: ZodForm<Input, Output>['submit'] = save =>
+    markAsSubmit(form.control, async () => {
+      if (saving.current) {
+        return;
+      }
+      saving.current = true;
+      setFailure(undefined);
+      try {
+        await form.handleSubmit(async values => {
+          try {
+            if ((await save(values)) !== false) {
+              // What was saved is no longer a change that could be lost.
+              form.reset(form.getValues(), {keepValues: true});
+            }
+          } catch (error) {
+            showRefusal(error);
           }
-        } catch (error) {
-          showRefusal(error);
-        }
-      })();
-    } finally {
-      saving.current = false;
-    }
-  };
+        })();
+      } finally {
+        saving.current = false;
+      }
+    });
 
   // Added to the form itself, whose identity effects may depend on.
   return Object.assign(form, {

@@ -1,7 +1,8 @@
-import type {Editable} from './useField';
+import type {Editable, Typed} from './useField';
 
 /** A `YYYY-MM-DD` day or an `HH:mm` time; only days have limits. */
-export interface WhenPickerProps extends Editable<string> {
+export interface WhenPickerProps
+  extends Editable<string>, Pick<Typed, 'onEnter'> {
   mode: 'date' | 'time';
   min?: string;
   max?: string;

@@ -6,6 +6,7 @@ import {Platform, ScrollView, useWindowDimensions, View} from 'react-native';
 import {useFormat} from '../../../services/format/useFormat';
 import {RADIUS, space} from '../../../stylesheets/metrics';
 import {themedStyles} from '../../../stylesheets/theme';
+import {radio} from '../../generic/aria';
 import {IconButton} from '../../generic/IconButton';
 import {Row} from '../../generic/Layout';
 import {Text} from '../../generic/Text';
@@ -66,8 +67,7 @@ export function DayStrip({sessions, chosen, onPick}: Props): ReactElement {
           </Text>
         )}
         <Touchable
-          role="radio"
-          aria-checked={checked}
+          {...radio(checked, index === Math.max(0, chosenIndex))}
           aria-label={`${format.day(day)}, ${seats}`}
           onPress={() => {
             tapped.current = day;

@@ -53,6 +53,7 @@ export const common = {
     crashTitle: 'Something went wrong',
     crashMessage: 'This screen could not be shown. What you saved is safe.',
     crashAction: 'Go back',
+    crashReload: 'Reload the app',
     checkFields: 'Check the marked fields.',
     discardTitle: 'Discard your changes?',
     discardMessage: 'What you entered has not been saved.',

@@ -1,0 +1,5 @@
+import type {Ref} from 'react';
+import type {View} from 'react-native';
+
+/** Gives the ref for a screen's content. A phone moves the focus by itself. */
+export const useScreenFocus: (isShown: boolean) => Ref<View> = () => null;
