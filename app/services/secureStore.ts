@@ -16,7 +16,9 @@ async function clearEarlierInstall(): Promise<void> {
   if (await localStore.read(INSTALLED)) {
     return;
   }
-  for (const service of await getAllGenericPasswordServices()) {
+  // Listing the wallet's lock, which holds no secret, would ask for Face ID.
+  const services = await getAllGenericPasswordServices({skipUIAuth: true});
+  for (const service of services) {
     await resetGenericPassword({service});
   }
   await localStore.write(INSTALLED, true);

@@ -20,7 +20,9 @@ export function Dialog({
   const {t} = useTranslation();
   return (
     <ModalFrame centred label={title} onClose={() => onAnswer(false)}>
-      <ScrollView contentContainerStyle={styles.dialog}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.dialog}>
         <Text variant="section" {...heading(2)}>
           {title}
         </Text>

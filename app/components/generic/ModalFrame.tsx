@@ -1,7 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
-  Modal,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -9,6 +8,7 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {COLUMN_WIDTH, RADIUS, space} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
+import {Layer} from './Layer';
 import {OnSkyContext} from './tone';
 
 interface Props {
@@ -20,7 +20,6 @@ interface Props {
   children: ReactNode;
 }
 
-/** Modal traps and restores the focus, and reports Escape and Android's back. */
 export function ModalFrame({
   label,
   centred,
@@ -32,14 +31,7 @@ export function ModalFrame({
   const insets = useSafeAreaInsets();
   const floating = useWindowDimensions().width > COLUMN_WIDTH || centred;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      onRequestClose={onClose}>
+    <Layer label={label} onClose={onClose}>
       <OnSkyContext value={false}>
         <View
           onStartShouldSetResponder={() => true}
@@ -64,7 +56,7 @@ export function ModalFrame({
           </View>
         </KeyboardAvoidingView>
       </OnSkyContext>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -10,8 +10,8 @@ import {Text} from './Text';
 const ABOVE_BARS = 140;
 
 /**
- * Shows the dialog and the toast. The root and every sheet have one, because
- * iOS can present a modal only from the topmost one.
+ * Shows the dialog and the toast. The root and every sheet have one, so that
+ * both appear above the topmost layer.
  */
 export function OverlayHost({id}: {id?: string}): ReactElement | null {
   const styles = useStyles();

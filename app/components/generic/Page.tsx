@@ -7,6 +7,7 @@ import {
   usePullToRefresh,
 } from './PageFrame';
 import {PageTitle} from './PageTitle';
+import {useFieldInView} from './useFieldInView';
 
 interface Props extends FrameProps {
   title?: string;
@@ -32,6 +33,7 @@ export function Page({
     <PageFrame {...frame}>
       <ScrollView
         {...SCROLL_PROPS}
+        {...useFieldInView()}
         refreshControl={usePullToRefresh(onRefresh)}
         contentContainerStyle={[pageStyles.content, pageStyles.spaced]}>
         {title ? <PageTitle action={action}>{title}</PageTitle> : null}

@@ -9,6 +9,7 @@ import {ModalFrame} from './ModalFrame';
 import {OverlayHost} from './OverlayHost';
 import {useOverlayControls} from './overlays';
 import {Text} from './Text';
+import {useFieldInView} from './useFieldInView';
 
 interface Props {
   title: string;
@@ -48,6 +49,7 @@ function OpenSheet({
       </Row>
       {header ? <Stack style={styles.header}>{header}</Stack> : null}
       <ScrollView
+        {...useFieldInView()}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>
         {children}

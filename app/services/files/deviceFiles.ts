@@ -1,5 +1,6 @@
 import {
   CachesDirectoryPath,
+  copyFile,
   exists,
   mkdir,
   moveFile,
@@ -35,10 +36,13 @@ const toPath = (uri: string): string =>
   decodeURIComponent(uri.replace(/^file:\/\//, ''));
 const toUri = (path: string): string => `file://${encodeURI(path)}`;
 
-async function adopt(uri: string): Promise<Pick<LocalFile, 'uri' | 'size'>> {
+async function adopt(
+  uri: string,
+  transfer = moveFile,
+): Promise<Pick<LocalFile, 'uri' | 'size'>> {
   const path = `${FOLDER}/${randomId()}.${uri.split('.').pop()}`;
   await mkdir(FOLDER);
-  await moveFile(toPath(uri), path);
+  await transfer(toPath(uri), path);
   return {uri: toUri(path), size: (await stat(path)).size};
 }
 
@@ -86,16 +90,20 @@ export const deviceFiles: DeviceFiles = {
     if (!taken) {
       return {outcome: reply.errorCode === 'permission' ? 'denied' : 'failed'};
     }
-    const choice = await shrinkPhoto(maxBytes, async ({longestSide, quality}) =>
-      adopt(
-        await Compressor.compress(taken, {
+    const choice = await shrinkPhoto(
+      maxBytes,
+      async ({longestSide, quality}) => {
+        const shrunk = await Compressor.compress(taken, {
           compressionMethod: 'manual',
           maxWidth: longestSide,
           maxHeight: longestSide,
           quality,
           output: 'jpg',
-        }),
-      ),
+        });
+        // Android gives the original back if that is smaller; the next step needs it.
+        const isOriginal = shrunk.split('/').pop() === taken.split('/').pop();
+        return adopt(shrunk, isOriginal ? copyFile : moveFile);
+      },
     );
     // The picker's own copy is full size, and still says where it was taken.
     if (PICKER_FOLDERS.some(folder => toPath(taken).includes(folder))) {
