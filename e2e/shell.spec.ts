@@ -72,6 +72,30 @@ test("the browser's Back and Forward follow tabs and screens", async ({
   await expect(page).toHaveTitle('Gear · Dive Community');
 });
 
+test('a tab keeps its search, also when reached from a page for reading', async ({
+  page,
+  diver,
+}) => {
+  await openAs(page, diver, '/packages?q=wreck');
+  await tab(page, 'Home').click();
+  await tab(page, 'Packages').click();
+  await expect(page).toHaveURL('/app/packages?q=wreck');
+  await tab(page, 'Home').click();
+  await button(page, 'Inbox').click();
+  await expect(page).toHaveURL('/app/inbox');
+  await tab(page, 'Packages').click();
+  await expect(page).toHaveURL('/app/packages?q=wreck');
+});
+
+test('a reload asks before typed text is lost', async ({page, diver}) => {
+  await openAs(page, diver, '/logbook/dive');
+  await page.getByLabel('Buddy note').pressSequentially('Sam');
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate('setTimeout(() => location.reload())');
+  await (await asked).dismiss();
+  await expect(page.getByLabel('Buddy note')).toHaveValue('Sam');
+});
+
 test('unknown and forbidden addresses lead back to Home', async ({
   page,
   diver,

@@ -1,10 +1,12 @@
 import type {Booking} from '@dive/domain/models/booking';
+import type {Page} from '@dive/domain/models/common';
 import {useMemo} from 'react';
 import {
   bookingsApi,
   TRIP_LISTS,
   type TripList,
   useBookingQuery,
+  useTripsInfiniteQuery,
 } from './bookings';
 import {keepWatching} from './watching';
 
@@ -22,12 +24,17 @@ export function useKnownTrips(when: TripList): Booking[] {
   return useMemo(() => data?.pages.flatMap(page => page.items) ?? [], [data]);
 }
 
-export interface TripQuery {
-  data: Booking | undefined;
+export interface TripQuery<Data = Booking> {
+  data: Data | undefined;
   error?: unknown;
   isFetching: boolean;
   fulfilledTimeStamp?: number;
   refetch: () => unknown;
+}
+
+/** The list is kept fresh from launch, so mounting need not ask again. */
+export function useUpcomingTrips(): TripQuery<{pages: Page<Booking>[]}> {
+  return useTripsInfiniteQuery('upcoming', {refetchOnMountOrArgChange: false});
 }
 
 /** One booking: its own reply or a list's copy, whichever is the later. */

@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {Notice} from '../generic/Notice';
 import {Section} from '../generic/Section';
 import {Skeleton} from '../generic/Skeleton';
-import {StaleBanner} from '../generic/StaleBanner';
+import {StaleNote} from '../generic/StaleBanner';
 import {CurrentFigures} from './CurrentFigures';
 import {ForecastTable} from './ForecastTable';
 import {Provenance} from './Provenance';
@@ -48,7 +48,7 @@ export function ConditionsPanel({siteId, compact}: Props): ReactElement {
   return (
     <View role="region" aria-label={t('conditions.title')}>
       <Section title={t('conditions.title')} hint={t('conditions.localTime')}>
-        <StaleBanner query={query} />
+        <StaleNote query={query} />
         {query.data ? (
           <Conditions key={siteId} conditions={query.data} compact={compact} />
         ) : query.error ? (

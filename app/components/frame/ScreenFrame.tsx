@@ -1,20 +1,57 @@
-import {useIsFocused} from '@react-navigation/native';
-import {type ReactElement, useMemo} from 'react';
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {
+  StackActions,
+  useIsFocused,
+  useNavigation,
+} from '@react-navigation/native';
+import {type ReactElement, type ReactNode, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, View} from 'react-native';
 import {useAppSelector} from '../../store/hooks';
 import {themedStyles} from '../../stylesheets/theme';
 import {Banner} from '../generic/Banner';
 import {ErrorBoundary} from '../generic/ErrorBoundary';
-import {type DeclaredScreen, useGo} from '../navigation';
+import {type DeclaredScreen, type TabName, useGo} from '../navigation';
 import {DeadEnd} from './DeadEnd';
 import {Header} from './Header';
+import {TabBar} from './TabBar';
 
 const NO_PARAMS = {};
 
 interface Props {
   screen: DeclaredScreen;
   params: object | undefined;
+}
+
+function WithTabBar({
+  under,
+  children,
+}: {
+  under: TabName;
+  children: ReactNode;
+}): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <>
+      {/* Tells the page that the bar keeps clear of the home bar for it. */}
+      <BottomTabBarHeightContext value={0}>
+        {children}
+      </BottomTabBarHeightContext>
+      <TabBar
+        current={under}
+        onChoose={screen =>
+          navigation.dispatch(StackActions.popTo('Tabs', {screen, merge: true}))
+        }
+      />
+    </>
+  );
+}
+
+/** Another record gets a fresh screen, so nothing of the last one shows in it. */
+function recordKey({path}: DeclaredScreen, params: object): string {
+  return Object.entries(params)
+    .filter(([name]) => name === 'id' || path.split('/').includes(`:${name}`))
+    .join();
 }
 
 /** What every screen gets: the header, its role check and an error boundary. */
@@ -27,22 +64,29 @@ export function ScreenFrame({screen, params = NO_PARAMS}: Props): ReactElement {
   // A browser would let the keyboard reach a covered tab. Phones detach it.
   const isHidden = !useIsFocused() && Platform.OS === 'web';
   const content = useMemo(
-    () => <screen.Content params={params} />,
+    () => <screen.Content key={recordKey(screen, params)} params={params} />,
     [screen, params],
+  );
+  const main = (
+    <View role="main" style={styles.frame}>
+      {unsaved && <Banner tone="danger">{t('problem.notSaved')}</Banner>}
+      <ErrorBoundary onReset={go.back}>
+        {screen.access && screen.access !== role ? (
+          <DeadEnd reason="forbidden" />
+        ) : (
+          content
+        )}
+      </ErrorBoundary>
+    </View>
   );
   return (
     <View style={[styles.frame, isHidden && styles.hidden]}>
       {screen.name !== 'SignIn' && <Header screen={screen} />}
-      <View role="main" style={styles.frame}>
-        {unsaved && <Banner tone="danger">{t('problem.notSaved')}</Banner>}
-        <ErrorBoundary onReset={go.back}>
-          {screen.access && screen.access !== role ? (
-            <DeadEnd reason="forbidden" />
-          ) : (
-            content
-          )}
-        </ErrorBoundary>
-      </View>
+      {screen.under ? (
+        <WithTabBar under={screen.under}>{main}</WithTabBar>
+      ) : (
+        main
+      )}
     </View>
   );
 }

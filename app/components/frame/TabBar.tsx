@@ -1,7 +1,7 @@
-import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {column, space, TOUCH_SIZE} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
 import {Icon} from '../generic/Icon';
@@ -20,14 +20,15 @@ const TABS = {
 /** Five labels share the width, so they grow less than other text. */
 const MAX_LABEL_SCALE = 1.3;
 
-export function TabBar({
-  state,
-  navigation,
-  insets,
-}: BottomTabBarProps): ReactElement {
+interface Props {
+  current: string | undefined;
+  onChoose: (name: TabName) => void;
+}
+
+export function TabBar({current, onChoose}: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const current = state.routes[state.index]?.name;
+  const insets = useSafeAreaInsets();
   return (
     <View
       role="navigation"
@@ -39,7 +40,7 @@ export function TabBar({
             role="tab"
             aria-selected={name === current}
             style={styles.tab}
-            onPress={() => name !== current && navigation.navigate(name)}>
+            onPress={() => onChoose(name)}>
             <View style={[styles.pill, name === current && styles.currentPill]}>
               <Icon name={TABS[name].icon} tone="onSky" />
             </View>

@@ -15,9 +15,18 @@ const Tabs = createBottomTabNavigator();
 // Each screen draws its own header, so it is the same on every platform.
 const NO_HEADER = {headerShown: false};
 
-const renderTabBar = (props: BottomTabBarProps): ReactElement => (
-  <TabBar {...props} />
-);
+function renderTabBar({state, navigation}: BottomTabBarProps): ReactElement {
+  const current = state.routes[state.index]?.name;
+  return (
+    <TabBar
+      current={current}
+      // Merging keeps the search and filters that the tab was left with.
+      onChoose={name =>
+        name !== current && navigation.navigate(name, undefined, {merge: true})
+      }
+    />
+  );
+}
 
 function framed(
   screen: DeclaredScreen,

@@ -29,7 +29,7 @@ export const gearScreens = declareScreens(() => import('./screens'), {
   },
   Cart: {path: 'cart', title: 'home.cart'},
   GearKit: {path: 'kit/:bookingId', title: 'gear.kit.title'},
-  GearOrder: {path: 'orders/:id', title: 'gear.order.title'},
+  GearOrder: {path: 'orders/:id', title: 'gear.order.title', under: 'Trips'},
   GearExtend: {path: 'orders/:id/extend', title: 'gear.extend.action'},
 });
 

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from './EmptyState';
 import {dataToShow, type Query} from './query';
 import {Skeleton} from './Skeleton';
-import {StaleBanner} from './StaleBanner';
+import {StaleNote} from './StaleBanner';
 import {useErrorText} from './useErrorText';
 
 interface PendingProps {
@@ -40,7 +40,7 @@ export function QueryView<Data>({
     <QueryPending query={query} rows={rows} />
   ) : (
     <>
-      <StaleBanner query={query} />
+      <StaleNote query={query} />
       {children(data)}
     </>
   );

@@ -5,29 +5,52 @@ import {isUnreachable} from '../../services/apiError';
 import {onThisPhone, today} from '../../services/format/dates';
 import {useFormat} from '../../services/format/useFormat';
 import {Banner} from './Banner';
+import {Icon} from './Icon';
+import {Row, Stack} from './Layout';
 import {dataToShow, type Query} from './query';
+import {Text} from './Text';
 
-/** Says how old the data is when it could not be fetched again. */
-export function StaleBanner({
-  query,
-}: {
+interface Props {
   query: Query<unknown>;
-}): ReactElement | null {
+}
+
+function useStaleness(query: Query<unknown>): string | null {
   const {t} = useTranslation();
   const format = useFormat();
   if (!query.error || dataToShow(query) === undefined) {
     return null;
   }
   if (!isUnreachable(query.error)) {
-    return <Banner>{t('common.notRefreshed')}</Banner>;
+    return t('common.notRefreshed');
   }
   if (query.fulfilledTimeStamp === undefined) {
-    return <Banner>{t('common.offline')}</Banner>;
+    return t('common.offline');
   }
   const fetched = onThisPhone(query.fulfilledTimeStamp);
   const time =
     dayOf(fetched) === today()
       ? format.clock(fetched)
       : format.dayAndClock(fetched);
-  return <Banner>{t('common.offlineSince', {time})}</Banner>;
+  return t('common.offlineSince', {time});
+}
+
+/** Says how old a page's data is when it could not be fetched again. */
+export function StaleBanner({query}: Props): ReactElement | null {
+  const staleness = useStaleness(query);
+  return staleness ? <Banner>{staleness}</Banner> : null;
+}
+
+/** The same for a part of a page, whose data has an age of its own. */
+export function StaleNote({query}: Props): ReactElement | null {
+  const staleness = useStaleness(query);
+  return staleness ? (
+    <Row role="status" gap="xs">
+      <Icon name="offline" tone="warning" size={16} />
+      <Stack grow>
+        <Text variant="small" tone="warning">
+          {staleness}
+        </Text>
+      </Stack>
+    </Row>
+  ) : null;
 }

@@ -24,10 +24,18 @@ declare global {
 
 export const guideScreens = declareScreens(() => import('./screens'), {
   Guide: {path: 'guide', title: 'tabs.guide'},
-  Destination: {path: 'destinations/:id', title: 'guide.destination'},
-  Site: {path: 'sites/:id', title: 'guide.site'},
-  Animal: {path: 'animals/:name', title: 'site.marineLife'},
-  SavedPlaces: {path: 'guide/saved', title: 'savedPlaces.title'},
+  Destination: {
+    path: 'destinations/:id',
+    title: 'guide.destination',
+    under: 'Guide',
+  },
+  Site: {path: 'sites/:id', title: 'guide.site', under: 'Guide'},
+  Animal: {path: 'animals/:name', title: 'site.marineLife', under: 'Guide'},
+  SavedPlaces: {
+    path: 'guide/saved',
+    title: 'savedPlaces.title',
+    under: 'Guide',
+  },
   SiteReport: {path: 'sites/:siteId/report', title: 'siteReports.formTitle'},
   Correction: {path: 'corrections/:about/:id', title: 'correction.title'},
 });

@@ -2,8 +2,10 @@ import type {Role} from '@dive/domain/models/account';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useUser} from '../../store/hooks';
+import {useUpcomingTrips} from '../../store/trips';
 import {ErrorBoundary} from '../generic/ErrorBoundary';
 import {Page} from '../generic/Page';
+import {StaleBanner} from '../generic/StaleBanner';
 import {TileGrid} from '../generic/TileGrid';
 import {useGo} from '../navigation';
 import {AccountReminders} from '../profile';
@@ -31,8 +33,9 @@ export function HomeScreen(): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const {role} = useUser();
+  const trips = useUpcomingTrips();
   return (
-    <Page>
+    <Page banner={<StaleBanner query={trips} />} onRefresh={trips.refetch}>
       <ErrorBoundary>
         <NextTrip />
       </ErrorBoundary>

@@ -7,7 +7,7 @@ declare global {
 }
 
 export const inboxScreens = declareScreens(() => import('./screens'), {
-  Inbox: {path: 'inbox', title: 'home.inbox'},
+  Inbox: {path: 'inbox', title: 'home.inbox', under: 'Home'},
 });
 
 export {InboxButton} from './InboxButton';

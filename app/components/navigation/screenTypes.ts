@@ -28,6 +28,8 @@ export interface ScreenOptions {
   access?: Exclude<Role, 'diver'> | 'signedOut';
   HeaderLeft?: ComponentType;
   HeaderRight?: ComponentType;
+  /** A page for reading keeps the tab bar, with this tab marked. */
+  under?: TabName;
   /** Slides up on a phone, as viewers do. */
   slideUp?: boolean;
 }

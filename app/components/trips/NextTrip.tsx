@@ -2,8 +2,7 @@ import type {Booking} from '@dive/domain/models/booking';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
-import {useTripsInfiniteQuery} from '../../store/bookings';
-import {useKnownTrips} from '../../store/trips';
+import {useKnownTrips, useUpcomingTrips} from '../../store/trips';
 import {ConditionsPanel} from '../conditions';
 import {GearFact} from '../gear';
 import {Button} from '../generic/Button';
@@ -12,7 +11,6 @@ import {Notice} from '../generic/Notice';
 import {PageTitle} from '../generic/PageTitle';
 import {dataToShow} from '../generic/query';
 import {QueryPending} from '../generic/QueryView';
-import {StaleBanner} from '../generic/StaleBanner';
 import {Text} from '../generic/Text';
 import {useServerNow} from '../generic/useServerNow';
 import {useGo, useOnReturn} from '../navigation';
@@ -83,10 +81,7 @@ function NoTrips(): ReactElement {
 export function NextTrip(): ReactElement {
   const {t} = useTranslation();
   const now = useServerNow();
-  // The list is kept fresh from launch, so mounting need not ask again.
-  const query = useTripsInfiniteQuery('upcoming', {
-    refetchOnMountOrArgChange: false,
-  });
+  const query = useUpcomingTrips();
   useOnReturn(query.refetch);
   const trips = dataToShow(query)?.pages[0]?.items;
   if (!trips) {
@@ -102,7 +97,6 @@ export function NextTrip(): ReactElement {
   );
   return (
     <Stack gap="m">
-      <StaleBanner query={query} />
       {next ? <Coming booking={next} /> : <NoTrips />}
       <CalledOff now={now} />
       {trips

@@ -10,7 +10,7 @@ declare global {
 
 export const tripsScreens = declareScreens(() => import('./screens'), {
   Trips: {path: 'trips', title: 'tabs.trips'},
-  Trip: {path: 'trips/:id', title: 'trips.trip'},
+  Trip: {path: 'trips/:id', title: 'trips.trip', under: 'Trips'},
 });
 
 export const NextTrip = lazyPart(

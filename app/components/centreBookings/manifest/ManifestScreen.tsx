@@ -152,7 +152,7 @@ export function CentreSessionScreen({
   return (
     <>
       <QueryPage
-        query={{...query, data: query.currentData}}
+        query={query}
         title={({session}) => session.title}
         action={({session}) =>
           !session.cancelled && (

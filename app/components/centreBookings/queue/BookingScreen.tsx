@@ -114,7 +114,7 @@ export function CentreBookingScreen({
   useOnReturn(query.refetch);
   return (
     <QueryPage
-      query={{...query, data: query.currentData}}
+      query={query}
       title={({reference}) => t('bookingDesk.heading', {reference})}
       footer={booking =>
         nextStatuses(booking.status, 'centre').length > 0 && (

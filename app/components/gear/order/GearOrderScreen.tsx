@@ -177,7 +177,7 @@ export function GearOrderScreen({
   }, [markRead, id, shownStatus]);
   return (
     <QueryPage
-      query={{...query, data: query.currentData}}
+      query={query}
       title={({reference}) => t('gear.order.heading', {reference})}
       footer={footerOf}>
       {order => <Details order={order} />}

@@ -1,6 +1,8 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useEffect} from 'react';
 import {type FieldValues, useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {askBeforeUnload} from '../../../services/pageUnload';
 import {useConfirm} from '../useConfirm';
 import type {ZodForm} from './useZodForm';
 
@@ -12,6 +14,7 @@ export function useLeaveGuard<Input extends FieldValues, Output>(
   const navigation = useNavigation();
   const confirm = useConfirm();
   const {isDirty} = useFormState({control: form.control});
+  useEffect(() => (isDirty ? askBeforeUnload() : undefined), [isDirty]);
   usePreventRemove(isDirty, async ({data}) => {
     // A save navigates before the render that would lift this guard.
     const mayLeave =
