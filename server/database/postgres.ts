@@ -7,6 +7,11 @@ import {trackTransactions} from './transactions';
 
 const MIGRATION_LOCK = 4_170_001;
 
+// Compiling a plan takes longer than any of our queries runs, and the default
+// page cost is for spinning disks.
+export const SESSION_OPTIONS =
+  '-c jit=off -c random_page_cost=1.1 -c TimeZone=UTC';
+
 // Amounts and counts stay far below 2^53, and the embedded driver gives numbers.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
@@ -39,9 +44,7 @@ export async function openPostgres(
     idleTimeoutMillis: 300_000,
     statement_timeout: 30_000,
     lock_timeout: 10_000,
-    // Compiling a plan takes longer than any of our queries runs, and the
-    // default page cost is for spinning disks.
-    options: '-c jit=off -c random_page_cost=1.1 -c TimeZone=UTC',
+    options: SESSION_OPTIONS,
   });
   pool.on('error', ignoreLostConnection);
   pool.on('connect', client => client.on('error', ignoreLostConnection));

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {eq} from 'drizzle-orm';
 import {users} from '../features/accounts/tables';
 import {issueToken} from '../features/accounts/tokens';
 import {operators} from '../features/centres/tables';
@@ -92,9 +93,18 @@ export async function newCentre(
       destinationId,
     })
     .returning();
+  return joinCentre(server, centre!.id);
+}
+
+/** Gives a centre one more site and one more member of staff. */
+export async function joinCentre(server: TestServer, id: string) {
+  const [centre] = await server.db
+    .select()
+    .from(operators)
+    .where(eq(operators.id, id));
   return {
     ...centre!,
-    site: await newSite(server, {destinationId}),
-    staff: await newUser(server, {role: 'operator', operatorId: centre!.id}),
+    site: await newSite(server, {destinationId: centre!.destinationId}),
+    staff: await newUser(server, {role: 'operator', operatorId: id}),
   };
 }

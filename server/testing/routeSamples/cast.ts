@@ -1,13 +1,13 @@
 import {hashPassword} from '../../adapters/secrets';
 import {ok} from '../bookings';
 import type {TestServer} from '../server';
-import {newCentre, newUser} from '../world';
+import {joinCentre, newCentre, newUser} from '../world';
 import type {Caller} from './sample';
 
 export const PASSWORD = 'sample-password';
 
 /** Everyone who calls. Both centres share a destination; the owner is the first one's customer. */
-export async function newCast(server: TestServer) {
+export async function newCast(server: TestServer, centreId?: string) {
   const passwordHash = await hashPassword(PASSWORD);
   const person = (values: Parameters<typeof newUser>[1] = {}) =>
     newUser(server, {passwordHash, ...values});
@@ -25,9 +25,10 @@ export async function newCast(server: TestServer) {
     return secret(text, 'owner', ...otherReaders);
   }
 
-  const shop = await newCentre(server, {
-    payoutAccountRef: secret('PAYOUT-7731', 'centre', 'editor'),
-  });
+  const payoutAccountRef = secret('PAYOUT-7731', 'centre', 'editor');
+  const shop = await (centreId
+    ? joinCentre(server, centreId)
+    : newCentre(server, {payoutAccountRef}));
   const {destinationId, site} = shop;
   const otherShop = await newCentre(server, {
     destinationId,

@@ -29,30 +29,27 @@ export async function listRoutes({context}: TestServer) {
   return routes.filter(route => !route.startsWith('HEAD '));
 }
 
-function send(
-  cast: Cast,
-  caller: Caller,
-  route: string,
-  {params = {}, query, body, file, headers}: Sample,
-) {
+export function addressOf(route: string, {params = {}, query}: Sample) {
   const [method, pattern] = route.split(' ') as [string, string];
   const path = pattern.replace(/:(\w+)/g, (_, name) =>
     encodeURIComponent(params[name]!),
   );
+  return {method, path: `${path}?${new URLSearchParams(query)}`};
+}
+
+function send(cast: Cast, caller: Caller, route: string, sample: Sample) {
+  const {body, file, headers} = sample;
+  const {method, path} = addressOf(route, sample);
   const call = cast[caller][method.toLowerCase() as 'get'];
-  return call(
-    `${path}?${new URLSearchParams(query)}`,
-    file === undefined ? body : fileForm(file),
-    headers,
-  );
+  return call(path, file === undefined ? body : fileForm(file), headers);
 }
 
 /**
  * Fills every feature through the API, and gives a valid request to each
  * route. They change what they touch: use `checkpoint` between them.
  */
-export async function sampleWorld(server: TestServer) {
-  const cast = await newCast(server);
+export async function sampleWorld(server: TestServer, centreId?: string) {
+  const cast = await newCast(server, centreId);
   const trips = await newTrips(cast);
   const samples: Samples = {
     ...(await accountSamples(cast)),
