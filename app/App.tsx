@@ -3,6 +3,7 @@ import {StatusBar} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {Screens} from './components';
+import {ErrorBoundary} from './components/generic/ErrorBoundary';
 import {createAppStore, runStore} from './store';
 import './translation';
 
@@ -13,7 +14,9 @@ export function App({startAt}: {startAt?: string}): ReactElement {
     <Provider store={store}>
       <SafeAreaProvider>
         <StatusBar barStyle="dark-content" />
-        <Screens startAt={startAt} />
+        <ErrorBoundary>
+          <Screens startAt={startAt} />
+        </ErrorBoundary>
       </SafeAreaProvider>
     </Provider>
   );

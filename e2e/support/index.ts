@@ -20,10 +20,10 @@ export async function openAs(
   await page.goto(`/app${address}`);
 }
 
-/** Checks what is showing against WCAG 2.1 AA. */
+/** Checks what is showing against WCAG 2.2 AA. */
 export async function expectAccessible(page: Page): Promise<void> {
   const {violations} = await new AxeBuilder({page})
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
     .setLegacyMode()
     .analyze();
   expect(

@@ -15,6 +15,7 @@ import {type DeclaredScreen, type TabName, useGo} from '../navigation';
 import {DeadEnd} from './DeadEnd';
 import {Header} from './Header';
 import {TabBar} from './TabBar';
+import {useScreenFocus} from './useScreenFocus';
 
 const NO_PARAMS = {};
 
@@ -63,6 +64,7 @@ export function ScreenFrame({screen, params = NO_PARAMS}: Props): ReactElement {
   const unsaved = useAppSelector(state => state.session.unsaved);
   // A browser would let the keyboard reach a covered tab. Phones detach it.
   const isHidden = !useIsFocused() && Platform.OS === 'web';
+  const main = useScreenFocus(!isHidden);
   const content = useMemo(
     () => <screen.Content key={recordKey(screen, params)} params={params} />,
     [screen, params],
@@ -87,6 +89,20 @@ export function ScreenFrame({screen, params = NO_PARAMS}: Props): ReactElement {
       ) : (
         main
       )}
+      <View
+        ref={main}
+        role="main"
+        aria-label={Platform.OS === 'web' ? t(screen.title) : undefined}
+        style={styles.frame}>
+        {unsaved && <Banner tone="danger">{t('problem.notSaved')}</Banner>}
+        <ErrorBoundary onReset={go.back}>
+          {screen.access && screen.access !== role ? (
+            <DeadEnd reason="forbidden" />
+          ) : (
+            content
+          )}
+        </ErrorBoundary>
+      </View>
     </View>
   );
 }

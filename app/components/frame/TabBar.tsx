@@ -63,7 +63,9 @@ const useStyles = themedStyles(colors => ({
   bar: {backgroundColor: colors.sky},
   row: {...column, flexDirection: 'row'},
   tab: {
-    flex: 1,
+    // A long label takes the room that short ones leave.
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     gap: 2,
     minHeight: TOUCH_SIZE,

@@ -9,6 +9,7 @@ import {ErrorNotice} from '../../generic/ErrorNotice';
 import {Columns, Panel, Row, Stack} from '../../generic/Layout';
 import {Notice} from '../../generic/Notice';
 import {Text} from '../../generic/Text';
+import {useTextRoom} from '../../generic/useTextRoom';
 import {useGo} from '../../navigation';
 import {GearPicture} from '../GearPicture';
 import {isKit, useHeldKit} from './useHeldKit';
@@ -54,6 +55,7 @@ function KitOffer({booking}: Props): ReactElement | null {
   const {t} = useTranslation();
   const go = useGo();
   const bookingId = booking.id;
+  const room = useTextRoom(140);
   const held = useHeldKit(bookingId);
   const {currentData: kit, error} = useGearKitQuery({
     bookingId,
@@ -79,9 +81,9 @@ function KitOffer({booking}: Props): ReactElement | null {
   }
   return (
     <Panel>
-      <Row>
+      <Row wrap>
         <GearPicture category={category} size={52} />
-        <Stack grow gap="none">
+        <Stack gap="none" style={room}>
           <Text variant="row">{t('gear.kit.offer')}</Text>
           <Text variant="small" tone="muted">
             {t('gear.kit.pitch', {count: people.length})}
