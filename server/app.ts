@@ -8,7 +8,6 @@ import fastify, {
 } from 'fastify';
 import {
   serializerCompiler,
-  validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 import type {Context} from './context';
@@ -20,6 +19,7 @@ import {protectReplies} from './http/headers';
 import {limitRequests, MAX_BODY_BYTES, REQUEST_TIMEOUT_MS} from './http/limits';
 import {describeRoutes} from './http/openapi';
 import {RequestLog} from './http/requestLog';
+import {readRequests} from './http/requests';
 
 export interface NetworkOptions {
   https?: {cert: Buffer; key: Buffer};
@@ -40,7 +40,7 @@ export async function buildApi(
     frameworkErrors: answerError,
   };
   const api = fastify(options).withTypeProvider<ZodTypeProvider>();
-  api.setValidatorCompiler(validatorCompiler);
+  readRequests(api);
   api.setSerializerCompiler(serializerCompiler);
   answerErrors(api);
   await protectReplies(api);

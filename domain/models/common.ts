@@ -29,12 +29,23 @@ const hasUsableYear = (value: string): boolean =>
 /** A calendar day, `YYYY-MM-DD`, in the zone of whatever it belongs to. */
 export const localDate = z.iso.date().refine(hasUsableYear, 'date');
 
-/** A wall-clock time, `HH:mm`. */
-export const localTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'time');
+/** A wall-clock time, `HH:mm`. Seconds are dropped. */
+export const localTime = z
+  .string()
+  .overwrite(time => time.replace(/^(\d\d:\d\d):[0-5]\d$/, '$1'))
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'time');
 
-/** An instant in a request. */
-export const instant = z.iso
-  .datetime({offset: true})
+/** An instant in a request. ISO 8601 lets it omit the seconds and the offset's colon. */
+export const instant = z
+  .string()
+  .overwrite(time =>
+    time
+      .replace(/(T\d\d:\d\d)([Z+ -])/, '$1:00$2')
+      // In an address, an unescaped plus arrives as a space.
+      .replace(/[+ ](\d\d):?(\d\d)$/, '+$1:$2')
+      .replace(/-(\d\d)(\d\d)$/, '-$1:$2'),
+  )
+  .check(z.iso.datetime({offset: true}))
   .refine(hasUsableYear, 'date');
 
 /** An instant in a reply, with its destination's offset where it has one. */

@@ -7,6 +7,10 @@ export const CURRENTS = ['none', 'light', 'moderate', 'strong'] as const;
 export const MAX_LOGBOOK_ENTRIES = 50_000;
 export const MAX_CHANGES_PER_PAGE = 500;
 
+/** Made by the client, so a UUID is only one of its forms. */
+export const diveLogId = z.string().regex(/^[\w-][\w.:~-]{0,99}$/);
+export const diveLogParams = z.object({id: diveLogId});
+
 const enteredFields = z.object({
   date: localDate,
   siteId: id.nullish(),
@@ -41,7 +45,9 @@ export const diveLogRequest = enteredDive.safeExtend({
 });
 export type DiveLogRequest = z.infer<typeof diveLogRequest>;
 
-export const newDiveLogRequest = diveLogRequest.safeExtend({id: id.nullish()});
+export const newDiveLogRequest = diveLogRequest.safeExtend({
+  id: diveLogId.nullish(),
+});
 
 export const deletionQuery = z.object({updatedAt: instant.optional()});
 

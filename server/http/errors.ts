@@ -6,9 +6,13 @@ import type {Api} from './api';
 
 const MAX_ISSUES = 20;
 
-function asRefusal(error: FastifyError): Refusal {
+function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) {
     return error;
+  }
+  // To a client an id is any string, and one that we can't have made names nothing.
+  if (error.validationContext === 'params' && request.method !== 'PUT') {
+    return new Refusal('NOT_FOUND', 'No such record.');
   }
   if (hasZodFastifySchemaValidationErrors(error)) {
     const issues = error.validation.slice(0, MAX_ISSUES).map(issue => ({
@@ -46,8 +50,9 @@ export function answerError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): FastifyReply {
-  const {status, code, message, details} = asRefusal(error);
-  if (status >= 500) {
+  const {status, code, message, details} = asRefusal(error, request);
+  // A client that hangs up in the middle of a reply is no fault of the server's.
+  if (status >= 500 && error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
     request.log.error({err: error}, 'request failed');
   }
   return reply

@@ -444,7 +444,7 @@ CREATE TABLE "messages" (
 --> statement-breakpoint
 CREATE TABLE "deleted_dive_logs" (
 	"user_id" uuid NOT NULL,
-	"id" uuid NOT NULL,
+	"id" text NOT NULL,
 	"revision" bigint NOT NULL,
 	"updated_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "deleted_dive_logs_user_id_id_pk" PRIMARY KEY("user_id","id")
@@ -452,7 +452,7 @@ CREATE TABLE "deleted_dive_logs" (
 --> statement-breakpoint
 CREATE TABLE "dive_logs" (
 	"user_id" uuid NOT NULL,
-	"id" uuid NOT NULL,
+	"id" text NOT NULL,
 	"revision" bigint NOT NULL,
 	"updated_at" timestamp with time zone NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,

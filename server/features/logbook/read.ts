@@ -1,14 +1,14 @@
 import {
-  id,
   localDate,
   localTime,
   type Page,
   type PageQuery,
 } from '@dive/domain/models/common';
-import type {
-  ChangesQuery,
-  DiveLog,
-  DiveLogChanges,
+import {
+  type ChangesQuery,
+  type DiveLog,
+  type DiveLogChanges,
+  diveLogId,
 } from '@dive/domain/models/diveLog';
 import {and, desc, eq, sql} from 'drizzle-orm';
 import {z} from 'zod';
@@ -25,7 +25,7 @@ import {
 } from './queries';
 import {diveLogs} from './tables';
 
-const sortKey = z.tuple([localDate, localTime.or(z.literal('')), id]);
+const sortKey = z.tuple([localDate, localTime.or(z.literal('')), diveLogId]);
 const SORT_COLUMNS = [diveLogs.date, diveLogs.entryTime, diveLogs.id];
 
 export async function getLog({db}: Context, key: LogKey): Promise<DiveLog> {

@@ -1,10 +1,11 @@
 import {randomUUID} from 'node:crypto';
-import {idParams, page, pageQuery} from '@dive/domain/models/common';
+import {page, pageQuery} from '@dive/domain/models/common';
 import {
   changesQuery,
   deletionQuery,
   diveLog,
   diveLogChanges,
+  diveLogParams,
   diveLogRequest,
   diveLogVersion,
   newDiveLogRequest,
@@ -59,7 +60,13 @@ export function logbookRoutes(api: Api, context: Context): void {
 
   api.get(
     '/dive-logs/:id',
-    {schema: {summary: 'One dive', params: idParams, response: {200: diveLog}}},
+    {
+      schema: {
+        summary: 'One dive',
+        params: diveLogParams,
+        response: {200: diveLog},
+      },
+    },
     ({user, params}) => getLog(context, {userId: user.id, id: params.id}),
   );
 
@@ -81,7 +88,7 @@ export function logbookRoutes(api: Api, context: Context): void {
     {
       schema: {
         summary: 'Log or replace a dive; the newest updatedAt wins',
-        params: idParams,
+        params: diveLogParams,
         body: diveLogRequest,
         response: {200: diveLogVersion},
       },
@@ -95,7 +102,7 @@ export function logbookRoutes(api: Api, context: Context): void {
     {
       schema: {
         summary: 'Delete a dive, unless it was edited after updatedAt',
-        params: idParams,
+        params: diveLogParams,
         querystring: deletionQuery,
         response: {200: diveLogVersion},
       },

@@ -30,7 +30,7 @@ const versionColumns = {
     .notNull()
     .references(() => users.id, {onDelete: 'cascade'}),
   /** Made by the client, so unique only within its account. */
-  id: uuid().notNull(),
+  id: text().notNull(),
   revision: bigint({mode: 'number'}).notNull(),
   updatedAt: instant().notNull(),
 };

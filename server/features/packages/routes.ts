@@ -14,13 +14,6 @@ export function packageRoutes(api: Api, context: Context): void {
   api.get(
     '/packages',
     {
-      // A filter left blank is no filter: "maxPrice=" must not mean zero.
-      async preValidation(request) {
-        const given = Object.entries(request.query).filter(
-          ([, value]) => value !== '',
-        );
-        request.query = Object.fromEntries(given) as typeof request.query;
-      },
       schema: {
         summary: 'Search the packages on sale',
         querystring: packageSearch,
