@@ -64,13 +64,17 @@ export function ScreenFrame({screen, params = NO_PARAMS}: Props): ReactElement {
   const unsaved = useAppSelector(state => state.session.unsaved);
   // A browser would let the keyboard reach a covered tab. Phones detach it.
   const isHidden = !useIsFocused() && Platform.OS === 'web';
-  const main = useScreenFocus(!isHidden);
+  const focusTarget = useScreenFocus(!isHidden);
   const content = useMemo(
     () => <screen.Content key={recordKey(screen, params)} params={params} />,
     [screen, params],
   );
   const main = (
-    <View role="main" style={styles.frame}>
+    <View
+      ref={focusTarget}
+      role="main"
+      aria-label={Platform.OS === 'web' ? t(screen.title) : undefined}
+      style={styles.frame}>
       {unsaved && <Banner tone="danger">{t('problem.notSaved')}</Banner>}
       <ErrorBoundary onReset={go.back}>
         {screen.access && screen.access !== role ? (
@@ -89,20 +93,6 @@ export function ScreenFrame({screen, params = NO_PARAMS}: Props): ReactElement {
       ) : (
         main
       )}
-      <View
-        ref={main}
-        role="main"
-        aria-label={Platform.OS === 'web' ? t(screen.title) : undefined}
-        style={styles.frame}>
-        {unsaved && <Banner tone="danger">{t('problem.notSaved')}</Banner>}
-        <ErrorBoundary onReset={go.back}>
-          {screen.access && screen.access !== role ? (
-            <DeadEnd reason="forbidden" />
-          ) : (
-            content
-          )}
-        </ErrorBoundary>
-      </View>
     </View>
   );
 }
