@@ -12,7 +12,7 @@ import {destinations, sites} from '../../features/guide/tables';
 import {logbooks} from '../../features/logbook/tables';
 import {saveLog} from '../../features/logbook/write';
 import {sampleId} from './sampleId';
-import type {SampleWorld} from './world';
+import type {SampleCentre, SampleWorld} from './world';
 
 const HOUR_MS = 3_600_000;
 const STEP_HOURS = 3;
@@ -80,15 +80,13 @@ async function renewReports({db, clock}: Context): Promise<void> {
   }
 }
 
-/** Once only: after that the logbook is the visitor's own. */
-async function installDives(
+/** Six dives of the last few days, in place of any that it wrote before. */
+async function logDives(
   context: Context,
-  {diverId, centres: [centre]}: SampleWorld,
+  userId: string,
+  centre: SampleCentre,
 ): Promise<void> {
   const {db, clock} = context;
-  if (!centre || (await db.$count(logbooks, eq(logbooks.userId, diverId)))) {
-    return;
-  }
   const dived = await db
     .select()
     .from(sites)
@@ -99,7 +97,7 @@ async function installDives(
   for (const [index, site] of dived.entries()) {
     await saveLog(
       context,
-      {userId: diverId, id: sampleId('dive', index)},
+      {userId, id: sampleId('dive', index)},
       {
         date: addDays(today, Math.floor(index / 2) - 4),
         entryTime: index % 2 === 0 ? '08:30' : '11:15',
@@ -117,8 +115,16 @@ async function installDives(
 
 export async function installSampleConditions(
   context: Context,
-  world: SampleWorld,
+  {diverId, operatorUserId, centres: [centre]}: SampleWorld,
 ): Promise<void> {
   await renewReports(context);
-  await installDives(context, world);
+  if (!centre) {
+    return;
+  }
+  // Renewed, so that the visibility median always has logs to rest on.
+  await logDives(context, operatorUserId, centre);
+  // Once only: after that the logbook is the visitor's own.
+  if (!(await context.db.$count(logbooks, eq(logbooks.userId, diverId)))) {
+    await logDives(context, diverId, centre);
+  }
 }

@@ -20,10 +20,10 @@ export function installSamples(
       sql`select pg_advisory_xact_lock(${SAMPLES_LOCK})`,
     );
     const world = await installPeople(context, password);
+    await installSampleWallet(context, world);
     await installSamplePackages(context, world);
     await installSampleGear(context, world);
     await installSampleConditions(context, world);
     await installSampleReports(context, world);
-    await installSampleWallet(context, world);
   });
 }

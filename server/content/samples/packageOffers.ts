@@ -54,6 +54,23 @@ const moreDays = (count: number): LaterMeeting[] =>
     durationMin: 420,
   }));
 
+/** The sample diver's trip. Its site has a tide gauge, so Home draws the curve. */
+export const SAMPLE_TRIP: SampleOffer = {
+  ...guided,
+  centre: 'A',
+  type: 'excursion',
+  title: 'Day trip to Nusa Penida',
+  sites: ['Crystal Bay'],
+  pricePerDiver: 13000,
+  startTime: '07:00',
+  durationMin: 480,
+  description:
+    'Across by fast boat for two dives inside the bay, timed for slack water, with lunch on board.',
+  included: 'boat, guide, tanks, weights, lunch',
+  meetingPoint: 'The shop, Tulamben',
+  sold: [4, 5],
+};
+
 /** Invented offers at real sites. */
 export const SAMPLE_OFFERS: SampleOffer[] = [
   {
@@ -70,6 +87,7 @@ export const SAMPLE_OFFERS: SampleOffer[] = [
     meetingPoint: 'The shop, Tulamben',
     sold: [3, 2, 8, 6, 7],
   },
+  SAMPLE_TRIP,
   {
     ...guided,
     centre: 'A',

@@ -8,14 +8,16 @@ import {reindexPackages} from '../../features/packages/searchText';
 import {timesOn} from '../../features/packages/sessionTimes';
 import {packages, sessions} from '../../features/packages/tables';
 import {installSampleTrip, sellSampleSeats} from './bookings';
-import {SAMPLE_OFFERS, type SampleOffer} from './packageOffers';
+import {SAMPLE_OFFERS, SAMPLE_TRIP, type SampleOffer} from './packageOffers';
 import {sampleId} from './sampleId';
 import type {SampleCentre, SampleWorld} from './world';
 
-const DAYS_AHEAD = 60;
+/** Whichever month the guide suggests can be booked. */
+const DAYS_AHEAD = 365;
+const SOON = 30;
 const DAILY = [1, 2, 3, 4, 5, 6, 7];
 
-/** Gives the ids of its sessions to come, soonest first. */
+/** Gives the ids of its next sessions, soonest first. */
 async function installOffer(
   {db, clock}: Context,
   {id: operatorId, destinationId, currency, timeZone}: SampleCentre,
@@ -56,7 +58,7 @@ async function installOffer(
     }))
     .filter(({startAt}) => startAt > clock.now());
   await db.insert(sessions).values(rows).onConflictDoNothing();
-  return rows.map(({id}) => id);
+  return rows.slice(0, SOON).map(({id}) => id);
 }
 
 export async function installSamplePackages(
@@ -68,7 +70,7 @@ export async function installSamplePackages(
       if (centre.name.endsWith(offer.centre)) {
         const sessionIds = await installOffer(context, centre, offer);
         await sellSampleSeats(context, sessionIds, offer.sold ?? []);
-        if (offer === SAMPLE_OFFERS[0]) {
+        if (offer === SAMPLE_TRIP) {
           await installSampleTrip(context, world, sessionIds);
         }
       }
