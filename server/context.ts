@@ -25,6 +25,8 @@ export interface Feature {
   personalData?: PersonalData;
   /** Runs in the transaction that cancels the booking. */
   onBookingEnded?: (context: Context, ended: EndedBooking) => Promise<void>;
+  /** Runs in the transaction that takes seats off a booking that goes on. */
+  onSeatsDropped?: (context: Context, drop: DroppedSeats) => Promise<void>;
   /** Runs in the transaction that sends a session to another site. */
   onSiteSwapped?: (context: Context, swap: SiteSwap) => Promise<void>;
 }
@@ -40,6 +42,11 @@ export interface EndedBooking {
   bookingId: string;
   reason: 'diver' | 'operator' | 'weather' | 'expired' | 'moved';
   movedToId?: string;
+}
+
+export interface DroppedSeats {
+  bookingId: string;
+  seats: number[];
 }
 
 export interface SiteSwap {

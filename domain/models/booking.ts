@@ -1,5 +1,12 @@
 import {z} from 'zod';
-import {certLevel, id, instant, page, pageQuery, timestamp} from './common';
+import {
+  certLevel,
+  id,
+  instantOrWallTime,
+  page,
+  pageQuery,
+  timestamp,
+} from './common';
 import {gearSizes} from './gearSizes';
 import {
   centreContact,
@@ -134,11 +141,17 @@ export const partyChoice = z.object({
   /** Taken to be true if left out, unless companions fill every seat. */
   bookerDives: z.boolean().nullish(),
   companionIds: z.array(id).max(MAX_DIVERS).nullish(),
-  /** The party's next flight. */
-  flightAt: instant.nullish(),
+  /** The party's next flight. With no offset, in the destination's time. */
+  flightAt: instantOrWallTime.nullish(),
   acknowledged,
 });
 export type PartyChoice = z.infer<typeof partyChoice>;
+
+export const partyChange = partyChoice.extend({
+  /** Only an unpaid hold can change its number of seats this way. */
+  divers: diverCount.optional(),
+});
+export type PartyChange = z.infer<typeof partyChange>;
 
 export const bookingRequest = partyChoice.extend({
   sessionId: id,

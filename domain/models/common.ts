@@ -48,6 +48,11 @@ export const instant = z
   .check(z.iso.datetime({offset: true}))
   .refine(hasUsableYear, 'date');
 
+/** The same, or with no offset a time on the destination's clocks. */
+export const instantOrWallTime = z.iso
+  .datetime({offset: true, local: true})
+  .refine(hasUsableYear, 'date');
+
 /** An instant in a reply, with its destination's offset where it has one. */
 export const timestamp = z.string().meta({format: 'date-time'});
 

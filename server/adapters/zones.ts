@@ -23,7 +23,12 @@ export function localDateAt(instant: Date, zone: string): string {
   return zonedTimestamp(instant, zone).slice(0, 10);
 }
 
+/** An offset in the text counts. Without one, the zone's does. */
+export function instantOf(text: string, zone: string): Date {
+  return moment.tz(text, zone).toDate();
+}
+
 /** A time that a clock change skips moves forward; a repeated one is the first. */
 export function instantAt(date: string, time: string, zone: string): Date {
-  return moment.tz(`${date}T${time}`, zone).toDate();
+  return instantOf(`${date}T${time}`, zone);
 }

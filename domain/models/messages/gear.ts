@@ -12,6 +12,7 @@ export const gearMessages = [
   'gear_cancelled_by_centre',
   'gear_cancelled_with_trip',
   'gear_partly_cancelled',
+  'gear_dropped_with_seat',
   'gear_trip_cancelled',
   'gear_trip_moved',
   'gear_moved',

@@ -463,6 +463,47 @@ describe('the party', () => {
     ]);
   });
 
+  test('a flight with no offset is in local time, across a clock change', async () => {
+    const {session} = await newBoat(server, {
+      centre: {timeZone: 'Europe/Malta'},
+      session: {
+        startAt: '2027-10-30T09:00:00+02:00',
+        endAt: '2027-10-30T12:00:00+02:00',
+      },
+    });
+    // Half an hour short of a day by the clocks, which go back that night.
+    const held = await hold(await newUser(server), session.id, 1, {
+      flightAt: '2027-10-31T11:30:00',
+    });
+    expect(held.flightAt).toBe('2027-10-31T11:30:00+01:00');
+  });
+
+  test('an unpaid hold changes size in place, and a refusal keeps its seats', async () => {
+    const {session} = await newBoat(server, {session: {capacity: 5}});
+    await hold(await newUser(server), session.id);
+    const diver = await newUser(server);
+    const {id, holdExpiresAt} = await hold(diver, session.id, 3);
+    const resize = (divers: number) =>
+      diver.put(`/bookings/${id}/party`, {divers});
+    await pay(diver, id, DECLINED_CARD);
+
+    expect((await resize(5)).body).toMatchObject({code: 'SEATS', seatsLeft: 4});
+    expect(await seatsTaken(server, session.id)).toBe(4);
+    expect(await ok(resize(2))).toMatchObject({total: 24000, holdExpiresAt});
+    expect(await seatsTaken(server, session.id)).toBe(3);
+    expect((await ok(resize(4))).seats).toMatchObject(
+      [1, 2, 3, 4].map(number => ({number})),
+    );
+    expect(await seatsTaken(server, session.id)).toBe(5);
+
+    duringCharge(async () =>
+      expect((await resize(1)).body.code).toBe('PAYMENT_PENDING'),
+    );
+    await ok(pay(diver, id));
+    expect((await resize(1)).body.code).toBe('STATUS');
+    expect(await read(diver, id)).toMatchObject({status: 'paid', total: 48000});
+  });
+
   test('each person is warned for their own reasons, and the booker need not dive', async () => {
     const {session} = await newBoat(server, {
       offer: {requiredCertLevel: 'open_water', plannedDepthM: 18},

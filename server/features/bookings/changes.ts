@@ -2,12 +2,14 @@ import type {User} from '@dive/domain/models/account';
 import type {
   Booking,
   MoveRequest,
-  PartyChoice,
+  PartyChange,
 } from '@dive/domain/models/booking';
+import {MAX_DIVERS} from '@dive/domain/models/package';
 import {and, eq, type SQL} from 'drizzle-orm';
 import type {Context} from '../../context';
-import {found, invalidField} from '../../refusal';
+import {found, invalidField, Refusal} from '../../refusal';
 import {once} from '../housekeeping/once';
+import {paymentOfTarget} from '../payments/queries';
 import {refund} from '../payments/refunds';
 import {transferPayment} from '../payments/transfer';
 import {endBookings, freeSeats} from './ending';
@@ -15,8 +17,14 @@ import {withBooking} from './locking';
 import {type Outing, outingOf, requireOnSale, requireSeats} from './outing';
 import {outingForParty, type PartyFacts} from './partyFacts';
 import {bookingFor} from './reading';
-import {confirmWarnings, isSamePerson, seatColumns, seatParty} from './seating';
-import {requireAction} from './steps';
+import {
+  confirmWarnings,
+  flightOf,
+  isSamePerson,
+  seatColumns,
+  seatParty,
+} from './seating';
+import {requireAction, wrongStatus} from './steps';
 import {type BookingRow, bookings, type StoredSeat} from './tables';
 import {newBooking, takeLockedSeats} from './takeSeats';
 import {leaveWaitlist} from './waitlist';
@@ -44,9 +52,17 @@ async function readFor(
   return found(row, 'session');
 }
 
+const SEAT_NUMBERS = Array.from({length: MAX_DIVERS}, (_, index) => index + 1);
+
 /** Whoever stays keeps their seat's number, warnings and check-in. */
 function reseat(before: StoredSeat[], wanted: StoredSeat[]): StoredSeat[] {
   const vacated = before.filter(old => !wanted.some(s => isSamePerson(s, old)));
+  const numbers = [
+    ...vacated.map(({number}) => number),
+    ...SEAT_NUMBERS.filter(number =>
+      before.every(old => old.number !== number),
+    ),
+  ];
   return wanted
     .map(seat => {
       const old = before.find(other => isSamePerson(other, seat));
@@ -57,16 +73,52 @@ function reseat(before: StoredSeat[], wanted: StoredSeat[]): StoredSeat[] {
             warnings: old.warnings,
             attendance: old.attendance,
           }
-        : {...seat, number: vacated.shift()?.number ?? seat.number};
+        : {...seat, number: numbers.shift() ?? seat.number};
     })
     .sort((one, other) => one.number - other.number);
+}
+
+async function requireResizable(
+  context: Context,
+  booking: BookingRow,
+  outing: Outing,
+  divers: number,
+): Promise<void> {
+  if (booking.status !== 'pending_payment') {
+    throw wrongStatus(booking.status);
+  }
+  if ((await paymentOfTarget(context.db, {targetId: booking.id})).length > 0) {
+    throw new Refusal('PAYMENT_PENDING', 'That booking is being paid for.');
+  }
+  if (divers > booking.divers) {
+    requireOnSale(outing, context.clock.now());
+    const seatsLeft = outing.seatsLeft + booking.divers;
+    requireSeats({...outing, seatsLeft}, divers);
+  }
+}
+
+/** Follows a change of a locked booking's seats through to its session and its gear. */
+async function settleSeats(
+  context: Context,
+  {id: bookingId, sessionId, seats: before}: BookingRow,
+  seats: StoredSeat[],
+): Promise<void> {
+  if (seats.length !== before.length) {
+    await freeSeats(context, sessionId, before.length - seats.length);
+  }
+  const dropped = before
+    .map(({number}) => number)
+    .filter(number => seats.every(seat => seat.number !== number));
+  for (const feature of dropped.length > 0 ? context.features : []) {
+    await feature.onSeatsDropped?.(context, {bookingId, seats: dropped});
+  }
 }
 
 export async function nameSeats(
   context: Context,
   user: User,
   bookingId: string,
-  choice: PartyChoice,
+  choice: PartyChange,
 ): Promise<Booking> {
   await withBooking(context, own(user, bookingId), async booking => {
     requireAction(booking, 'name', context.clock.now());
@@ -75,19 +127,24 @@ export async function nameSeats(
       {userId: user.id, bookingId, sessionId: booking.sessionId},
       choice.companionIds ?? [],
     );
+    const {divers = booking.divers} = choice;
+    if (divers !== booking.divers) {
+      await requireResizable(context, booking, outing, divers);
+    }
     const seats = await confirmWarnings(
       context,
       outing,
-      reseat(booking.seats, seatParty(user, choice, booking.divers, facts)),
+      reseat(booking.seats, seatParty(user, choice, divers, facts)),
       {...choice, overlapping: facts.overlapping},
     );
     await context.db
       .update(bookings)
       .set({
         ...seatColumns(booking, seats, user.displayName),
-        flightAt: choice.flightAt ? new Date(choice.flightAt) : null,
+        flightAt: flightOf(choice, outing),
       })
       .where(eq(bookings.id, bookingId));
+    await settleSeats(context, booking, seats);
   });
   return bookingFor(context, user, bookingId);
 }
@@ -114,7 +171,7 @@ export async function dropDiver(
           drops: [...booking.drops, now.toISOString()],
         })
         .where(eq(bookings.id, bookingId));
-      await freeSeats(context, booking.sessionId, 1);
+      await settleSeats(context, booking, seats);
       await refund(context, bookingId, booking.pricePerDiver);
       return bookingId;
     }),

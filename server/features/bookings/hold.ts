@@ -12,7 +12,7 @@ import {requireOnSale, requireSeats} from './outing';
 import {outingForParty, type PartyFacts} from './partyFacts';
 import {presentBooking} from './present';
 import {bookingFor} from './reading';
-import {confirmWarnings, seatParty} from './seating';
+import {confirmWarnings, flightOf, seatParty} from './seating';
 import type {BookingRow} from './tables';
 import {newBooking, takeSeats} from './takeSeats';
 
@@ -112,7 +112,7 @@ async function tryHold(
       status: 'pending_payment',
       createdAt: now,
       userId: user.id,
-      flightAt: flightAt ? new Date(flightAt) : null,
+      flightAt: flightOf(request, outing),
       holdExpiresAt: expiry < startAt ? expiry : startAt,
       holdSlot,
       idempotencyKey: key,

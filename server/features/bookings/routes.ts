@@ -5,7 +5,7 @@ import {
   cancelRequest,
   dropRequest,
   moveRequest,
-  partyChoice,
+  partyChange,
   tripsQuery,
 } from '@dive/domain/models/booking';
 import {idParams} from '@dive/domain/models/common';
@@ -100,9 +100,9 @@ export function bookingRoutes(api: Api, context: Context): void {
     '/bookings/:id/party',
     {
       schema: {
-        summary: 'Name the seats and the flight',
+        summary: 'Name the seats and the flight, or resize an unpaid hold',
         params: idParams,
-        body: partyChoice,
+        body: partyChange,
         response: {200: booking},
       },
     },

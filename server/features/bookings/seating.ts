@@ -11,6 +11,7 @@ import {
   plannedDive,
 } from '@dive/domain/rules/suitability';
 import {foldText} from '@dive/domain/rules/text';
+import {instantOf} from '../../adapters/zones';
 import type {Context} from '../../context';
 import {invalidField, Refusal} from '../../refusal';
 import {presentTimes} from '../packages/presentSession';
@@ -80,6 +81,13 @@ export function seatParty(
   }));
 }
 
+export function flightOf(
+  {flightAt}: PartyChoice,
+  {timeZone}: Outing,
+): Date | null {
+  return flightAt ? instantOf(flightAt, timeZone) : null;
+}
+
 function busyTimes(seat: StoredSeat, others: OtherBooking[]): Diver['busy'] {
   return others
     .filter(other => other.seats.some(taken => isSamePerson(taken, seat)))
@@ -130,7 +138,8 @@ export async function confirmWarnings(
     overlapping?: OtherBooking[] | null;
   },
 ): Promise<StoredSeat[]> {
-  const {flightAt, acknowledged, overlapping} = known;
+  const {acknowledged, overlapping} = known;
+  const flightAt = flightOf(known, outing)?.toISOString();
   const times = presentTimes(outing.session, outing.timeZone);
   const dive = plannedDive(outing.offer, times);
   const fresh: Warning[] = [];

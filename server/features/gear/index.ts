@@ -12,6 +12,7 @@ import {catalogueRoutes} from './stock/catalogueRoutes';
 import {itemRoutes} from './stock/itemRoutes';
 import {productRoutes} from './stock/productRoutes';
 import {onBookingEnded} from './trips/bookingEnded';
+import {onSeatsDropped} from './trips/seatsDropped';
 import {onSiteSwapped} from './trips/siteSwapped';
 
 const MINUTE_MS = 60_000;
@@ -39,5 +40,6 @@ export const gearFeature: Feature = {
   payables: [orderPayable, extensionPayable],
   personalData: gearPersonalData,
   onBookingEnded,
+  onSeatsDropped,
   onSiteSwapped,
 };

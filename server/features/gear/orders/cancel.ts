@@ -6,9 +6,22 @@ import type {Context} from '../../../context';
 import {Refusal} from '../../../refusal';
 import {paymentOfTarget} from '../../payments/queries';
 import {refund} from '../../payments/refunds';
-import {dropExtension, renewClaims, tellDiver, updateOrder} from './changes';
+import {
+  dropExtension,
+  renewClaims,
+  tellDiver,
+  updateLines,
+  updateOrder,
+} from './changes';
 import {canCancel, showOrder} from './present';
-import {isStaffOf, lockOrder, lockOwnOrder, onlyIf, type Order} from './read';
+import {
+  isStaffOf,
+  type Line,
+  lockOrder,
+  lockOwnOrder,
+  onlyIf,
+  type Order,
+} from './read';
 
 export interface Cancellation {
   reason: GearCancelReason;
@@ -43,6 +56,23 @@ export async function endOrder(
     for (const paidFor of [order.id, ...order.extensionIds]) {
       await refund(context, paidFor);
     }
+  }
+}
+
+/** Cancels and refunds some lines of a locked order, and lets the rest stand. */
+export async function endLines(
+  context: Context,
+  order: Order,
+  lines: Line[],
+  message: MessageKind,
+): Promise<void> {
+  await updateLines(context, lines, {cancelled: true});
+  await dropExtension(context, order);
+  await renewClaims(context, order.id);
+  await tellDiver(context, order, message);
+  let owed = lines.reduce((sum, line) => sum + line.lineTotal, 0);
+  for (const paidFor of [order.id, ...order.extensionIds]) {
+    owed -= await refund(context, paidFor, owed);
   }
 }
 

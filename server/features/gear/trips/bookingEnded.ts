@@ -1,20 +1,11 @@
 import {addDays, countDays} from '@dive/domain/rules/days';
 import {rentalPeriod} from '@dive/domain/rules/gearPrices';
 import {isInShop} from '@dive/domain/rules/gearStatus';
-import {eq} from 'drizzle-orm';
 import type {Context, EndedBooking} from '../../../context';
-import {refund} from '../../payments/refunds';
-import {endOrder} from '../orders/cancel';
-import {
-  dropExtension,
-  renewClaims,
-  tellDiver,
-  updateLines,
-  updateOrder,
-} from '../orders/changes';
+import {endLines, endOrder} from '../orders/cancel';
+import {tellDiver, updateOrder} from '../orders/changes';
 import {type Line, lockOrder, type Order, standingLines} from '../orders/read';
-import {gearOrders} from '../tables';
-import {comingTrips, type Trip, tripOf} from './trip';
+import {comingTrips, ordersFor, type Trip, tripOf} from './trip';
 
 const MAX_OTHER_TRIPS = 100;
 
@@ -81,15 +72,8 @@ async function refundRentals(
       message: 'gear_cancelled_with_trip',
     });
   }
-  await updateLines(context, unneeded, {cancelled: true});
   await updateOrder(context, order.id, {tripChange: 'cancelled'});
-  await dropExtension(context, order);
-  await renewClaims(context, order.id);
-  await tellDiver(context, order, 'gear_partly_cancelled');
-  let owed = unneeded.reduce((sum, line) => sum + line.lineTotal, 0);
-  for (const paidFor of [order.id, ...order.extensionIds]) {
-    owed -= await refund(context, paidFor, owed);
-  }
+  await endLines(context, order, unneeded, 'gear_partly_cancelled');
 }
 
 async function followTrip(
@@ -149,12 +133,7 @@ export async function onBookingEnded(
   context: Context,
   ended: EndedBooking,
 ): Promise<void> {
-  const linked = await context.db
-    .select({id: gearOrders.id})
-    .from(gearOrders)
-    .where(eq(gearOrders.bookingId, ended.bookingId))
-    .orderBy(gearOrders.id);
-  for (const {id} of linked) {
+  for (const {id} of await ordersFor(context, ended.bookingId)) {
     const trip = await tripOf(context, ended.bookingId);
     await settle(context, await lockOrder(context, id), trip, ended);
   }

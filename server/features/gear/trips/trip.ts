@@ -11,6 +11,7 @@ import {bookings, type StoredSeat} from '../../bookings/tables';
 import {operators} from '../../centres/tables';
 import {destinations} from '../../guide/tables';
 import {packages, sessions} from '../../packages/tables';
+import {gearOrders} from '../tables';
 
 /** A booking, as far as gear needs it. Its dates are those of its rentals. */
 export interface Trip extends DateRange {
@@ -126,4 +127,16 @@ export function comingTrips(
     ),
     limit,
   );
+}
+
+/** A booking's gear orders, in the order in which they are locked. */
+export function ordersFor(
+  {db}: Context,
+  bookingId: string,
+): Promise<{id: string}[]> {
+  return db
+    .select({id: gearOrders.id})
+    .from(gearOrders)
+    .where(eq(gearOrders.bookingId, bookingId))
+    .orderBy(gearOrders.id);
 }

@@ -186,6 +186,28 @@ describe('when the trip changes', () => {
     ).toBe(mixed.total);
   });
 
+  test("a dropped diver's kit is refunded, and the others keep theirs", async () => {
+    const suit = await shop.list({stock: 5});
+    const booking = await book(shop.diver, session.id, 3);
+    const forSeats = (...seats: number[]) =>
+      shop.order(
+        seats.map(seat => ({...rent(suit, 3, 3), seat})),
+        {bookingId: booking.id},
+      );
+    const [shared, own] = [await forSeats(1, 2), await forSeats(2)];
+    await ok(shop.diver.post(`/bookings/${booking.id}/drop`, {seat: 2}));
+    expect(await shop.read(shared)).toMatchObject({
+      status: 'paid',
+      refunded: 1500,
+      lines: [{cancelled: false}, {cancelled: true}],
+    });
+    expect(await shop.read(own)).toMatchObject({
+      status: 'cancelled',
+      refunded: 1500,
+    });
+    expect(await shop.free(suit, 3)).toBe(4);
+  });
+
   test('gear paid for with a booking belongs to it, without being told', async () => {
     const booking = await hold(shop.diver, session.id);
     const order = await ok(shop.hold([rent(await shop.list(), 3, 3)]));

@@ -1,0 +1,31 @@
+import type {Context, DroppedSeats} from '../../../context';
+import {BY_DIVER, endLines, endOrder} from '../orders/cancel';
+import {canCancel} from '../orders/present';
+import {lockOrder, standingLines} from '../orders/read';
+import {ordersFor} from './trip';
+
+/** A diver's kit goes with their seat, as long as its order could be cancelled. */
+export async function onSeatsDropped(
+  context: Context,
+  {bookingId, seats}: DroppedSeats,
+): Promise<void> {
+  for (const {id} of await ordersFor(context, bookingId)) {
+    const order = await lockOrder(context, id);
+    const standing = standingLines(order);
+    const theirs = standing.filter(
+      ({seat}) => seat !== null && seats.includes(seat),
+    );
+    if (theirs.length === 0 || !canCancel(order)) {
+      continue;
+    }
+    // A hold's total is frozen, so unpaid kit is chosen again.
+    if (
+      theirs.length === standing.length ||
+      order.status === 'pending_payment'
+    ) {
+      await endOrder(context, order, BY_DIVER);
+    } else {
+      await endLines(context, order, theirs, 'gear_dropped_with_seat');
+    }
+  }
+}
