@@ -3,7 +3,7 @@ import type {
   BookingRequest,
   DropRequest,
   MoveRequest,
-  PartyChoice,
+  PartyChange,
   WaitlistEntry,
 } from '@dive/domain/models/booking';
 import type {Page} from '@dive/domain/models/common';
@@ -93,7 +93,7 @@ export const bookingsApi = api.injectEndpoints({
       }),
       ...changesBooking,
     }),
-    nameSeats: build.mutation<Booking, About<PartyChoice>>({
+    nameSeats: build.mutation<Booking, About<PartyChange>>({
       query: ({id, ...body}) => ({
         url: `/bookings/${id}/party`,
         method: 'PUT',

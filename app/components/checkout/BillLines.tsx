@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
-import {ExtensionLines, OrderLines} from '../gear';
+import {BilledGear, ExtensionLines} from '../gear';
 import {joinFacts} from '../generic/joinFacts';
 import {Stack} from '../generic/Layout';
 import {ListRow} from '../generic/ListRow';
@@ -26,7 +26,7 @@ export function BillLines({bill}: {bill: Bill}): ReactElement {
           figure={format.money(booking.total, booking.currency)}
         />
       )}
-      {order && <OrderLines order={order} />}
+      {order && <BilledGear order={order} />}
       {extension && <ExtensionLines extension={extension} />}
     </Stack>
   );

@@ -42,7 +42,7 @@ export const ExtensionLines = lazyPart(
 export const OrderHandover = lazyPart(
   async () => (await parts()).OrderHandover,
 );
-export const OrderLines = lazyPart(async () => (await parts()).OrderLines);
+export const BilledGear = lazyPart(async () => (await parts()).BilledGear);
 export const OrderRow = lazyPart(async () => (await parts()).OrderRow);
 export const TripGear = lazyPart(async () => (await parts()).TripGear);
 

@@ -95,6 +95,23 @@ test('the booker need not dive', async () => {
   );
 });
 
+test('a flight given with one trip is checked on the next', async () => {
+  const flightAt = `${hoursAhead(2000).slice(0, 10)}T09:15:00+08:00`;
+  const {destinationId} = samplePackage;
+  standIn.reply('GET /bookings', {
+    items: [{...sampleBooking(), sessionId: 'other', destinationId, flightAt}],
+    next: null,
+  });
+  await renderApp(address);
+  await screen.findByText('Flight date');
+  await press('Book');
+  await waitFor(() =>
+    expect(standIn.calls(HOLD)[0]?.body).toMatchObject({
+      flightAt: flightAt.slice(0, 19),
+    }),
+  );
+});
+
 test('a gear size can be emptied again', async () => {
   const self = {
     ...samplePackage.party.self,

@@ -63,7 +63,11 @@ export function TripDivers({booking, actions, onDrop}: Props): ReactElement {
       action={
         actions.includes('name')
           ? {
-              label: t('trips.nameSeats'),
+              label: t(
+                booking.seats.some(({who}) => who === 'unnamed')
+                  ? 'trips.nameSeats'
+                  : 'trips.changeSeats',
+              ),
               onPress: () => go.to('TripSeats', {id: booking.id}),
             }
           : undefined

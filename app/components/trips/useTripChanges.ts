@@ -6,6 +6,7 @@ import {
   useCancelTripMutation,
   useDropDiverMutation,
 } from '../../store/bookings';
+import {useUpcomingOrders} from '../../store/gearOrders';
 import {useConfirm} from '../generic/useConfirm';
 import {useToast} from '../generic/useToast';
 
@@ -28,6 +29,7 @@ export function useTripChanges(): TripChanges {
   const toast = useToast();
   const [cancelTrip] = useCancelTripMutation();
   const [dropDiver] = useDropDiverMutation();
+  const orders = useUpcomingOrders();
   const [failure, setFailure] = useState<Failure>();
 
   async function cancel(booking: Booking): Promise<void> {
@@ -57,10 +59,21 @@ export function useTripChanges(): TripChanges {
     {number}: Seat,
     name: string,
   ): Promise<void> {
-    const amount = format.money(pricePerDiver, currency);
+    const kit = orders
+      .filter(
+        order => order.bookingId === id && order.paymentRef && order.canCancel,
+      )
+      .flatMap(order => order.lines)
+      .filter(line => line.seat === number && !line.cancelled);
+    const amount = format.money(
+      kit.reduce((sum, line) => sum + line.lineTotal, pricePerDiver),
+      currency,
+    );
     const isSure = await confirm({
       title: t('trips.dropTitle', {name}),
-      message: t('trips.dropMessage', {amount}),
+      message: t(kit.length > 0 ? 'trips.dropWithKit' : 'trips.dropMessage', {
+        amount,
+      }),
       confirmLabel: t('trips.dropConfirm'),
       cancelLabel: t('trips.keep'),
       danger: true,

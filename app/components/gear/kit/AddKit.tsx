@@ -3,7 +3,10 @@ import type {GearOrder} from '@dive/domain/models/gearOrder';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useGearKitQuery} from '../../../store/gearCatalogue';
-import {useChangeGearOrderMutation} from '../../../store/gearOrders';
+import {
+  useChangeGearOrderMutation,
+  useUpcomingOrders,
+} from '../../../store/gearOrders';
 import {Button} from '../../generic/Button';
 import {ErrorNotice} from '../../generic/ErrorNotice';
 import {Columns, Panel, Row, Stack} from '../../generic/Layout';
@@ -62,6 +65,9 @@ function KitOffer({booking}: Props): ReactElement | null {
     replaces: held?.id,
   });
   const people = kit?.people.filter(person => person.picks.length > 0) ?? [];
+  const hasGear = useUpcomingOrders().some(
+    order => order.bookingId === bookingId,
+  );
   const category = people[0]?.picks[0]?.category;
 
   if (held && booking.status === 'pending_payment') {
@@ -78,6 +84,15 @@ function KitOffer({booking}: Props): ReactElement | null {
   }
   if (!category || error) {
     return null;
+  }
+  if (hasGear && !held) {
+    return (
+      <Button
+        kind="link"
+        label={t('gear.kit.addMore')}
+        onPress={() => go.to('GearKit', {bookingId})}
+      />
+    );
   }
   return (
     <Panel>

@@ -3,6 +3,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {useGearOrderQuery} from '../../../store/gearOrders';
+import {Facts} from '../../generic/Facts';
+import {joinFacts} from '../../generic/joinFacts';
 import {Stack} from '../../generic/Layout';
 import {ListRow} from '../../generic/ListRow';
 import {useGearWords} from '../useGearWords';
@@ -18,16 +20,24 @@ export function ExtensionLines({
   const {currentData: order} = useGearOrderQuery(extension.orderId);
   return (
     <Stack gap="none">
+      <Facts
+        items={[
+          {label: t('confirmation.orderReference'), value: order?.reference},
+        ]}
+      />
       {extension.lines.map(({lineId, days, amount}) => {
         const line = order?.lines.find(({id}) => id === lineId);
         return (
           <ListRow
             key={lineId}
             title={line ? words.itemName(line) : t('gear.order.fact')}
-            detail={t('gear.order.extraDays', {
-              count: days,
-              day: format.day(extension.endDate),
-            })}
+            detail={joinFacts([
+              line?.forName,
+              t('gear.order.extraDays', {
+                count: days,
+                day: format.day(extension.endDate),
+              }),
+            ])}
             figure={format.money(amount, extension.currency)}
           />
         );

@@ -1,12 +1,43 @@
 import {localDate} from '@dive/domain/models/common';
 import type {GearOrder} from '@dive/domain/models/gearOrder';
+import {addDays, countDays, dayOf} from '@dive/domain/rules/days';
+import {rentalPeriod} from '@dive/domain/rules/gearPrices';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../services/format/useFormat';
+import {useKnownTrips} from '../../../store/trips';
 import {Button} from '../../generic/Button';
 import {ErrorNotice} from '../../generic/ErrorNotice';
 import {DateInput} from '../../generic/form/DateField';
+import {Notice} from '../../generic/Notice';
 import {Sheet} from '../../generic/Sheet';
 import {useOrderChanges} from './useOrderChanges';
+
+/** Warns when starting on `day` would leave the order's own trip without it. */
+function MissedTrip({
+  order,
+  day,
+}: {
+  order: GearOrder;
+  day: string;
+}): ReactElement | null {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const trip = useKnownTrips('upcoming').find(({id}) => id === order.bookingId);
+  if (!trip) {
+    return null;
+  }
+  const tripDay = dayOf(trip.startAt);
+  const period = rentalPeriod(order.lines);
+  const lastDay = period
+    ? addDays(day, countDays(order.day, period.endDate) - 1)
+    : tripDay;
+  return day > tripDay || lastDay < tripDay ? (
+    <Notice tone="warning">
+      {t('gear.move.missesTrip', {title: trip.title, day: format.day(tripDay)})}
+    </Notice>
+  ) : null;
+}
 
 export function MoveSheet({
   order,
@@ -36,6 +67,7 @@ export function MoveSheet({
         value={typed}
         onChange={setTyped}
       />
+      {day && <MissedTrip order={order} day={day} />}
       <ErrorNotice error={changes.error} />
       <Button
         label={t('gear.move.confirm')}

@@ -35,7 +35,7 @@ function SeatsForm({booking, pack}: TripAndPackage): ReactElement {
         <ActionBar error={naming.error}>
           <Button
             label={t('common.save')}
-            onPress={() => naming.start(toChoice(party, draft, booking.endAt))}
+            onPress={() => naming.start(toChoice(party, draft))}
           />
         </ActionBar>
       }>

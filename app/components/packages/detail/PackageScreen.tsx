@@ -1,12 +1,8 @@
 import type {BookingRequest} from '@dive/domain/models/booking';
-import {
-  diverCount,
-  MAX_DIVERS,
-  type PackageDetail,
-} from '@dive/domain/models/package';
+import {MAX_DIVERS, type PackageDetail} from '@dive/domain/models/package';
 import type {OfferedSession} from '@dive/domain/models/session';
 import {plannedDive} from '@dive/domain/rules/suitability';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePackageQuery} from '../../../store/packages';
 import {Notice} from '../../generic/Notice';
@@ -18,7 +14,7 @@ import {Stepper} from '../../generic/Stepper';
 import {type ScreenProps, useGo, useOnReturn} from '../../navigation';
 import {FlightPicker} from '../party/FlightPicker';
 import {PartyCheck} from '../party/PartyCheck';
-import {type PartyDraft, peopleIn, toChoice} from '../party/partyDraft';
+import {type PartyDraft, toChoice} from '../party/partyDraft';
 import {PartyPicker} from '../party/PartyPicker';
 import {useWarnedRequest} from '../../generic/useWarnedRequest';
 import {WarningSheet} from '../party/WarningSheet';
@@ -28,6 +24,7 @@ import {BeforeYouGo} from './BeforeYouGo';
 import {BookBar} from './BookBar';
 import {PackageFacts} from './PackageFacts';
 import {useHoldSeats, useOwnHold} from './useHoldSeats';
+import {usePartyChoice} from './usePartyChoice';
 
 interface Props extends ScreenProps<'Package'> {
   pack: PackageDetail;
@@ -38,18 +35,13 @@ function Offer({pack, query, params}: Props): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const {party} = pack;
-  const [divers, setDivers] = useState(
-    diverCount.safeParse(Number(params.divers)).data ?? 1,
-  );
-  const [draft, setDraft] = useState<PartyDraft>({
-    personIds: [party.self.id],
-    flight: null,
-  });
   const sessions = useSessions(pack, params.day);
   const session = pack.onSale
     ? chooseSession(sessions, params.session, 1)
     : undefined;
   const hold = useOwnHold(session?.id);
+  const choice = usePartyChoice(pack, session, hold, params.divers);
+  const {divers, draft} = choice;
   const holdSeats = useHoldSeats(hold);
   const booking = useWarnedRequest<BookingRequest>(async request => {
     go.to('Checkout', {bookingId: (await holdSeats(request)).id});
@@ -61,21 +53,17 @@ function Offer({pack, query, params}: Props): ReactElement {
   }
 
   function chooseParty(next: PartyDraft, count?: number): void {
-    const named = peopleIn(party, next).map(person => person.id);
-    const hasUnnamed = divers > peopleIn(party, draft).length;
-    const seats = count ?? Math.max(named.length, hasUnnamed ? divers : 1);
     booking.clearError();
-    setDivers(seats);
-    setDraft({...next, personIds: named.slice(0, seats)});
+    choice.chooseParty(next, count);
   }
 
-  function book({id, endAt}: OfferedSession): Promise<void> {
+  function book({id}: OfferedSession): Promise<void> {
     // A refusal refreshes the seats, which must not change the day shown.
     go.setParams({session: id});
     return booking.start({
       sessionId: id,
       divers,
-      ...toChoice(party, draft, endAt),
+      ...toChoice(party, draft),
     });
   }
 
@@ -138,10 +126,7 @@ function Offer({pack, query, params}: Props): ReactElement {
             dive={plannedDive(pack, session)}
             own={hold}
           />
-          <FlightPicker
-            flight={draft.flight}
-            onChange={flight => setDraft({...draft, flight})}
-          />
+          <FlightPicker flight={draft.flight} onChange={choice.chooseFlight} />
         </>
       )}
       <BeforeYouGo pack={pack} session={session} />

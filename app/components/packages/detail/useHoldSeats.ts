@@ -2,7 +2,6 @@ import type {Booking, BookingRequest} from '@dive/domain/models/booking';
 import {statusAt} from '@dive/domain/rules/bookingStatus';
 import {
   useBookMutation,
-  useCancelTripMutation,
   useLazyBookingQuery,
   useNameSeatsMutation,
 } from '../../../store/bookings';
@@ -25,18 +24,12 @@ export function useHoldSeats(
   const [book] = useBookMutation();
   const [fetchBooking] = useLazyBookingQuery();
   const [nameSeats] = useNameSeatsMutation();
-  const [release] = useCancelTripMutation();
-  return async request => {
+  return async ({sessionId, ...party}) => {
     // It may have been paid on another device since the list was fetched.
     const held = earlier && (await fetchBooking(earlier.id).unwrap());
     if (held?.status === 'pending_payment') {
-      const {bookerDives, companionIds, flightAt, acknowledged} = request;
-      if (held.divers === request.divers) {
-        const party = {bookerDives, companionIds, flightAt, acknowledged};
-        return nameSeats({id: held.id, ...party}).unwrap();
-      }
-      await release(held.id).unwrap();
+      return nameSeats({id: held.id, ...party}).unwrap();
     }
-    return book(request).unwrap();
+    return book({sessionId, ...party}).unwrap();
   };
 }

@@ -16,8 +16,8 @@ interface Props {
 
 export function FlightPicker({flight, onChange}: Props): ReactElement {
   const {t} = useTranslation();
-  const [isOpen, setOpen] = useState(flight !== null);
-  if (!isOpen) {
+  const [isOpen, setOpen] = useState(false);
+  if (!isOpen && !flight) {
     return (
       <Button
         kind="link"
@@ -33,9 +33,10 @@ export function FlightPicker({flight, onChange}: Props): ReactElement {
           clearable
           label={t('party.flightDay')}
           value={flight?.day}
-          onChange={day =>
-            onChange(day ? {day, time: flight?.time ?? FIRST_GUESS} : null)
-          }
+          onChange={day => {
+            setOpen(true);
+            onChange(day ? {day, time: flight?.time ?? FIRST_GUESS} : null);
+          }}
         />
         {flight && (
           <TimeInput

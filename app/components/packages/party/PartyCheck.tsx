@@ -13,6 +13,7 @@ import {useKnownTrips} from '../../../store/trips';
 import {Stack} from '../../generic/Layout';
 import {Notice} from '../../generic/Notice';
 import {useConcernText} from '../../generic/useConcernText';
+import {useGo} from '../../navigation';
 import {draftOf, flightInstant, type PartyDraft, peopleIn} from './partyDraft';
 
 interface Props {
@@ -33,6 +34,7 @@ export function PartyCheck({
   own,
 }: Props): ReactElement {
   const {t} = useTranslation();
+  const go = useGo();
   const concernText = useConcernText();
   const others = useKnownTrips('upcoming').filter(
     trip =>
@@ -48,12 +50,25 @@ export function PartyCheck({
       .filter(trip => draftOf(trip, party).personIds.includes(id))
       .flatMap(({title, meetings}) => meetings.map(span => ({...span, title})));
 
+  const addCard = {
+    label: t('party.addCard'),
+    onPress: () => go.to('WalletCertification'),
+  };
+
   function verdict(person: Companion): ReactElement {
     const concerns = concernsFor({...person, busy: busyTimes(person)}, dive);
+    const isSelf = person.id === party.self.id;
+    const lacksCard =
+      isSelf &&
+      person.certLevel === 'none' &&
+      concerns.some(({code}) => code === 'CERT_LEVEL');
     return (
-      <Notice key={person.id} tone={concerns.length ? 'warning' : 'success'}>
+      <Notice
+        key={person.id}
+        tone={concerns.length ? 'warning' : 'success'}
+        action={lacksCard ? addCard : undefined}>
         {t('common.labelled', {
-          label: person.id === party.self.id ? t('party.you') : person.name,
+          label: isSelf ? t('party.you') : person.name,
           value:
             concerns.map(concernText).join(' ') ||
             t(`levels.${person.certLevel}`),

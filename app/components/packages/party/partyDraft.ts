@@ -18,26 +18,46 @@ export function peopleIn(party: Party, draft: PartyDraft): Companion[] {
   return everyoneIn(party).filter(({id}) => draft.personIds.includes(id));
 }
 
-/** `nearby` is any timestamp of the trip, whose offset the flight borrows. */
-export function flightInstant(
-  {flight}: PartyDraft,
-  nearby: string,
-): string | null {
-  const offset = /[+-]\d\d:\d\d$/.exec(nearby)?.[0] ?? 'Z';
-  return flight && `${flight.day}T${flight.time}:00${offset}`;
+/** With no offset, since only the server knows when the clocks change. */
+function flightWallTime({flight}: PartyDraft): string | null {
+  return flight && `${flight.day}T${flight.time}:00`;
 }
 
-export function toChoice(
-  party: Party,
+/** For a preview: it borrows the offset of `nearby`, a timestamp of the trip. */
+export function flightInstant(
   draft: PartyDraft,
   nearby: string,
-): PartyChoice {
+): string | null {
+  const wallTime = flightWallTime(draft);
+  return wallTime && wallTime + (/[+-]\d\d:\d\d$/.exec(nearby)?.[0] ?? 'Z');
+}
+
+export function toChoice(party: Party, draft: PartyDraft): PartyChoice {
   const ids = peopleIn(party, draft).map(person => person.id);
   return {
     bookerDives: ids.includes(party.self.id),
     companionIds: ids.filter(id => id !== party.self.id),
-    flightAt: flightInstant(draft, nearby),
+    flightAt: flightWallTime(draft),
   };
+}
+
+function flightOf(flightAt: string | null | undefined): PartyDraft['flight'] {
+  return flightAt ? {day: dayOf(flightAt), time: clockOf(flightAt)} : null;
+}
+
+/** The first flight after `start` that the diver gave with another trip there. */
+export function knownFlight(
+  trips: Booking[],
+  destinationId: string,
+  start: string,
+): PartyDraft['flight'] {
+  const [next] = trips
+    .flatMap(
+      trip => (trip.destinationId === destinationId && trip.flightAt) || [],
+    )
+    .filter(flightAt => Date.parse(flightAt) > Date.parse(start))
+    .sort();
+  return flightOf(next);
 }
 
 export function draftOf({seats, flightAt}: Booking, party: Party): PartyDraft {
@@ -45,6 +65,6 @@ export function draftOf({seats, flightAt}: Booking, party: Party): PartyDraft {
     personIds: seats.flatMap(seat =>
       seat.who === 'booker' ? party.self.id : (seat.companionId ?? []),
     ),
-    flight: flightAt ? {day: dayOf(flightAt), time: clockOf(flightAt)} : null,
+    flight: flightOf(flightAt),
   };
 }

@@ -174,6 +174,8 @@ export const gear = {
       pitch_other:
         'A set in the right sizes for each of {{count}} divers, ready for the dive.',
       add: 'Add kit',
+      addMore: 'Add more gear',
+      setFor: 'Kit for {{name}}',
       change: 'Change kit',
       remove: 'Remove kit',
       stillHeld: 'Your kit is still held.',
@@ -185,7 +187,7 @@ export const gear = {
       leftOut: 'Not needed',
       leaveOut: 'Leave out {{category}}',
       putBack: 'Add {{category}}',
-      takeNothing: 'Needs nothing',
+      takeNothing: 'Leave all out',
       takeAll: 'Add a set',
       size_unknown: 'Choose a size',
       size_not_stocked: 'Size {{size}} is not stocked. Choose another.',
@@ -246,6 +248,7 @@ export const gear = {
       action: 'Change dates',
       newDay: 'New first day',
       hint: 'The length and the price stay the same. The handover keeps its time, or takes the nearest one.',
+      missesTrip: 'You would not have this gear for {{title}} on {{day}}.',
       confirm: 'Move gear',
       done: 'Gear moved',
       tripCancelled:

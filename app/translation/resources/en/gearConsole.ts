@@ -297,6 +297,8 @@ export const gearConsole = {
       'Gear order {{reference}} was cancelled with your trip. You get a full refund.',
     gear_partly_cancelled:
       'The gear that you rented for the cancelled trip is refunded. The rest of order {{reference}} stands.',
+    gear_dropped_with_seat:
+      'The kit of the diver you dropped is refunded. The rest of order {{reference}} stands.',
     gear_trip_cancelled:
       'Your trip is cancelled, but gear order {{reference}} still stands. Do you want to keep it?',
     gear_trip_moved:

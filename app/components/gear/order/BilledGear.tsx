@@ -1,0 +1,47 @@
+import type {GearOrder} from '@dive/domain/models/gearOrder';
+import {rentalPeriod} from '@dive/domain/rules/gearPrices';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../services/format/useFormat';
+import {joinFacts} from '../../generic/joinFacts';
+import {Stack} from '../../generic/Layout';
+import {ListRow} from '../../generic/ListRow';
+import {isKit} from '../kit/useHeldKit';
+import {useGearWords} from '../useGearWords';
+import {FeeRow, OrderLines} from './OrderLines';
+
+/** A party's kit is one row for each person, or it would bury the card form. */
+export function BilledGear({order}: {order: GearOrder}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const words = useGearWords();
+  const seats = [...new Set(order.lines.map(line => line.seat))];
+  if (!isKit(order) || seats.length === 1) {
+    return <OrderLines order={order} />;
+  }
+
+  function row(seat: number | null): ReactElement {
+    const lines = order.lines.filter(line => line.seat === seat);
+    const name = lines[0]?.forName ?? t('gear.kit.diver', {number: seat});
+    const period = rentalPeriod(lines);
+    const total = lines.reduce((sum, line) => sum + line.lineTotal, 0);
+    return (
+      <ListRow
+        key={seat}
+        title={t('gear.kit.setFor', {name})}
+        detail={joinFacts([
+          period && format.dayRange(period.startDate, period.endDate),
+          ...lines.map(words.itemName),
+        ])}
+        figure={format.money(total, order.currency)}
+      />
+    );
+  }
+
+  return (
+    <Stack gap="none">
+      {seats.map(row)}
+      <FeeRow fee={order.deliveryFee} currency={order.currency} />
+    </Stack>
+  );
+}
