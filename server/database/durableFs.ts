@@ -14,7 +14,7 @@ interface WithNodeFs {
   };
 }
 
-function syncFolder(path: string): void {
+export function syncFolder(path: string): void {
   // Windows cannot open a folder, and its file system journals them anyway.
   if (process.platform !== 'win32') {
     const descriptor = fs.openSync(path, 'r');

@@ -4,8 +4,10 @@ import {expect, test, vi} from 'vitest';
 import {scratchFolder} from '../testing/hosting';
 import {openDatabase} from './open';
 
-test('a commit reaches the disk, and a newer database is refused', async () => {
+test('a first start cut short is made again, a commit reaches the disk, and a newer database is refused', async () => {
   const dataDir = await scratchFolder();
+  fs.mkdirSync(`${dataDir}/database.new`);
+  fs.writeFileSync(`${dataDir}/database.new/PG_VERSION`, '');
   const {db, close} = await openDatabase({dataDir});
   const fsync = vi.spyOn(fs, 'fsyncSync');
   await db.execute(sql`
