@@ -74,6 +74,10 @@ program
   .option('--expiry <MM/YY>', 'of both cards', '12/49')
   .option('--currency <code>', 'to charge in', 'USD')
   .option('--payout-account <reference>', "a centre's payout reference", '')
-  .action((module, options) => print(() => checkGateway(module, options)));
+  .action(async (module, options) => {
+    await print(() => checkGateway(module, options));
+    // The module may keep connections open.
+    process.exit();
+  });
 
 await program.parseAsync();

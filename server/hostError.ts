@@ -15,6 +15,6 @@ export async function blaming<Result>(
       throw error;
     }
     const {message, code} = driverError(error);
-    throw new HostError(`${what}: ${message?.split('\n')[0] || code}`);
+    throw new HostError(`${what}: ${message?.split('\n')[0] || code || error}`);
   }
 }

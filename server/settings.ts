@@ -42,8 +42,13 @@ const environment = z.object({
       "must be true, a number of proxies, or the proxies' addresses",
     )
     .optional(),
-  RATE_LIMITS: z.enum(['on', 'off']).default('on'),
-  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).optional(),
+  RATE_LIMITS: z.enum(['on', 'off'], 'must be on or off').default('on'),
+  LOG_LEVEL: z
+    .enum(
+      ['silent', 'error', 'warn', 'info', 'debug'],
+      'must be silent, error, warn, info or debug',
+    )
+    .optional(),
 });
 export type Settings = z.infer<typeof environment>;
 

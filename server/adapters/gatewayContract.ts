@@ -39,6 +39,13 @@ export function gatewayContract(
     const answer = await gateway.resolve(id);
     assert.equal(answer, as, `resolve gave ${answer}, not ${as}`);
   };
+  const expectOnlyOneRefund = async (charge: Charge): Promise<void> => {
+    await gateway.refund(refundOf(charge, AMOUNT));
+    await assert.rejects(
+      gateway.refund(refundOf(charge, 1000)),
+      'a further refund was accepted',
+    );
+  };
 
   return {
     'an approved charge can be found again': async () =>
@@ -73,11 +80,13 @@ export function gatewayContract(
 
     'refunds never exceed their charge': async () => {
       const charge = await expectApproved(chargeOf(approved));
-      await gateway.refund(refundOf(charge, AMOUNT));
-      await assert.rejects(
-        gateway.refund(refundOf(charge, 1000)),
-        'a further refund was accepted',
-      );
+      await expectOnlyOneRefund(charge);
+    },
+
+    'a repeated charge is made once': async () => {
+      const charge = await expectApproved(chargeOf(approved));
+      await expectApproved(charge);
+      await expectOnlyOneRefund(charge);
     },
   };
 }

@@ -1,3 +1,4 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import {card} from '@dive/domain/models/payment';
 import {gatewayContract} from '../adapters/gatewayContract';
 import {blaming, HostError} from '../hostError';
@@ -9,6 +10,13 @@ interface Options {
   expiry: string;
   currency: string;
   payoutAccount: string;
+}
+
+const PATIENCE_S = 60;
+
+async function giveUp(): Promise<never> {
+  await sleep(PATIENCE_S * 1000);
+  throw new Error(`no answer in ${PATIENCE_S} s`);
 }
 
 export async function checkGateway(
@@ -35,7 +43,7 @@ export async function checkGateway(
     payoutAccountRef: options.payoutAccount,
   });
   for (const [clause, check] of Object.entries(clauses)) {
-    await blaming(`Failed: ${clause}`, check);
+    await blaming(`Failed: ${clause}`, () => Promise.race([check(), giveUp()]));
   }
   return Object.keys(clauses)
     .map(clause => `Passed: ${clause}`)

@@ -1,3 +1,4 @@
+import {existsSync} from 'node:fs';
 import {resolve} from 'node:path';
 import {pathToFileURL} from 'node:url';
 import type {PaymentGateway} from '../adapters/paymentGateway';
@@ -16,6 +17,11 @@ export async function loadGateway(
   }
   if (setting === 'test') {
     return undefined;
+  }
+  if (!existsSync(setting)) {
+    throw new HostError(
+      `PAYMENT_GATEWAY: there is no file ${resolve(setting)}. Give a module's path, or "test".`,
+    );
   }
   const module: {default?: Partial<PaymentGateway>} = await blaming(
     'PAYMENT_GATEWAY',
