@@ -34,8 +34,10 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
       return new Refusal('RATE_LIMIT', error.message);
     case 400:
     case 406:
+    case 412:
     case 414:
     case 415:
+    case 416:
       return new Refusal('INVALID', error.message, {issues: []});
     case 403:
     case 404:
@@ -45,14 +47,17 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   }
 }
 
+/** A client that leaves halfway through its request or our reply is no fault. */
+const isHangUp = (error: FastifyError, {raw}: FastifyRequest): boolean =>
+  error === raw.errored || error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+
 export function answerError(
   error: FastifyError,
   request: FastifyRequest,
   reply: FastifyReply,
 ): FastifyReply {
   const {status, code, message, details} = asRefusal(error, request);
-  // A client that hangs up in the middle of a reply is no fault of the server's.
-  if (status >= 500 && error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
+  if (status >= 500 && !isHangUp(error, request)) {
     request.log.error({err: error}, 'request failed');
   }
   return reply

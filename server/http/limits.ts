@@ -9,6 +9,8 @@ export const REQUEST_TIMEOUT_MS = 300_000;
 const MAX_NESTING = 16;
 /** A resort's guests share one address. Counted in each process. */
 const REQUESTS_PER_MINUTE = 12_000;
+/** Above the first sync of a lifetime's logbook. Counted in each process. */
+const CHANGES_PER_DAY = 30_000;
 
 function nestsDeeperThan(value: unknown, levels: number): boolean {
   return (
@@ -20,6 +22,27 @@ function nestsDeeperThan(value: unknown, levels: number): boolean {
   );
 }
 
+/** Holds, reports and the like leave rows behind, so one account must not make them without end. */
+function limitChanges(api: Api): void {
+  const count = api.createRateLimit({
+    max: CHANGES_PER_DAY,
+    timeWindow: 86_400_000,
+    keyGenerator: ({user}) => user.id,
+  });
+  api.addHook('preParsing', async request => {
+    if (request.method === 'GET' || !request.user) {
+      return;
+    }
+    const limit = await count(request);
+    if (!limit.isAllowed && limit.isExceeded) {
+      throw new Refusal(
+        'RATE_LIMIT',
+        `An account may make ${CHANGES_PER_DAY} changes a day.`,
+      );
+    }
+  });
+}
+
 export async function limitRequests(api: Api, context: Context): Promise<void> {
   if (context.rateLimits) {
     await api.register(rateLimit, {
@@ -28,6 +51,7 @@ export async function limitRequests(api: Api, context: Context): Promise<void> {
       timeWindow: 60_000,
     });
     api.addHook('onRequest', api.rateLimit());
+    limitChanges(api);
   }
   api.addHook('preValidation', async ({body}) => {
     if (nestsDeeperThan(body, MAX_NESTING)) {
