@@ -89,8 +89,12 @@ export async function startProcess(env: NodeJS.ProcessEnv, args = ['serve']) {
  * Two API processes on the test server's PostgreSQL database. They use the
  * real clock, so the test's is set to match: call this before making any data.
  */
-export function twoProcesses(server: TestServer) {
+export function twoProcesses(server: TestServer, settings = {}) {
   server.clock.set(new Date().toISOString());
-  const env = {DATABASE_URL: server.databaseUrl, DATA_KEY: TEST_KEY};
+  const env = {
+    DATABASE_URL: server.databaseUrl,
+    DATA_KEY: TEST_KEY,
+    ...settings,
+  };
   return Promise.all([startProcess(env), startProcess(env)]);
 }
