@@ -1,6 +1,7 @@
 import {email} from '@dive/domain/models/account';
 import {writeBackup} from '../backup/write';
 import {addEditor, resetAccount} from '../features/accounts/hostJobs';
+import {ONE_TIME_DAYS} from '../features/accounts/passwords';
 import {HostError} from '../hostError';
 import type {Installation} from './installation';
 
@@ -12,18 +13,21 @@ function readEmail(typed: string): string {
   return result.data;
 }
 
+const handOver = (password: string): string =>
+  `Sign in within ${ONE_TIME_DAYS} days, and choose a new password.\nOne-time password: ${password}`;
+
 /** What the host can ask for, whether or not a server is running. Each gives its output. */
 export const HOST_JOBS = {
   ping: async () => 'running',
   async addEditor({context}, typed) {
     const address = readEmail(typed);
     const password = await addEditor(context, address);
-    return `Added the editor ${address}.\nOne-time password: ${password}`;
+    return `Added the editor ${address}.\n${handOver(password)}`;
   },
   async resetAccount({context}, typed) {
     const address = readEmail(typed);
     const password = await resetAccount(context, address);
-    return `Reset ${address} and signed out its devices.\nOne-time password: ${password}`;
+    return `Reset ${address} and signed out its devices.\n${handOver(password)}`;
   },
   async backup({database, key}, file) {
     const rows = await writeBackup(database, key, file);

@@ -1,6 +1,7 @@
 export const accountsRefusals = {
   /** At sign-in. Elsewhere it is `INVALID`, because a 401 signs the app out. */
   WRONG_PASSWORD: 401,
+  PASSWORD_EXPIRED: 401,
   WRONG_RECOVERY_CODE: 401,
   EMAIL_TAKEN: 409,
   ALREADY_APPLIED: 409,

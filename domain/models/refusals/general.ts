@@ -14,6 +14,8 @@ export const generalRefusals = {
   BAD_IMAGE: 422,
   /** With `megapixels`. */
   IMAGE_TOO_LARGE: 413,
+  /** With `megabytes`. */
+  PHOTOS_FULL: 413,
   SHEET_ENCODING: 422,
   /** With `columns`, the headings that were not found. */
   SHEET_HEADER: 422,

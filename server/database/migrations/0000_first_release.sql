@@ -15,7 +15,7 @@ CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
 	"password_hash" text NOT NULL,
-	"must_change_password" boolean DEFAULT false NOT NULL,
+	"password_expires_at" timestamp with time zone,
 	"recovery_digest" text,
 	"role" text DEFAULT 'diver' NOT NULL,
 	"display_name" text NOT NULL,
@@ -736,6 +736,7 @@ CREATE INDEX "hidden_authors_author_id_index" ON "hidden_authors" USING btree ("
 CREATE INDEX "site_reports_site_id_date_id_index" ON "site_reports" USING btree ("site_id","date","id");--> statement-breakpoint
 CREATE INDEX "site_reports_animal_keys_index" ON "site_reports" USING gin ("animal_keys");--> statement-breakpoint
 CREATE INDEX "destinations_sort_name_id_index" ON "destinations" USING btree ("sort_name","id");--> statement-breakpoint
+CREATE INDEX "destinations_photo_id_index" ON "destinations" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "site_animals_animal_key_sort_name_site_id_index" ON "site_animals" USING btree ("animal_key","sort_name","site_id");--> statement-breakpoint
 CREATE INDEX "site_words_tier_word_sort_name_site_id_index" ON "site_words" USING btree ("tier","word","sort_name","site_id");--> statement-breakpoint
 CREATE INDEX "sites_sort_name_id_index" ON "sites" USING btree ("sort_name","id");--> statement-breakpoint
@@ -743,6 +744,7 @@ CREATE INDEX "sites_destination_id_sort_name_id_index" ON "sites" USING btree ("
 CREATE INDEX "sites_destination_id_area_sort_name_id_index" ON "sites" USING btree ("destination_id","area","sort_name","id");--> statement-breakpoint
 CREATE INDEX "sites_kind_sort_name_id_index" ON "sites" USING btree ("kind","sort_name","id");--> statement-breakpoint
 CREATE INDEX "sites_entry_sort_name_id_index" ON "sites" USING btree ("entry","sort_name","id");--> statement-breakpoint
+CREATE INDEX "sites_photo_id_index" ON "sites" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "sites_unpublished" ON "sites" USING btree ("status","sort_name","id") WHERE "sites"."status" <> 'published';--> statement-breakpoint
 CREATE INDEX "sites_position" ON "sites" USING gist (point("lon", "lat"));--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint

@@ -146,6 +146,10 @@ test("the host's reset signs out every device", async () => {
   expect(
     (await signIn({email, password: once})).body.user.mustChangePassword,
   ).toBe(true);
+  server.clock.advance(7 * DAY);
+  expect((await signIn({email, password: once})).body.code).toBe(
+    'PASSWORD_EXPIRED',
+  );
 });
 
 describe('wrong guesses', () => {

@@ -3,7 +3,7 @@ import {hashPassword, readableCode} from '../../adapters/secrets';
 import type {Context} from '../../context';
 import {found, invalidField, Refusal} from '../../refusal';
 import {accountWithEmail} from './account';
-import {replacePassword} from './passwords';
+import {oneTimeExpiry, replacePassword} from './passwords';
 import {users} from './tables';
 
 function readEmail(typed: string): string {
@@ -18,16 +18,17 @@ const oneTimePassword = (): string => readableCode(4, 4);
 
 /** An address proves nothing, so an existing account is never promoted. */
 export async function addEditor(
-  {db, clock}: Context,
+  context: Context,
   typedEmail: string,
 ): Promise<string> {
+  const {db, clock} = context;
   const password = oneTimePassword();
   const added = await db
     .insert(users)
     .values({
       email: readEmail(typedEmail),
       passwordHash: await hashPassword(password),
-      mustChangePassword: true,
+      passwordExpiresAt: oneTimeExpiry(context),
       role: 'editor',
       displayName: 'Editor',
       country: UNKNOWN_COUNTRY,

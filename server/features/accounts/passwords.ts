@@ -16,6 +16,12 @@ import {presentUser} from './present';
 import {type UserRow, users} from './tables';
 import {issueToken, revokeTokens} from './tokens';
 
+export const ONE_TIME_DAYS = 7;
+
+/** The host has seen it, and so has whatever carried it to its owner. */
+export const oneTimeExpiry = ({clock}: Context): Date =>
+  new Date(clock.now().getTime() + ONE_TIME_DAYS * 86_400_000);
+
 export interface Device {
   userId: string;
   token: string;
@@ -53,7 +59,7 @@ export async function replacePassword(
   return context.transaction(async () => {
     const row = await changeAccount(context, userId, {
       passwordHash,
-      mustChangePassword: oneTime,
+      passwordExpiresAt: oneTime ? oneTimeExpiry(context) : null,
       recoveryDigest: null,
     });
     await revokeTokens(context, userId, keptToken);

@@ -13,7 +13,7 @@ export function presentUser(row: typeof users.$inferSelect): User {
     operatorId: row.operatorId,
     createdAt: row.createdAt.toISOString(),
     deletionRequestedAt: row.deletionRequestedAt?.toISOString() ?? null,
-    mustChangePassword: row.mustChangePassword,
+    mustChangePassword: row.passwordExpiresAt !== null,
     hasRecoveryCode: row.recoveryDigest !== null,
   };
 }

@@ -90,6 +90,12 @@ export async function signIn(
     if (row.passwordHash !== checked.passwordHash) {
       throw wrongPassword();
     }
+    if (row.passwordExpiresAt && row.passwordExpiresAt <= context.clock.now()) {
+      throw new Refusal(
+        'PASSWORD_EXPIRED',
+        'This one-time password has expired. Ask the host for a new one.',
+      );
+    }
     return {
       token: await issueToken(context, row.id, address),
       user: presentUser(row),

@@ -1,14 +1,7 @@
 import {ROLES, UNITS} from '@dive/domain/models/account';
 import {CERT_LEVELS} from '@dive/domain/models/common';
 import {isNotNull, sql} from 'drizzle-orm';
-import {
-  boolean,
-  index,
-  integer,
-  pgTable,
-  text,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import {index, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 import {instant} from '../../database/columns';
 import {operators} from '../centres/tables';
 
@@ -18,7 +11,8 @@ export const users = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     email: text().notNull().unique('users_email'),
     passwordHash: text().notNull(),
-    mustChangePassword: boolean().notNull().default(false),
+    /** Set while the password is a one-time one, from the host. */
+    passwordExpiresAt: instant(),
     recoveryDigest: text(),
     role: text({enum: ROLES}).notNull().default('diver'),
     displayName: text().notNull(),

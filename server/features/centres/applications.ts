@@ -13,6 +13,7 @@ import {
   atItsDestination,
   centreColumns,
   centreOf,
+  isPublished,
   presentCentre,
 } from './centre';
 import {applications} from './staffTables';
@@ -77,11 +78,7 @@ export function apply(
     if (earlier.centre?.status === 'pending') {
       throw new Refusal('ALREADY_APPLIED', 'Your application is waiting.');
     }
-    const place = and(
-      eq(destinations.id, application.destinationId),
-      eq(destinations.status, 'published'),
-    );
-    if ((await db.$count(destinations, place)) === 0) {
+    if (!(await isPublished(context, application.destinationId))) {
       throw invalidField('destinationId', 'required', 'No such destination.');
     }
     await withdrawApplication(context, userId);

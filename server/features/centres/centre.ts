@@ -1,5 +1,5 @@
 import type {CentreDetails} from '@dive/domain/models/centre';
-import {eq, getTableColumns} from 'drizzle-orm';
+import {and, eq, getTableColumns} from 'drizzle-orm';
 import type {Context} from '../../context';
 import {prepared} from '../../database/statements';
 import {found} from '../../refusal';
@@ -32,7 +32,7 @@ export async function centreOf({db}: Context, id: string): Promise<Centre> {
   return found(centre, 'centre');
 }
 
-/** Changes to one centre's status or staff take turns. Lock it before any account. */
+/** Changes to one centre's status, staff, currency or listings take turns. Lock it before any account. */
 export async function lockCentre(
   context: Context,
   id: string,
@@ -43,6 +43,17 @@ export async function lockCentre(
     .where(eq(operators.id, id))
     .for('no key update');
   return centreOf(context, id);
+}
+
+export async function isPublished(
+  {db}: Context,
+  destinationId: string,
+): Promise<boolean> {
+  const place = and(
+    eq(destinations.id, destinationId),
+    eq(destinations.status, 'published'),
+  );
+  return (await db.$count(destinations, place)) > 0;
 }
 
 /** A route's reply schema drops what its caller may not see. */

@@ -202,6 +202,35 @@ test('the currency can change only until something has a price', async () => {
   ).toMatchObject({name: 'Renamed', terms: '', currencyFixed: true});
 });
 
+test('a package never keeps a currency that its centre changed meanwhile', async () => {
+  for (let round = 0; round < 10; round++) {
+    const {staff} = await newCentre(server);
+    const [listed] = await Promise.all([
+      staff.post('/packages', {type: 'course', title: 'A', pricePerDiver: 1}),
+      staff.patch('/centre', {currency: 'JPY'}),
+    ]);
+    expect(listed.body.currency).toBe(
+      (await staff.get('/centre')).body.currency,
+    );
+  }
+});
+
+test('no centre sells in a destination that is hidden', async () => {
+  const {id, destinationId} = await newCentre(server);
+  const editor = await newUser(server, {role: 'editor'});
+  const place = `/destinations/${destinationId}`;
+  expect((await editor.delete(place)).body).toMatchObject({
+    code: 'DESTINATION_IN_USE',
+    centres: 'Sample Centre',
+  });
+  await editor.post(`/operators/${id}/suspend`, {reason: 'The park is shut'});
+  expect((await editor.delete(place)).body.status).toBe('archived');
+  const reinstate = () => editor.post(`/operators/${id}/approve`);
+  expect((await reinstate()).body.code).toBe('DESTINATION_HIDDEN');
+  await editor.patch(place, {status: 'published'});
+  expect((await reinstate()).body.status).toBe('approved');
+});
+
 test("the centre's page counts what waits, and search follows its new name", async () => {
   const {staff, offer, session} = await newBoat(server);
   await book(await newUser(server), session.id);

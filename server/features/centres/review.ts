@@ -5,8 +5,9 @@ import type {Context} from '../../context';
 import {Refusal} from '../../refusal';
 import {changeAccount} from '../accounts/account';
 import {users} from '../accounts/tables';
+import {lockGuide} from '../guide/saving';
 import {notify} from '../inbox/inbox';
-import {type Centre, lockCentre, presentCentre} from './centre';
+import {type Centre, isPublished, lockCentre, presentCentre} from './centre';
 import {applications} from './staffTables';
 import {operators} from './tables';
 
@@ -53,6 +54,8 @@ export function decide(
   reason = '',
 ): Promise<CentreDetails> {
   return context.transaction(async () => {
+    // A destination is hidden only while no centre sells there.
+    await lockGuide(context);
     const centre = await lockCentre(context, id);
     if (centre.status === status) {
       return presentCentre(centre);
@@ -68,6 +71,12 @@ export function decide(
     if (status === 'approved') {
       if (people.length === 0) {
         throw new Refusal('NO_STAFF', 'This centre has no staff left.');
+      }
+      if (!(await isPublished(context, centre.destinationId))) {
+        throw new Refusal(
+          'DESTINATION_HIDDEN',
+          'Publish its destination first.',
+        );
       }
       await appointApplicant(context, id);
     }

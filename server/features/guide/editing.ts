@@ -9,11 +9,12 @@ import {
   type NewSite,
   type SiteChange,
 } from '@dive/domain/models/site';
-import {eq, or, sql} from 'drizzle-orm';
+import {and, eq, or, sql} from 'drizzle-orm';
 import {isTimeZone, localDateAt} from '../../adapters/zones';
 import type {Context} from '../../context';
 import {only} from '../../database/statements';
 import {found, invalidField, Refusal} from '../../refusal';
+import {operators} from '../centres/tables';
 import {reindexPackages} from '../packages/searchText';
 import {packages, sessions} from '../packages/tables';
 import {requirePhoto} from '../photos/photos';
@@ -28,6 +29,8 @@ import {
   reindexSitesOf,
 } from './saving';
 import {destinations, sites} from './tables';
+
+const MAX_NAMED_CENTRES = 5;
 
 /** The latest date that has begun anywhere, since editors may be anywhere. */
 export const latestDate = ({clock}: Context): string =>
@@ -134,6 +137,26 @@ async function hasPackages({db}: Context, id: string): Promise<boolean> {
   return (await db.$count(packages, visits)) > 0;
 }
 
+/** Hiding a destination would leave its centres selling trips to nowhere. */
+async function refuseIfTrading({db}: Context, id: string): Promise<void> {
+  const trading = await db
+    .select({name: operators.name})
+    .from(operators)
+    .where(
+      and(eq(operators.destinationId, id), eq(operators.status, 'approved')),
+    )
+    .orderBy(operators.name)
+    .limit(MAX_NAMED_CENTRES);
+  if (trading.length > 0) {
+    const centres = trading.map(({name}) => name).join(', ');
+    throw new Refusal(
+      'DESTINATION_IN_USE',
+      `Centres still sell here. Suspend them first: ${centres}.`,
+      {centres},
+    );
+  }
+}
+
 export function changeDestination(
   context: Context,
   user: User,
@@ -151,6 +174,9 @@ export function changeDestination(
     // Every session would move to another hour on its centre's clock.
     if (entry.timeZone !== row.timeZone && (await hasSessions(context, id))) {
       throw invalidField('timeZone', 'timeZoneInUse', 'It has sessions.');
+    }
+    if (entry.status !== 'published') {
+      await refuseIfTrading(context, id);
     }
     await saveDestination(context, user, entry);
     if (entry.name !== row.name || entry.country !== row.country) {

@@ -68,7 +68,7 @@ export const destinations = pgTable(
     emergencyNote: text().notNull().default(''),
     siteCount: integer().notNull().default(0),
   },
-  table => [index().on(table.sortName, table.id)],
+  table => [index().on(table.sortName, table.id), index().on(table.photoId)],
 );
 
 export const sites = pgTable(
@@ -104,6 +104,7 @@ export const sites = pgTable(
     index().on(table.destinationId, table.area, table.sortName, table.id),
     index().on(table.kind, table.sortName, table.id),
     index().on(table.entry, table.sortName, table.id),
+    index().on(table.photoId),
     index('sites_unpublished')
       .on(table.status, table.sortName, table.id)
       .where(sql`${table.status} <> 'published'`),

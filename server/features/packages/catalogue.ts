@@ -13,7 +13,7 @@ import {readCursor, toPage} from '../../database/paging';
 import {only} from '../../database/statements';
 import type {Staff} from '../../http/access';
 import {found, invalidField} from '../../refusal';
-import {centreOf} from '../centres/centre';
+import {centreOf, lockCentre} from '../centres/centre';
 import {sites} from '../guide/tables';
 import {requirePhoto} from '../photos/photos';
 import {reindexPackages} from './searchText';
@@ -98,7 +98,7 @@ export function addPackage(
 ): Promise<DivePackage> {
   return context.transaction(async () => {
     const {operatorId} = staff;
-    const {destinationId, currency} = await centreOf(context, operatorId);
+    const {destinationId, currency} = await lockCentre(context, operatorId);
     const blank = {destinationId, siteId: null, otherSiteIds: []};
     const fields = await checked(context, staff, blank, request);
     const row = only(

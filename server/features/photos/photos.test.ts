@@ -1,8 +1,11 @@
+import {sql} from 'drizzle-orm';
 import sharp from 'sharp';
 import {expect, test} from 'vitest';
 import {fileForm, locatedJpeg} from '../../testing/files';
-import {serverForTests} from '../../testing/server';
+import {DAY, serverForTests} from '../../testing/server';
 import {newCentre} from '../../testing/world';
+import {sweepUnusedPhotos} from './sweep';
+import {photos} from './tables';
 
 const server = serverForTests();
 
@@ -37,4 +40,34 @@ test('what is not a usable image is refused with its cause', async () => {
   for (const [code, payload] of uploads) {
     expect((await staff.post('/photos', payload)).body.code).toBe(code);
   }
+});
+
+test("a centre's photos have a quota, which a sweep of the unused ones frees", async () => {
+  const {id: operatorId, staff} = await newCentre(server);
+  const jpeg = await locatedJpeg();
+  const upload = async () => (await staff.post('/photos', fileForm(jpeg))).body;
+  const statusOf = async ({id}: {id: string}) =>
+    (await staff.get(`/photos/${id}`)).status;
+  const [used, unused] = [await upload(), await upload()];
+  await staff.post('/packages', {
+    type: 'course',
+    title: 'Sample course',
+    pricePerDiver: 100,
+    photoId: used.id,
+  });
+  const large = {
+    operatorId,
+    thumb: jpeg,
+    full: sql`repeat('x', ${10 * 2 ** 20})::bytea`,
+    createdAt: server.clock.now(),
+  };
+  await server.db.insert(photos).values(Array(50).fill(large));
+  expect((await upload()).code).toBe('PHOTOS_FULL');
+
+  await sweepUnusedPhotos(server.context);
+  expect(await statusOf(unused)).toBe(200);
+  server.clock.advance(DAY + 1);
+  await sweepUnusedPhotos(server.context);
+  expect([await statusOf(used), await statusOf(unused)]).toEqual([200, 404]);
+  expect(await statusOf(await upload())).toBe(200);
 });

@@ -1,13 +1,15 @@
 import type {User} from '@dive/domain/models/account';
 import type {PhotoSize, Uploaded} from '@dive/domain/models/photo';
-import {eq} from 'drizzle-orm';
+import {eq, isNull, sql} from 'drizzle-orm';
 import {cleanImage} from '../../adapters/images';
 import type {Context} from '../../context';
 import {only} from '../../database/statements';
-import {found, invalidField} from '../../refusal';
+import {found, invalidField, Refusal} from '../../refusal';
 import {photos} from './tables';
 
 const LONGEST_SIDE: Record<PhotoSize, number> = {thumb: 320, full: 1280};
+
+const QUOTA_MEGABYTES = {centre: 500, guide: 10_000};
 
 function resized(bytes: Buffer, size: PhotoSize): Promise<Buffer> {
   const side = LONGEST_SIDE[size];
@@ -19,11 +21,38 @@ function resized(bytes: Buffer, size: PhotoSize): Promise<Buffer> {
   );
 }
 
+/** Uploads sent at once may each pass, so the quota can be overshot by a few. */
+async function requireRoom(
+  {db}: Context,
+  operatorId: string | null,
+): Promise<void> {
+  const megabytes = QUOTA_MEGABYTES[operatorId ? 'centre' : 'guide'];
+  const {held} = only(
+    await db
+      .select({held: sql`sum(octet_length(${photos.full}))`.mapWith(Number)})
+      .from(photos)
+      .where(
+        operatorId
+          ? eq(photos.operatorId, operatorId)
+          : isNull(photos.operatorId),
+      ),
+  );
+  if (held >= megabytes * 2 ** 20) {
+    throw new Refusal(
+      'PHOTOS_FULL',
+      `Photos may take up to ${megabytes} MB. Unused ones are cleared after a day.`,
+      {megabytes},
+    );
+  }
+}
+
 export async function addPhoto(
-  {db, clock}: Context,
+  context: Context,
   {operatorId}: User,
   bytes: Buffer,
 ): Promise<Uploaded> {
+  const {db, clock} = context;
+  await requireRoom(context, operatorId);
   const full = await resized(bytes, 'full');
   const thumb = await resized(full, 'thumb');
   return only(

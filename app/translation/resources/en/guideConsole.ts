@@ -91,6 +91,10 @@ export const guideConsole = {
     help: 'Start from an export. A row changes the site with the same id or name, or adds a new one. New sites need a destination, name, latitude, longitude, min depth, max depth and difficulty, and are published unless their status is draft.',
   },
   refusals: {
+    DESTINATION_IN_USE:
+      'Centres still sell here, so this destination must stay published. To close it, first suspend its centres: {{centres}}.',
+    DESTINATION_HIDDEN:
+      'This centre’s destination is not published. Publish it first.',
     SITE_ROWS:
       'The guide has changed since the preview, so nothing was imported. Choose the file again.',
   },

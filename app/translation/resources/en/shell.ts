@@ -79,6 +79,8 @@ export const shell = {
     BAD_IMAGE: 'This picture cannot be read. Choose a JPEG or PNG.',
     IMAGE_TOO_LARGE:
       'This picture is too large. Choose one of at most {{megapixels}} megapixels.',
+    PHOTOS_FULL:
+      'The {{megabytes}} MB for photos are full. Remove some photos, and try again tomorrow.',
     SHEET_ENCODING:
       'This file cannot be read. Save it as “CSV UTF-8” and try again.',
     SHEET_HEADER: 'These column headings are missing: {{columns}}.',
@@ -91,6 +93,8 @@ export const shell = {
     RATE_LIMIT: 'Too many attempts. Wait a minute and try again.',
     INTERNAL: 'Something went wrong on the server. Try again.',
     UNAVAILABLE: 'The server is busy. Try again in a moment.',
+    PASSWORD_EXPIRED:
+      'This one-time password has expired. Ask whoever gave it to you for a new one.',
     WRONG_PASSWORD: 'That password is not right.',
     PROFILE_REQUIRED: 'Enter your name and country to create an account.',
   },

@@ -2,6 +2,7 @@ import type {ShopSetup} from '@dive/domain/models/gearConsole';
 import type {ShopSettings} from '@dive/domain/models/gearShop';
 import type {Context} from '../../../context';
 import {invalidField} from '../../../refusal';
+import {lockCentre} from '../../centres/centre';
 import {gearShops} from '../tables';
 import {publishedSites, shopOf} from './shop';
 
@@ -22,23 +23,27 @@ export async function readSetup(
   };
 }
 
-export async function saveSetup(
+export function saveSetup(
   context: Context,
   operatorId: string,
   settings: ShopSettings,
 ): Promise<ShopSetup> {
-  const setup = await readSetup(context, operatorId);
-  const known = new Set(setup.sites.map(site => site.id));
-  if (!settings.sites.every(({siteId}) => known.delete(siteId))) {
-    throw invalidField(
-      'sites',
-      'gearSite',
-      "List only sites of the centre's destination, once each.",
-    );
-  }
-  await context.db
-    .insert(gearShops)
-    .values({operatorId, settings})
-    .onConflictDoUpdate({target: gearShops.operatorId, set: {settings}});
-  return {...setup, settings, saved: true};
+  return context.transaction(async () => {
+    // Fees are prices, so the currency must not change meanwhile.
+    await lockCentre(context, operatorId);
+    const setup = await readSetup(context, operatorId);
+    const known = new Set(setup.sites.map(site => site.id));
+    if (!settings.sites.every(({siteId}) => known.delete(siteId))) {
+      throw invalidField(
+        'sites',
+        'gearSite',
+        "List only sites of the centre's destination, once each.",
+      );
+    }
+    await context.db
+      .insert(gearShops)
+      .values({operatorId, settings})
+      .onConflictDoUpdate({target: gearShops.operatorId, set: {settings}});
+    return {...setup, settings, saved: true};
+  });
 }

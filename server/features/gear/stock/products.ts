@@ -3,8 +3,9 @@ import {
   type GearCategory,
 } from '@dive/domain/models/gearSizes';
 import {foldText} from '@dive/domain/rules/text';
-import {and, eq, sql} from 'drizzle-orm';
+import {and, eq} from 'drizzle-orm';
 import type {Context} from '../../../context';
+import {lockCentre} from '../../centres/centre';
 import {type Shop, shopOf} from '../shop/shop';
 import {gearProducts} from '../tables';
 import {activeSizes} from './offers';
@@ -71,16 +72,14 @@ export async function productWithKey(
   );
 }
 
-/** A transaction in which nobody else changes the centre's list of gear. */
+/** A transaction in which nobody else changes the centre's list of gear, or its currency. */
 export function editingStock<Result>(
   context: Context,
   operatorId: string,
   work: (shop: Shop) => Promise<Result>,
 ): Promise<Result> {
   return context.transaction(async () => {
-    await context.db.execute(
-      sql`select pg_advisory_xact_lock(hashtextextended(${`stock ${operatorId}`}, 0))`,
-    );
+    await lockCentre(context, operatorId);
     return work(await shopOf(context, operatorId));
   });
 }
