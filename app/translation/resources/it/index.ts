@@ -1,0 +1,32 @@
+import {mergeTexts} from '../mergeTexts';
+import {accounts} from './accounts';
+import {booking} from './booking';
+import {bookingConsole} from './bookingConsole';
+import {centres} from './centres';
+import {common} from './common';
+import {conditions} from './conditions';
+import {gear} from './gear';
+import {gearConsole} from './gearConsole';
+import {guide} from './guide';
+import {guideConsole} from './guideConsole';
+import {logbook} from './logbook';
+import {payments} from './payments';
+import {shell} from './shell';
+import {wallet} from './wallet';
+
+export const it = mergeTexts(
+  common,
+  shell,
+  booking,
+  bookingConsole,
+  payments,
+  gear,
+  gearConsole,
+  guide,
+  guideConsole,
+  logbook,
+  conditions,
+  wallet,
+  accounts,
+  centres,
+);
