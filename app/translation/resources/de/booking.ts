@@ -135,6 +135,7 @@ export const booking = {
     unnamedSeats_one: 'Für {{count}} Platz kannst du den Namen später angeben.',
     unnamedSeats_other:
       'Für {{count}} Plätze kannst du die Namen später angeben.',
+    addCard: 'Brevetiert? Brevet hinzufügen',
     addFlight: 'Fliegst du bald danach? Flug angeben',
     flight: 'Flug',
     flightDay: 'Flugdatum',
@@ -228,6 +229,7 @@ export const booking = {
     noNextDates: 'Noch hat kein späterer Termin Platz für deine Gruppe.',
     otherPackages: 'Andere Pakete in der Nähe',
     nameSeats: 'Taucher benennen',
+    changeSeats: 'Taucher oder Flug ändern',
     unnamedSeat: 'Taucher {{number}}',
     attendance: {
       checked_in: 'Eingecheckt',
@@ -238,6 +240,8 @@ export const booking = {
     dropTitle: '{{name}} abmelden?',
     dropMessage:
       'Der Platz wird freigegeben, und du erhältst {{amount}} zurück.',
+    dropWithKit:
+      'Platz und Set werden freigegeben, und du erhältst {{amount}} zurück.',
     dropConfirm: 'Abmelden und erstatten',
     dropDone: 'Der Platz wurde freigegeben',
     changes: 'Planänderung',

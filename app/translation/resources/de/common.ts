@@ -54,6 +54,7 @@ export const common = {
     crashMessage:
       'Diese Seite konnte nicht angezeigt werden. Was du gespeichert hast, ist sicher.',
     crashAction: 'Zurück',
+    crashReload: 'App neu laden',
     checkFields: 'Prüfe die markierten Felder.',
     discardTitle: 'Änderungen verwerfen?',
     discardMessage: 'Deine Eingaben sind nicht gespeichert.',

@@ -182,6 +182,8 @@ export const gear = {
       pitch_other:
         'Je ein Set in den passenden Größen für {{count}} Taucher, bereit zum Tauchen.',
       add: 'Set hinzufügen',
+      addMore: 'Mehr Ausrüstung',
+      setFor: 'Set für {{name}}',
       change: 'Set ändern',
       remove: 'Set entfernen',
       stillHeld: 'Dein Set ist noch reserviert.',
@@ -193,7 +195,7 @@ export const gear = {
       leftOut: 'Nicht nötig',
       leaveOut: '{{category}} weglassen',
       putBack: '{{category}} hinzufügen',
-      takeNothing: 'Braucht nichts',
+      takeNothing: 'Alles weglassen',
       takeAll: 'Set hinzufügen',
       size_unknown: 'Größe wählen',
       size_not_stocked: 'Größe {{size}} wird nicht geführt. Wähle eine andere.',
@@ -257,6 +259,7 @@ export const gear = {
       action: 'Zeitraum ändern',
       newDay: 'Neuer erster Tag',
       hint: 'Dauer und Preis bleiben gleich. Die Übergabe behält ihre Uhrzeit oder bekommt die nächstgelegene.',
+      missesTrip: 'Du hättest diese Ausrüstung nicht für {{title}} ({{day}}).',
       confirm: 'Ausrüstung umbuchen',
       done: 'Ausrüstung umgebucht',
       tripCancelled:

@@ -318,6 +318,8 @@ export const gearConsole = {
       'Bestellung {{reference}} wurde mit deinem Trip storniert. Du erhältst den vollen Betrag zurück.',
     gear_partly_cancelled:
       'Die Leihausrüstung für den stornierten Trip wird erstattet. Der Rest von Bestellung {{reference}} bleibt bestehen.',
+    gear_dropped_with_seat:
+      'Das Set der abgemeldeten Person wird erstattet. Der Rest von Bestellung {{reference}} bleibt bestehen.',
     gear_trip_cancelled:
       'Dein Trip ist storniert, aber Bestellung {{reference}} besteht weiter. Möchtest du sie behalten?',
     gear_trip_moved:

@@ -115,7 +115,8 @@ export const guide = {
         '{{name}} ({{level}}): Dieser Tauchplatz ist für Fortgeschrittene.',
       tooDeep:
         '{{name}} ({{level}}): Der Tauchplatz beginnt bei {{top}}, die Grenze liegt bei {{limit}}.',
-      noCard: '{{name}}: kein Brevet hinterlegt, daher nur mit Tauchlehrer.',
+      noCard:
+        '{{name}}: kein Brevet hinterlegt. Frag eine Basis nach einem Kurs.',
     },
     askTheCentre:
       'Verglichen werden Brevets, Alter und Tiefen. Die Basis entscheidet am Tauchtag.',
@@ -143,7 +144,7 @@ export const guide = {
     ruleChecked: 'Geprüft: {{date}}',
     ruleUnchecked: 'Nicht geprüft',
     modelCompiled:
-      'Ein Sprachmodell hat diesen Eintrag aus den Quellen unten zusammengestellt und Schwierigkeit, Art und Einstieg eingeschätzt. Die Positionen sind nicht zur Navigation geeignet; die meisten sind © OpenStreetMap-Mitwirkende.',
+      'Ein Sprachmodell hat diesen Eintrag aus den Quellen unten und seinem Allgemeinwissen zusammengestellt und Schwierigkeit, Art und Einstieg eingeschätzt. Die Positionen sind nicht zur Navigation geeignet; die meisten sind © OpenStreetMap-Mitwirkende.',
     facts: {
       position: 'Position',
       timeZone: 'Zeitzone',

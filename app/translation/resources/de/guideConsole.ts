@@ -108,6 +108,10 @@ export const guideConsole = {
     help: 'Beginne mit einem Export. Eine Zeile ändert den Tauchplatz mit derselben ID oder demselben Namen oder legt einen neuen an. Neue Tauchplätze brauchen Reiseziel, Name, Breiten- und Längengrad, minimale und maximale Tiefe sowie Schwierigkeit. Sie werden veröffentlicht, sofern ihr Status nicht „draft“ ist.',
   },
   refusals: {
+    DESTINATION_IN_USE:
+      'Hier verkaufen noch Tauchbasen, daher muss das Reiseziel veröffentlicht bleiben. Um es zu schließen, sperre zuerst: {{centres}}.',
+    DESTINATION_HIDDEN:
+      'Das Reiseziel dieser Basis ist nicht veröffentlicht. Veröffentliche es zuerst.',
     SITE_ROWS:
       'Der Guide hat sich seit der Vorschau geändert, daher wurde nichts importiert. Wähle die Datei erneut.',
   },

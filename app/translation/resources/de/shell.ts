@@ -83,6 +83,8 @@ export const shell = {
     BAD_IMAGE: 'Dieses Bild ist nicht lesbar. Wähle ein JPEG oder PNG.',
     IMAGE_TOO_LARGE:
       'Dieses Bild ist zu groß. Wähle eines mit höchstens {{megapixels}} Megapixeln.',
+    PHOTOS_FULL:
+      'Die {{megabytes}} MB für Fotos sind voll. Entferne einige Fotos und versuche es morgen erneut.',
     SHEET_ENCODING:
       'Diese Datei ist nicht lesbar. Speichere sie als „CSV UTF-8“ und versuche es erneut.',
     SHEET_HEADER: 'Diese Spaltenüberschriften fehlen: {{columns}}.',
@@ -96,6 +98,8 @@ export const shell = {
     RATE_LIMIT: 'Zu viele Versuche. Warte eine Minute und versuche es erneut.',
     INTERNAL: 'Auf dem Server ist etwas schiefgelaufen. Versuche es erneut.',
     UNAVAILABLE: 'Der Server ist ausgelastet. Versuche es gleich noch einmal.',
+    PASSWORD_EXPIRED:
+      'Dieses Einmalpasswort ist abgelaufen. Bitte die Person, von der du es hast, um ein neues.',
     WRONG_PASSWORD: 'Das Passwort stimmt nicht.',
     PROFILE_REQUIRED: 'Gib Name und Land ein, um ein Konto zu erstellen.',
   },

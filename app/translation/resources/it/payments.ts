@@ -1,88 +1,96 @@
 export const payments = {
- "checkout": {
-  "title": "Pagamento",
-  "nothing": "Qui non c’è nulla da pagare.",
-  "held": {
-   "seats": "Posti bloccati: {{left}}",
-   "gear": "Attrezzatura bloccata: {{left}}",
-   "both": "Posti e attrezzatura bloccati: {{left}}"
+  checkout: {
+    title: 'Pagamento',
+    nothing: 'Qui non c’è nulla da pagare.',
+    held: {
+      seats: 'Posti bloccati: {{left}}',
+      gear: 'Attrezzatura bloccata: {{left}}',
+      both: 'Posti e attrezzatura bloccati: {{left}}',
+    },
+    minutesLeft: 'ancora {{minutes}} min',
+    lastMinute: 'meno di un minuto',
+    unnamed_one: '{{count}} senza nome',
+    unnamed_other: '{{count}} senza nome',
+    terms: 'Condizioni',
+    termsAccepted: 'le accetti pagando',
+    readTerms: 'Leggi le condizioni del centro',
+    card: 'Carta',
+    testPayment: 'pagamento di prova: nessun addebito',
+    testCard:
+      'Usa 4242 4242 4242 4242, una scadenza futura e un codice qualsiasi.',
+    cardNumber: 'Numero della carta',
+    expiry: 'Scadenza',
+    expiryPattern: 'MM/AA',
+    cvc: 'Codice CVC',
+    pay: 'Paga',
+    confirmFree: 'Conferma',
+    cancelBefore: 'Annullamento gratuito prima di {{day}}, {{time}}',
+    cancelPassed: 'L’annullamento gratuito è scaduto: inizia entro 48 ore',
+    cancelUntilDispatch: 'Annullamento gratuito finché non lascia il negozio',
+    checking: 'Verifica in corso',
+    checkAgain: 'Verifica di nuovo',
+    findingOut:
+      'Nessuna risposta. Stiamo verificando se il pagamento è riuscito.',
+    cutOff:
+      'Il server non è raggiungibile. Potrai pagare quando torna il segnale.',
+    cutOffAfterPaying:
+      'Non sappiamo ancora se il pagamento è riuscito e continuiamo a verificare. Non ci sarà un doppio addebito.',
+    notCharged:
+      'Il pagamento non è riuscito e non è stato addebitato nulla. Puoi pagare di nuovo.',
+    declines: {
+      declined: 'La carta è stata rifiutata.',
+      insufficient_funds: 'La carta non ha fondi sufficienti.',
+      expired_card: 'La carta è scaduta.',
+      not_a_test_card: 'Questo server accetta solo carte di prova.',
+      not_charged:
+        'Il pagamento non è riuscito e non è stato addebitato nulla.',
+    },
+    seatsStillHeld: 'I tuoi posti sono ancora bloccati.',
+    gearStillHeld: 'La tua attrezzatura è ancora bloccata.',
+    partEnded: 'Una parte è già pagata o non è più bloccata.',
+    payTheRest: 'Continua con il resto',
+    startAgain: 'Ricomincia',
   },
-  "minutesLeft": "ancora {{minutes}} min",
-  "lastMinute": "meno di un minuto",
-  "unnamed_one": "{{count}} senza nome",
-  "unnamed_other": "{{count}} senza nome",
-  "terms": "Condizioni",
-  "termsAccepted": "le accetti pagando",
-  "readTerms": "Leggi le condizioni del centro",
-  "card": "Carta",
-  "testPayment": "pagamento di prova: nessun addebito",
-  "testCard": "Usa 4242 4242 4242 4242, una scadenza futura e un codice qualsiasi.",
-  "cardNumber": "Numero della carta",
-  "expiry": "Scadenza",
-  "expiryPattern": "MM/AA",
-  "cvc": "Codice CVC",
-  "pay": "Paga",
-  "confirmFree": "Conferma",
-  "cancelBefore": "Annullamento gratuito prima di {{day}}, {{time}}",
-  "cancelPassed": "L’annullamento gratuito è scaduto: inizia entro 48 ore",
-  "cancelUntilDispatch": "Annullamento gratuito finché non lascia il negozio",
-  "checking": "Verifica in corso",
-  "checkAgain": "Verifica di nuovo",
-  "findingOut": "Nessuna risposta. Stiamo verificando se il pagamento è riuscito.",
-  "cutOff": "Il server non è raggiungibile. Potrai pagare quando torna il segnale.",
-  "cutOffAfterPaying": "Non sappiamo ancora se il pagamento è riuscito e continuiamo a verificare. Non ci sarà un doppio addebito.",
-  "notCharged": "Il pagamento non è riuscito e non è stato addebitato nulla. Puoi pagare di nuovo.",
-  "declines": {
-   "declined": "La carta è stata rifiutata.",
-   "insufficient_funds": "La carta non ha fondi sufficienti.",
-   "expired_card": "La carta è scaduta.",
-   "not_a_test_card": "Questo server accetta solo carte di prova.",
-   "not_charged": "Il pagamento non è riuscito e non è stato addebitato nulla."
+  confirmation: {
+    pageTitle: 'Conferma',
+    booked: 'Grazie per la prenotazione',
+    ordered: 'Grazie per l’ordine',
+    bookingReference: 'Codice di prenotazione',
+    orderReference: 'Codice dell’ordine',
+    receipt: 'Ricevuta',
+    paid: 'Totale pagato',
+    unpaid: 'Non risulta pagato.',
+    viewTrip: 'Vedi uscita',
+    viewOrder: 'Vedi ordine',
   },
-  "seatsStillHeld": "I tuoi posti sono ancora bloccati.",
-  "gearStillHeld": "La tua attrezzatura è ancora bloccata.",
-  "partEnded": "Una parte è già pagata o non è più bloccata.",
-  "payTheRest": "Continua con il resto",
-  "startAgain": "Ricomincia"
- },
- "confirmation": {
-  "pageTitle": "Conferma",
-  "booked": "Grazie per la prenotazione",
-  "ordered": "Grazie per l’ordine",
-  "bookingReference": "Codice di prenotazione",
-  "orderReference": "Codice dell’ordine",
-  "receipt": "Ricevuta",
-  "paid": "Totale pagato",
-  "unpaid": "Non risulta pagato.",
-  "viewTrip": "Vedi uscita",
-  "viewOrder": "Vedi ordine"
- },
- "movements": {
-  "title": "Pagamenti e rimborsi",
-  "charge": "Pagamento",
-  "refund": "Rimborso",
-  "movedIn": "Trasferito dalla data precedente",
-  "movedOut": "Trasferito alla nuova data",
-  "card": "carta",
-  "counter": "al banco",
-  "test": "pagamento di prova",
-  "pending": "in corso"
- },
- "messages": {
-  "refund_made": "Rimborso di {{amount}} sul tuo metodo di pagamento."
- },
- "refusals": {
-  "DECLINED": "La carta è stata rifiutata.",
-  "HOLD_EXPIRED": "Il blocco è scaduto. Non è stato addebitato nulla.",
-  "PAYMENT_PENDING": "In attesa della risposta della banca. Non ci sarà un doppio addebito.",
-  "PAYMENT_REFUNDED": "Il blocco è scaduto durante il pagamento, che viene rimborsato per intero.",
-  "ALREADY_PAID": "Una parte è già pagata.",
-  "MIXED_CENTRES": "Un pagamento va a un solo centro. Pagali separatamente.",
-  "CARD_REQUIRED": "Inserisci una carta per pagare."
- },
- "validation": {
-  "cardNumber": "Inserisci il numero lungo della carta.",
-  "cardExpiry": "Inserisci mese e anno, ad es. 08/29.",
-  "cardCvc": "Inserisci le 3 o 4 cifre."
- }
+  movements: {
+    title: 'Pagamenti e rimborsi',
+    charge: 'Pagamento',
+    refund: 'Rimborso',
+    movedIn: 'Trasferito dalla data precedente',
+    movedOut: 'Trasferito alla nuova data',
+    card: 'carta',
+    counter: 'al banco',
+    test: 'pagamento di prova',
+    pending: 'in corso',
+  },
+  messages: {
+    refund_made: 'Rimborso di {{amount}} sul tuo metodo di pagamento.',
+  },
+  refusals: {
+    DECLINED: 'La carta è stata rifiutata.',
+    HOLD_EXPIRED: 'Il blocco è scaduto. Non è stato addebitato nulla.',
+    PAYMENT_PENDING:
+      'In attesa della risposta della banca. Non ci sarà un doppio addebito.',
+    PAYMENT_REFUNDED:
+      'Il blocco è scaduto durante il pagamento, che viene rimborsato per intero.',
+    ALREADY_PAID: 'Una parte è già pagata.',
+    MIXED_CENTRES: 'Un pagamento va a un solo centro. Pagali separatamente.',
+    CARD_REQUIRED: 'Inserisci una carta per pagare.',
+  },
+  validation: {
+    cardNumber: 'Inserisci il numero lungo della carta.',
+    cardExpiry: 'Inserisci mese e anno, ad es. 08/29.',
+    cardCvc: 'Inserisci le 3 o 4 cifre.',
+  },
 };

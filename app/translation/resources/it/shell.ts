@@ -1,88 +1,102 @@
 export const shell = {
- "app": {
-  "name": "Dive Community",
-  "pageTitle": "{{page}} · Dive Community",
-  "back": "Indietro"
- },
- "tabs": {
-  "home": "Home",
-  "packages": "Pacchetti",
-  "gear": "Attrezzatura",
-  "guide": "Guida",
-  "trips": "Uscite"
- },
- "home": {
-  "logbook": "Logbook",
-  "wallet": "Wallet",
-  "profile": "Profilo",
-  "inbox": "Messaggi",
-  "cart": "Carrello",
-  "centreConsole": "Il mio centro",
-  "editorConsole": "Redazione"
- },
- "signIn": {
-  "title": "Accedi",
-  "tagline": "Prenota immersioni, noleggia l’attrezzatura e conosci il sito prima di partire.",
-  "email": "Email",
-  "password": "Password",
-  "submit": "Accedi o registrati",
-  "retry": "Riprova",
-  "recover": "Password dimenticata?",
-  "expired": "L’accesso è scaduto. Accedi di nuovo per continuare: i dati salvati sono ancora su questo dispositivo.",
-  "newAccount": "Crea il tuo account",
-  "unknownAddress": "Non c’è ancora un account per {{email}}. Controlla l’indirizzo, poi dicci chi sei.",
-  "displayName": "Nome visualizzato",
-  "country": "Paese di residenza",
-  "longerPassword": "Una nuova password richiede almeno {{length}} caratteri.",
-  "create": "Crea account",
-  "changeAddress": "Usa un altro indirizzo"
- },
- "signOut": {
-  "action": "Esci",
-  "unsyncedTitle": "Uscire e perdere le modifiche?",
-  "unsynced_one": "{{count}} modifica non ha ancora raggiunto il server. Uscendo la elimini da questo dispositivo.",
-  "unsynced_other": "{{count}} modifiche non hanno ancora raggiunto il server. Uscendo le elimini da questo dispositivo.",
-  "stay": "Non uscire"
- },
- "problem": {
-  "notFoundTitle": "Pagina non trovata",
-  "notFound": "A questo indirizzo non c’è nulla.",
-  "forbiddenTitle": "Accesso negato",
-  "forbidden": "Il tuo account non può aprire questa pagina.",
-  "notStarted": "Impossibile leggere i dati su questo dispositivo.",
-  "notSaved": "Impossibile salvare le modifiche su questo dispositivo. Libera spazio.",
-  "retry": "Riprova",
-  "home": "Vai alla Home"
- },
- "validation": {
-  "cursor": "Questo elenco è cambiato. Riaprilo.",
-  "photo": "Questa foto non è più disponibile. Aggiungila di nuovo.",
-  "shortPassword": "Questa password è troppo corta."
- },
- "refusals": {
-  "NETWORK": "Il server non è raggiungibile. Controlla il segnale e riprova.",
-  "TIMEOUT": "Il server ha impiegato troppo a rispondere. Riprova.",
-  "UNAUTHENTICATED": "Accedi di nuovo per continuare.",
-  "FORBIDDEN": "Il tuo account non è autorizzato a farlo.",
-  "NOT_FOUND": "Elemento non trovato. Potrebbe essere stato rimosso.",
-  "STATUS": "Lo stato è cambiato, quindi questo passaggio non è più possibile.",
-  "STALE": "Nel frattempo qualcun altro l’ha modificato. Riaprilo.",
-  "TOO_LARGE": "È troppo grande per l’invio.",
-  "INVALID": "Alcuni dati non sono validi. Controllali e riprova.",
-  "KEY_REUSED": "È già stato inviato con altri dati. Controlla le tue uscite.",
-  "FILE_REQUIRED": "Prima scegli un file.",
-  "BAD_IMAGE": "Impossibile leggere questa immagine. Scegli un JPEG o PNG.",
-  "IMAGE_TOO_LARGE": "Questa immagine è troppo grande. Scegline una di {{megapixels}} megapixel al massimo.",
-  "SHEET_ENCODING": "Impossibile leggere questo file. Salvalo come “CSV UTF-8” e riprova.",
-  "SHEET_HEADER": "Mancano queste intestazioni di colonna: {{columns}}.",
-  "SHEET_COLUMN_TWICE": "Due colonne si chiamano “{{column}}”. Rimuovine una.",
-  "SHEET_QUOTES": "La riga {{line}} ha virgolette mai chiuse.",
-  "SHEET_EXTRA_CELLS": "La riga {{line}} ha più celle che intestazioni. Metti tra virgolette il testo che contiene una virgola.",
-  "SHEET_TOO_LONG": "Un file può avere al massimo {{max}} righe. Dividilo e riprova.",
-  "RATE_LIMIT": "Troppi tentativi. Attendi un minuto e riprova.",
-  "INTERNAL": "Qualcosa è andato storto sul server. Riprova.",
-  "UNAVAILABLE": "Il server è occupato. Riprova tra poco.",
-  "WRONG_PASSWORD": "La password non è corretta.",
-  "PROFILE_REQUIRED": "Inserisci nome e paese per creare un account."
- }
+  app: {
+    name: 'Dive Community',
+    pageTitle: '{{page}} · Dive Community',
+    back: 'Indietro',
+  },
+  tabs: {
+    home: 'Home',
+    packages: 'Pacchetti',
+    gear: 'Attrezzatura',
+    guide: 'Guida',
+    trips: 'Uscite',
+  },
+  home: {
+    logbook: 'Logbook',
+    wallet: 'Wallet',
+    profile: 'Profilo',
+    inbox: 'Messaggi',
+    cart: 'Carrello',
+    centreConsole: 'Il mio centro',
+    editorConsole: 'Redazione',
+  },
+  signIn: {
+    title: 'Accedi',
+    tagline:
+      'Prenota immersioni, noleggia l’attrezzatura e conosci il sito prima di partire.',
+    email: 'Email',
+    password: 'Password',
+    submit: 'Accedi o registrati',
+    retry: 'Riprova',
+    recover: 'Password dimenticata?',
+    expired:
+      'L’accesso è scaduto. Accedi di nuovo per continuare: i dati salvati sono ancora su questo dispositivo.',
+    newAccount: 'Crea il tuo account',
+    unknownAddress:
+      'Non c’è ancora un account per {{email}}. Controlla l’indirizzo, poi dicci chi sei.',
+    displayName: 'Nome visualizzato',
+    country: 'Paese di residenza',
+    longerPassword: 'Una nuova password richiede almeno {{length}} caratteri.',
+    create: 'Crea account',
+    changeAddress: 'Usa un altro indirizzo',
+  },
+  signOut: {
+    action: 'Esci',
+    unsyncedTitle: 'Uscire e perdere le modifiche?',
+    unsynced_one:
+      '{{count}} modifica non ha ancora raggiunto il server. Uscendo la elimini da questo dispositivo.',
+    unsynced_other:
+      '{{count}} modifiche non hanno ancora raggiunto il server. Uscendo le elimini da questo dispositivo.',
+    stay: 'Non uscire',
+  },
+  problem: {
+    notFoundTitle: 'Pagina non trovata',
+    notFound: 'A questo indirizzo non c’è nulla.',
+    forbiddenTitle: 'Accesso negato',
+    forbidden: 'Il tuo account non può aprire questa pagina.',
+    notStarted: 'Impossibile leggere i dati su questo dispositivo.',
+    notSaved:
+      'Impossibile salvare le modifiche su questo dispositivo. Libera spazio.',
+    retry: 'Riprova',
+    home: 'Vai alla Home',
+  },
+  validation: {
+    cursor: 'Questo elenco è cambiato. Riaprilo.',
+    photo: 'Questa foto non è più disponibile. Aggiungila di nuovo.',
+    shortPassword: 'Questa password è troppo corta.',
+  },
+  refusals: {
+    NETWORK: 'Il server non è raggiungibile. Controlla il segnale e riprova.',
+    TIMEOUT: 'Il server ha impiegato troppo a rispondere. Riprova.',
+    UNAUTHENTICATED: 'Accedi di nuovo per continuare.',
+    FORBIDDEN: 'Il tuo account non è autorizzato a farlo.',
+    NOT_FOUND: 'Elemento non trovato. Potrebbe essere stato rimosso.',
+    STATUS: 'Lo stato è cambiato, quindi questo passaggio non è più possibile.',
+    STALE: 'Nel frattempo qualcun altro l’ha modificato. Riaprilo.',
+    TOO_LARGE: 'È troppo grande per l’invio.',
+    INVALID: 'Alcuni dati non sono validi. Controllali e riprova.',
+    KEY_REUSED: 'È già stato inviato con altri dati. Controlla le tue uscite.',
+    FILE_REQUIRED: 'Prima scegli un file.',
+    BAD_IMAGE: 'Impossibile leggere questa immagine. Scegli un JPEG o PNG.',
+    IMAGE_TOO_LARGE:
+      'Questa immagine è troppo grande. Scegline una di {{megapixels}} megapixel al massimo.',
+    PHOTOS_FULL:
+      'Lo spazio di {{megabytes}} MB per le foto è pieno. Rimuovi qualche foto e riprova domani.',
+    SHEET_ENCODING:
+      'Impossibile leggere questo file. Salvalo come “CSV UTF-8” e riprova.',
+    SHEET_HEADER: 'Mancano queste intestazioni di colonna: {{columns}}.',
+    SHEET_COLUMN_TWICE: 'Due colonne si chiamano “{{column}}”. Rimuovine una.',
+    SHEET_QUOTES: 'La riga {{line}} ha virgolette mai chiuse.',
+    SHEET_EXTRA_CELLS:
+      'La riga {{line}} ha più celle che intestazioni. Metti tra virgolette il testo che contiene una virgola.',
+    SHEET_TOO_LONG:
+      'Un file può avere al massimo {{max}} righe. Dividilo e riprova.',
+    RATE_LIMIT: 'Troppi tentativi. Attendi un minuto e riprova.',
+    INTERNAL: 'Qualcosa è andato storto sul server. Riprova.',
+    UNAVAILABLE: 'Il server è occupato. Riprova tra poco.',
+    PASSWORD_EXPIRED:
+      'Questa password provvisoria è scaduta. Chiedine una nuova a chi te l’ha data.',
+    WRONG_PASSWORD: 'La password non è corretta.',
+    PROFILE_REQUIRED: 'Inserisci nome e paese per creare un account.',
+  },
 };

@@ -1,88 +1,105 @@
 export const shell = {
- "app": {
-  "name": "Dive Community",
-  "pageTitle": "{{page}} · Dive Community",
-  "back": "Terug"
- },
- "tabs": {
-  "home": "Home",
-  "packages": "Pakketten",
-  "gear": "Uitrusting",
-  "guide": "Gids",
-  "trips": "Trips"
- },
- "home": {
-  "logbook": "Logboek",
-  "wallet": "Wallet",
-  "profile": "Profiel",
-  "inbox": "Inbox",
-  "cart": "Mandje",
-  "centreConsole": "Mijn centrum",
-  "editorConsole": "Redactie"
- },
- "signIn": {
-  "title": "Inloggen",
-  "tagline": "Boek duiken, huur uitrusting en ken de duikstek voordat je gaat.",
-  "email": "E-mail",
-  "password": "Wachtwoord",
-  "submit": "Inloggen of registreren",
-  "retry": "Opnieuw proberen",
-  "recover": "Wachtwoord vergeten?",
-  "expired": "Je bent uitgelogd. Log opnieuw in om verder te gaan: je opgeslagen gegevens staan nog op dit apparaat.",
-  "newAccount": "Maak je account",
-  "unknownAddress": "Er is nog geen account voor {{email}}. Controleer het adres en vertel dan wie je bent.",
-  "displayName": "Weergavenaam",
-  "country": "Woonland",
-  "longerPassword": "Een nieuw wachtwoord heeft minstens {{length}} tekens nodig.",
-  "create": "Account maken",
-  "changeAddress": "Ander adres gebruiken"
- },
- "signOut": {
-  "action": "Uitloggen",
-  "unsyncedTitle": "Uitloggen en wijzigingen kwijtraken?",
-  "unsynced_one": "{{count}} wijziging heeft de server nog niet bereikt. Uitloggen verwijdert die van dit apparaat.",
-  "unsynced_other": "{{count}} wijzigingen hebben de server nog niet bereikt. Uitloggen verwijdert die van dit apparaat.",
-  "stay": "Ingelogd blijven"
- },
- "problem": {
-  "notFoundTitle": "Pagina niet gevonden",
-  "notFound": "Op dit adres staat niets.",
-  "forbiddenTitle": "Geen toegang",
-  "forbidden": "Je account kan deze pagina niet openen.",
-  "notStarted": "De gegevens op dit apparaat konden niet worden gelezen.",
-  "notSaved": "Wijzigingen konden niet op dit apparaat worden opgeslagen. Maak opslagruimte vrij.",
-  "retry": "Opnieuw proberen",
-  "home": "Naar Home"
- },
- "validation": {
-  "cursor": "Deze lijst is veranderd. Open die opnieuw.",
-  "photo": "Deze foto is niet meer beschikbaar. Voeg die opnieuw toe.",
-  "shortPassword": "Dit wachtwoord is te kort."
- },
- "refusals": {
-  "NETWORK": "De server is niet bereikbaar. Controleer je bereik en probeer het opnieuw.",
-  "TIMEOUT": "De server deed er te lang over. Probeer het opnieuw.",
-  "UNAUTHENTICATED": "Log opnieuw in om verder te gaan.",
-  "FORBIDDEN": "Je account mag dit niet doen.",
-  "NOT_FOUND": "Dit is niet gevonden. Misschien is het verwijderd.",
-  "STATUS": "De status is veranderd, dus deze stap kan niet meer.",
-  "STALE": "Iemand anders heeft dit intussen gewijzigd. Open het opnieuw.",
-  "TOO_LARGE": "Dit is te groot om te versturen.",
-  "INVALID": "Sommige gegevens zijn niet geldig. Controleer ze en probeer het opnieuw.",
-  "KEY_REUSED": "Dit is al met andere gegevens verstuurd. Controleer je trips.",
-  "FILE_REQUIRED": "Kies eerst een bestand.",
-  "BAD_IMAGE": "Deze afbeelding is onleesbaar. Kies een JPEG of PNG.",
-  "IMAGE_TOO_LARGE": "Deze afbeelding is te groot. Kies er een van hooguit {{megapixels}} megapixel.",
-  "SHEET_ENCODING": "Dit bestand is onleesbaar. Sla het op als ‘CSV UTF-8’ en probeer het opnieuw.",
-  "SHEET_HEADER": "Deze kolomkoppen ontbreken: {{columns}}.",
-  "SHEET_COLUMN_TWICE": "Twee kolommen heten ‘{{column}}’. Verwijder er een.",
-  "SHEET_QUOTES": "Rij {{line}} heeft een aanhalingsteken dat niet wordt gesloten.",
-  "SHEET_EXTRA_CELLS": "Rij {{line}} heeft meer cellen dan er koppen zijn. Zet tekst met een komma tussen aanhalingstekens.",
-  "SHEET_TOO_LONG": "Een bestand mag hooguit {{max}} rijen hebben. Splits het en probeer het opnieuw.",
-  "RATE_LIMIT": "Te veel pogingen. Wacht een minuut en probeer het opnieuw.",
-  "INTERNAL": "Er ging iets mis op de server. Probeer het opnieuw.",
-  "UNAVAILABLE": "De server heeft het druk. Probeer het zo opnieuw.",
-  "WRONG_PASSWORD": "Dat wachtwoord klopt niet.",
-  "PROFILE_REQUIRED": "Vul je naam en land in om een account te maken."
- }
+  app: {
+    name: 'Dive Community',
+    pageTitle: '{{page}} · Dive Community',
+    back: 'Terug',
+  },
+  tabs: {
+    home: 'Home',
+    packages: 'Pakketten',
+    gear: 'Uitrusting',
+    guide: 'Gids',
+    trips: 'Trips',
+  },
+  home: {
+    logbook: 'Logboek',
+    wallet: 'Wallet',
+    profile: 'Profiel',
+    inbox: 'Inbox',
+    cart: 'Mandje',
+    centreConsole: 'Mijn centrum',
+    editorConsole: 'Redactie',
+  },
+  signIn: {
+    title: 'Inloggen',
+    tagline: 'Boek duiken, huur uitrusting en ken de duikstek voordat je gaat.',
+    email: 'E-mail',
+    password: 'Wachtwoord',
+    submit: 'Inloggen of registreren',
+    retry: 'Opnieuw proberen',
+    recover: 'Wachtwoord vergeten?',
+    expired:
+      'Je bent uitgelogd. Log opnieuw in om verder te gaan: je opgeslagen gegevens staan nog op dit apparaat.',
+    newAccount: 'Maak je account',
+    unknownAddress:
+      'Er is nog geen account voor {{email}}. Controleer het adres en vertel dan wie je bent.',
+    displayName: 'Weergavenaam',
+    country: 'Woonland',
+    longerPassword:
+      'Een nieuw wachtwoord heeft minstens {{length}} tekens nodig.',
+    create: 'Account maken',
+    changeAddress: 'Ander adres gebruiken',
+  },
+  signOut: {
+    action: 'Uitloggen',
+    unsyncedTitle: 'Uitloggen en wijzigingen kwijtraken?',
+    unsynced_one:
+      '{{count}} wijziging heeft de server nog niet bereikt. Uitloggen verwijdert die van dit apparaat.',
+    unsynced_other:
+      '{{count}} wijzigingen hebben de server nog niet bereikt. Uitloggen verwijdert die van dit apparaat.',
+    stay: 'Ingelogd blijven',
+  },
+  problem: {
+    notFoundTitle: 'Pagina niet gevonden',
+    notFound: 'Op dit adres staat niets.',
+    forbiddenTitle: 'Geen toegang',
+    forbidden: 'Je account kan deze pagina niet openen.',
+    notStarted: 'De gegevens op dit apparaat konden niet worden gelezen.',
+    notSaved:
+      'Wijzigingen konden niet op dit apparaat worden opgeslagen. Maak opslagruimte vrij.',
+    retry: 'Opnieuw proberen',
+    home: 'Naar Home',
+  },
+  validation: {
+    cursor: 'Deze lijst is veranderd. Open die opnieuw.',
+    photo: 'Deze foto is niet meer beschikbaar. Voeg die opnieuw toe.',
+    shortPassword: 'Dit wachtwoord is te kort.',
+  },
+  refusals: {
+    NETWORK:
+      'De server is niet bereikbaar. Controleer je bereik en probeer het opnieuw.',
+    TIMEOUT: 'De server deed er te lang over. Probeer het opnieuw.',
+    UNAUTHENTICATED: 'Log opnieuw in om verder te gaan.',
+    FORBIDDEN: 'Je account mag dit niet doen.',
+    NOT_FOUND: 'Dit is niet gevonden. Misschien is het verwijderd.',
+    STATUS: 'De status is veranderd, dus deze stap kan niet meer.',
+    STALE: 'Iemand anders heeft dit intussen gewijzigd. Open het opnieuw.',
+    TOO_LARGE: 'Dit is te groot om te versturen.',
+    INVALID:
+      'Sommige gegevens zijn niet geldig. Controleer ze en probeer het opnieuw.',
+    KEY_REUSED: 'Dit is al met andere gegevens verstuurd. Controleer je trips.',
+    FILE_REQUIRED: 'Kies eerst een bestand.',
+    BAD_IMAGE: 'Deze afbeelding is onleesbaar. Kies een JPEG of PNG.',
+    IMAGE_TOO_LARGE:
+      'Deze afbeelding is te groot. Kies er een van hooguit {{megapixels}} megapixel.',
+    PHOTOS_FULL:
+      'De {{megabytes}} MB voor foto’s is vol. Verwijder wat foto’s en probeer het morgen opnieuw.',
+    SHEET_ENCODING:
+      'Dit bestand is onleesbaar. Sla het op als ‘CSV UTF-8’ en probeer het opnieuw.',
+    SHEET_HEADER: 'Deze kolomkoppen ontbreken: {{columns}}.',
+    SHEET_COLUMN_TWICE: 'Twee kolommen heten ‘{{column}}’. Verwijder er een.',
+    SHEET_QUOTES:
+      'Rij {{line}} heeft een aanhalingsteken dat niet wordt gesloten.',
+    SHEET_EXTRA_CELLS:
+      'Rij {{line}} heeft meer cellen dan er koppen zijn. Zet tekst met een komma tussen aanhalingstekens.',
+    SHEET_TOO_LONG:
+      'Een bestand mag hooguit {{max}} rijen hebben. Splits het en probeer het opnieuw.',
+    RATE_LIMIT: 'Te veel pogingen. Wacht een minuut en probeer het opnieuw.',
+    INTERNAL: 'Er ging iets mis op de server. Probeer het opnieuw.',
+    UNAVAILABLE: 'De server heeft het druk. Probeer het zo opnieuw.',
+    PASSWORD_EXPIRED:
+      'Dit eenmalige wachtwoord is verlopen. Vraag een nieuw aan wie het je gaf.',
+    WRONG_PASSWORD: 'Dat wachtwoord klopt niet.',
+    PROFILE_REQUIRED: 'Vul je naam en land in om een account te maken.',
+  },
 };
