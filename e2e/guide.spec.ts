@@ -87,6 +87,18 @@ test('from "manta" in May to a booking, which downloads the destination', async 
   ).toBeVisible();
 });
 
+test('a question that names a month leads to that month’s dates', async ({
+  page,
+  diver,
+}) => {
+  await openAs(page, diver, '/guide');
+  await search(page, 'Where can I see mantas in May?');
+  await shows(page, '4 dive sites');
+  await press(page, /Manta Point \(Nusa Penida\)/);
+  await press(page, /May.*Manta Point, two tanks/);
+  await expect(page).toHaveURL(/day=\d{4}-05-/);
+});
+
 test.describe('with the service worker', () => {
   test.use({serviceWorkers: 'allow'});
 

@@ -14,6 +14,19 @@ export function countDays(from: string, to: string): number {
   return inUtc(to).diff(inUtc(from), 'days') + 1;
 }
 
+/** The first and last day of the next such month (1 to 12), which may be this one. */
+export function nextMonthSpan(
+  month: number,
+  today: string,
+): {from: string; to: string} {
+  const start = inUtc(today).startOf('month').locale('en');
+  start.add((month - 1 - start.month() + 12) % 12, 'months');
+  return {
+    from: start.format(DAY_FORMAT),
+    to: start.endOf('month').format(DAY_FORMAT),
+  };
+}
+
 /** 1 is Monday. */
 export function weekdayOf(date: string): number {
   return inUtc(date).isoWeekday();

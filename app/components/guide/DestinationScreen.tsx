@@ -55,7 +55,10 @@ function DestinationFacts({destination}: Props): ReactElement {
   );
 }
 
-function SitesByArea({destination}: Props): ReactElement {
+function SitesByArea({
+  destination,
+  month,
+}: Props & {month?: string}): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const {id, sites, siteCount} = destination;
@@ -78,7 +81,7 @@ function SitesByArea({destination}: Props): ReactElement {
               </Row>
             ) : null}
             {inArea.map(site => (
-              <SiteRow key={site.id} site={site} place="" />
+              <SiteRow key={site.id} site={site} place="" month={month} />
             ))}
           </Stack>
         );
@@ -113,7 +116,9 @@ function Emergency({destination}: Props): ReactElement | null {
   );
 }
 
-function DestinationOf({id}: {id: string}): ReactElement {
+export function DestinationScreen({
+  params: {id, month},
+}: ScreenProps<'Destination'>): ReactElement {
   return (
     <PlacePage query={useDestinationPage(id)}>
       {destination => (
@@ -126,21 +131,15 @@ function DestinationOf({id}: {id: string}): ReactElement {
               ) : null}
               <DownloadOffer id={destination.id} />
               <BestMonths place={destination} />
-              <SitesByArea destination={destination} />
+              <SitesByArea destination={destination} month={month} />
               <LocalRules destination={destination} />
               <Emergency destination={destination} />
             </>
           )}
-          <PackagesHere destination={id} />
+          <PackagesHere destination={id} month={month} />
           <CentresHere id={id} />
         </>
       )}
     </PlacePage>
   );
-}
-
-export function DestinationScreen({
-  params,
-}: ScreenProps<'Destination'>): ReactElement {
-  return <DestinationOf key={params.id} id={params.id} />;
 }

@@ -26,7 +26,12 @@ function DestinationChip({id}: {id: string}): ReactElement {
   );
 }
 
-export function GuideFilters({filter}: {filter: GuideFilter}): ReactElement {
+interface Props {
+  filter: GuideFilter;
+  onMonth: (month: number | undefined) => void;
+}
+
+export function GuideFilters({filter, onMonth}: Props): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const go = useGo();
@@ -45,7 +50,7 @@ export function GuideFilters({filter}: {filter: GuideFilter}): ReactElement {
         <ChoiceFilter
           label={t('guide.month')}
           value={filter.month}
-          onChange={setter('month')}
+          onChange={onMonth}
           options={MONTHS.map(value => ({value, label: format.month(value)}))}
         />
         <ChoiceFilter

@@ -3,9 +3,11 @@ import {
   type GuideResults,
   guideSearch,
 } from '@dive/domain/models/guideSearch';
+import {MONTHS} from '@dive/domain/models/place';
 import {asksForSites} from '@dive/domain/rules/siteFilter';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../services/format/useFormat';
 import {
   type ListAnswer,
   useDestinationList,
@@ -20,6 +22,7 @@ import {type ScreenProps, useGo, useOnReturn} from '../navigation';
 import {AnimalChips} from './AnimalChips';
 import {GuideFilters} from './GuideFilters';
 import {type Place, PlaceRow} from './PlaceRows';
+import {typedMonth} from './typedMonth';
 
 const filterFields = guideSearch.omit({cursor: true, limit: true}).shape;
 const FILTER_NAMES = Object.keys(filterFields) as (keyof GuideFilter)[];
@@ -52,7 +55,14 @@ function listing(
 export function GuideScreen({params}: ScreenProps<'Guide'>): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
-  const filter = readFilter(params);
+  const format = useFormat();
+  const given = readFilter(params);
+  const typed = typedMonth(
+    given.q ?? '',
+    MONTHS.map(month => format.month(month)),
+    t('guide.questionWords'),
+  );
+  const filter = {...given, ...typed};
   const searching = Boolean(filter.q) || asksForSites(filter);
   const results = useGuideSearch(filter, !searching);
   const destinations = useDestinationList({month: filter.month}, searching);
@@ -83,11 +93,18 @@ export function GuideScreen({params}: ScreenProps<'Guide'>): ReactElement {
       header={
         <>
           {/* The typed text keeps its spaces, which the filter trims. */}
-          <GuideFilters filter={{...filter, q: params.q}} />
+          <GuideFilters
+            filter={{...filter, q: params.q}}
+            onMonth={month =>
+              go.setParams({
+                month: month?.toString(),
+                q: typed ? typed.q : params.q,
+              })
+            }
+          />
           {first?.corrected && <Notice>{t('guide.corrected')}</Notice>}
           {first?.animals && first.animals.length > 0 && (
             <>
-              {' '}
               <Section title={t('site.marineLife')}>
                 <AnimalChips scroll animals={first.animals} />
               </Section>
@@ -96,7 +113,13 @@ export function GuideScreen({params}: ScreenProps<'Guide'>): ReactElement {
           )}
         </>
       }
-      renderItem={place => <PlaceRow place={place} sought={filter.q} />}
+      renderItem={place => (
+        <PlaceRow
+          place={place}
+          sought={filter.q}
+          month={filter.month?.toString()}
+        />
+      )}
       empty={
         searching || filter.month
           ? {

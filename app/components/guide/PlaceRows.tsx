@@ -16,12 +16,15 @@ export function SiteRow({
   site,
   place = site.destinationName,
   sought,
+  month,
 }: {
   site: SiteSummary;
   /** Where it is; empty when the page already says so. */
   place?: string;
   /** Animals that match these words are named first. */
   sought?: string;
+  /** The month searched for, whose dates its page then offers. */
+  month?: string;
 }): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
@@ -46,7 +49,7 @@ export function SiteRow({
       detail={capitalised([...animals].slice(0, ANIMALS_IN_A_ROW).join(', '))}
       note={t(`difficulties.${site.difficulty}`)}
       noteTone={site.difficulty === 'advanced' ? 'warning' : 'muted'}
-      onPress={() => go.push('Site', {id: site.id})}
+      onPress={() => go.push('Site', {id: site.id, month})}
     />
   );
 }
@@ -64,10 +67,12 @@ export function useWaterRange(): (
 export function DestinationRow({
   destination,
   detail,
+  month,
   trailing,
 }: {
   destination: DestinationSummary;
   detail?: string;
+  month?: string;
   trailing?: ReactNode;
 }): ReactElement {
   const {t} = useTranslation();
@@ -92,7 +97,7 @@ export function DestinationRow({
       subtitle={countryName(country)}
       detail={detail ?? joined(season, waterRange(destination))}
       trailing={trailing}
-      onPress={() => go.push('Destination', {id})}
+      onPress={() => go.push('Destination', {id, month})}
     />
   );
 }
@@ -102,13 +107,15 @@ export type Place = DestinationSummary | SiteSummary;
 export function PlaceRow({
   place,
   sought,
+  month,
 }: {
   place: Place;
   sought?: string;
+  month?: string;
 }): ReactElement {
   return 'destinationId' in place ? (
-    <SiteRow site={place} sought={sought} />
+    <SiteRow site={place} sought={sought} month={month} />
   ) : (
-    <DestinationRow destination={place} />
+    <DestinationRow destination={place} month={month} />
   );
 }

@@ -137,7 +137,9 @@ function TheDive({site, party}: Props & {party?: Party}): ReactElement {
   );
 }
 
-function SiteOf({id}: {id: string}): ReactElement {
+export function SiteScreen({
+  params: {id, month},
+}: ScreenProps<'Site'>): ReactElement {
   const {t} = useTranslation();
   const {data: party} = usePartyQuery();
   return (
@@ -145,7 +147,7 @@ function SiteOf({id}: {id: string}): ReactElement {
       {site => (
         <>
           {site && <TheDive site={site} party={party} />}
-          <PackagesHere site={id} />
+          <PackagesHere site={id} month={month} />
           {site && <BestMonths place={site} />}
           {site?.typicalConditions ? (
             <Section title={t('site.typicalConditions')}>
@@ -160,8 +162,4 @@ function SiteOf({id}: {id: string}): ReactElement {
       )}
     </PlacePage>
   );
-}
-
-export function SiteScreen({params}: ScreenProps<'Site'>): ReactElement {
-  return <SiteOf key={params.id} id={params.id} />;
 }

@@ -13,8 +13,8 @@ declare global {
       kind?: string;
       entry?: string;
     };
-    Destination: {id: string};
-    Site: {id: string};
+    Destination: {id: string; month?: string};
+    Site: {id: string; month?: string};
     Animal: {name: string};
     SavedPlaces: object;
     SiteReport: {siteId: string; id?: string};

@@ -1,6 +1,6 @@
 import {addDays} from '@dive/domain/rules/days';
 import {scheduledDays} from '@dive/domain/rules/schedule';
-import {eq} from 'drizzle-orm';
+import {eq, max} from 'drizzle-orm';
 import {localDateAt} from '../../adapters/zones';
 import type {Context} from '../../context';
 import {sites} from '../../features/guide/tables';
@@ -57,7 +57,14 @@ async function installOffer(
       capacity,
     }))
     .filter(({startAt}) => startAt > clock.now());
-  await db.insert(sessions).values(rows).onConflictDoNothing();
+  const listed = await db
+    .select({day: max(sessions.day)})
+    .from(sessions)
+    .where(eq(sessions.scheduleId, sampleId('schedule', offer.title)));
+  const missing = rows.filter(({day}) => day > (listed[0]?.day ?? ''));
+  if (missing.length > 0) {
+    await db.insert(sessions).values(missing).onConflictDoNothing();
+  }
   return rows.slice(0, SOON).map(({id}) => id);
 }
 

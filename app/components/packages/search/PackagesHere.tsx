@@ -1,5 +1,10 @@
+import {MONTHS} from '@dive/domain/models/place';
+import {nextMonthSpan} from '@dive/domain/rules/days';
+import {skipToken} from '@reduxjs/toolkit/query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {today} from '../../../services/format/dates';
+import {useFormat} from '../../../services/format/useFormat';
 import {usePackagesInfiniteQuery} from '../../../store/packages';
 import {Stack} from '../../generic/Layout';
 import {Section} from '../../generic/Section';
@@ -13,23 +18,41 @@ interface Props {
   site?: string;
   destination?: string;
   title?: string;
+  /** From the address: 1 to 12. Its dates are shown if it has any on sale. */
+  month?: string;
 }
 
 /** The next few packages at a site or in a destination. */
-export function PackagesHere({site, destination, title}: Props): ReactElement {
+export function PackagesHere({
+  site,
+  destination,
+  title,
+  month,
+}: Props): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
-  const query = usePackagesInfiniteQuery({site, destination, limit: SHOWN});
+  const format = useFormat();
+  const wanted = MONTHS.find(number => String(number) === month);
+  const span = wanted && nextMonthSpan(wanted, today());
+  const search = {site, destination, limit: SHOWN};
+  const soonest = usePackagesInfiniteQuery(search);
+  const then = usePackagesInfiniteQuery(
+    span ? {...search, ...span} : skipToken,
+  );
+  const shown =
+    span && then.currentData?.pages[0]?.items.length !== 0 ? span : undefined;
+  const query = shown ? then : soonest;
   const first = query.currentData?.pages[0];
   return (
     <Section
       title={title ?? t('packages.here')}
+      hint={shown && format.monthAndYear(shown.from)}
       count={first?.totalCapped ? undefined : first?.total}
       action={
         first?.next
           ? {
               label: t('common.seeAll'),
-              onPress: () => go.to('Packages', {site, destination}),
+              onPress: () => go.to('Packages', {site, destination, ...shown}),
             }
           : undefined
       }>

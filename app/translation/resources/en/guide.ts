@@ -16,6 +16,8 @@ export const guide = {
     destinationCount_one: '{{count}} destination',
     destinationCount_other: '{{count}} destinations',
     corrected: 'Nothing has that exact spelling. These come closest.',
+    // Ignored in a search that names a month, such as “where can I see mantas in May”.
+    questionWords: 'where what can i we to see find dive diving the in during',
     noMatch: 'Nothing in the guide matches.',
     noneDownloaded: 'Nothing in your downloads matches.',
     empty: 'The guide has no destinations yet.',
