@@ -1,6 +1,11 @@
 import type {DestinationSummary} from '@dive/domain/models/destination';
 import type {SiteSummary} from '@dive/domain/models/site';
-import {animalWords, matchesTerms, typedWords} from '@dive/domain/rules/search';
+import {
+  animalWords,
+  forgivingTerm,
+  matchesTerms,
+  typedWords,
+} from '@dive/domain/rules/search';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCountryName} from '../../services/format/useCountries';
@@ -29,10 +34,15 @@ export function SiteRow({
   const {t} = useTranslation();
   const format = useFormat();
   const go = useGo();
-  const terms = [typedWords(sought ?? '')];
+  const typed = typedWords(sought ?? '');
   const names = site.animals.map(animal => animal.name);
+  const matching = (beginnings: string[]): string[] =>
+    names.filter(name => matchesTerms(animalWords(name), [beginnings]));
   const animals = new Set([
-    ...names.filter(name => matchesTerms(animalWords(name), terms)),
+    ...matching(typed),
+    ...matching(
+      typed.flatMap(word => forgivingTerm(word, names.flatMap(animalWords))),
+    ),
     ...names,
   ]);
   const depthM = site.usualDepthM ?? site.maxDepthM;
