@@ -16,16 +16,27 @@ body {
 }
 
 /* Two rings, so that one shows on the page, on sky and in the dark. */
-:focus-visible:not(input, textarea) {
+:focus-visible:not(input, textarea, main) {
   outline: 2px solid #04283b;
+  box-shadow: 0 0 0 4px #fff;
+  z-index: 2;
+}
+
+/* A page that scrolls has no room around it. */
+div:not([role]):focus-visible {
+  outline: 2px solid #1287c2;
   outline-offset: -2px;
-  box-shadow: 0 0 0 2px #fff;
+  box-shadow: none;
+  z-index: 0;
 }
 
 /* It takes the focus only to start the keyboard and screen readers there. */
-main:focus-visible:not(input, textarea) {
+main:focus-visible {
   outline: 0;
-  box-shadow: none;
+}
+
+input {
+  text-overflow: ellipsis;
 }
 
 /* Grows with its text, as it does on a phone. */

@@ -2,7 +2,7 @@ import type {LedgerTotals as Totals} from '@dive/domain/models/ledger';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
-import {Row, Panel} from '../generic/Layout';
+import {Panel, Row, Stack} from '../generic/Layout';
 import {Notice} from '../generic/Notice';
 import {Text} from '../generic/Text';
 
@@ -25,8 +25,10 @@ export function LedgerTotals({
   return (
     <Panel>
       {PARTS.map(part => (
-        <Row key={part} spread wrap>
-          <Text>{t(`ledger.${part}`)}</Text>
+        <Row key={part}>
+          <Stack grow>
+            <Text>{t(`ledger.${part}`)}</Text>
+          </Stack>
           <Text>{format.money(totals[part], currency)}</Text>
         </Row>
       ))}

@@ -82,7 +82,7 @@ export function ListRow({
         ) : (
           <View style={styles.content}>{content}</View>
         )}
-        {trailing}
+        {trailing ? <Row gap="xs">{trailing}</Row> : null}
       </Row>
       {footer ? <Stack style={styles.footer}>{footer}</Stack> : null}
     </View>

@@ -2,6 +2,7 @@ import type {Booking} from '@dive/domain/models/booking';
 import type {GearOrder} from '@dive/domain/models/gearOrder';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useGearKitQuery} from '../../../store/gearCatalogue';
 import {
   useChangeGearOrderMutation,
@@ -96,7 +97,7 @@ function KitOffer({booking}: Props): ReactElement | null {
   }
   return (
     <Panel>
-      <Row wrap>
+      <Row wrap style={styles.offer}>
         <GearPicture category={category} size={52} />
         <Stack gap="none" style={room}>
           <Text variant="row">{t('gear.kit.offer')}</Text>
@@ -119,3 +120,5 @@ export function AddKit({booking, order}: Props): ReactElement | null {
   }
   return isKit(order) ? <KitInPayment booking={booking} order={order} /> : null;
 }
+
+const styles = StyleSheet.create({offer: {justifyContent: 'flex-end'}});

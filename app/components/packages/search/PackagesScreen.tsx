@@ -33,7 +33,10 @@ export function PackagesScreen({
     const relax = first?.relax ?? [];
     const [best] = relax;
     if (best) {
-      const names = relax.map(filter => t(`packages.filters.${filter}`));
+      const names = relax.map(
+        filter =>
+          (filter === 'q' && terms.q) || t(`packages.filters.${filter}`),
+      );
       return {
         message: t('packages.relax', {
           count: relax.length,
