@@ -4,6 +4,10 @@ import {findChromium} from './e2e/support/chromium';
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/demoServer.ts',
+  projects: [
+    {name: 'flows', testIgnore: '**/e2e/screens/**'},
+    {name: 'screens', testDir: 'e2e/screens'},
+  ],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,

@@ -5,16 +5,33 @@ export interface Tour {
   /** Opens an address without reloading, and waits until its data is shown. */
   open: (address: string) => Promise<void>;
   settle: () => Promise<void>;
+  setScheme: (colorScheme: 'light' | 'dark') => Promise<void>;
 }
+
+const PAGE_COLOURS = {light: 'rgb(255, 255, 255)', dark: 'rgb(9, 9, 9)'};
 
 const afterPaint = (page: Page): Promise<unknown> =>
   page.evaluate(
     'new Promise(done => requestAnimationFrame(() => requestAnimationFrame(done)))',
   );
 
+/** A sheet that is fading in has not reached its colours. A spinner never ends. */
+const isFading = (): boolean =>
+  document
+    .getAnimations()
+    .some(
+      ({effect, playState}) =>
+        playState === 'running' && effect?.getTiming().iterations !== Infinity,
+    );
+
 export function startTour(page: Page): Tour {
   const pending = new Set<Request>();
-  page.on('request', request => pending.add(request));
+  page.on('request', request => {
+    // The app's check for a signal never reads its reply, so that never finishes.
+    if (!request.url().endsWith('/health')) {
+      pending.add(request);
+    }
+  });
   page.on('requestfinished', request => pending.delete(request));
   page.on('requestfailed', request => pending.delete(request));
 
@@ -22,6 +39,7 @@ export function startTour(page: Page): Tour {
     expect(async () => {
       await afterPaint(page);
       expect([...pending].map(request => request.url())).toEqual([]);
+      expect(await page.evaluate(isFading)).toBe(false);
       expect(await page.getByRole('progressbar').count()).toBe(0);
       expect(await page.getByRole('heading', {level: 1}).count()).toBe(1);
     }).toPass({intervals: [20, 50, 100], timeout: 20_000});
@@ -33,7 +51,15 @@ export function startTour(page: Page): Tour {
     }, address);
     await settle();
   }
-  return {open, settle};
+
+  async function setScheme(colorScheme: 'light' | 'dark'): Promise<void> {
+    await page.emulateMedia({colorScheme});
+    await expect(page.getByRole('main')).toHaveCSS(
+      'background-color',
+      PAGE_COLOURS[colorScheme],
+    );
+  }
+  return {open, settle, setScheme};
 }
 
 /** Whatever the language, the lock has one password field. */

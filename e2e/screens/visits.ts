@@ -1,6 +1,25 @@
+import {de} from './german';
 import type {World} from './world';
 
-/** The parameters that open each screen, by its name. Every screen needs an entry. */
+/** Buttons that open a sheet, or fill what is inspected next. */
+export const PRESSES: Record<string, string[]> = {
+  Packages: [
+    de.packages.filters.destination,
+    de.packages.filters.dates,
+    de.packages.filters.price,
+  ],
+  Trip: [de.trips.cancel],
+  GearItem: [de.gear.item.add],
+  CentreSession: [
+    de.sessionNews.notice,
+    de.sessionNews.swap,
+    de.sessionNews.cancel,
+  ],
+  CentreBooking: [de.bookingDesk.cancel],
+  CentreGearDay: [de.gearToday.next],
+};
+
+/** The parameters that open each screen, in the order of the visit. Every screen needs an entry. */
 export function visits(world: World): Record<string, Record<string, string>> {
   const {destinationId, days} = world;
   const site = {id: world.site.id};

@@ -65,7 +65,13 @@ async function addGear(diver: Account, operator: Centre, siteId: string) {
     phone: PHONE,
     meetingNote: NOTE,
   };
-  await paidRental(diver, item, [3, 5], delivery);
+  // A day ahead at the centre, whose clock is 8 hours past UTC.
+  const tomorrow = inHours(24 + 8).slice(0, 10);
+  const line = {gearItemId: item.id, mode: 'rent', qty: 1};
+  await paidRental(diver, item, undefined, {
+    ...delivery,
+    lines: [{...line, startDate: tomorrow, endDate: tomorrow}],
+  });
   const order = await paidRental(diver, item, [3, 5], delivery);
   for (const step of ['confirm', 'ready', 'dispatch']) {
     await operator.post(`/gear-orders/${order.id}/${step}`, {});

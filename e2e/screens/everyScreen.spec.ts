@@ -1,0 +1,81 @@
+import {AxeBuilder} from '@axe-core/playwright';
+import type {Page} from '@playwright/test';
+import {de} from './german';
+import {expect, expectAccessible, openAs, test} from '../support';
+import {addressOf, declaredScreens} from './declared';
+import {layoutFaults} from './layoutFaults';
+import {startTour, unlockWallet} from './tour';
+import {PRESSES, visits} from './visits';
+import {newWorld} from './world';
+
+// The narrowest phone, in the language with the longest words.
+test.use({viewport: {width: 320, height: 640}, locale: 'de-DE'});
+test.describe.configure({timeout: 400_000});
+
+const UNWORDED = new RegExp(
+  `\\b(${Object.keys(de).join('|')})\\.[a-z]\\w+|\\{\\{|undefined|NaN|\\[object`,
+);
+
+async function inspect(page: Page): Promise<void> {
+  await expect.soft(page.getByRole('alert')).toHaveCount(0, {timeout: 1000});
+  expect.soft(await page.locator('body').ariaSnapshot()).not.toMatch(UNWORDED);
+  expect.soft(await layoutFaults(page)).toEqual([]);
+  await expectAccessible(page);
+}
+
+async function inspectInTheDark(page: Page): Promise<void> {
+  // Only colours differ, and the other rules take most of the time.
+  const {violations} = await new AxeBuilder({page})
+    .withRules(['color-contrast', 'link-in-text-block'])
+    .setLegacyMode()
+    .analyze();
+  expect.soft(violations).toEqual([]);
+}
+
+for (const role of ['diver', 'operator', 'editor', 'signedOut'] as const) {
+  test(`every screen for ${role} is accessible and whole`, async ({page}) => {
+    const world = await newWorld();
+    const paramsOf = visits(world);
+    const screens = await declaredScreens(page);
+    const order = Object.keys(paramsOf);
+    expect(screens.map(({name}) => name).sort()).toEqual([...order].sort());
+
+    await (role === 'signedOut'
+      ? page.goto('/app/')
+      : openAs(page, world.accounts[role]));
+    await expect(page.locator('html')).toHaveAttribute('lang', 'de');
+    const tour = startTour(page);
+    await tour.settle();
+
+    async function inspectBothThemes(): Promise<void> {
+      await inspect(page);
+      await tour.setScheme('dark');
+      await inspectInTheDark(page);
+      await tour.setScheme('light');
+    }
+
+    const own = screens
+      .filter(({access = 'diver'}) => access === role)
+      .sort((a, b) => order.indexOf(a.name) - order.indexOf(b.name));
+    for (const screen of own) {
+      await test.step(screen.name, async () => {
+        await tour.open(addressOf(screen, paramsOf[screen.name]!));
+        await expect(page.getByRole('heading', {level: 1})).not.toHaveText(
+          de.problem.notFoundTitle,
+        );
+        await inspectBothThemes();
+        if (screen.name === 'Wallet') {
+          await unlockWallet(page, tour);
+          await inspectBothThemes();
+        }
+        for (const name of PRESSES[screen.name] ?? []) {
+          await page.getByRole('button', {name}).first().press('Enter');
+          await tour.settle();
+          await inspectBothThemes();
+          await page.keyboard.press('Escape');
+          await expect(page.getByRole('dialog')).toHaveCount(0);
+        }
+      });
+    }
+  });
+}

@@ -1,0 +1,7 @@
+import {createRequire} from 'node:module';
+import type * as German from '../../app/translation/resources/de';
+
+// The app's package is CommonJS, which has no named imports from here.
+export const {de}: typeof German = createRequire(import.meta.url)(
+  '../../app/translation/resources/de/index.ts',
+);
