@@ -35,6 +35,12 @@ const literalText = [
   `JSXAttribute[name.name=/^(aria-label|accessibilityLabel|accessibilityHint|alt|label|placeholder|title)$/] > Literal${words}`,
 ].map(selector => ({selector, message: 'Take text from translation/.'}));
 
+const looseSpace = {
+  selector:
+    ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > JSXExpressionContainer > Literal[value=" "]',
+  message: 'A phone shows text, even a space, only inside Text.',
+};
+
 export const appRules = [
   {
     files: ['{app,domain}/**/*.{ts,tsx}'],
@@ -65,6 +71,7 @@ export const appRules = [
         numberParts,
         ...colours,
         ...literalText,
+        looseSpace,
       ],
       // A page calls its slots as functions, and never mounts them.
       'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
