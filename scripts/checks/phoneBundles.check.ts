@@ -1,6 +1,7 @@
 import {readFileSync, statSync} from 'node:fs';
 import path from 'node:path';
 import {expect, test} from 'vitest';
+import {findHosts, findMissingFeatures} from './bundleScan';
 import {outputOf, reactNative, root, scratchFolder} from './tools';
 
 const bytecodeLimit = 6_000_000;
@@ -11,6 +12,36 @@ const hermesc = path.join(
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
   'hermesc',
 );
+
+/** Each use was read in its library's source. A new one must be read too. */
+const HARMLESS_USES = {
+  // Their own implementations.
+  'react-native': ['new URLSearchParams', 'structuredClone('],
+  buffer: ['Buffer.'],
+  // Behind a check that it exists, or in parts that the app does not call.
+  '@noble/ciphers': ['TextDecoder', 'crypto'],
+  '@noble/hashes': ['crypto'],
+  '@reduxjs/toolkit': ['new URLSearchParams'],
+  axios: ['crypto', 'new URL('],
+  'crypto-js': ['crypto'],
+  i18next: ['Intl.ListFormat', 'Intl.Locale', 'Intl.RelativeTimeFormat'],
+  'react-hook-form': ['crypto', 'new URLSearchParams'],
+  zod: ['URL.canParse', 'new URL('],
+};
+
+/** The app calls none of these but its server. */
+const KNOWN_HOSTS = [
+  'dive.example.org',
+  // The emulator's name for the demo, which a release does not use.
+  '10.0.2.2',
+  // NetInfo's default probe, which services/connectivity.ts replaces.
+  'clients3.google.com',
+  // Links in the credits, and names in libraries' messages.
+  'creativecommons.org',
+  'doi.org',
+  'github.com',
+  'json-schema.org',
+];
 
 /** Bundles as Gradle and Xcode do for a release, and gives the bundle's path. */
 async function bundle(platform: string, address: string, entry = 'index.js') {
@@ -30,18 +61,20 @@ async function bundle(platform: string, address: string, entry = 'index.js') {
 }
 
 test.each(['ios', 'android'])(
-  'the %s release compiles to Hermes bytecode within 6 MB',
+  'the %s release needs nothing that Hermes lacks, names no new host, and compiles within 6 MB',
   async platform => {
     const file = await bundle(platform, 'https://dive.example.org');
-    const {sources} = JSON.parse(readFileSync(`${file}.map`, 'utf8'));
+    const code = readFileSync(file, 'utf8');
+    const map = JSON.parse(readFileSync(`${file}.map`, 'utf8'));
     const notForPhones =
       /\.web\.tsx?$|node_modules\/(react-native-web|react-dom)\//;
     expect(
-      sources.filter((source: string) => notForPhones.test(source)),
+      map.sources.filter((source: string) => notForPhones.test(source)),
     ).toEqual([]);
-    expect(
-      readFileSync(file, 'utf8').includes('https://dive.example.org'),
-    ).toBe(true);
+    expect(findMissingFeatures(code, map)).toEqual(HARMLESS_USES);
+    const hosts = Object.values(findHosts(code, map)).flat();
+    expect(hosts).toContain('dive.example.org');
+    expect(hosts.filter(host => !KNOWN_HOSTS.includes(host))).toEqual([]);
 
     const bytecode = `${file}.hbc`;
     const flags = ['-O', '-w', '-output-source-map', '-emit-binary'];
