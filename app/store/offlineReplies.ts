@@ -1,7 +1,7 @@
 import type {Middleware, UnknownAction} from '@reduxjs/toolkit';
 import {accountPrefix, localStore} from '../services/localStore';
 import {api, type EndpointOptions, repliesRestored} from './api';
-import type {RootState} from './slices';
+import type {AppThunk, RootState} from './slices';
 
 const REPLIES_PER_ENDPOINT = 30;
 const MAX_PAGES = 5;
@@ -42,6 +42,18 @@ export function adoptSavedReplies(replies: SavedReplies): UnknownAction {
   saved = replies;
   return restore(replies);
 }
+
+/**
+ * For a screen that crashed. An earlier release's reply may be the cause, and
+ * would crash it each time before a new one could be fetched. They stay on the
+ * device for the next launch, and in use while nothing could replace them.
+ */
+export const setAsideSavedReplies: AppThunk = (dispatch, getState) => {
+  if (getState().api.config.online && Object.keys(saved).length > 0) {
+    saved = {};
+    dispatch(api.util.resetApiState());
+  }
+};
 
 function repliesToKeep(endpointName: string): number {
   let options: EndpointOptions | undefined;

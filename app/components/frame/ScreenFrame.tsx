@@ -7,7 +7,8 @@ import {
 import {type ReactElement, type ReactNode, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, View} from 'react-native';
-import {useAppSelector} from '../../store/hooks';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {setAsideSavedReplies} from '../../store/offlineReplies';
 import {themedStyles} from '../../stylesheets/theme';
 import {Banner} from '../generic/Banner';
 import {ErrorBoundary} from '../generic/ErrorBoundary';
@@ -59,6 +60,7 @@ function recordKey({path}: DeclaredScreen, params: object): string {
 export function ScreenFrame({screen, params = NO_PARAMS}: Props): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
+  const dispatch = useAppDispatch();
   const styles = useStyles();
   const role = useAppSelector(state => state.session.user?.role ?? 'signedOut');
   const unsaved = useAppSelector(state => state.session.unsaved);
@@ -76,7 +78,9 @@ export function ScreenFrame({screen, params = NO_PARAMS}: Props): ReactElement {
       aria-label={Platform.OS === 'web' ? t(screen.title) : undefined}
       style={styles.frame}>
       {unsaved && <Banner tone="danger">{t('problem.notSaved')}</Banner>}
-      <ErrorBoundary onReset={go.back}>
+      <ErrorBoundary
+        onError={() => dispatch(setAsideSavedReplies)}
+        onReset={go.back}>
         {screen.access && screen.access !== role ? (
           <DeadEnd reason="forbidden" />
         ) : (
