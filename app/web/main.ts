@@ -5,10 +5,12 @@ import {App} from '../App';
 import {preloadParts} from '../components/navigation';
 import {SIGN_IN_KEY} from '../services/savedSignIn';
 import {moveWithinGroup} from './arrowKeys';
+import {boundIdleWaits} from './boundIdleWaits';
 
 /** Leaves the first screen the network and the processor to itself. */
 const PRELOAD_DELAY_MS = 1000;
 
+boundIdleWaits();
 createRoot(document.getElementById('root')!).render(createElement(App));
 
 setTimeout(async () => {
