@@ -6,10 +6,7 @@ import fastify, {
   type FastifyBaseLogger,
   type FastifyServerOptions,
 } from 'fastify';
-import {
-  serializerCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import type {ZodTypeProvider} from 'fastify-type-provider-zod';
 import type {Context} from './context';
 import {guardRoutes, PUBLIC} from './http/access';
 import type {Api} from './http/api';
@@ -18,6 +15,7 @@ import {answerError, answerErrors} from './http/errors';
 import {protectReplies} from './http/headers';
 import {limitRequests, MAX_BODY_BYTES, REQUEST_TIMEOUT_MS} from './http/limits';
 import {describeRoutes} from './http/openapi';
+import {encodeReplies} from './http/replies';
 import {RequestLog} from './http/requestLog';
 import {readRequests} from './http/requests';
 
@@ -41,9 +39,9 @@ export async function buildApi(
   };
   const api = fastify(options).withTypeProvider<ZodTypeProvider>();
   readRequests(api);
-  api.setSerializerCompiler(serializerCompiler);
+  api.setSerializerCompiler(encodeReplies);
   answerErrors(api);
-  await protectReplies(api);
+  protectReplies(api);
   await limitRequests(api, context);
   await api.register(multipart);
   await api.register(compress, {

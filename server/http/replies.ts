@@ -1,0 +1,13 @@
+import type {FastifySerializerCompiler} from 'fastify';
+import {z} from 'zod';
+
+/**
+ * A reply leaves through its schema, which drops every field that it does not
+ * name. Each is compiled when first used, and is then several times as fast.
+ */
+export const encodeReplies: FastifySerializerCompiler<z.ZodType> = ({
+  schema,
+}) => {
+  let compiled: z.ZodType | undefined;
+  return reply => JSON.stringify((compiled ??= z.compile(schema)).parse(reply));
+};
