@@ -71,16 +71,23 @@ export interface Claim {
   total: number;
   /** Still awaiting payment, with time left on its hold. */
   live: boolean;
+  /** Its hold ends before `graceEnd`, and has had no grace yet. */
+  needsGrace: boolean;
 }
 
-/** Something that is held and then paid for. Both steps run in a transaction. */
+/** Something that is held and then paid for. Its writes run in a transaction. */
 export interface Payable {
   kind: PayableKind;
-  /** Finds the account's own record and gives a live hold its grace, once. */
+  /** Finds the account's own record, and changes nothing. */
   claim: (
     context: Context,
-    target: {id: string; userId: string; now: Date},
+    target: {id: string; userId: string; now: Date; graceEnd: Date},
   ) => Promise<Claim | undefined>;
+  /** Keeps a live hold until `graceEnd`, once. False if what it held is lost. */
+  giveGrace: (
+    context: Context,
+    target: {id: string; now: Date; graceEnd: Date},
+  ) => Promise<boolean>;
   /** False if what was held is lost or its total changed: it is then refunded. */
   markPaid: (
     context: Context,

@@ -4,15 +4,22 @@ export function isTimeZone(name: string): boolean {
   return moment.tz.zone(name)?.name === name;
 }
 
-const pad = (value: number): string => String(value).padStart(2, '0');
+const pad = (value: number): string => (value < 10 ? `0${value}` : `${value}`);
+
+const zones = new Map<string, moment.MomentZone>();
+
+function zoneNamed(name: string): moment.MomentZone {
+  const zone = zones.get(name) ?? moment.tz.zone(name);
+  if (!zone) {
+    throw new RangeError(`Unknown time zone ${name}`);
+  }
+  zones.set(name, zone);
+  return zone;
+}
 
 /** An instant as the API sends it: "2027-05-03T06:30:00+08:00". */
 export function zonedTimestamp(instant: Date, zone: string): string {
-  const minutesWest = moment.tz.zone(zone)?.utcOffset(instant.getTime());
-  if (minutesWest === undefined) {
-    throw new RangeError(`Unknown time zone ${zone}`);
-  }
-  const offset = -Math.round(minutesWest);
+  const offset = -Math.round(zoneNamed(zone).utcOffset(instant.getTime()));
   const wall = new Date(instant.getTime() + offset * 60_000).toISOString();
   const size = Math.abs(offset);
   const sign = offset < 0 ? '-' : '+';

@@ -32,6 +32,14 @@ async function migrateOnce(connectionString: string): Promise<void> {
 // A lost connection fails its own query, and the pool then replaces it.
 const ignoreLostConnection = (): void => {};
 
+/** Leaves in one packet with the first statement, which saves a round trip. */
+function begin(client: pg.PoolClient): Promise<unknown> {
+  const {stream} = client.connection;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+  return client.query('begin');
+}
+
 export async function openPostgres(
   connectionString: string,
 ): Promise<OpenDatabase> {
@@ -40,6 +48,7 @@ export async function openPostgres(
     connectionString,
     application_name: APPLICATION_NAME,
     max: 16,
+    pipeline: true,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,
     statement_timeout: 30_000,
@@ -54,8 +63,11 @@ export async function openPostgres(
       const client = await pool.connect();
       let broken = false;
       try {
-        await client.query('begin');
+        // The work is awaited first, so that it never outlives its connection.
+        const begun = begin(client);
+        begun.catch(ignoreLostConnection);
         const result = await work(client);
+        await begun;
         await client.query('commit');
         return result;
       } catch (error) {

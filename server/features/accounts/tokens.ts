@@ -1,7 +1,8 @@
 import type {User} from '@dive/domain/models/account';
-import {and, eq, lt, ne} from 'drizzle-orm';
+import {and, eq, lt, ne, sql} from 'drizzle-orm';
 import {digest, newToken} from '../../adapters/secrets';
 import type {Context} from '../../context';
+import {batched} from '../../database/batched';
 import {prepared} from '../../database/statements';
 import {presentUser} from './present';
 import {retiredTokens, tokens, users} from './tables';
@@ -9,12 +10,21 @@ import {retiredTokens, tokens, users} from './tables';
 const DAY_MS = 86_400_000;
 const UNUSED_LIFETIME_MS = 90 * DAY_MS;
 
-const userByToken = prepared<{digest: string}>()('user_by_token', (db, p) =>
-  db
-    .select({user: users, usedAt: tokens.usedAt})
-    .from(tokens)
-    .innerJoin(users, eq(users.id, tokens.userId))
-    .where(eq(tokens.digest, p.digest)),
+const usersByTokens = prepared<{digests: string[]}>()(
+  'users_by_tokens',
+  (db, p) =>
+    db
+      .select({user: users, digest: tokens.digest, usedAt: tokens.usedAt})
+      .from(tokens)
+      .innerJoin(users, eq(users.id, tokens.userId))
+      .where(
+        sql`${tokens.digest} = any((select ${p.digests}::text[])::text[])`,
+      ),
+);
+
+const userByToken = batched(
+  (db, digests) => usersByTokens(db, {digests}),
+  row => row.digest,
 );
 
 const placeOf = (userId: string, address: string): string =>
@@ -49,7 +59,7 @@ export async function userOfToken(
   token: string,
 ): Promise<User | undefined> {
   const key = digest(token);
-  const [row] = await userByToken(db, {digest: key});
+  const row = await userByToken(db, key);
   const now = clock.now();
   const unusedMs = row ? now.getTime() - row.usedAt.getTime() : Infinity;
   if (!row || unusedMs > UNUSED_LIFETIME_MS) {

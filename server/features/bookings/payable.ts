@@ -1,27 +1,33 @@
-import {PAYMENT_GRACE_MS} from '@dive/domain/rules/holds';
 import {sql} from 'drizzle-orm';
 import type {Claim, Payable} from '../../context';
 import {statement} from '../../database/statements';
 
-// It writes only when the hold is about to end, which is seldom.
-const claimHold = statement<
+const readHold = statement<
   {id: string; userId: string; now: Date; graceEnd: Date},
   Claim
 >(
   'claim_booking',
   p => sql`
-    with extended as (
-      update bookings set hold_expires_at = ${p.graceEnd}, hold_extended = true
-      where id = ${p.id} and (user_id = ${p.userId}
-        and status = 'pending_payment' and not hold_extended
-        and hold_expires_at > ${p.now} and hold_expires_at < ${p.graceEnd}) is true
-    )
     select b.operator_id as "operatorId", b.currency, b.total,
       b.status = 'pending_payment' and b.hold_expires_at > ${p.now}
         and (select status = 'approved' from operators where id = b.operator_id)
-        as live
+        as live,
+      not hold_extended and hold_expires_at < ${p.graceEnd} as "needsGrace"
     from bookings b
     where b.id = ${p.id} and (b.user_id = ${p.userId}) is true`,
+);
+
+const extendHold = statement<
+  {id: string; now: Date; graceEnd: Date},
+  {id: string}
+>(
+  'extend_booking_hold',
+  p => sql`
+    update bookings set hold_extended = true, hold_expires_at =
+      case when hold_extended then hold_expires_at else ${p.graceEnd} end
+    where id = ${p.id}
+      and (status = 'pending_payment' and hold_expires_at > ${p.now}) is true
+    returning id`,
 );
 
 // Here and above, "is true" keeps the planner to the primary key: the indexes
@@ -47,9 +53,7 @@ const payHold = statement<
 
 export const bookingPayable: Payable = {
   kind: 'booking',
-  async claim({db}, target) {
-    const graceEnd = new Date(target.now.getTime() + PAYMENT_GRACE_MS);
-    return (await claimHold(db, {...target, graceEnd}))[0];
-  },
+  claim: async ({db}, target) => (await readHold(db, target))[0],
+  giveGrace: async ({db}, target) => (await extendHold(db, target)).length > 0,
   markPaid: async ({db}, target) => (await payHold(db, target)).length > 0,
 };

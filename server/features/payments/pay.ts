@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
 import type {PaymentRequest, Receipt} from '@dive/domain/models/payment';
+import {PAYMENT_GRACE_MS} from '@dive/domain/rules/holds';
 import type {Charge} from '../../adapters/paymentGateway';
 import type {Claim, Context} from '../../context';
 import {violates} from '../../database/errors';
@@ -9,7 +10,12 @@ import {found, Refusal} from '../../refusal';
 import {keyReused} from '../housekeeping/once';
 import {GATEWAY_PATIENCE_MS, within} from './patience';
 import {type Target, targetsOf} from './payables';
-import {openPayment, paymentOfTarget, type Share} from './queries';
+import {
+  type NewPayment,
+  openPayment,
+  paymentOfTarget,
+  type Share,
+} from './queries';
 import {discard, finishOpenPayment, settle} from './settle';
 
 const POLL_MS = 100;
@@ -25,28 +31,58 @@ const holdExpired = (): Refusal =>
 const stillPending = (): Refusal =>
   new Refusal('PAYMENT_PENDING', 'The bank has not answered yet.');
 
+type Claimed = Claim & Share & Target;
+
+interface Moment {
+  now: Date;
+  graceEnd: Date;
+}
+
 async function claimAll(
   context: Context,
   targets: Target[],
-  userId: string,
-): Promise<(Claim & Share)[]> {
-  const now = context.clock.now();
+  asking: Moment & {userId: string},
+): Promise<Claimed[]> {
   const claims = [];
   for (const {payable, id} of targets) {
-    const claim = await payable.claim(context, {id, userId, now});
-    claims.push({...found(claim, 'booking or order'), kind: payable.kind, id});
+    const claim = await payable.claim(context, {id, ...asking});
+    const {kind} = payable;
+    claims.push({...found(claim, 'booking or order'), payable, kind, id});
   }
   return claims;
 }
 
-/** Claims every hold and records the attempt, or does neither. */
+/** Holds that are about to end are extended with `work`, or not at all. */
+function withGrace<Result>(
+  context: Context,
+  claims: Claimed[],
+  moment: Moment,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  const ending = claims.filter(claim => claim.needsGrace);
+  if (ending.length === 0) {
+    return work();
+  }
+  return context.transaction(async () => {
+    for (const {payable, id} of ending) {
+      if (!(await payable.giveGrace(context, {id, ...moment}))) {
+        throw holdExpired();
+      }
+    }
+    return work();
+  });
+}
+
+/** Checks every hold and records the attempt. A refusal changes nothing. */
 async function begin(
   context: Context,
   targets: Target[],
   {userId, key}: Payer,
   hasCard: boolean,
 ): Promise<Omit<Charge, 'card'>> {
-  const claims = await claimAll(context, targets, userId);
+  const now = context.clock.now();
+  const moment = {now, graceEnd: new Date(now.getTime() + PAYMENT_GRACE_MS)};
+  const claims = await claimAll(context, targets, {userId, ...moment});
   const {operatorId, currency} = only(claims);
   if (
     claims.some(c => c.operatorId !== operatorId || c.currency !== currency)
@@ -60,9 +96,8 @@ async function begin(
   if (amount > 0 && !hasCard) {
     throw new Refusal('CARD_REQUIRED', 'This payment needs a card.');
   }
-  const id = randomUUID();
-  const opened = await openPayment(context.db, {
-    id,
+  const payment: NewPayment = {
+    id: randomUUID(),
     userId,
     operatorId,
     method: 'card',
@@ -70,10 +105,15 @@ async function begin(
     currency,
     test: context.gateway.test,
     key,
-    now: context.clock.now(),
-    shares: JSON.stringify(claims),
-  });
-  return {id, amount, currency, ...only(opened)};
+    now,
+    shares: JSON.stringify(
+      claims.map(({kind, id, total}) => ({kind, id, total})),
+    ),
+  };
+  const opened = await withGrace(context, claims, moment, () =>
+    openPayment(context.db, payment),
+  );
+  return {id: payment.id, amount, currency, ...only(opened)};
 }
 
 /** Gives nothing while the outcome is unknown. */
@@ -176,9 +216,7 @@ export async function pay(
 
   let charge;
   try {
-    charge = await context.transaction(() =>
-      begin(context, targets, payer, request.card !== undefined),
-    );
+    charge = await begin(context, targets, payer, request.card !== undefined);
   } catch (error) {
     const conflict = conflictOf(error);
     if (!conflict) {

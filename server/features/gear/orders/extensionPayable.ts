@@ -1,4 +1,3 @@
-import {PAYMENT_GRACE_MS} from '@dive/domain/rules/holds';
 import {eq, sql} from 'drizzle-orm';
 import type {Context, Payable} from '../../../context';
 import {only} from '../../../database/statements';
@@ -39,17 +38,27 @@ async function lockExtension(
 export const extensionPayable: Payable = {
   kind: 'gear_extension',
 
-  async claim(context, {id, userId, now}) {
+  async claim(context, {id, userId, now, graceEnd}) {
     const locked = await lockExtension(context, id, now);
     if (locked?.order.userId !== userId) {
       return undefined;
     }
     const {extension, order, live} = locked;
-    const graceEnd = new Date(now.getTime() + PAYMENT_GRACE_MS);
     if (live) {
       requireTrading(order.shop);
     }
-    if (live && !extension.graceGiven && extension.holdExpiresAt < graceEnd) {
+    return {
+      operatorId: order.operatorId,
+      currency: order.currency,
+      total: extension.total,
+      live,
+      needsGrace: !extension.graceGiven && extension.holdExpiresAt < graceEnd,
+    };
+  },
+
+  async giveGrace(context, {id, now, graceEnd}) {
+    const locked = await lockExtension(context, id, now);
+    if (locked?.live && !locked.extension.graceGiven) {
       await context.db
         .update(gearExtensions)
         .set({holdExpiresAt: graceEnd, graceGiven: true})
@@ -59,8 +68,7 @@ export const extensionPayable: Payable = {
         .set({heldUntil: graceEnd})
         .where(eq(gearClaims.holderId, id));
     }
-    const {operatorId, currency} = order;
-    return {operatorId, currency, total: extension.total, live};
+    return locked?.live ?? false;
   },
 
   async markPaid(context, {id, total, now}) {

@@ -162,12 +162,13 @@ describe('holding', () => {
   test('starting to pay keeps the units for two more minutes, once', async () => {
     const suit = await shop.list();
     const {id} = await ok(shop.hold([rent(suit, 3, 5)]));
-    const claim = () =>
-      orderPayable.claim(server.context, {
-        id,
-        userId: shop.diver.id,
-        now: server.clock.now(),
-      });
+    const claim = async () => {
+      const now = server.clock.now();
+      const graceEnd = new Date(server.clock.in(2 * MINUTE));
+      const target = {id, userId: shop.diver.id, now, graceEnd};
+      await orderPayable.giveGrace(server.context, target);
+      return orderPayable.claim(server.context, target);
+    };
     server.clock.advance(14.5 * MINUTE);
     await claim();
     server.clock.advance(1.5 * MINUTE);

@@ -1,4 +1,3 @@
-import {PAYMENT_GRACE_MS} from '@dive/domain/rules/holds';
 import {sql} from 'drizzle-orm';
 import type {Claim, Payable} from '../../../context';
 import {statement} from '../../../database/statements';
@@ -9,30 +8,40 @@ import {gearClaims, gearOrderLines, gearOrders} from '../tables';
 import {tellDiver} from './changes';
 import type {Order} from './read';
 
-// Both statements count the claims that they reach. If a later hold has swept
-// any away, the answer is "no", and the payment's transaction is rolled back.
-
-const claimOrder = statement<
+const readHold = statement<
   {id: string; userId: string; now: Date; graceEnd: Date},
   Claim & Pick<Shop, 'status'>
 >(
   'gear_claim_order',
   p => sql`
+    select o.operator_id as "operatorId", o.currency, o.total, centre.status,
+      (o.hold_expires_at > ${p.now}) is true as live,
+      not grace_given and hold_expires_at < ${p.graceEnd} as "needsGrace"
+    from ${gearOrders} o join ${operators} centre on centre.id = o.operator_id
+    where o.id = ${p.id} and (o.user_id = ${p.userId}) is true`,
+);
+
+// These two count the claims that they reach. If a later hold has swept any
+// away, the answer is "no", and the payment's transaction is rolled back.
+
+const extendHold = statement<
+  {id: string; now: Date; graceEnd: Date},
+  {whole: boolean}
+>(
+  'gear_extend_hold',
+  p => sql`
     with graced as (
-      update ${gearOrders} set hold_expires_at = ${p.graceEnd}, grace_given = true
-      where id = ${p.id} and user_id = ${p.userId} and not grace_given
-        and hold_expires_at > ${p.now} and hold_expires_at < ${p.graceEnd}
-      returning id
+      update ${gearOrders} set grace_given = true, hold_expires_at =
+        case when grace_given then hold_expires_at else ${p.graceEnd} end
+      where id = ${p.id} and (hold_expires_at > ${p.now}) is true
+      returning id, hold_expires_at
     ), kept as (
-      update ${gearClaims} set held_until = ${p.graceEnd}
+      update ${gearClaims} set held_until = (select hold_expires_at from graced)
       where holder_id = (select id from graced) returning id
     )
-    select o.operator_id as "operatorId", o.currency, o.total, centre.status,
-      (o.hold_expires_at > ${p.now}) is true and (
-        not exists (select from graced) or (select count(*) from kept) =
-          (select count(*) from ${gearOrderLines} where order_id = o.id)) as live
-    from ${gearOrders} o join ${operators} centre on centre.id = o.operator_id
-    where o.id = ${p.id} and o.user_id = ${p.userId}`,
+    select (select count(*) from kept) =
+      (select count(*) from ${gearOrderLines} where order_id = graced.id) as whole
+    from graced`,
 );
 
 // Gear that is paid for together with a booking belongs to it.
@@ -63,12 +72,16 @@ export const orderPayable: Payable = {
   kind: 'gear_order',
 
   async claim({db}, target) {
-    const graceEnd = new Date(target.now.getTime() + PAYMENT_GRACE_MS);
-    const [row] = await claimOrder(db, {...target, graceEnd});
+    const [row] = await readHold(db, target);
     if (row?.live) {
       requireTrading(row);
     }
     return row;
+  },
+
+  async giveGrace({db}, target) {
+    const [row] = await extendHold(db, target);
+    return row?.whole ?? false;
   },
 
   async markPaid(context, target) {
