@@ -539,6 +539,8 @@ CREATE TABLE "ledger" (
 	"target_id" uuid NOT NULL,
 	"target_kind" text NOT NULL,
 	"kind" text NOT NULL,
+	"method" text NOT NULL,
+	"test" boolean NOT NULL,
 	"amount" bigint NOT NULL,
 	"at" timestamp with time zone NOT NULL
 );
@@ -735,6 +737,7 @@ CREATE INDEX "guide_feedback_position_index" ON "guide_feedback" USING btree ("p
 CREATE INDEX "hidden_authors_author_id_index" ON "hidden_authors" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "site_reports_site_id_date_id_index" ON "site_reports" USING btree ("site_id","date","id");--> statement-breakpoint
 CREATE INDEX "site_reports_animal_keys_index" ON "site_reports" USING gin ("animal_keys");--> statement-breakpoint
+CREATE INDEX "site_reports_date_index" ON "site_reports" USING btree ("date");--> statement-breakpoint
 CREATE INDEX "destinations_sort_name_id_index" ON "destinations" USING btree ("sort_name","id");--> statement-breakpoint
 CREATE INDEX "destinations_photo_id_index" ON "destinations" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "site_animals_animal_key_sort_name_site_id_index" ON "site_animals" USING btree ("animal_key","sort_name","site_id");--> statement-breakpoint
@@ -767,7 +770,7 @@ CREATE INDEX "sessions_in_time_order" ON "sessions" USING btree ("start_at","pac
 CREATE INDEX "sessions_operator_id_day_start_at_id_index" ON "sessions" USING btree ("operator_id","day","start_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_swapped_site_id_index" ON "sessions" USING btree ("swapped_site_id") WHERE "sessions"."swapped_site_id" is not null;--> statement-breakpoint
 CREATE INDEX "allocations_payment_id_index" ON "allocations" USING btree ("payment_id");--> statement-breakpoint
-CREATE INDEX "ledger_operator_id_at_position_index" ON "ledger" USING btree ("operator_id","at","position");--> statement-breakpoint
+CREATE INDEX "ledger_in_order" ON "ledger" USING btree ("operator_id","at","position","kind","method","test","amount");--> statement-breakpoint
 CREATE INDEX "ledger_target_id_index" ON "ledger" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "ledger_payment_id_index" ON "ledger" USING btree ("payment_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_key" ON "payments" USING btree ("user_id","idempotency_key");--> statement-breakpoint

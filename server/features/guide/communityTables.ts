@@ -41,6 +41,8 @@ export const siteReports = pgTable(
     unique('site_reports_one_a_day').on(table.userId, table.siteId, table.date),
     index().on(table.siteId, table.date, table.id),
     index().using('gin', table.animalKeys),
+    // The latest reports of a common animal are found sooner by date.
+    index().on(table.date),
   ],
 );
 

@@ -27,7 +27,7 @@ const DAY_MS = 24 * HOUR_MS;
 const WIDEST_OFFSET_MS = 14 * HOUR_MS;
 /** The count reaches this far past the page; further where a place narrows it. */
 const COUNT_AHEAD = 30;
-const COUNT_AHEAD_IN_PLACE = 280;
+const COUNT_AHEAD_IN_PLACE = 980;
 
 const position = z.tuple([
   z.int().min(0).max(1_000_000),

@@ -49,11 +49,12 @@ export const enterCharge = statement<{id: string; now: Date}, Share>(
     with payment as (
       update ${payments} set state = 'paid'
       where id = ${p.id} and state = 'open'
-      returning id, operator_id
+      returning id, operator_id, method, test
     )
     insert into ${ledger} (operator_id, payment_id, target_id, target_kind,
-      kind, amount, at)
-    select operator_id, id, target_id, target_kind, 'charge', remaining, ${p.now}
+      kind, method, test, amount, at)
+    select operator_id, id, target_id, target_kind, 'charge', method, test,
+      remaining, ${p.now}
     from payment join ${allocations} on payment_id = id
     returning target_kind as kind, target_id as id, amount as total`,
 );

@@ -35,13 +35,15 @@ async function enterRefund(context: Context, due: Refund): Promise<void> {
       operatorId: payments.operatorId,
       userId: payments.userId,
       currency: payments.currency,
+      method: payments.method,
+      test: payments.test,
     });
   if (!payment) {
     return;
   }
   const {paymentId, targetId, targetKind, amount} = due;
   await db.insert(ledger).values({
-    operatorId: payment.operatorId,
+    ...payment,
     paymentId,
     targetId,
     targetKind,

@@ -100,12 +100,24 @@ export const ledger = pgTable(
     targetId: uuid().notNull(),
     targetKind: text().$type<PayableKind>().notNull(),
     kind: text({enum: LEDGER_KINDS}).notNull(),
+    /** These two are the payment's, so that totals need no join. */
+    method: text({enum: PAYMENT_METHODS}).notNull(),
+    test: boolean().notNull(),
     /** Negative when money leaves the target. */
     amount: money().notNull(),
     at: instant().notNull(),
   },
   table => [
-    index().on(table.operatorId, table.at, table.position),
+    // The last four let a range be summed from the index alone.
+    index('ledger_in_order').on(
+      table.operatorId,
+      table.at,
+      table.position,
+      table.kind,
+      table.method,
+      table.test,
+      table.amount,
+    ),
     index().on(table.targetId),
     index().on(table.paymentId),
   ],

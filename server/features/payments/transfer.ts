@@ -9,7 +9,7 @@ export async function transferPayment(
   toId: string,
 ): Promise<void> {
   const [row] = await db
-    .select({share: allocations, operatorId: payments.operatorId})
+    .select({share: allocations, payment: payments})
     .from(allocations)
     .innerJoin(payments, eq(payments.id, allocations.paymentId))
     .where(eq(allocations.targetId, fromId))
@@ -17,7 +17,7 @@ export async function transferPayment(
   if (!row) {
     throw new Error('Only something paid for can hand on its payment');
   }
-  const {share, operatorId} = row;
+  const {share, payment} = row;
   await db
     .update(allocations)
     .set({remaining: 0})
@@ -25,7 +25,9 @@ export async function transferPayment(
   await db.insert(allocations).values({...share, targetId: toId});
   const entry = {
     ...share,
-    operatorId,
+    operatorId: payment.operatorId,
+    method: payment.method,
+    test: payment.test,
     kind: 'transfer' as const,
     at: clock.now(),
   };

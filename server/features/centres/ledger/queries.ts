@@ -41,20 +41,20 @@ export const entriesBefore = statement<Before, LedgerEntry>(
 );
 
 const sumOf = (condition: SQL): SQL =>
-  sql`coalesce(sum(l.amount) filter (where ${condition}), 0)::bigint`;
+  sql`coalesce(sum(amount) filter (where ${condition}), 0)::bigint`;
 
 /** The two lines of a transfer share an instant, and cancel out. */
 export const totalsOf = statement<Span, LedgerTotals>(
   'ledger_totals',
   p => sql`
     select
-      ${sumOf(sql`p.method = 'card' and l.kind = 'charge'`)} as "cardPayments",
-      ${sumOf(sql`p.method = 'card' and l.kind = 'refund'`)} as "cardRefunds",
-      ${sumOf(sql`p.method = 'counter' and l.kind = 'charge'`)} as "counterPayments",
-      ${sumOf(sql`p.method = 'counter' and l.kind = 'refund'`)} as "counterRefunds",
+      ${sumOf(sql`method = 'card' and kind = 'charge'`)} as "cardPayments",
+      ${sumOf(sql`method = 'card' and kind = 'refund'`)} as "cardRefunds",
+      ${sumOf(sql`method = 'counter' and kind = 'charge'`)} as "counterPayments",
+      ${sumOf(sql`method = 'counter' and kind = 'refund'`)} as "counterRefunds",
       ${sumOf(sql`true`)} as net,
-      ${sumOf(sql`p.test`)} as test
-    from ${ledger} l join ${payments} p on p.id = l.payment_id
-    where l.operator_id = ${p.operatorId}::uuid
-      and l.at >= ${p.start}::timestamptz and l.at < ${p.end}::timestamptz`,
+      ${sumOf(sql`test`)} as test
+    from ${ledger}
+    where operator_id = ${p.operatorId}::uuid
+      and at >= ${p.start}::timestamptz and at < ${p.end}::timestamptz`,
 );
