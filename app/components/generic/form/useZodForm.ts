@@ -81,12 +81,19 @@ export function useZodForm<Input extends FieldValues, Output>(
   function showRefusal(error: unknown): void {
     const issues = issuesOf(error);
     const elsewhere = issues.filter(({path}) => !fieldFor(form.control, path));
+    // The first marked field may be scrolled out of sight.
+    let shouldFocus = true;
     for (const {path, message} of issues) {
       const field = fieldFor(form.control, path);
       if (field) {
-        form.setError(field as FieldPath<Input>, {
-          message: translate(`validation.${message}`, message),
-        });
+        form.setError(
+          field as FieldPath<Input>,
+          {
+            message: translate(`validation.${message}`, message),
+          },
+          {shouldFocus},
+        );
+        shouldFocus = false;
       }
     }
     if (!isApiError(error)) {
