@@ -73,6 +73,7 @@ const packageCore = z.object({
   siteId: id.nullable(),
   type: packageType,
   title: z.string(),
+  description: z.string(),
   pricePerDiver: z.int(),
   currency: z.string(),
   requiredCertLevel: certLevel,
@@ -82,7 +83,6 @@ const packageCore = z.object({
 });
 
 export const divePackage = packageCore.extend({
-  description: z.string(),
   otherSiteIds: z.array(id),
   included: z.string(),
   includedGear,

@@ -1,7 +1,8 @@
 import moment from 'moment-timezone';
 
-export function isTimeZone(name: string): boolean {
-  return moment.tz.zone(name)?.name === name;
+/** The IANA spelling of a zone typed in any case, if there is such a zone. */
+export function zoneNamed(typed: string): string | undefined {
+  return moment.tz.zone(typed.replaceAll(' ', '_'))?.name;
 }
 
 const pad = (value: number): string => (value < 10 ? `0${value}` : `${value}`);

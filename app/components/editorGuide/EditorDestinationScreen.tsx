@@ -115,7 +115,7 @@ function DestinationForm({
       opened={opened}
       save={values => save({...values, id: destination?.id}).unwrap()}
       fetchLatest={() => fetchLatest().then(editionOf)}>
-      <NameAndStatus />
+      <NameAndStatus hiddenHint={t('guideEditor.destinations.hidden')} />
       <CountryField
         control={control}
         name="country"

@@ -140,7 +140,7 @@ function SiteForm({
       opened={opened}
       save={values => save({...values, id: site?.id}).unwrap()}
       fetchLatest={() => fetchLatest().then(editionOf)}>
-      <NameAndStatus />
+      <NameAndStatus hiddenHint={t('guideEditor.sites.hidden')} />
       <SelectField
         {...destinations}
         control={control}

@@ -20,6 +20,7 @@ import {Columns, Panel} from '../generic/Layout';
 import type {Option} from '../generic/option';
 import {Section} from '../generic/Section';
 import {Segmented} from '../generic/Segmented';
+import {Text} from '../generic/Text';
 import {PhotoField} from '../uploads';
 
 /** The fields that destinations and sites share. They find their form by context. */
@@ -29,7 +30,11 @@ export function useMonthOptions(): Option<number>[] {
   return MONTHS.map(value => ({value, label: format.month(value, 'short')}));
 }
 
-export function NameAndStatus(): ReactElement {
+export function NameAndStatus({
+  hiddenHint,
+}: {
+  hiddenHint: string;
+}): ReactElement {
   const {t} = useTranslation();
   const {control} = useFormContext<PlaceFields>();
   const status = useField<string, PlaceFields, PlaceFields>(control, 'status');
@@ -44,6 +49,11 @@ export function NameAndStatus(): ReactElement {
           label: t(`guideEditor.statuses.${value}`),
         }))}
       />
+      {status.value !== 'published' && (
+        <Text variant="small" tone="muted">
+          {hiddenHint}
+        </Text>
+      )}
       <TextField control={control} name="name" label={t('placeFields.name')} />
     </>
   );

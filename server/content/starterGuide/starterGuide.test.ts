@@ -3,7 +3,7 @@ import {newSite} from '@dive/domain/models/site';
 import {animalKey} from '@dive/domain/rules/animals';
 import {distanceKm} from '@dive/domain/rules/distance';
 import {describe, expect, it} from 'vitest';
-import {isTimeZone} from '../../adapters/zones';
+import {zoneNamed} from '../../adapters/zones';
 import {STARTER_DESTINATIONS} from './destinations';
 
 const SOURCE = /^https?:\/\/\S+$/;
@@ -20,7 +20,9 @@ it('has 12 destinations and 63 sites, each under a key of its own', () => {
 describe.each(STARTER_DESTINATIONS)('$name', destination => {
   it('is valid, unchecked, and in a real time zone', () => {
     expect(newDestination.safeParse(destination).error).toBeUndefined();
-    expect(isTimeZone(destination.timeZone)).toBe(true);
+    expect(zoneNamed(destination.timeZone.toLowerCase())).toBe(
+      destination.timeZone,
+    );
     expect(destination.overview).toBeTruthy();
     expect(destination.checkedOn).toBeUndefined();
   });

@@ -10,7 +10,7 @@ import {
   type SiteChange,
 } from '@dive/domain/models/site';
 import {and, eq, or, sql} from 'drizzle-orm';
-import {isTimeZone, localDateAt} from '../../adapters/zones';
+import {localDateAt, zoneNamed} from '../../adapters/zones';
 import type {Context} from '../../context';
 import {only} from '../../database/statements';
 import {found, invalidField, Refusal} from '../../refusal';
@@ -63,7 +63,8 @@ async function saveDestination(
   user: User,
   entry: DestinationEntry,
 ): Promise<string> {
-  if (!isTimeZone(entry.timeZone)) {
+  const timeZone = zoneNamed(entry.timeZone);
+  if (!timeZone) {
     throw invalidField('timeZone', 'timeZone', 'Give an IANA time zone.');
   }
   if (countryNames(entry.country).length === 0) {
@@ -77,7 +78,7 @@ async function saveDestination(
     );
   }
   await checkPlace(context, user, entry);
-  return only(await addDestinations(context, [entry]));
+  return only(await addDestinations(context, [{...entry, timeZone}]));
 }
 
 async function saveSite(
@@ -172,7 +173,10 @@ export function changeDestination(
     checkVersion(row.version, change.version);
     const entry = changedDestination(row, change);
     // Every session would move to another hour on its centre's clock.
-    if (entry.timeZone !== row.timeZone && (await hasSessions(context, id))) {
+    if (
+      zoneNamed(entry.timeZone) !== row.timeZone &&
+      (await hasSessions(context, id))
+    ) {
       throw invalidField('timeZone', 'timeZoneInUse', 'It has sessions.');
     }
     if (entry.status !== 'published') {

@@ -165,7 +165,7 @@ function searchSql(p: Params, used: Indexed[], byPrice: boolean): SQL {
         p.destination_id as "destinationId", p.type, p.title, p.currency,
         p.price_per_diver as "pricePerDiver", p.active, p.photo_id as "photoId",
         p.required_cert_level as "requiredCertLevel",
-        p.planned_depth_m as "plannedDepthM",
+        p.planned_depth_m as "plannedDepthM", p.description,
         sessions.id as "sessionId", sessions.start_at as "startAt",
         sessions.end_at as "endAt", sessions.meetings,
         ${seatsLeftOf(p.now)} as "seatsLeft"

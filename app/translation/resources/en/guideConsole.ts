@@ -1,7 +1,17 @@
 export const guideConsole = {
   guideEditor: {
-    destinations: {title: 'Destinations', add: 'Add a destination'},
-    sites: {title: 'Dive sites', add: 'Add a dive site'},
+    destinations: {
+      title: 'Destinations',
+      add: 'Add a destination',
+      hidden:
+        'Divers see neither this destination nor its sites, and no centre can sell here.',
+    },
+    sites: {
+      title: 'Dive sites',
+      add: 'Add a dive site',
+      hidden:
+        'Divers do not see this site, and gear cannot be ordered to it. Packages that already visit it stay on sale until their centre changes them.',
+    },
     statuses: {draft: 'Draft', published: 'Published', archived: 'Archived'},
     merged:
       'Another editor has just saved this entry. Their changes are now in the form, with yours. Check it and save again.',
