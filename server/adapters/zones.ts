@@ -9,7 +9,7 @@ const pad = (value: number): string => (value < 10 ? `0${value}` : `${value}`);
 
 const zones = new Map<string, moment.MomentZone>();
 
-function zoneNamed(name: string): moment.MomentZone {
+function rulesOf(name: string): moment.MomentZone {
   const zone = zones.get(name) ?? moment.tz.zone(name);
   if (!zone) {
     throw new RangeError(`Unknown time zone ${name}`);
@@ -20,7 +20,7 @@ function zoneNamed(name: string): moment.MomentZone {
 
 /** An instant as the API sends it: "2027-05-03T06:30:00+08:00". */
 export function zonedTimestamp(instant: Date, zone: string): string {
-  const offset = -Math.round(zoneNamed(zone).utcOffset(instant.getTime()));
+  const offset = -Math.round(rulesOf(zone).utcOffset(instant.getTime()));
   const wall = new Date(instant.getTime() + offset * 60_000).toISOString();
   const size = Math.abs(offset);
   const sign = offset < 0 ? '-' : '+';
