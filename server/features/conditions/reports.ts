@@ -53,7 +53,7 @@ function dated(posted: PostedReport[], zone: string, now: Date): DatedReport[] {
     if (time.getTime() < earliest || time.getTime() > latest) {
       throw invalidField(
         `reports.${index}.time`,
-        `${kind}Time`,
+        kind === 'reading' ? 'readingTime' : 'forecastTime',
         TIME_RULES[kind],
       );
     }

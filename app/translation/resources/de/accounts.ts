@@ -132,7 +132,6 @@ export const accounts = {
   },
   validation: {
     wrongPassword: 'Das Passwort stimmt nicht.',
-    shortPassword: 'Wähle ein längeres Passwort.',
     samePassword: 'Wähle ein anderes Passwort als das aktuelle.',
   },
 };

@@ -129,7 +129,6 @@ export const accounts = {
   },
   validation: {
     wrongPassword: 'That password is not right.',
-    shortPassword: 'Choose a longer password.',
     samePassword: 'Choose a password that differs from the current one.',
   },
 };

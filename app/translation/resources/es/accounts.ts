@@ -130,7 +130,6 @@ export const accounts = {
   },
   validation: {
     wrongPassword: 'Esa contraseña no es correcta.',
-    shortPassword: 'Elige una contraseña más larga.',
     samePassword: 'Elige una contraseña distinta de la actual.',
   },
 };

@@ -130,7 +130,6 @@ export const accounts = {
   },
   validation: {
     wrongPassword: 'Ce mot de passe est incorrect.',
-    shortPassword: 'Choisissez un mot de passe plus long.',
     samePassword: 'Choisissez un mot de passe différent de l’actuel.',
   },
 };

@@ -130,7 +130,6 @@ export const accounts = {
   },
   validation: {
     wrongPassword: 'La password non è corretta.',
-    shortPassword: 'Scegli una password più lunga.',
     samePassword: 'Scegli una password diversa da quella attuale.',
   },
 };

@@ -129,7 +129,6 @@ export const accounts = {
   },
   validation: {
     wrongPassword: 'Dat wachtwoord klopt niet.',
-    shortPassword: 'Kies een langer wachtwoord.',
     samePassword: 'Kies een ander wachtwoord dan het huidige.',
   },
 };
