@@ -16,7 +16,8 @@ export default defineConfig({
   reporter: 'list',
   use: {
     viewport: {width: 390, height: 844},
-    locale: 'en-GB',
+    // ZZ is "unknown region", which gives plain English formats.
+    locale: 'en-ZZ',
     // Filling the worker's cache would slow every test; one test turns it on.
     serviceWorkers: 'block',
     screenshot: 'only-on-failure',

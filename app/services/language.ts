@@ -16,13 +16,18 @@ export async function readLanguageSetting(): Promise<Language | null> {
 }
 
 async function showIn(setting: Language | null): Promise<void> {
-  const preferred = getLocales().map(locale => locale.languageCode);
+  const locales = getLocales();
+  const preferred = locales.map(locale => locale.languageCode);
   const language = setting ?? preferred.find(isLanguage) ?? 'en';
   const texts = await LANGUAGES[language].load();
   if (!i18n.hasResourceBundle(language, 'translation')) {
     i18n.addResourceBundle(language, 'translation', texts);
   }
-  await i18n.changeLanguage(language);
+  // The texts come from the language alone; formats follow the region too.
+  const region = locales[0]?.countryCode;
+  await i18n.changeLanguage(
+    /^[A-Z]{2}$/.test(region ?? '') ? `${language}-${region}` : language,
+  );
   setPageLanguage(language);
 }
 

@@ -14,7 +14,11 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () => require('./device').netInfo);
 jest.mock('react-native-date-picker', () => 'DatePicker');
 jest.mock('react-native-keychain', () => require('./keychain'));
-jest.mock('react-native-localize', () => require('react-native-localize/mock'));
+jest.mock('react-native-localize', () => ({
+  ...require('react-native-localize/mock'),
+  // No region, so that formats are plain English.
+  getLocales: () => [{languageCode: 'en'}],
+}));
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock(
   'react-native-safe-area-context',

@@ -22,6 +22,21 @@ export function useTranslateKey(): TranslateKey {
   );
 }
 
+/** Words a validation message: a key, or a sentence that only English shows. */
+export function useIssueText(): (message: string) => string {
+  const {t, i18n} = useTranslation();
+  const translate = useTranslateKey();
+  const isEnglish = i18n.resolvedLanguage === 'en';
+  return useCallback(
+    message =>
+      translate(
+        `validation.${message}`,
+        isEnglish ? message : t('validation.invalid'),
+      ),
+    [t, translate, isEnglish],
+  );
+}
+
 export function issuesOf(error: unknown): {path: string; message: string}[] {
   return isApiError(error) && Array.isArray(error.issues) ? error.issues : [];
 }
@@ -37,8 +52,10 @@ function countOf(failure: ApiError): unknown {
 }
 
 export function useErrorText(): (error: unknown) => string {
-  const {t} = useTranslation();
+  const {t, i18n} = useTranslation();
   const translate = useTranslateKey();
+  const issueText = useIssueText();
+  const isEnglish = i18n.resolvedLanguage === 'en';
   return useCallback(
     error => {
       if (!isApiError(error)) {
@@ -46,15 +63,15 @@ export function useErrorText(): (error: unknown) => string {
       }
       const reason = translate(
         `refusals.${error.code}`,
-        error.message || t('common.unexpected'),
+        (isEnglish && error.message) || t('common.unexpected'),
         {...error, count: countOf(error)},
       );
       const issues = issuesOf(error).map(({path, message}) => {
-        const value = translate(`validation.${message}`, message);
+        const value = issueText(message);
         return path ? t('common.labelled', {label: path, value}) : value;
       });
       return [reason, ...issues].join('\n');
     },
-    [t, translate],
+    [t, translate, issueText, isEnglish],
   );
 }

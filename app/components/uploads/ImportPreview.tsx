@@ -6,7 +6,7 @@ import {Stack} from '../generic/Layout';
 import {ListRow} from '../generic/ListRow';
 import {Section} from '../generic/Section';
 import {Text} from '../generic/Text';
-import {useTranslateKey} from '../generic/useErrorText';
+import {useIssueText} from '../generic/useErrorText';
 
 export type DescribeRow<Outcome extends ImportOutcome> = (
   row: Outcome['rows'][number],
@@ -25,7 +25,7 @@ export function RowProblems({
   problemCount,
 }: ImportOutcome): ReactElement {
   const {t} = useTranslation();
-  const translate = useTranslateKey();
+  const issueText = useIssueText();
   return (
     <Section title={t('uploads.problems')} count={problemCount}>
       <Stack gap="none">
@@ -33,7 +33,7 @@ export function RowProblems({
           <ListRow
             key={index}
             title={t('uploads.cell', {line, column})}
-            subtitle={translate(`validation.${message}`, message)}
+            subtitle={issueText(message)}
             detail={value && t('uploads.cellValue', {value})}
           />
         ))}

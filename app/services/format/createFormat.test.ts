@@ -84,3 +84,22 @@ test('durations and lists read as words', () => {
   expect(metric.list(['mask', 'fins', 'tank'])).toBe('mask, fins and tank');
   expect(metric.list(['mask'])).toBe('mask');
 });
+
+test.each([
+  ['en-GB', 'Mon 3 May', '3 May 2027', '3–5 May', 'US$1,234.50'],
+  ['en-US', 'Mon, May 3', 'May 3, 2027', 'May 3–5', '$1,234.50'],
+  ['de-DE', 'Mo 3. Mai', '3. Mai 2027', '3.–5. Mai', '1.234,50\u00a0$'],
+])('%s has its own dates and money', (locale, ...texts) => {
+  const format = createFormat(locale, 'metric', t);
+  expect([
+    format.day('2027-05-03'),
+    format.fullDay('2027-05-03'),
+    format.dayRange('2027-05-03', '2027-05-05'),
+    format.money(123450, 'USD'),
+  ]).toEqual(texts);
+});
+
+test('Swiss German has a decimal point', () => {
+  expect(german.depth(18.5)).toBe('18,5 m');
+  expect(createFormat('de-CH', 'metric', t).depth(18.5)).toBe('18.5 m');
+});

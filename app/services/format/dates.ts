@@ -3,6 +3,9 @@ import {clockOf, weekdayOf} from '@dive/domain/rules/days';
 
 export type NameWidth = 'long' | 'short' | 'narrow';
 
+/** Every other locale of the six languages puts the day first. */
+const MONTH_FIRST = ['en-US', 'en-CA', 'en-PH'];
+
 const names = new Map<string, string>();
 
 /** 2024 began on a Monday, so its first days name the weekdays. */
@@ -53,10 +56,11 @@ export interface DateFormat {
 /**
  * Dates are read from the text of a day or timestamp and never pass through
  * the phone's zone, so a dive shows the wall time of the place it happens.
- * All six languages put the day before the month.
  */
 export function dateFormat(locale: string): DateFormat {
   const ordinalMark = locale.startsWith('de') ? '.' : '';
+  const monthFirst = MONTH_FIRST.includes(locale);
+  const comma = monthFirst ? ',' : '';
   const month = (number: number, width: NameWidth = 'long'): string =>
     nameIn2024(locale, {month: width}, number, 1);
   const weekday = (number: number, width: NameWidth = 'long'): string =>
@@ -68,9 +72,12 @@ export function dateFormat(locale: string): DateFormat {
   const weekdayName = (date: string, width: NameWidth = 'short'): string =>
     weekday(weekdayOf(date.slice(0, 10)), width);
   const shortDay: DateText = date =>
-    `${dayOfMonth(date)}${ordinalMark} ${monthOf(date)}`;
-  const day: DateText = date => `${weekdayName(date)} ${shortDay(date)}`;
-  const fullDay: DateText = date => `${shortDay(date)} ${yearOf(date)}`;
+    monthFirst
+      ? `${monthOf(date)} ${dayOfMonth(date)}`
+      : `${dayOfMonth(date)}${ordinalMark} ${monthOf(date)}`;
+  const day: DateText = date =>
+    `${weekdayName(date)}${comma} ${shortDay(date)}`;
+  const fullDay: DateText = date => `${shortDay(date)}${comma} ${yearOf(date)}`;
 
   function dayRange(from: string, to: string): string {
     if (yearOf(from) !== yearOf(to)) {
@@ -79,8 +86,11 @@ export function dateFormat(locale: string): DateFormat {
     if (monthNumber(from) !== monthNumber(to)) {
       return `${shortDay(from)} – ${shortDay(to)}`;
     }
-    return dayOfMonth(from) === dayOfMonth(to)
-      ? shortDay(to)
+    if (dayOfMonth(from) === dayOfMonth(to)) {
+      return shortDay(to);
+    }
+    return monthFirst
+      ? `${shortDay(from)}–${dayOfMonth(to)}`
       : `${dayOfMonth(from)}${ordinalMark}–${shortDay(to)}`;
   }
 

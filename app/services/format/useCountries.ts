@@ -35,7 +35,7 @@ async function loadNames(language: string): Promise<CountryNames> {
 
 /** Names by ISO code in the app's language; empty until they have loaded. */
 export function useCountries(): CountryNames {
-  const {language} = useTranslation().i18n;
+  const {resolvedLanguage: language = 'en'} = useTranslation().i18n;
   const [latest, setLatest] = useState(NOT_LOADED);
   useEffect(() => {
     if (!loaded.has(language)) {

@@ -10,7 +10,7 @@ import {
 } from 'react-hook-form';
 import type {z} from 'zod';
 import {isApiError} from '../../../services/apiError';
-import {issuesOf, useTranslateKey} from '../useErrorText';
+import {issuesOf, useIssueText, useTranslateKey} from '../useErrorText';
 import {checkValues} from './checkValues';
 import {markAsSubmit} from './enterKey';
 import {wordProblem} from './problems';
@@ -46,6 +46,7 @@ export function useZodForm<Input extends FieldValues, Output>(
   defaultValues?: NoInfer<Draft<Input>>,
 ): ZodForm<Input, Output> {
   const translate = useTranslateKey();
+  const issueText = useIssueText();
   const [failure, setFailure] = useState<unknown>();
   const [unplaced, setUnplaced] = useState<string[]>([]);
   const saving = useRef(false);
@@ -88,9 +89,7 @@ export function useZodForm<Input extends FieldValues, Output>(
       if (field) {
         form.setError(
           field as FieldPath<Input>,
-          {
-            message: translate(`validation.${message}`, message),
-          },
+          {message: issueText(message)},
           {shouldFocus},
         );
         shouldFocus = false;
