@@ -16,6 +16,8 @@ export const guide = {
     destinationCount_one: '{{count}} Reiseziel',
     destinationCount_other: '{{count}} Reiseziele',
     corrected: 'Nichts wird genau so geschrieben. Das kommt am nächsten.',
+    questionWords:
+      'wo was kann können ich wir man sehen finden tauchen der die das im in während',
     noMatch: 'Keine Treffer im Guide.',
     noneDownloaded: 'Keine Treffer in deinen Downloads.',
     empty: 'Der Guide hat noch keine Reiseziele.',

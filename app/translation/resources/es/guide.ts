@@ -16,6 +16,8 @@ export const guide = {
     destinationCount_one: '{{count}} destino',
     destinationCount_other: '{{count}} destinos',
     corrected: 'Nada se escribe exactamente así. Esto es lo más parecido.',
+    questionWords:
+      'dónde donde qué puedo podemos ver encontrar bucear buceo el la los las en durante',
     noMatch: 'No hay resultados en la guía.',
     noneDownloaded: 'No hay resultados en tus descargas.',
     empty: 'La guía aún no tiene destinos.',

@@ -16,6 +16,8 @@ export const guide = {
     destinationCount_one: '{{count}} destination',
     destinationCount_other: '{{count}} destinations',
     corrected: 'Rien ne s’écrit exactement ainsi. Voici le plus proche.',
+    questionWords:
+      'où ou que quoi peut on je nous voir trouver plonger plongée le la les des en pendant',
     noMatch: 'Aucun résultat dans le guide.',
     noneDownloaded: 'Aucun résultat dans vos téléchargements.',
     empty: 'Le guide n’a pas encore de destinations.',

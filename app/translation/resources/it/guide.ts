@@ -16,6 +16,8 @@ export const guide = {
     destinationCount_one: '{{count}} destinazione',
     destinationCount_other: '{{count}} destinazioni',
     corrected: 'Nulla si scrive esattamente così. Ecco i risultati più simili.',
+    questionWords:
+      'dove cosa posso possiamo vedere trovare immergersi immersioni il lo la i gli le a in durante',
     noMatch: 'Nessun risultato nella guida.',
     noneDownloaded: 'Nessun risultato nei tuoi download.',
     empty: 'La guida non ha ancora destinazioni.',

@@ -16,6 +16,8 @@ export const guide = {
     destinationCount_one: '{{count}} bestemming',
     destinationCount_other: '{{count}} bestemmingen',
     corrected: 'Niets wordt precies zo gespeld. Dit lijkt er het meest op.',
+    questionWords:
+      'waar wat kan kunnen ik we zien vinden duiken de het in tijdens',
     noMatch: 'Niets gevonden in de gids.',
     noneDownloaded: 'Niets gevonden in je downloads.',
     empty: 'De gids heeft nog geen bestemmingen.',
