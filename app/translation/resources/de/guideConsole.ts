@@ -3,10 +3,14 @@ export const guideConsole = {
     destinations: {
       title: 'Reiseziele',
       add: 'Reiseziel hinzufügen',
+      hidden:
+        'Taucher sehen weder dieses Reiseziel noch seine Tauchplätze, und keine Basis kann hier verkaufen.',
     },
     sites: {
       title: 'Tauchplätze',
       add: 'Tauchplatz hinzufügen',
+      hidden:
+        'Taucher sehen diesen Tauchplatz nicht, und Ausrüstung lässt sich nicht dorthin bestellen. Pakete, die schon dorthin führen, bleiben buchbar, bis ihre Basis sie ändert.',
     },
     statuses: {
       draft: 'Entwurf',

@@ -3,10 +3,14 @@ export const guideConsole = {
     destinations: {
       title: 'Destinos',
       add: 'Añadir destino',
+      hidden:
+        'Los buceadores no ven este destino ni sus puntos, y ningún centro puede vender aquí.',
     },
     sites: {
       title: 'Puntos de buceo',
       add: 'Añadir punto de buceo',
+      hidden:
+        'Los buceadores no ven este punto y no se puede pedir equipo para él. Los paquetes que ya lo visitan siguen a la venta hasta que su centro los cambie.',
     },
     statuses: {
       draft: 'Borrador',

@@ -3,10 +3,14 @@ export const guideConsole = {
     destinations: {
       title: 'Destinations',
       add: 'Ajouter une destination',
+      hidden:
+        'Les plongeurs ne voient ni cette destination ni ses sites, et aucun centre ne peut y vendre.',
     },
     sites: {
       title: 'Sites de plongée',
       add: 'Ajouter un site',
+      hidden:
+        'Les plongeurs ne voient pas ce site, et aucun matériel ne peut y être livré. Les formules qui le visitent déjà restent en vente tant que leur centre ne les modifie pas.',
     },
     statuses: {
       draft: 'Brouillon',

@@ -3,10 +3,14 @@ export const guideConsole = {
     destinations: {
       title: 'Destinazioni',
       add: 'Aggiungi destinazione',
+      hidden:
+        'I sub non vedono né questa destinazione né i suoi siti, e nessun centro può vendere qui.',
     },
     sites: {
       title: 'Siti d’immersione',
       add: 'Aggiungi sito',
+      hidden:
+        'I sub non vedono questo sito e non vi si può far consegnare attrezzatura. I pacchetti che già lo visitano restano in vendita finché il loro centro non li modifica.',
     },
     statuses: {
       draft: 'Bozza',

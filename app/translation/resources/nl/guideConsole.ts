@@ -3,10 +3,14 @@ export const guideConsole = {
     destinations: {
       title: 'Bestemmingen',
       add: 'Bestemming toevoegen',
+      hidden:
+        'Duikers zien deze bestemming en haar duikstekken niet, en geen centrum kan hier verkopen.',
     },
     sites: {
       title: 'Duikstekken',
       add: 'Duikstek toevoegen',
+      hidden:
+        'Duikers zien deze duikstek niet en er kan geen uitrusting heen worden besteld. Pakketten die er al heen gaan, blijven te koop tot hun centrum ze wijzigt.',
     },
     statuses: {
       draft: 'Concept',
