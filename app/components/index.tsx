@@ -9,7 +9,7 @@ import {signedInNavigator, signedOutNavigator} from './frame/navigators';
 import {Starting} from './frame/Starting';
 import {OverlayProvider} from './generic/OverlayProvider';
 import {FirstPassword} from './profile';
-import {UnitsContext} from '../services/format/useFormat';
+import {FormatProvider} from '../services/format/useFormat';
 
 const outside = allScreens.filter(({access}) => access === 'signedOut');
 const inside = [
@@ -40,7 +40,7 @@ export function Screens({startAt}: {startAt?: string}): ReactElement {
     return <Starting failed={status === 'failed'} />;
   }
   return (
-    <UnitsContext key={user?.id} value={user?.units ?? 'metric'}>
+    <FormatProvider key={user?.id} units={user?.units ?? 'metric'}>
       <OverlayProvider>
         {user?.mustChangePassword ? (
           <FirstPassword />
@@ -55,6 +55,6 @@ export function Screens({startAt}: {startAt?: string}): ReactElement {
           />
         )}
       </OverlayProvider>
-    </UnitsContext>
+    </FormatProvider>
   );
 }

@@ -1,8 +1,12 @@
-import {StyleSheet, useColorScheme} from 'react-native';
+import {createContext, useContext} from 'react';
+import {StyleSheet} from 'react-native';
 import {type Colors, palettes, type Scheme} from './colors';
 
+/** Set once at the root, since every text would otherwise listen to the device. */
+export const SchemeContext = createContext<Scheme>('light');
+
 export function useScheme(): Scheme {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  return useContext(SchemeContext);
 }
 
 export function useColors(): Colors {

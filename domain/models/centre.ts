@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {
+  currency,
   id,
   page,
   pageQuery,
@@ -8,7 +9,6 @@ import {
   text,
   timestamp,
 } from './common';
-import {currency} from './currency';
 
 export const CENTRE_STATUSES = [
   'pending',

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {CURRENCIES, MAX_PRICE} from './currency';
 
 /**
  * A check's message is a translation key under `validation`, so that one
@@ -56,7 +57,11 @@ export const instantOrWallTime = z.iso
 /** An instant in a reply, with its destination's offset where it has one. */
 export const timestamp = z.string().meta({format: 'date-time'});
 
-export const MAX_PRICE = 100_000_000_000;
+export const currency = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .refine(code => CURRENCIES.includes(code), 'currency');
 
 /** A price that someone enters, in minor units. */
 export const price = z.int().min(0).max(MAX_PRICE);

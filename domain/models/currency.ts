@@ -1,4 +1,4 @@
-import {z} from 'zod';
+// Has no schema, since showing a price at launch must not load zod.
 
 // ISO 4217 minor units. Intl differs from the standard (it gives IDR none).
 const CODES_BY_EXPONENT = {
@@ -21,11 +21,7 @@ const EXPONENTS = new Map(
 
 export const CURRENCIES = [...EXPONENTS.keys()].sort();
 
-export const currency = z
-  .string()
-  .trim()
-  .toUpperCase()
-  .refine(code => EXPONENTS.has(code), 'currency');
+export const MAX_PRICE = 100_000_000_000;
 
 export function currencyExponent(code: string): number {
   const exponent = EXPONENTS.get(code);

@@ -1,9 +1,9 @@
 import {z} from 'zod';
 import {
   certLevel,
+  currency,
   id,
   localDate,
-  MAX_PRICE,
   page,
   pageQuery,
   price,
@@ -11,7 +11,7 @@ import {
   text,
   timestamp,
 } from './common';
-import {currency} from './currency';
+import {MAX_PRICE} from './currency';
 import {GEAR_CATEGORIES} from './gearSizes';
 import {party} from './party';
 import {named, offeredSession} from './session';

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
-import {MAX_PRICE} from '../models/common';
-import {CURRENCIES} from '../models/currency';
+import {CURRENCIES, MAX_PRICE} from '../models/currency';
 import {amountAsDecimal, readAmount} from './money';
 import {readNumber} from './numbers';
 

@@ -1,5 +1,4 @@
-import {MAX_PRICE} from '../models/common';
-import {currencyExponent} from '../models/currency';
+import {currencyExponent, MAX_PRICE} from '../models/currency';
 import {readNumber} from './numbers';
 
 export type TypedAmount =

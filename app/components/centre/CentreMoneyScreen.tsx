@@ -4,7 +4,7 @@ import {
   MAX_LEDGER_DAYS,
 } from '@dive/domain/models/ledger';
 import {addDays} from '@dive/domain/rules/days';
-import {type ReactElement, useState} from 'react';
+import {memo, type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {useLedgerInfiniteQuery} from '../../store/centres';
@@ -18,7 +18,11 @@ import {Text} from '../generic/Text';
 import {useGo, useOnReturn} from '../navigation';
 import {LedgerTotals} from './LedgerTotals';
 
-function EntryRow({entry}: {entry: LedgerEntry}): ReactElement {
+const EntryRow = memo(function EntryRow({
+  entry,
+}: {
+  entry: LedgerEntry;
+}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const go = useGo();
@@ -35,7 +39,7 @@ function EntryRow({entry}: {entry: LedgerEntry}): ReactElement {
       onPress={id ? () => go.to(screen, {id}) : undefined}
     />
   );
-}
+});
 
 export function CentreMoneyScreen(): ReactElement {
   const {t} = useTranslation();

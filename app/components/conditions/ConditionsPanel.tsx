@@ -1,7 +1,8 @@
 import type {SiteConditions} from '@dive/domain/models/conditions';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {AfterFirstFrame} from '../generic/AfterFirstFrame';
 import {Notice} from '../generic/Notice';
 import {Section} from '../generic/Section';
 import {Skeleton} from '../generic/Skeleton';
@@ -19,7 +20,7 @@ interface Props {
   compact?: boolean;
 }
 
-function Conditions({
+const Conditions = memo(function Conditions({
   conditions,
   compact,
 }: {
@@ -36,11 +37,13 @@ function Conditions({
     <>
       <CurrentFigures conditions={conditions} />
       <Provenance conditions={conditions} />
-      <ForecastTable series={conditions.series} />
-      <TideDetails tide={conditions.tide} />
+      <AfterFirstFrame>
+        <ForecastTable series={conditions.series} />
+        <TideDetails tide={conditions.tide} />
+      </AfterFirstFrame>
     </>
   );
-}
+});
 
 export function ConditionsPanel({siteId, compact}: Props): ReactElement {
   const {t} = useTranslation();

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -8,7 +8,11 @@ import {IconButton} from '../generic/IconButton';
 import {Wordmark} from '../generic/Wordmark';
 import {type DeclaredScreen, isTab, useGo} from '../navigation';
 
-export function Header({screen}: {screen: DeclaredScreen}): ReactElement {
+export const Header = memo(function Header({
+  screen,
+}: {
+  screen: DeclaredScreen;
+}): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const styles = useStyles();
@@ -40,7 +44,7 @@ export function Header({screen}: {screen: DeclaredScreen}): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(colors => ({
   bar: {backgroundColor: colors.sky},

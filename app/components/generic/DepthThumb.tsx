@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {useColors} from '../../stylesheets/theme';
@@ -16,7 +16,11 @@ interface Props {
   depthM?: number | null;
 }
 
-export function DepthThumb({figure, caption, depthM}: Props): ReactElement {
+export const DepthThumb = memo(function DepthThumb({
+  figure,
+  caption,
+  depthM,
+}: Props): ReactElement {
   const share = Math.min((depthM ?? 25) / DEEPEST_DRAWN_M, 1);
   const bottom = 36 + share * (HEIGHT - 37);
   const outline = `M1 1L15 ${bottom}L46 ${bottom - 3}L62 ${bottom / 2 + 11}H73L84 1z`;
@@ -47,7 +51,7 @@ export function DepthThumb({figure, caption, depthM}: Props): ReactElement {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   thumb: {width: WIDTH, height: HEIGHT},

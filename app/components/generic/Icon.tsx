@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {ICON_PATHS, type IconName} from './iconPaths';
@@ -13,7 +13,7 @@ interface Props {
   label?: string;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   tone = 'accent',
   size = 24,
@@ -39,4 +39,4 @@ export function Icon({
       </Svg>
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import {type ReactElement, type ReactNode, useMemo} from 'react';
+import {memo, type ReactElement, type ReactNode, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import {space} from '../../stylesheets/metrics';
@@ -46,6 +46,25 @@ function itemsOf<Item>(listing: Listing<Item>): readonly Item[] {
   return 'items' in listing ? listing.items : listing;
 }
 
+/** A screenful first, and then few enough rows at a time to fit in a frame or two. */
+const BATCHES = {
+  initialNumToRender: 10,
+  maxToRenderPerBatch: 3,
+  updateCellsBatchingPeriod: 16,
+  windowSize: 9,
+};
+
+interface CellProps<Item> {
+  item: Item;
+  index: number;
+  render: Props<Item>['renderItem'];
+}
+
+/** A browser's list renders every cell again as it scrolls or adds a batch. */
+const Cell = memo(({item, index, render}: CellProps<unknown>) =>
+  render(item, index),
+) as <Item>(props: CellProps<Item>) => ReactElement | null;
+
 export function PagedList<Item>({
   query,
   title,
@@ -84,8 +103,10 @@ export function PagedList<Item>({
         {...SCROLL_PROPS}
         data={items}
         keyExtractor={keyOf}
-        renderItem={({item, index}) => renderItem(item, index)}
-        initialNumToRender={20}
+        renderItem={({item, index}) => (
+          <Cell item={item} index={index} render={renderItem} />
+        )}
+        {...BATCHES}
         onEndReached={loadMore}
         onEndReachedThreshold={1}
         refreshControl={usePullToRefresh(query.refetch)}

@@ -1,11 +1,15 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {RADIUS, space} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
 import {Shimmer} from './Shimmer';
 
-export function Skeleton({rows = 5}: {rows?: number}): ReactElement {
+export const Skeleton = memo(function Skeleton({
+  rows = 5,
+}: {
+  rows?: number;
+}): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   return (
@@ -25,7 +29,7 @@ export function Skeleton({rows = 5}: {rows?: number}): ReactElement {
       </Shimmer>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(colors => {
   const shape = {borderRadius: RADIUS, backgroundColor: colors.panel};

@@ -4,12 +4,14 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCountryName} from '../../services/format/useCountries';
 import {useDestinationPage} from '../../store/guideOffline';
+import {AfterFirstFrame} from '../generic/AfterFirstFrame';
 import {Button} from '../generic/Button';
 import {CountPill} from '../generic/CountPill';
 import {Facts} from '../generic/Facts';
 import {Row, Stack} from '../generic/Layout';
 import {MenuRow} from '../generic/MenuRow';
 import {Section} from '../generic/Section';
+import {Skeleton} from '../generic/Skeleton';
 import {Text} from '../generic/Text';
 import {heading} from '../generic/aria';
 import {type ScreenProps, useGo} from '../navigation';
@@ -131,7 +133,9 @@ export function DestinationScreen({
               ) : null}
               <DownloadOffer id={destination.id} />
               <BestMonths place={destination} />
-              <SitesByArea destination={destination} month={month} />
+              <AfterFirstFrame placeholder={<Skeleton />}>
+                <SitesByArea destination={destination} month={month} />
+              </AfterFirstFrame>
               <LocalRules destination={destination} />
               <Emergency destination={destination} />
             </>

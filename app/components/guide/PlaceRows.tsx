@@ -6,7 +6,7 @@ import {
   matchesTerms,
   typedWords,
 } from '@dive/domain/rules/search';
-import type {ReactElement, ReactNode} from 'react';
+import {memo, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCountryName} from '../../services/format/useCountries';
 import {useFormat} from '../../services/format/useFormat';
@@ -17,7 +17,7 @@ import {capitalised, joined, monthRanges} from './wording';
 
 const ANIMALS_IN_A_ROW = 3;
 
-export function SiteRow({
+export const SiteRow = memo(function SiteRow({
   site,
   place = site.destinationName,
   sought,
@@ -62,7 +62,7 @@ export function SiteRow({
       onPress={() => go.push('Site', {id: site.id, month})}
     />
   );
-}
+});
 
 export function useWaterRange(): (
   place: DestinationSummary,
@@ -74,7 +74,7 @@ export function useWaterRange(): (
       : `${format.temperature(min).replace(/\s\S+$/, '')}–${format.temperature(max)}`;
 }
 
-export function DestinationRow({
+export const DestinationRow = memo(function DestinationRow({
   destination,
   detail,
   month,
@@ -110,7 +110,7 @@ export function DestinationRow({
       onPress={() => go.push('Destination', {id, month})}
     />
   );
-}
+});
 
 export type Place = DestinationSummary | SiteSummary;
 

@@ -1,7 +1,7 @@
 import type {Party} from '@dive/domain/models/party';
 import type {SitePage} from '@dive/domain/models/site';
 import {usualRouteDepth} from '@dive/domain/rules/siteFit';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {useSitePage} from '../../store/guideOffline';
@@ -111,7 +111,10 @@ function NearbySites({site}: Props): ReactElement {
   );
 }
 
-function TheDive({site, party}: Props & {party?: Party}): ReactElement {
+const TheDive = memo(function TheDive({
+  site,
+  party,
+}: Props & {party?: Party}): ReactElement {
   const {t} = useTranslation();
   return (
     <>
@@ -135,7 +138,7 @@ function TheDive({site, party}: Props & {party?: Party}): ReactElement {
       {site.animals.length > 0 && <MarineLife site={site} />}
     </>
   );
-}
+});
 
 export function SiteScreen({
   params: {id, month},

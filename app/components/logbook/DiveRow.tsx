@@ -40,5 +40,4 @@ function Dive({dive, number}: {dive: ShownDive; number: number}): ReactElement {
   );
 }
 
-/** Scrolling renders the list again, but need not render its rows. */
 export const DiveRow = memo(Dive);

@@ -1,4 +1,5 @@
 import type {ComponentType} from 'react';
+import {AfterFirstFrame} from '../generic/AfterFirstFrame';
 import {Page} from '../generic/Page';
 import {Skeleton} from '../generic/Skeleton';
 import {lazyPart} from './lazyPart';
@@ -24,13 +25,21 @@ export function declareScreens<Name extends ScreenName>(
   load: () => Promise<ScreenModule<NoInfer<Name>>>,
   screens: Record<Name, ScreenOptions>,
 ): DeclaredScreen[] {
-  return (Object.keys(screens) as Name[]).map(name => ({
-    ...screens[name],
-    name,
-    Content: lazyPart(
+  return (Object.keys(screens) as Name[]).map(name => {
+    const Screen = lazyPart(
       async () =>
         Reflect.get(await load(), `${name}Screen`) as DeclaredScreen['Content'],
       loadingPage,
-    ),
-  }));
+    );
+    return {
+      ...screens[name],
+      name,
+      // A tap is answered at once, however much the screen holds.
+      Content: ({params}) => (
+        <AfterFirstFrame placeholder={loadingPage}>
+          <Screen params={params} />
+        </AfterFirstFrame>
+      ),
+    };
+  });
 }

@@ -1,15 +1,26 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useRef} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useEffectEvent} from 'react';
 
-/** Tabs and covered screens stay mounted; pass `refetch` to freshen them. */
+/**
+ * Tabs and covered screens stay mounted; pass `refetch` to freshen them.
+ * It listens, since `useIsFocused` would render the screen again as it is left.
+ */
 export function useOnReturn(action: () => unknown): void {
-  const isFocused = useIsFocused();
-  const hasLeft = useRef(false);
+  const navigation = useNavigation();
   const onReturn = useEffectEvent(action);
   useEffect(() => {
-    if (isFocused && hasLeft.current) {
-      onReturn();
-    }
-    hasLeft.current = !isFocused;
-  }, [isFocused]);
+    let hasLeft = !navigation.isFocused();
+    const stops = [
+      navigation.addListener('blur', () => {
+        hasLeft = true;
+      }),
+      navigation.addListener('focus', () => {
+        if (hasLeft) {
+          hasLeft = false;
+          onReturn();
+        }
+      }),
+    ];
+    return () => stops.forEach(stop => stop());
+  }, [navigation]);
 }

@@ -1,5 +1,5 @@
 import type {Booking} from '@dive/domain/models/booking';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {DepthThumb} from '../generic/DepthThumb';
@@ -8,20 +8,19 @@ import {ListRow} from '../generic/ListRow';
 import {Text} from '../generic/Text';
 import {useGo} from '../navigation';
 import {HoldReminder} from './HoldReminder';
-import {STANDING_TONES, standingOf} from './standing';
+import {type Standing, STANDING_TONES} from './standing';
 
-export function TripRow({
+export const TripRow = memo(function TripRow({
   booking,
-  now,
+  standing,
 }: {
   booking: Booking;
-  now: number;
+  standing: Standing;
 }): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const go = useGo();
   const {id, startAt, currency, refunded} = booking;
-  const standing = standingOf(booking, now);
   const isThisYear = startAt.slice(0, 4) === booking.now.slice(0, 4);
   return (
     <ListRow
@@ -52,4 +51,4 @@ export function TripRow({
       </Text>
     </ListRow>
   );
-}
+});

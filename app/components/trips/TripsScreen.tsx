@@ -7,6 +7,7 @@ import {PagedList} from '../generic/PagedList';
 import {Segmented} from '../generic/Segmented';
 import {useServerNow} from '../generic/useServerNow';
 import {type ScreenProps, useGo, useOnReturn} from '../navigation';
+import {standingOf} from './standing';
 import {TripRow} from './TripRow';
 import {type Entry, isOrder, useTripsAndOrders} from './useTripsAndOrders';
 import {Waitlists} from './Waitlists';
@@ -51,7 +52,7 @@ export function TripsScreen({params}: ScreenProps<'Trips'>): ReactElement {
         isOrder(entry) ? (
           <OrderRow order={entry} />
         ) : (
-          <TripRow booking={entry} now={now} />
+          <TripRow booking={entry} standing={standingOf(entry, now)} />
         )
       }
       empty={{

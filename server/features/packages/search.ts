@@ -1,4 +1,5 @@
-import {id, MAX_PRICE} from '@dive/domain/models/common';
+import {id} from '@dive/domain/models/common';
+import {MAX_PRICE} from '@dive/domain/models/currency';
 import {
   PACKAGE_FILTERS,
   PACKAGE_TYPES,

@@ -1,5 +1,5 @@
 import {QUEUE_ORDER, type QueueEntry} from '@dive/domain/models/bookingConsole';
-import {type ReactElement, useState} from 'react';
+import {memo, type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {
@@ -18,7 +18,11 @@ import {useGo, useOnReturn} from '../../navigation';
 import {shownCount} from '../shownCount';
 import {Steps} from './Steps';
 
-function QueueRow({entry}: {entry: QueueEntry}): ReactElement {
+const QueueRow = memo(function QueueRow({
+  entry,
+}: {
+  entry: QueueEntry;
+}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const go = useGo();
@@ -51,7 +55,7 @@ function QueueRow({entry}: {entry: QueueEntry}): ReactElement {
       )}
     </ListRow>
   );
-}
+});
 
 export function CentreBookingsScreen(): ReactElement {
   const {t} = useTranslation();

@@ -1,6 +1,6 @@
 import type {CentreSession} from '@dive/domain/models/session';
 import {dayOf} from '@dive/domain/rules/days';
-import {type ReactElement, useState} from 'react';
+import {memo, type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {useCentreSessionsInfiniteQuery} from '../../../store/centreBookings';
@@ -14,7 +14,11 @@ import {Section} from '../../generic/Section';
 import {type ScreenProps, useGo, useOnReturn} from '../../navigation';
 import {useManifestsAhead} from '../useManifestsAhead';
 
-function SessionRow({session}: {session: CentreSession}): ReactElement {
+const SessionRow = memo(function SessionRow({
+  session,
+}: {
+  session: CentreSession;
+}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const go = useGo();
@@ -56,7 +60,7 @@ function SessionRow({session}: {session: CentreSession}): ReactElement {
       onPress={() => go.to('CentreSession', {id})}
     />
   );
-}
+});
 
 export function CentreSessionsScreen({
   params,

@@ -1,5 +1,5 @@
 import type {CentreGearOrder} from '@dive/domain/models/gearConsole';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {callPhone} from '../../../services/links';
@@ -39,7 +39,11 @@ export function OrderFlags({order}: {order: CentreGearOrder}): ReactElement {
   );
 }
 
-export function OrderRow({order}: {order: CentreGearOrder}): ReactElement {
+export const OrderRow = memo(function OrderRow({
+  order,
+}: {
+  order: CentreGearOrder;
+}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const words = useConsoleWords();
@@ -84,4 +88,4 @@ export function OrderRow({order}: {order: CentreGearOrder}): ReactElement {
       }
     />
   );
-}
+});

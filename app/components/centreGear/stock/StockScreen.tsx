@@ -3,7 +3,7 @@ import {
   GEAR_CATEGORIES,
   type GearCategory,
 } from '@dive/domain/models/gearSizes';
-import {type ReactElement, useState} from 'react';
+import {memo, type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {useGearStockInfiniteQuery} from '../../../store/centreGear';
@@ -20,7 +20,11 @@ import {SearchField} from '../../generic/SearchField';
 import {Text} from '../../generic/Text';
 import {useGo} from '../../navigation';
 
-function StockRow({product}: {product: StockedProduct}): ReactElement {
+const StockRow = memo(function StockRow({
+  product,
+}: {
+  product: StockedProduct;
+}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const go = useGo();
@@ -64,7 +68,7 @@ function StockRow({product}: {product: StockedProduct}): ReactElement {
       </Text>
     </ListRow>
   );
-}
+});
 
 export function CentreGearScreen(): ReactElement {
   const {t} = useTranslation();

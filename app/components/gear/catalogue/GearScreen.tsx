@@ -1,5 +1,5 @@
 import {id} from '@dive/domain/models/common';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {today} from '../../../services/format/dates';
 import {
@@ -35,13 +35,17 @@ function Catalogue({operator}: {operator: string | undefined}): ReactElement {
 
   const firstPage = query.data?.pages[0];
   const trip = chosen ? null : firstPage?.trip;
-  const filters: Filters = chosen ?? {
-    mode: 'rent',
-    ...(trip && {
-      operator: trip.operatorId,
-      dates: {from: trip.startDate, to: trip.endDate},
-    }),
-  };
+  const filters = useMemo(
+    (): Filters =>
+      chosen ?? {
+        mode: 'rent',
+        ...(trip && {
+          operator: trip.operatorId,
+          dates: {from: trip.startDate, to: trip.endDate},
+        }),
+      },
+    [chosen, trip],
+  );
   const {mode, q, operator: centre, destination, category, dates} = filters;
   const ofCentre = firstPage?.items.find(item => item.operatorId === centre);
   const [centreName, setCentreName] = useState<string>();

@@ -2,7 +2,7 @@ import type {GearMode, GearProduct} from '@dive/domain/models/gearItem';
 import type {GearSizes} from '@dive/domain/models/gearSizes';
 import {isSized} from '@dive/domain/rules/gearKit';
 import {sizeFits} from '@dive/domain/rules/gearSizeLabels';
-import {type ReactElement, useState} from 'react';
+import {memo, type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {selectCart} from '../../../store/cart';
@@ -31,7 +31,7 @@ interface Props {
   savedSizes: GearSizes | undefined;
 }
 
-export function ProductRow({
+export const ProductRow = memo(function ProductRow({
   product,
   mode,
   dates,
@@ -107,7 +107,7 @@ export function ProductRow({
       </Stack>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(colors => ({
   row: {

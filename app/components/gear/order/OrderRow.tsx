@@ -1,5 +1,5 @@
 import type {GearOrder, GearStatus} from '@dive/domain/models/gearOrder';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormat} from '../../../services/format/useFormat';
@@ -21,7 +21,11 @@ const TONES: Record<GearStatus, Tone> = {
   cancelled: 'danger',
 };
 
-export function OrderRow({order}: {order: GearOrder}): ReactElement {
+export const OrderRow = memo(function OrderRow({
+  order,
+}: {
+  order: GearOrder;
+}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const words = useGearWords();
@@ -51,7 +55,7 @@ export function OrderRow({order}: {order: GearOrder}): ReactElement {
       onPress={() => go.to('GearOrder', {id: order.id})}
     />
   );
-}
+});
 
 // As wide as a trip's thumbnail, so that the two line up in one list.
 const styles = StyleSheet.create({thumb: {width: 85, alignItems: 'center'}});

@@ -7,7 +7,7 @@ import {
   requiredText,
   text,
 } from '@dive/domain/models/common';
-import {UnitsContext} from '../../../services/format/useFormat';
+import {FormatProvider} from '../../../services/format/useFormat';
 import {Button} from '../Button';
 import {Text} from '../Text';
 import {checkValues} from './checkValues';
@@ -47,9 +47,9 @@ function DiveForm({onSave}) {
 function open(units = 'metric') {
   const onSave = jest.fn();
   render(
-    <UnitsContext value={units}>
+    <FormatProvider units={units}>
       <DiveForm onSave={onSave} />
-    </UnitsContext>,
+    </FormatProvider>,
   );
   return onSave;
 }

@@ -1,6 +1,6 @@
 import type {PackageCard} from '@dive/domain/models/package';
 import {dayOf} from '@dive/domain/rules/days';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {DepthThumb} from '../../generic/DepthThumb';
@@ -23,7 +23,11 @@ export function seatsTone(seatsLeft: number): Tone {
   return seatsLeft === 1 ? 'warning' : 'muted';
 }
 
-export function PackageRow({card, divers, onOpen}: Props): ReactElement {
+export const PackageRow = memo(function PackageRow({
+  card,
+  divers,
+  onOpen,
+}: Props): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const go = useGo();
@@ -66,4 +70,4 @@ export function PackageRow({card, divers, onOpen}: Props): ReactElement {
       onPress={open}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import {MAX_PRICE} from '@dive/domain/models/common';
+import {MAX_PRICE} from '@dive/domain/models/currency';
 import type {CartLine} from '@dive/domain/models/gearOrder';
 import type {LineProblem} from '@dive/domain/models/gearQuote';
 import {
