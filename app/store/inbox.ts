@@ -63,4 +63,11 @@ export function useUnreadCount(): number {
   return inboxHead.useQueryState().data?.unread ?? 0;
 }
 
+const NO_PROGRESS = {selectFromResult: () => ({})};
+
+/** Its progress is not followed, which would render the page twice more. */
+export function useMarkRead(): (request: ReadRequest) => unknown {
+  return inboxApi.useMarkReadMutation(NO_PROGRESS)[0];
+}
+
 export const {useInboxInfiniteQuery, useMarkReadMutation} = inboxApi;

@@ -40,7 +40,17 @@ export default defineConfig(({mode}) => ({
     __DEV__: JSON.stringify(mode === 'development'),
   },
   resolve: {
-    alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
+    alias: [
+      {find: /^react-native$/, replacement: 'react-native-web'},
+      // Both are otherwise reached by `require`, which keeps and runs the whole
+      // of react-native-web in the first load.
+      {find: /^react-native-screens$/, replacement: here('noNativeScreens.ts')},
+      {
+        find: /^react-native-swiper-flatlist$/,
+        replacement:
+          'react-native-swiper-flatlist/src/components/SwiperFlatList/SwiperFlatList.tsx',
+      },
+    ],
     extensions,
   },
   optimizeDeps: {rolldownOptions: {resolve: {extensions}}},

@@ -13,6 +13,7 @@ import {themedStyles} from '../../stylesheets/theme';
 import {Banner} from '../generic/Banner';
 import {ErrorBoundary} from '../generic/ErrorBoundary';
 import {type DeclaredScreen, type TabName, useGo} from '../navigation';
+import {CalmWhileCovered} from './CalmWhileCovered';
 import {DeadEnd} from './DeadEnd';
 import {Header} from './Header';
 import {TabBar} from './TabBar';
@@ -68,7 +69,11 @@ export function ScreenFrame({screen, params = NO_PARAMS}: Props): ReactElement {
   const isHidden = !useIsFocused() && Platform.OS === 'web';
   const focusTarget = useScreenFocus(!isHidden);
   const content = useMemo(
-    () => <screen.Content key={recordKey(screen, params)} params={params} />,
+    () => (
+      <CalmWhileCovered>
+        <screen.Content key={recordKey(screen, params)} params={params} />
+      </CalmWhileCovered>
+    ),
     [screen, params],
   );
   const main = (

@@ -1,6 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useInboxInfiniteQuery, useMarkReadMutation} from '../../store/inbox';
+import {
+  useInboxInfiniteQuery,
+  useMarkRead,
+  useMarkReadMutation,
+} from '../../store/inbox';
 import {Button} from '../generic/Button';
 import {ErrorNotice} from '../generic/ErrorNotice';
 import {PagedList} from '../generic/PagedList';
@@ -9,7 +13,7 @@ import {MessageRow} from './MessageRow';
 export function InboxScreen(): ReactElement {
   const {t} = useTranslation();
   const query = useInboxInfiniteQuery();
-  const [markRead] = useMarkReadMutation();
+  const markRead = useMarkRead();
   const [markAllRead, {error}] = useMarkReadMutation();
   const hasUnread = Boolean(query.data?.pages[0]?.unread);
   return (

@@ -5,7 +5,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
-import {useMarkReadMutation} from '../../store/inbox';
+import {useMarkRead} from '../../store/inbox';
 import {type TripQuery, useTrip} from '../../store/trips';
 import {ConditionsPanel} from '../conditions';
 import {TripGear} from '../gear';
@@ -33,7 +33,7 @@ const FORECAST_MS = 48 * 3_600_000;
 
 /** The centre sees who has read its news, so only a fresh page in view counts. */
 function useMarkSeen(id: string, query: TripQuery): void {
-  const [markRead] = useMarkReadMutation();
+  const markRead = useMarkRead();
   const isSeen = useIsFocused() && !query.isFetching && !query.error;
   useEffect(() => {
     if (isSeen) {

@@ -13,13 +13,9 @@ export const tripsScreens = declareScreens(() => import('./screens'), {
   Trip: {path: 'trips/:id', title: 'trips.trip', under: 'Trips'},
 });
 
-export const NextTrip = lazyPart(
-  async () => (await import('./NextTrip')).NextTrip,
-);
-
-export const TripSummary = lazyPart(
-  async () => (await import('./TripSummary')).TripSummary,
-);
+// Not lazy: Home shows them at launch.
+export {NextTrip} from './NextTrip';
+export {TripSummary} from './TripSummary';
 
 export const TripShortcuts = lazyPart(
   async () => (await import('./TripShortcuts')).TripShortcuts,

@@ -4,7 +4,7 @@ import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {useGearOrderQuery} from '../../../store/gearOrders';
-import {useMarkReadMutation} from '../../../store/inbox';
+import {useMarkRead} from '../../../store/inbox';
 import {useKnownTrips} from '../../../store/trips';
 import {ActionBar} from '../../generic/ActionBar';
 import {Button} from '../../generic/Button';
@@ -167,12 +167,12 @@ export function GearOrderScreen({
 }: ScreenProps<'GearOrder'>): ReactElement {
   const {t} = useTranslation();
   const query = useGearOrderQuery(id);
-  const [markRead] = useMarkReadMutation();
+  const markRead = useMarkRead();
   useOnReturn(query.refetch);
   const shownStatus = query.error ? undefined : query.currentData?.status;
   useEffect(() => {
     if (shownStatus) {
-      void markRead({subjectId: id});
+      markRead({subjectId: id});
     }
   }, [markRead, id, shownStatus]);
   return (
