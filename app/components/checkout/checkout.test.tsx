@@ -89,7 +89,10 @@ test('a hold that was paid elsewhere leads to its confirmation', async () => {
 
 test('a total of zero needs no card', async () => {
   await openCheckout({total: 0, pricePerDiver: 0});
-  standIn.reply(PAY, {paymentRef: 'free', test: true});
+  standIn.handle(PAY, () => {
+    statusIs('paid');
+    return {status: 200, body: {paymentRef: 'free', test: true}};
+  });
   await press('Confirm');
   await screen.findByText('Booking reference');
   expect(standIn.calls(PAY)[0]?.body).not.toHaveProperty('card');

@@ -62,7 +62,7 @@ async function renameSite(name: string) {
 }
 
 const markClears = (mark: string | RegExp) =>
-  waitFor(() => expect(screen.queryByText(mark)).toBeNull());
+  waitFor(() => expect(screen.queryAllByText(mark).length).toBe(0));
 
 afterEach(() => jest.restoreAllMocks());
 
