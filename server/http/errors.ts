@@ -49,7 +49,10 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
 
 /** A client that leaves halfway through its request or our reply is no fault. */
 const isHangUp = (error: FastifyError, {raw}: FastifyRequest): boolean =>
-  error === raw.errored || error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+  // A connection that was reset at once has no address to count requests by.
+  !raw.socket.remoteAddress ||
+  error === raw.errored ||
+  error.code === 'ERR_STREAM_PREMATURE_CLOSE';
 
 export function answerError(
   error: FastifyError,
