@@ -1,4 +1,5 @@
-import {hashPassword} from '../../adapters/secrets';
+import {eq} from 'drizzle-orm';
+import {hashPassword, isPassword} from '../../adapters/secrets';
 import type {Context} from '../../context';
 import {users} from '../../features/accounts/tables';
 import {operators} from '../../features/centres/tables';
@@ -45,12 +46,23 @@ async function installCentres({db, clock}: Context): Promise<SampleCentre[]> {
   return centres;
 }
 
+/** Keeps a hash that still fits, since a new one fails any sign-in under way. */
+async function sampleHash({db}: Context, password: string): Promise<string> {
+  const [diver] = await db
+    .select()
+    .from(users)
+    .where(eq(users.id, sampleId('diver')));
+  return diver && (await isPassword(diver.passwordHash, password))
+    ? diver.passwordHash
+    : hashPassword(password);
+}
+
 export async function installPeople(
   context: Context,
   password: string,
 ): Promise<SampleWorld> {
   const centres = await installCentres(context);
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await sampleHash(context, password);
   const accounts = [
     {role: 'diver', displayName: 'Sample Diver', certLevel: 'open_water'},
     {

@@ -6,7 +6,10 @@ import {jobRuns} from './tables';
 const POLL_MS = 2000;
 
 /** Of all processes on this database, one gets each turn. */
-async function takeTurn({db, clock}: Context, job: Job): Promise<boolean> {
+export async function takeTurn(
+  {db, clock}: Context,
+  job: Job,
+): Promise<boolean> {
   const now = clock.now();
   const dueAt = new Date(now.getTime() + job.everyMs);
   const taken = await db
