@@ -1,5 +1,5 @@
 // Remakes the README's picture from a fresh demo.
-import {chromium} from '@playwright/test';
+import {chromium, expect} from '@playwright/test';
 import sharp from 'sharp';
 import {demoAccount, openAs} from './support';
 import {findChromium} from './support/chromium';
@@ -33,7 +33,9 @@ try {
     await page.emulateMedia({colorScheme});
     await openAs(page, diver, address);
     await page.getByRole('heading', {level: 1}).waitFor();
-    await page.waitForLoadState('networkidle');
+    await expect(page.getByRole('progressbar')).toHaveCount(0, {
+      timeout: 30_000,
+    });
     shots.push(await page.screenshot());
   }
   await sharp(shots, {
