@@ -1,26 +1,45 @@
 import {addDays, countDays} from '@dive/domain/rules/days';
 import {rentalPeriod} from '@dive/domain/rules/gearPrices';
 import {isInShop} from '@dive/domain/rules/gearStatus';
+import {and, eq, isNull, ne, sql} from 'drizzle-orm';
 import type {Context, EndedBooking} from '../../../context';
+import {bookings} from '../../bookings/tables';
 import {endLines, endOrder} from '../orders/cancel';
-import {tellDiver, updateOrder} from '../orders/changes';
-import {type Line, lockOrder, type Order, standingLines} from '../orders/read';
+import {tellDiver, updateLines, updateOrder} from '../orders/changes';
+import {lockOrder, type Order, standingLines} from '../orders/read';
+import {gearOrderLines, gearOrders} from '../tables';
 import {comingTrips, ordersFor, type Trip, tripOf} from './trip';
+import {rentedOnlyFor} from './tripDays';
 
 const MAX_OTHER_TRIPS = 100;
 
-/** Rented for the trip's days and no others, save the evening before. */
-function isOnlyFor(
+interface Linked {
+  order: Order;
+  trip: Trip;
+  other: Trip | undefined;
+}
+
+/** Whether the trip has paid rentals of any kind that the order has too. */
+async function hasOwnGear(
+  {db}: Context,
   trip: Trip,
-  {startDate, endDate, returnedQty}: Line,
-): boolean {
-  return (
-    startDate !== null &&
-    endDate !== null &&
-    returnedQty === 0 &&
-    startDate >= addDays(trip.startDate, -1) &&
-    endDate >= trip.startDate &&
-    endDate <= trip.endDate
+  order: Order,
+): Promise<boolean> {
+  const own = await db
+    .select({category: gearOrderLines.category})
+    .from(gearOrders)
+    .innerJoin(gearOrderLines, eq(gearOrderLines.orderId, gearOrders.id))
+    .where(
+      and(
+        eq(gearOrders.bookingId, trip.bookingId),
+        ne(gearOrders.status, 'cancelled'),
+        isNull(gearOrders.holdExpiresAt),
+        eq(gearOrderLines.mode, 'rent'),
+        eq(gearOrderLines.cancelled, false),
+      ),
+    );
+  return standingLines(order).some(line =>
+    own.some(({category}) => category === line.category),
   );
 }
 
@@ -40,12 +59,17 @@ async function otherTripFor(
     MAX_OTHER_TRIPS,
     order.operatorId,
   );
-  return trips.find(
-    trip =>
+  for (const trip of trips) {
+    if (
       trip.sessionId !== ended.sessionId &&
       trip.startDate <= period.endDate &&
-      trip.endDate >= period.startDate,
-  );
+      trip.endDate >= period.startDate &&
+      !(await hasOwnGear(context, trip, order))
+    ) {
+      return trip;
+    }
+  }
+  return undefined;
 }
 
 async function offerToCancel(context: Context, order: Order): Promise<void> {
@@ -61,12 +85,11 @@ async function refundRentals(
   trip: Trip,
   reason: 'operator' | 'weather',
 ): Promise<void> {
-  const standing = standingLines(order);
-  const unneeded = standing.filter(line => isOnlyFor(trip, line));
+  const unneeded = rentedOnlyFor(trip, order);
   if (unneeded.length === 0) {
     return offerToCancel(context, order);
   }
-  if (unneeded.length === standing.length) {
+  if (unneeded.length === standingLines(order).length) {
     return endOrder(context, order, {
       reason,
       message: 'gear_cancelled_with_trip',
@@ -96,10 +119,27 @@ async function followTrip(
   }
 }
 
-async function settle(
+/** A delivery is offered the way to the other trip's site. */
+async function handOn(
   context: Context,
   order: Order,
-  trip: Trip,
+  from: Trip,
+  to: Trip,
+): Promise<void> {
+  // The other booking numbers its seats in its own way.
+  await updateLines(context, order.lines, {seat: null});
+  const elsewhere =
+    order.deliverySiteId === from.siteId &&
+    to.siteId !== from.siteId &&
+    to.startDate === from.startDate;
+  await (order.deliverySiteId && to.siteId && elsewhere
+    ? followTrip(context, order, from, to)
+    : updateOrder(context, order.id, {bookingId: to.bookingId}));
+}
+
+async function settle(
+  context: Context,
+  {order, trip, other}: Linked,
   ended: EndedBooking,
 ): Promise<void> {
   const reason = ended.reason === 'moved' ? 'diver' : ended.reason;
@@ -120,9 +160,8 @@ async function settle(
       await tripOf(context, ended.movedToId),
     );
   }
-  const other = await otherTripFor(context, order, trip);
   if (other) {
-    return updateOrder(context, order.id, {bookingId: other.bookingId});
+    return handOn(context, order, trip, other);
   }
   return reason === 'operator' || reason === 'weather'
     ? refundRentals(context, order, trip, reason)
@@ -133,8 +172,20 @@ export async function onBookingEnded(
   context: Context,
   ended: EndedBooking,
 ): Promise<void> {
+  if (ended.reason === 'operator' || ended.reason === 'weather') {
+    // Two boats called off at once must not each leave the gear to the other.
+    await context.db.execute(sql`
+      select pg_advisory_xact_lock(hashtext('call off ' || operator_id))
+      from ${bookings} where id = ${ended.bookingId}`);
+  }
+  // All are judged first: one handed on must not count as the other trip's own.
+  const linked: Linked[] = [];
   for (const {id} of await ordersFor(context, ended.bookingId)) {
     const trip = await tripOf(context, ended.bookingId);
-    await settle(context, await lockOrder(context, id), trip, ended);
+    const order = await lockOrder(context, id);
+    linked.push({order, trip, other: await otherTripFor(context, order, trip)});
+  }
+  for (const each of linked) {
+    await settle(context, each, ended);
   }
 }

@@ -1,10 +1,11 @@
 import {isInShop} from '@dive/domain/rules/gearStatus';
-import {and, eq} from 'drizzle-orm';
+import {and, eq, ne} from 'drizzle-orm';
 import type {Context, SiteSwap} from '../../../context';
 import {bookings} from '../../bookings/tables';
 import {tellDiver, updateOrder} from '../orders/changes';
 import {lockOrder} from '../orders/read';
 import {gearOrders} from '../tables';
+import {daysBehind} from './tripDays';
 
 /** Gear that was to meet a trip follows it. The centre chose the site, so the fee stays. */
 export async function onSiteSwapped(
@@ -18,13 +19,15 @@ export async function onSiteSwapped(
     .where(
       and(
         eq(bookings.sessionId, sessionId),
+        ne(bookings.status, 'cancelled'),
         eq(gearOrders.deliverySiteId, fromSiteId),
       ),
     )
     .orderBy(gearOrders.id);
   for (const {id} of linked) {
     const order = await lockOrder(context, id);
-    if (order.status === 'pending_payment' || isInShop(order.status)) {
+    const open = order.status === 'pending_payment' || isInShop(order.status);
+    if (open && daysBehind(order) === 0) {
       await updateOrder(context, id, {deliverySiteId: to.id});
       await tellDiver(context, order, 'gear_redirected', {site: to.name});
     }

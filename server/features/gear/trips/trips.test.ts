@@ -231,6 +231,58 @@ describe('when the trip changes', () => {
     });
   });
 
+  test('gear is refunded if the other dive that day has its own', async () => {
+    const {suit, order} = await bookWithKit();
+    const second = await book(shop.diver, (await sessionOn(3, '13:00')).id, 1, {
+      bookerDives: false,
+    });
+    const own = await shop.order([rent(suit, 3, 3)], {bookingId: second.id});
+    await callOff();
+    expect([await shop.read(order), await shop.read(own)]).toMatchObject([
+      {status: 'cancelled', refunded: 1500},
+      {status: 'paid', refunded: 0},
+    ]);
+  });
+
+  test('a delivery that is kept for a dive at another site can follow it there', async () => {
+    const {order} = await bookWithKit();
+    const afternoon = await sessionOn(3, '13:00');
+    const {id: siteId} = await newSite(server, {
+      destinationId: shop.centre.destinationId,
+    });
+    await ok(shop.staff.put(`/sessions/${afternoon.id}/site`, {siteId}));
+    await book(shop.diver, afternoon.id, 1, {bookerDives: false});
+    await callOff();
+    const {moveTo} = await shop.read(order);
+    expect(
+      await ok(shop.diver.post(`/gear-orders/${order.id}/move`, moveTo)),
+    ).toMatchObject({deliverySiteId: siteId, handover: {from: '12:30'}});
+  });
+
+  test('gear that has yet to follow a moved trip is refunded with it', async () => {
+    const {booking, order} = await bookWithKit();
+    session = await sessionOn(4);
+    await ok(
+      shop.diver.post(`/bookings/${booking.id}/move`, {sessionId: session.id}),
+    );
+    shop.at(2);
+    await callOff();
+    expect(await shop.read(order)).toMatchObject({refunded: 1500});
+  });
+
+  test('gear that is kept from a moved trip stays at its site', async () => {
+    const {booking, order} = await bookWithKit();
+    const sessionId = (await sessionOn(10)).id;
+    await ok(shop.diver.post(`/bookings/${booking.id}/move`, {sessionId}));
+    const {id: siteId} = await newSite(server, {
+      destinationId: shop.centre.destinationId,
+    });
+    await ok(shop.staff.put(`/sessions/${sessionId}/site`, {siteId}));
+    expect(
+      await ok(shop.diver.post(`/gear-orders/${order.id}/keep`)),
+    ).toMatchObject({deliverySiteId: shop.centre.site.id});
+  });
+
   test("a diver's own cancellation only offers the same for the gear", async () => {
     const {booking, order} = await bookWithKit();
     await ok(shop.diver.post(`/bookings/${booking.id}/cancel`));
