@@ -3,6 +3,7 @@ import {DELETION_DAYS, type DeletionSummary} from '@dive/domain/models/privacy';
 import {and, eq, isNull, lte, ne, type SQL} from 'drizzle-orm';
 import type {Context} from '../../context';
 import {only} from '../../database/statements';
+import {yieldingTransaction} from '../../database/yielding';
 import {Refusal} from '../../refusal';
 import {changeAccount, lockAccount} from '../accounts/account';
 import {presentUser} from '../accounts/present';
@@ -101,7 +102,7 @@ function erase(
   askedBy: Date,
 ): Promise<boolean> {
   const {db, features} = context;
-  return context.transaction(async () => {
+  return yieldingTransaction(context, async () => {
     // The full lock also keeps out new rows that would refer to the account.
     const [account] = await db
       .select({id: users.id})
