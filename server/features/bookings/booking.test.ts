@@ -693,7 +693,7 @@ describe('trips', () => {
     const file = await ok(diver.get(`/bookings/${trips[0].id}/calendar`));
     expect(file).toContain('DTSTART:20270304T100000Z');
     expect(file).toContain(String.raw`SUMMARY:Reef\; wall\,\nwreck`);
-    expect(file).toContain('Meet at 17:30');
+    expect(file).toContain('DESCRIPTION:17:30');
   });
 
   test('erasing an account cancels what is to come under the usual rule, and leaves no name', async () => {

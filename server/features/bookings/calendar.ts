@@ -10,7 +10,10 @@ const EVENT_STATUS: Record<Booking['status'], ICalEventStatus> = {
   cancelled: ICalEventStatus.CANCELLED,
 };
 
-/** One event for each meeting. Importing it again updates those events. */
+/**
+ * One event for each meeting, which a second import updates. It holds only
+ * names, times and places, so that it reads the same in every language.
+ */
 export function calendarOf(booking: Booking): string {
   const {operator, meetings, title} = booking;
   const calendar = ical({
@@ -18,10 +21,10 @@ export function calendarOf(booking: Booking): string {
   });
   for (const [index, meeting] of meetings.entries()) {
     const details = [
-      index === 0 && `Meet at ${clockOf(booking.meetAt)} local time`,
+      index === 0 && `${clockOf(booking.meetAt)}, ${booking.meetingPoint}`,
       booking.site?.name,
       `${operator.name}, ${operator.phone}`,
-      `Reference ${booking.reference}`,
+      booking.reference,
     ];
     calendar.createEvent({
       id: `${booking.id}-${index}`,
