@@ -2,6 +2,7 @@ import {sql} from 'drizzle-orm';
 import type {Context} from '../../context';
 import {installSampleConditions} from './conditions';
 import {installSampleGear} from './gear';
+import {installSampleOrders} from './gearOrders';
 import {installSamplePackages} from './packages';
 import {installPeople} from './people';
 import {installSampleReports} from './siteReports';
@@ -23,6 +24,7 @@ export function installSamples(
     await installSampleWallet(context, world);
     await installSamplePackages(context, world);
     await installSampleGear(context, world);
+    await installSampleOrders(context, world);
     await installSampleConditions(context, world);
     await installSampleReports(context, world);
   });
