@@ -1,9 +1,11 @@
 import {id, localDate, type Page} from '@dive/domain/models/common';
-import type {
-  CentreSession,
-  CentreSessionsQuery,
+import {
+  type CentreSession,
+  type CentreSessionsQuery,
+  MAX_SESSION_DAYS,
 } from '@dive/domain/models/session';
-import {and, eq, gte, type SQL, sql} from 'drizzle-orm';
+import {addDays} from '@dive/domain/rules/days';
+import {and, eq, gt, gte, type SQL, sql} from 'drizzle-orm';
 import {z} from 'zod';
 import {instantAt, localDateAt} from '../../adapters/zones';
 import type {Context} from '../../context';
@@ -74,7 +76,7 @@ export async function centreSessionOf(
   return found((await select(context, timeZone, where, 1)).items[0], 'session');
 }
 
-/** From today, unless another day is given. */
+/** From today, unless another day is given, with courses that began earlier. */
 export async function listCentreSessions(
   context: Context,
   staff: Staff,
@@ -83,13 +85,15 @@ export async function listCentreSessions(
   const {timeZone} = await centreOf(context, staff.operatorId);
   const after = readCursor(query.cursor, z.tuple([localDate, instantKey, id]));
   const from = query.from ?? localDateAt(context.clock.now(), timeZone);
+  const earliest = addDays(from, -MAX_SESSION_DAYS);
   const where = and(
     isOwn(staff),
-    gte(sessions.day, from),
+    gte(sessions.day, earliest),
+    gt(sessions.endAt, instantAt(from, '00:00', timeZone)),
     query.package
       ? and(
           eq(sessions.packageId, query.package),
-          gte(sessions.startAt, instantAt(from, '00:00', timeZone)),
+          gte(sessions.startAt, instantAt(earliest, '00:00', timeZone)),
         )
       : undefined,
     after &&

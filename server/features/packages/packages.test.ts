@@ -397,6 +397,12 @@ describe('schedules', () => {
     };
     expect(await bookAt('19')).toMatchObject({status: 'pending_payment'});
     expect(await bookAt('11')).toMatchObject({warnings: [{code: 'OVERLAP'}]});
+
+    const firstListed = async (from: string) =>
+      (await ok(centre.staff.get(`/centre/sessions?from=${from}&package=`)))
+        .items[0]?.id;
+    expect(await firstListed('2027-03-29')).toBe(made[0].id);
+    expect(await firstListed('2027-03-30')).toBeUndefined();
   });
 
   test('"this and following" names the booked sessions that it leaves alone', async () => {
@@ -437,6 +443,10 @@ describe('schedules', () => {
     );
     await ok(staff.delete(`/sessions/${made[1].id}?scope=following`));
     expect(await listed()).toEqual(['10T09:00', '12T09:00']);
+    server.clock.set('2027-03-10T07:00:00+01:00');
+    expect(
+      (await staff.patch(`/sessions/${made[0].id}`, {startTime: '06:00'})).body,
+    ).toMatchObject({issues: [{message: 'startPassed'}]});
   });
 });
 

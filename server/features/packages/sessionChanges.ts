@@ -8,7 +8,7 @@ import {and, eq, gt, gte, inArray, isNull, type SQL} from 'drizzle-orm';
 import {zonedTimestamp} from '../../adapters/zones';
 import type {Context} from '../../context';
 import type {Staff} from '../../http/access';
-import {Refusal} from '../../refusal';
+import {invalidField, Refusal} from '../../refusal';
 import {withSessions} from '../bookings/locking';
 import {sessionCancelled} from '../bookings/outing';
 import {closeWaitlist} from '../bookings/waitlist';
@@ -132,6 +132,10 @@ export function changeSessions(
       const times = retimed(session, change, zone);
       if (times && seatsTaken > 0) {
         return sessionBooked();
+      }
+      const now = context.clock.now();
+      if (times?.startAt && times.startAt <= now && session.startAt > now) {
+        throw invalidField('startTime', 'startPassed', 'That time has passed.');
       }
       return capacity < seatsTaken
         ? new Refusal('CAPACITY', `${seatsTaken} seats are taken.`, {
