@@ -40,6 +40,20 @@ export function nextGearSteps(order: {
   return STEPS_FROM[order.status].filter(step => step !== skipped);
 }
 
+/** A rental that starts after its order's handover stays behind until its day. */
+export function isStillInShop(
+  order: {day: string; upcoming: boolean; shop: {today: string}},
+  line: {startDate: string | null; cancelled: boolean},
+): boolean {
+  return (
+    order.upcoming &&
+    !line.cancelled &&
+    line.startDate !== null &&
+    line.startDate > order.day &&
+    line.startDate > order.shop.today
+  );
+}
+
 /** `start` is null for purchases with no handover time. */
 export function diverCanCancel(
   status: GearStatus,

@@ -1,5 +1,6 @@
 import type {CentreGearOrder} from '@dive/domain/models/gearConsole';
 import type {GearOrderLine} from '@dive/domain/models/gearOrder';
+import {isStillInShop} from '@dive/domain/rules/gearStatus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
@@ -49,14 +50,11 @@ function Line({
         outQty > 0 && t('gearHandling.lineOut', {qty: outQty}),
         line.returnedQty === line.qty && t('gearHandling.lineBack'),
       ])}>
-      {order.upcoming &&
-        startDate &&
-        startDate > order.day &&
-        startDate > order.shop.today && (
-          <Text tone="warning">
-            {t('gearHandling.laterLine', {date: format.day(startDate)})}
-          </Text>
-        )}
+      {startDate && isStillInShop(order, line) && (
+        <Text tone="warning">
+          {t('gearHandling.laterLine', {date: format.day(startDate)})}
+        </Text>
+      )}
       {line.damageNote ? <Text tone="warning">{line.damageNote}</Text> : null}
     </ListRow>
   );

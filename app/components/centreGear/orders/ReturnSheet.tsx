@@ -1,4 +1,5 @@
 import type {GearOrderLine} from '@dive/domain/models/gearOrder';
+import {isStillInShop} from '@dive/domain/rules/gearStatus';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useTakeGearStepMutation} from '../../../store/centreGear';
@@ -103,7 +104,7 @@ export function ReturnSheet({order, onClose}: OrderSheetProps): ReactElement {
       .filter(line => line.outQty > 0)
       .map(line => ({
         line,
-        back: line.outQty,
+        back: isStillInShop(order, line) ? 0 : line.outQty,
         damaged: 0,
         lost: 0,
         damageNote: line.damageNote,
