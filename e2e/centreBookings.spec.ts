@@ -51,6 +51,12 @@ test('a centre schedules a month, takes a walk-in and cancels a boat for weather
   await press(page, 'Check in: Sample Walker');
   await expect(shown(page, '1 checked in')).toBeVisible();
   await expectAccessible(page);
+  await press(page, 'Confirm 1 booking');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', {name: /^Confirm/})
+    .click();
+  await expect(shown(page, '1 booking confirmed')).toBeVisible();
 
   const download = page.waitForEvent('download');
   await press(page, 'Export as CSV');
@@ -71,7 +77,7 @@ test('a centre schedules a month, takes a walk-in and cancels a boat for weather
   });
 });
 
-test('a centre confirms a booking, moves the boats around it, and reads its manifest offline', async ({
+test('a centre confirms a booking, moves the boats around it, and checks divers in offline', async ({
   page,
   context,
   diver,
@@ -124,6 +130,14 @@ test('a centre confirms a booking, moves the boats around it, and reads its mani
   await expect(page.getByRole('group', {name: trip.reference})).toContainText(
     diver.user.displayName,
   );
+  await press(page, `Check in: ${diver.user.displayName}`);
+  await expect(shown(page, '1 checked in')).toBeVisible();
+  await expect(shown(page, /^1 mark is saved on this device/)).toBeVisible();
+  await context.setOffline(false);
+  await expect(shown(page, /^1 mark is saved on this device/)).toBeHidden();
+  expect(await operator.get(`/bookings/${trip.id}`)).toMatchObject({
+    seats: [{attendance: 'checked_in'}],
+  });
 });
 
 test('a centre edits a package, then removes it', async ({page, operator}) => {

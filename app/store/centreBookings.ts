@@ -1,6 +1,5 @@
 import type {Booking, CancelRequest} from '@dive/domain/models/booking';
 import type {
-  AttendanceRequest,
   BookingQueue,
   Manifest,
   QueueQuery,
@@ -28,7 +27,6 @@ import type {
 import {api} from './api';
 import {BOOKING_EFFECTS} from './bookings';
 import {type Cursor, paged} from './paging';
-import type {AppDispatch} from './slices';
 
 export type QueueFilter = Omit<QueueQuery, 'cursor' | 'limit'>;
 export type SessionFilter = Omit<CentreSessionsQuery, 'cursor' | 'limit'>;
@@ -38,21 +36,6 @@ type About<Body> = Body & {id: string};
 const SESSIONS_PER_PAGE = 50;
 const SALES = [...BOOKING_EFFECTS, 'Ledger'] as const;
 const PLANS = ['Package', 'Session'] as const;
-
-/** Shows the reply at once, and keeps it in case the signal goes. */
-async function keepManifest(
-  _request: unknown,
-  call: {dispatch: AppDispatch; queryFulfilled: Promise<{data: Manifest}>},
-): Promise<void> {
-  // A failed call is reported by its hook.
-  const reply = await call.queryFulfilled.catch(() => null);
-  if (reply) {
-    const {upsertQueryData} = centreBookingsApi.util;
-    call.dispatch(
-      upsertQueryData('manifest', reply.data.session.id, reply.data),
-    );
-  }
-}
 
 export const centreBookingsApi = api.injectEndpoints({
   endpoints: build => ({
@@ -114,19 +97,6 @@ export const centreBookingsApi = api.injectEndpoints({
       }),
       invalidatesTags: PLANS,
     }),
-    manifest: build.query<Manifest, string>({
-      query: id => `/sessions/${encodeURIComponent(id)}/manifest`,
-      providesTags: ['Session', 'Booking'],
-      extraOptions: {offline: 60},
-    }),
-    markAttendance: build.mutation<Manifest, About<AttendanceRequest>>({
-      query: ({id, ...body}) => ({
-        url: `/bookings/${id}/attendance`,
-        method: 'PUT',
-        body,
-      }),
-      onQueryStarted: keepManifest,
-    }),
     sendNotice: build.mutation<Manifest, About<NoticeRequest>>({
       query: ({id, ...body}) => ({
         url: `/sessions/${id}/notices`,
@@ -164,8 +134,20 @@ export const centreBookingsApi = api.injectEndpoints({
       ...paged((params: QueueFilter) => ({url: '/centre/bookings', params})),
       providesTags: ['Booking'],
     }),
-    confirmBooking: build.mutation<Booking, string>({
-      query: id => ({url: `/bookings/${id}/confirm`, method: 'POST'}),
+    /** Stops at the first refusal. */
+    confirmBookings: build.mutation<null, string[]>({
+      async queryFn(ids, _api, _options, send) {
+        for (const id of ids) {
+          const {error} = await send({
+            url: `/bookings/${id}/confirm`,
+            method: 'POST',
+          });
+          if (error) {
+            return {error};
+          }
+        }
+        return {data: null};
+      },
       invalidatesTags: ['Booking', 'Medical'],
     }),
     refuseBooking: build.mutation<Booking, About<CancelRequest>>({
@@ -188,13 +170,11 @@ export const {
   useAddScheduleMutation,
   useChangeSessionsMutation,
   useRemoveSessionsMutation,
-  useManifestQuery,
-  useMarkAttendanceMutation,
   useSendNoticeMutation,
   useSwapSiteMutation,
   useCancelSessionMutation,
   useAddWalkInMutation,
   useBookingQueueInfiniteQuery,
-  useConfirmBookingMutation,
+  useConfirmBookingsMutation,
   useRefuseBookingMutation,
 } = centreBookingsApi;

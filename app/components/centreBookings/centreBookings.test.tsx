@@ -1,8 +1,23 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {press, renderApp, standIn} from '../../testing';
+import {press, relaunch, renderApp, standIn} from '../../testing';
 import {sampleBooking, sampleSession} from '../../testing/sampleTrip';
 
-const booking = sampleBooking({status: 'paid'});
+const booking = sampleBooking({
+  status: 'paid',
+  seats: [
+    {
+      number: 1,
+      who: 'guest',
+      companionId: null,
+      name: 'Sample Guest',
+      certLevel: null,
+      age: null,
+      gearSizes: {},
+      warnings: [],
+      attendance: null,
+    },
+  ],
+});
 const session = {...sampleSession, title: booking.title, waitlisted: 0};
 const manifest = {
   session,
@@ -46,4 +61,27 @@ test('a walk-in whose reply was lost is sent again under the same key', async ()
     .map(({headers}) => headers['idempotency-key']);
   expect(first).toEqual(expect.any(String));
   expect(second).toBe(first);
+});
+
+test('a check-in made with no signal outlives a restart, and says so if its seat is gone', async () => {
+  const route = `PUT /bookings/${booking.id}/attendance`;
+  const address = `/centre/sessions/${session.id}`;
+  standIn.reply(`GET /sessions/${session.id}/manifest`, manifest);
+  standIn.force(route, 'drop');
+  await renderApp(address, {role: 'operator'});
+  await press('No-show: Sample Guest');
+  await press('Check in: Sample Guest');
+  await screen.findByText(/^1 mark is saved on this device/);
+  await relaunch(address);
+  await screen.findByText(/^1 mark is saved on this device/);
+  expect(screen.getByText('1 checked in')).toBeOnTheScreen();
+
+  standIn.force(route, 409, {code: 'STATUS'});
+  await press('Try again');
+  await screen.findByText(/was not saved: their seat was cancelled or moved/);
+  expect(screen.getByText('0 checked in')).toBeOnTheScreen();
+  expect(standIn.calls(route).at(-1)?.body).toEqual({
+    seat: 1,
+    attendance: 'checked_in',
+  });
 });

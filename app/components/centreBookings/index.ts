@@ -1,3 +1,4 @@
+import '../../store/attendance';
 import {declareScreens, lazyPart} from '../navigation';
 
 declare global {

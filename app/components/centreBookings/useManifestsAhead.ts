@@ -1,10 +1,8 @@
 import {useEffect} from 'react';
 import {serverNow} from '../../services/serverClock';
-import {
-  centreBookingsApi,
-  useCentreSessionsInfiniteQuery,
-} from '../../store/centreBookings';
+import {useCentreSessionsInfiniteQuery} from '../../store/centreBookings';
 import {useAppDispatch} from '../../store/hooks';
+import {manifestsApi} from '../../store/manifests';
 
 const AHEAD_MS = 36 * 3_600_000;
 const MAX_SAVED = 20;
@@ -22,7 +20,7 @@ export function useManifestsAhead(): void {
     );
     for (const {id} of soon.slice(0, MAX_SAVED)) {
       dispatch(
-        centreBookingsApi.util.prefetch('manifest', id, {
+        manifestsApi.util.prefetch('manifest', id, {
           ifOlderThan: FRESH_SECONDS,
         }),
       );

@@ -3,7 +3,7 @@ import {dayOf} from '@dive/domain/rules/days';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
-import {useManifestQuery} from '../../../store/centreBookings';
+import {useManifestQuery} from '../../../store/manifests';
 import {DownloadButton} from '../../downloads';
 import {Button} from '../../generic/Button';
 import {WithPlaque} from '../../generic/DatePlaque';
@@ -16,9 +16,12 @@ import {QueryPage} from '../../generic/QueryPage';
 import {Section} from '../../generic/Section';
 import {Text} from '../../generic/Text';
 import {type ScreenProps, useGo, useOnReturn} from '../../navigation';
+import {ConfirmAll} from './ConfirmAll';
 import {News} from './News';
 import {CancelSessionSheet, NoticeSheet, SwapSheet} from './NewsSheets';
 import {Party} from './Party';
+import {UnsentMarks} from './UnsentMarks';
+import {useMarkedBookings} from './useMarkedBookings';
 import {useSessionEditing} from './useSessionEditing';
 
 const SHEETS = {
@@ -109,12 +112,10 @@ function Actions({manifest}: {manifest: Manifest}): ReactElement {
   );
 }
 
-function Divers({
-  manifest: {session, bookings},
-}: {
-  manifest: Manifest;
-}): ReactElement {
+function Divers({manifest}: {manifest: Manifest}): ReactElement {
   const {t} = useTranslation();
+  const {session} = manifest;
+  const bookings = useMarkedBookings(manifest);
   const seats = bookings.flatMap(entry => entry.seats);
   const aboard = seats.filter(({attendance}) => attendance === 'checked_in');
   if (seats.length === 0) {
@@ -129,6 +130,7 @@ function Divers({
           ? undefined
           : t('manifest.checkedIn', {count: aboard.length})
       }>
+      <ConfirmAll manifest={manifest} />
       {bookings.map(entry => (
         <Party key={entry.id} entry={entry} />
       ))}
@@ -154,6 +156,7 @@ export function CentreSessionScreen({
       <QueryPage
         query={query}
         title={({session}) => session.title}
+        footer={manifest => <UnsentMarks manifest={manifest} />}
         action={({session}) =>
           !session.cancelled && (
             <IconButton

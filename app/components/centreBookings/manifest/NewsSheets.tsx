@@ -148,6 +148,7 @@ export function CancelSessionSheet({
           {t('bookingDesk.refundByCard', {amount: money(byCard)})}
         </Notice>
       )}
+      {byCard > 0 && <Text tone="muted">{t('bookingDesk.gearToo')}</Text>}
       {atCounter > 0 && (
         <Notice tone="warning">
           {t('bookingDesk.refundAtCounter', {amount: money(atCounter)})}

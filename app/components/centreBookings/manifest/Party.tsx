@@ -3,9 +3,9 @@ import type {ManifestEntry} from '@dive/domain/models/bookingConsole';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {callPhone} from '../../../services/links';
-import {useMarkAttendanceMutation} from '../../../store/centreBookings';
+import {markAttendance} from '../../../store/attendance';
+import {useAppDispatch} from '../../../store/hooks';
 import {Chip, ChipRow} from '../../generic/Chip';
-import {ErrorNotice} from '../../generic/ErrorNotice';
 import {IconButton} from '../../generic/IconButton';
 import {joinFacts} from '../../generic/joinFacts';
 import {Panel, Row, Stack} from '../../generic/Layout';
@@ -16,40 +16,40 @@ import {SeatRow, useSeatName} from '../SeatRow';
 const MARKS = ['checked_in', 'no_show'] as const;
 
 function AttendanceChips({
-  bookingId,
+  entry: {id: bookingId, sessionId},
   seat,
 }: {
-  bookingId: string;
+  entry: ManifestEntry;
   seat: Seat;
 }): ReactElement {
   const {t} = useTranslation();
   const name = useSeatName()(seat);
-  const [mark, {error, isLoading}] = useMarkAttendanceMutation();
-  const toggle = (chosen: Attendance): unknown =>
-    mark({
-      id: bookingId,
-      seat: seat.number,
-      attendance: seat.attendance === chosen ? null : chosen,
-    });
+  const dispatch = useAppDispatch();
+  const toggle = (chosen: Attendance): void =>
+    dispatch(
+      markAttendance({
+        bookingId,
+        sessionId,
+        name,
+        seat: seat.number,
+        attendance: seat.attendance === chosen ? null : chosen,
+      }),
+    );
   return (
-    <>
-      <ChipRow>
-        {MARKS.map(value => (
-          <Chip
-            key={value}
-            label={t(`manifest.mark.${value}`)}
-            aria-label={t('common.labelled', {
-              label: t(`manifest.mark.${value}`),
-              value: name,
-            })}
-            selected={seat.attendance === value}
-            disabled={isLoading}
-            onPress={() => toggle(value)}
-          />
-        ))}
-      </ChipRow>
-      <ErrorNotice error={error} />
-    </>
+    <ChipRow>
+      {MARKS.map(value => (
+        <Chip
+          key={value}
+          label={t(`manifest.mark.${value}`)}
+          aria-label={t('common.labelled', {
+            label: t(`manifest.mark.${value}`),
+            value: name,
+          })}
+          selected={seat.attendance === value}
+          onPress={() => toggle(value)}
+        />
+      ))}
+    </ChipRow>
   );
 }
 
@@ -103,7 +103,7 @@ export function Party({entry}: {entry: ManifestEntry}): ReactElement {
         <SeatRow
           key={seat.number}
           seat={seat}
-          footer={aboard && <AttendanceChips bookingId={id} seat={seat} />}
+          footer={aboard && <AttendanceChips entry={entry} seat={seat} />}
         />
       ))}
     </Stack>

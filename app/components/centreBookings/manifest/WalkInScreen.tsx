@@ -11,10 +11,8 @@ import type {ReactElement} from 'react';
 import {useFieldArray} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
-import {
-  useAddWalkInMutation,
-  useManifestQuery,
-} from '../../../store/centreBookings';
+import {useAddWalkInMutation} from '../../../store/centreBookings';
+import {useManifestQuery} from '../../../store/manifests';
 import {ActionBar} from '../../generic/ActionBar';
 import {Button} from '../../generic/Button';
 import {ErrorNotice} from '../../generic/ErrorNotice';

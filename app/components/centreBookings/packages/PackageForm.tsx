@@ -5,6 +5,7 @@ import {
   type PackageOptions,
 } from '@dive/domain/models/package';
 import {type ReactElement, useEffect} from 'react';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
   useRemovePackageMutation,
@@ -104,6 +105,17 @@ export function PackageForm({
       reset(packageFields.parse(offer), {keepDirtyValues: true});
     }
   }, [offer, reset]);
+
+  // A new course is taken to be for beginners, until a level is chosen.
+  const type = useWatch({control: form.control, name: 'type'});
+  useEffect(() => {
+    if (!offer && !form.getFieldState('requiredCertLevel').isDirty) {
+      form.setValue(
+        'requiredCertLevel',
+        type === 'course' ? 'none' : 'open_water',
+      );
+    }
+  }, [form, offer, type]);
 
   const submit = form.submit(async values => {
     const {id} = await save({...values, id: offer?.id}).unwrap();

@@ -5,7 +5,7 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {
-  useConfirmBookingMutation,
+  useConfirmBookingsMutation,
   useRefuseBookingMutation,
 } from '../../../store/centreBookings';
 import {Button} from '../../generic/Button';
@@ -50,6 +50,7 @@ function CancelSheet({
           ? t('bookingDesk.nothingPaid')
           : t(refund, {amount: format.money(entry.total, entry.currency)})}
       </Text>
+      {!walkIn && <Text tone="muted">{t('bookingDesk.gearToo')}</Text>}
       {!walkIn && (
         <TextField
           control={form.control}
@@ -66,13 +67,13 @@ function CancelSheet({
 export function Steps({entry}: {entry: QueueEntry}): ReactElement {
   const {t} = useTranslation();
   const toast = useToast();
-  const [confirm, {error}] = useConfirmBookingMutation();
+  const [confirm, {error}] = useConfirmBookingsMutation();
   const [cancelling, setCancelling] = useState(false);
   const {id, reference} = entry;
   const next = nextStatuses(entry.status, 'centre');
 
   async function confirmBooking(): Promise<void> {
-    if ((await confirm(id)).data) {
+    if (!(await confirm([id])).error) {
       toast(t('bookingDesk.confirmed', {reference}));
     }
   }

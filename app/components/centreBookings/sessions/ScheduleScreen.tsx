@@ -1,7 +1,8 @@
 import type {PackageDetail} from '@dive/domain/models/package';
 import {MAX_SCHEDULE_DAYS, scheduleRequest} from '@dive/domain/models/session';
-import {addDays, dayOf} from '@dive/domain/rules/days';
+import {addDays, clockOf, dayOf} from '@dive/domain/rules/days';
 import {type ReactElement, useState} from 'react';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {useAddScheduleMutation} from '../../../store/centreBookings';
@@ -16,6 +17,7 @@ import {FormError} from '../../generic/form/FormError';
 import {NumberField} from '../../generic/form/NumberField';
 import {useLeaveGuard} from '../../generic/form/useLeaveGuard';
 import {useZodForm} from '../../generic/form/useZodForm';
+import {Notice} from '../../generic/Notice';
 import {Page} from '../../generic/Page';
 import {QueryPending} from '../../generic/QueryView';
 import {Segmented} from '../../generic/Segmented';
@@ -48,6 +50,12 @@ function ScheduleForm({offer}: {offer: PackageDetail}): ReactElement {
   const {control} = form;
   useLeaveGuard(form);
   const planned = usePlannedDays(form);
+  const startTime = useWatch({control, name: 'startTime'});
+  const toCome = planned.filter(
+    day =>
+      day > today ||
+      (day === today && (!startTime || startTime > clockOf(offer.now))),
+  );
 
   function planOneDay(day: string | null): void {
     form.setValue('from', day ?? '');
@@ -80,7 +88,7 @@ function ScheduleForm({offer}: {offer: PackageDetail}): ReactElement {
         <ActionBar>
           <FormError form={form} />
           <Button
-            label={t('schedule.add', {count: planned.length})}
+            label={t('schedule.add', {count: toCome.length})}
             onPress={submit}
           />
         </ActionBar>
@@ -122,6 +130,11 @@ function ScheduleForm({offer}: {offer: PackageDetail}): ReactElement {
         </>
       )}
       <TimeFields control={control} start="startTime" length="durationMin" />
+      {toCome.length < planned.length && (
+        <Notice tone="warning">
+          {t('schedule.passed', {count: planned.length - toCome.length})}
+        </Notice>
+      )}
       <NumberField
         integer
         control={control}

@@ -88,9 +88,9 @@ export const accounts = {
     unreturnedOrders_other:
       'You still have rented gear from {{count}} orders. Please return it first.',
     unsynced_one:
-      '{{count}} change to your dives has not synced. It will be lost at once, even if you keep your account later.',
+      '{{count}} change has not synced. It will be lost at once, even if you keep your account later.',
     unsynced_other:
-      '{{count}} changes to your dives have not synced. They will be lost at once, even if you keep your account later.',
+      '{{count}} changes have not synced. They will be lost at once, even if you keep your account later.',
     lastStaff:
       'Nobody else is staying on at {{centre}}, so it will be suspended. Invite a successor first.',
     confirmTitle: 'Delete your account?',

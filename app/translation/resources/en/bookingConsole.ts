@@ -101,6 +101,8 @@ export const bookingConsole = {
     add_other: 'Add {{count}} sessions',
     added_one: '{{count}} session added',
     added_other: '{{count}} sessions added',
+    passed_one: '{{count}} start has already passed, so it is left out.',
+    passed_other: '{{count}} starts have already passed, so they are left out.',
     alreadyThere: 'The package already has sessions at these times.',
   },
   sessionEditor: {
@@ -137,6 +139,17 @@ export const bookingConsole = {
     checkedIn_other: '{{count}} checked in',
     mark: {checked_in: 'Check in', no_show: 'No-show'},
     marked: {checked_in: 'Checked in', no_show: 'Did not come'},
+    unsent_one:
+      '{{count}} mark is saved on this device, and is sent when there is a signal.',
+    unsent_other:
+      '{{count}} marks are saved on this device, and are sent when there is a signal.',
+    markRefused:
+      'The mark for {{name}} was not saved: their seat was cancelled or moved.',
+    confirmAll_one: 'Confirm {{count}} booking',
+    confirmAll_other: 'Confirm {{count}} bookings',
+    confirmedAll_one: '{{count}} booking confirmed',
+    confirmedAll_other: '{{count}} bookings confirmed',
+    warned: 'Booked despite a warning',
     call: 'Call {{name}}',
     export: 'Export as CSV',
   },
@@ -236,6 +249,8 @@ export const bookingConsole = {
     note: 'Note to the diver',
     nothingPaid: 'Nothing has been paid. The seats become free again.',
     refundByCard: '{{amount}} is refunded by card.',
+    gearToo:
+      'Gear rented only for this trip is cancelled and refunded as well.',
     refundAtCounter:
       'Hand back {{amount}} at the counter. It is entered in the ledger as refunded.',
   },
@@ -256,6 +271,7 @@ export const bookingConsole = {
     sessionTooLong: 'A session can last 60 days at most.',
     scheduleTooLong: 'A schedule can cover two years at most.',
     scheduleEmpty: 'No day of this schedule is still to come.',
+    startPassed: 'That time has already passed.',
     meetingsOverlap: 'Each meeting must start after the one before it ends.',
     centreSite: 'Choose a site in your destination.',
   },

@@ -1,0 +1,61 @@
+import type {Manifest} from '@dive/domain/models/bookingConsole';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  markForgotten,
+  markKey,
+  selectIsStalled,
+  selectMarks,
+  sendMarks,
+} from '../../../store/attendance';
+import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {ActionBar} from '../../generic/ActionBar';
+import {Stack} from '../../generic/Layout';
+import {Notice} from '../../generic/Notice';
+
+/** Says which marks are only on this device, and which came too late. */
+export function UnsentMarks({
+  manifest,
+}: {
+  manifest: Manifest;
+}): ReactElement | null {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const stalled = useAppSelector(selectIsStalled);
+  const marks = Object.values(useAppSelector(selectMarks)).filter(
+    ({sessionId}) => sessionId === manifest.session.id,
+  );
+  const refused = marks.filter(mark => mark.refused);
+  const count = stalled ? marks.length - refused.length : 0;
+  if (count + refused.length === 0) {
+    return null;
+  }
+  return (
+    <ActionBar>
+      <Stack>
+        {count > 0 && (
+          <Notice
+            tone="info"
+            icon="offline"
+            action={{
+              label: t('common.retry'),
+              onPress: () => dispatch(sendMarks),
+            }}>
+            {t('manifest.unsent', {count})}
+          </Notice>
+        )}
+        {refused.map(mark => (
+          <Notice
+            key={markKey(mark.bookingId, mark.seat)}
+            tone="danger"
+            action={{
+              label: t('common.close'),
+              onPress: () => dispatch(markForgotten(mark)),
+            }}>
+            {t('manifest.markRefused', {name: mark.name})}
+          </Notice>
+        ))}
+      </Stack>
+    </ActionBar>
+  );
+}
