@@ -125,6 +125,7 @@ export const gearQueueQuery = pageQuery.extend({
   /** A reference or a name. */
   q: text(100).optional(),
   date: localDate.optional(),
+  booking: id.optional(),
 });
 export type GearQueueQuery = z.infer<typeof gearQueueQuery>;
 

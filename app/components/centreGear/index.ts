@@ -51,3 +51,7 @@ export const centreGearScreens = declareScreens(() => import('./screens'), {
 export const CentreGearMenu = lazyPart(
   async () => (await import('./CentreGearMenu')).CentreGearMenu,
 );
+
+export const BookingGear = lazyPart(
+  async () => (await import('./orders/BookingGear')).BookingGear,
+);

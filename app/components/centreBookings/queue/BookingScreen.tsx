@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {callPhone} from '../../../services/links';
 import {useBookingQuery} from '../../../store/bookings';
+import {BookingGear} from '../../centreGear';
 import {ActionBar} from '../../generic/ActionBar';
 import {WithPlaque} from '../../generic/DatePlaque';
 import {Facts} from '../../generic/Facts';
@@ -100,6 +101,7 @@ function BookingDetails({booking}: {booking: Booking}): ReactElement {
       {booking.userId ? (
         <SharedMedicalRecord key={status} bookingId={id} />
       ) : null}
+      {!booking.walkIn && <BookingGear bookingId={id} />}
       <TripTimeline booking={booking} />
       <MoneyMovements movements={booking.movements} />
     </>

@@ -12,12 +12,12 @@ import {useGo} from '../../navigation';
 import {useConsoleWords} from '../useConsoleWords';
 import {forwardStep, StepButton} from './StepButton';
 
-/** What staff must not miss: gear that is due or late, and units that will lack. */
+/** What staff must not miss: gear that is due, late or perhaps unwanted, and units that will lack. */
 export function OrderFlags({order}: {order: CentreGearOrder}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const words = useConsoleWords();
-  const {dueBack, lines, shortages} = order;
+  const {dueBack, lines, shortages, tripChange} = order;
   return (
     <>
       {dueBack && lines.some(line => line.outQty > 0) && (
@@ -26,6 +26,9 @@ export function OrderFlags({order}: {order: CentreGearOrder}): ReactElement {
             date: format.day(dueBack.date),
           })}
         </Notice>
+      )}
+      {tripChange && (
+        <Notice tone="warning">{t(`gearQueue.trip.${tripChange}`)}</Notice>
       )}
       {shortages.map(short => (
         <Notice key={short.lineId} tone="warning">

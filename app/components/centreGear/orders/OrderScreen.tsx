@@ -18,7 +18,7 @@ import {QueryPage} from '../../generic/QueryPage';
 import {Section} from '../../generic/Section';
 import {Text} from '../../generic/Text';
 import {Timeline} from '../../generic/Timeline';
-import type {ScreenProps} from '../../navigation';
+import {type ScreenProps, useGo} from '../../navigation';
 import {useConsoleWords} from '../useConsoleWords';
 import {OrderFlags} from './OrderRow';
 import {forwardStep, StepButton} from './StepButton';
@@ -64,7 +64,8 @@ function OrderDetails({order}: {order: CentreGearOrder}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const words = useConsoleWords();
-  const {currency, phone, returnMethod, cancelReason} = order;
+  const go = useGo();
+  const {currency, phone, returnMethod, cancelReason, bookingId} = order;
   return (
     <>
       <WithPlaque date={order.day} figure={order.handover?.from}>
@@ -101,7 +102,16 @@ function OrderDetails({order}: {order: CentreGearOrder}): ReactElement {
         ]}
       />
       <OrderFlags order={order} />
-      <Section title={t('gearHandling.gear')}>
+      <Section
+        title={t('gearHandling.gear')}
+        action={
+          bookingId
+            ? {
+                label: t('bookingDesk.title'),
+                onPress: () => go.push('CentreBooking', {id: bookingId}),
+              }
+            : undefined
+        }>
         <Stack gap="none">
           {order.lines.map(line => (
             <Line key={line.id} line={line} order={order} />

@@ -165,6 +165,12 @@ export const gearConsole = {
     deliveryTo: 'Delivery to {{site}}',
     due: 'Due back {{date}}',
     overdue: 'Overdue since {{date}}',
+    trip: {
+      cancelled:
+        'Its trip is cancelled. The diver has not said whether they still want this gear.',
+      moved:
+        'Its trip has changed. The diver has not said whether this gear should follow.',
+    },
     step: {
       confirm: 'Confirm',
       ready: 'Mark ready',

@@ -8,7 +8,9 @@ import {
   asc,
   between,
   eq,
+  gte,
   inArray,
+  isNotNull,
   isNull,
   lt,
   or,
@@ -97,6 +99,19 @@ function withGearOut({db}: Context, shop: Shop, due: SQL | undefined): SQL {
   return sql`${gearOrders.id} = any(array${holders})`;
 }
 
+/** A purchase cancelled on its way is off the stock, so no claim tells of it. */
+function withSaleRecalled(shop: Shop): SQL | undefined {
+  return and(
+    eq(gearOrders.operatorId, shop.id),
+    eq(gearOrders.status, 'cancelled'),
+    gte(gearOrders.day, addDays(shop.today, -MAX_RENTAL_DAYS)),
+    isNotNull(gearOrders.dispatchedAt),
+    sql`exists (select from ${gearOrderLines} line
+      where line.order_id = ${gearOrders.id} and line.mode = 'buy'
+        and line.dispatched and line.returned_qty < line.qty)`,
+  );
+}
+
 export async function workOfDay(
   context: Context,
   operatorId: string,
@@ -136,7 +151,12 @@ export async function workOfDay(
       [asc(sites.name), ...byTime],
       MAX_LISTED,
     ),
-    findOrders(context, withGearOut(context, shop, due), byTime, MAX_LISTED),
+    findOrders(
+      context,
+      or(withGearOut(context, shop, due), withSaleRecalled(shop)),
+      byTime,
+      MAX_LISTED,
+    ),
   ]);
   const [out, back] = await Promise.all([
     presentForCentre(context, going, threatened),

@@ -92,7 +92,7 @@ export async function showToCentre(
 export async function listQueue(
   context: Context,
   operatorId: string,
-  {status, q, date, ...paging}: GearQueueQuery,
+  {status, q, date, booking, ...paging}: GearQueueQuery,
 ): Promise<GearQueue> {
   const words = q ? foldText(q).split(' ') : [];
   const where = and(
@@ -100,6 +100,7 @@ export async function listQueue(
     isNotNull(gearOrders.paidAt),
     status && eq(gearOrders.status, status),
     date ? eq(gearOrders.day, date) : undefined,
+    booking ? eq(gearOrders.bookingId, booking) : undefined,
     ...words.map(word => like(gearOrders.searchText, word && containing(word))),
   );
   const open = OPEN_GEAR_STATUSES.some(candidate => candidate === status);

@@ -219,6 +219,21 @@ describe('when the trip changes', () => {
     });
   });
 
+  test("the centre finds a booking's gear, and is reminded of a purchase that it recalled", async () => {
+    const {suit, booking, order} = await bookWithKit();
+    const sale = await shop.order([buy(suit)]);
+    expect(
+      await ok(shop.staff.get(`/centre/gear-orders?booking=${booking.id}`)),
+    ).toMatchObject({items: [{id: order.id}]});
+    await shop.handOver(sale);
+    await ok(shop.staff.post(`/gear-orders/${sale.id}/cancel`));
+    const dueBack = async () =>
+      (await ok(shop.staff.get('/centre/gear-day'))).dueBack;
+    expect(await dueBack()).toMatchObject([{id: sale.id}]);
+    await ok(shop.staff.post(`/gear-orders/${sale.id}/return`));
+    expect(await dueBack()).toEqual([]);
+  });
+
   test('gear that another dive that day needs is kept', async () => {
     const {order} = await bookWithKit();
     const second = await book(shop.diver, (await sessionOn(3, '13:00')).id, 1, {
