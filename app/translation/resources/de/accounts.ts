@@ -91,9 +91,9 @@ export const accounts = {
     unreturnedOrders_other:
       'Du hast noch Leihausrüstung aus {{count}} Bestellungen. Bitte gib sie zuerst zurück.',
     unsynced_one:
-      '{{count}} Änderung an deinen Tauchgängen ist nicht synchronisiert. Sie geht sofort verloren, auch wenn du dein Konto später behältst.',
+      '{{count}} Änderung ist nicht synchronisiert. Sie geht sofort verloren, auch wenn du dein Konto später behältst.',
     unsynced_other:
-      '{{count}} Änderungen an deinen Tauchgängen sind nicht synchronisiert. Sie gehen sofort verloren, auch wenn du dein Konto später behältst.',
+      '{{count}} Änderungen sind nicht synchronisiert. Sie gehen sofort verloren, auch wenn du dein Konto später behältst.',
     lastStaff:
       'Bei {{centre}} bleibt sonst niemand im Team, daher wird die Basis gesperrt. Lade zuerst eine Nachfolge ein.',
     confirmTitle: 'Dein Konto löschen?',

@@ -104,6 +104,9 @@ export const bookingConsole = {
     add_other: '{{count}} Termine anlegen',
     added_one: '{{count}} Termin angelegt',
     added_other: '{{count}} Termine angelegt',
+    passed_one: '{{count}} Beginn ist schon vorbei und wird ausgelassen.',
+    passed_other:
+      '{{count}} Anfangszeiten sind schon vorbei und werden ausgelassen.',
     alreadyThere: 'Das Paket hat zu diesen Zeiten schon Termine.',
   },
   sessionEditor: {
@@ -148,6 +151,17 @@ export const bookingConsole = {
       checked_in: 'Eingecheckt',
       no_show: 'Nicht erschienen',
     },
+    unsent_one:
+      '{{count}} Eintrag ist auf diesem Gerät gespeichert und wird gesendet, sobald es Empfang gibt.',
+    unsent_other:
+      '{{count}} Einträge sind auf diesem Gerät gespeichert und werden gesendet, sobald es Empfang gibt.',
+    markRefused:
+      'Der Eintrag für {{name}} wurde nicht gespeichert: Der Platz wurde storniert oder umgebucht.',
+    confirmAll_one: '{{count}} Buchung bestätigen',
+    confirmAll_other: '{{count}} Buchungen bestätigen',
+    confirmedAll_one: '{{count}} Buchung bestätigt',
+    confirmedAll_other: '{{count}} Buchungen bestätigt',
+    warned: 'Trotz Warnung gebucht',
     call: '{{name}} anrufen',
     export: 'Als CSV exportieren',
   },
@@ -250,6 +264,8 @@ export const bookingConsole = {
     note: 'Notiz an den Taucher',
     nothingPaid: 'Es wurde nichts bezahlt. Die Plätze werden wieder frei.',
     refundByCard: '{{amount}} gehen auf die Karte zurück.',
+    gearToo:
+      'Ausrüstung, die nur für diesen Trip gemietet wurde, wird ebenfalls storniert und erstattet.',
     refundAtCounter:
       'Zahle {{amount}} vor Ort zurück. Im Kassenbuch steht der Betrag als erstattet.',
   },
@@ -270,6 +286,7 @@ export const bookingConsole = {
     sessionTooLong: 'Ein Termin darf höchstens 60 Tage dauern.',
     scheduleTooLong: 'Eine Serie darf höchstens zwei Jahre umfassen.',
     scheduleEmpty: 'Kein Tag dieser Serie liegt in der Zukunft.',
+    startPassed: 'Diese Uhrzeit ist schon vorbei.',
     meetingsOverlap: 'Jede Einheit muss nach dem Ende der vorigen beginnen.',
     centreSite: 'Wähle einen Tauchplatz in deinem Reiseziel.',
   },

@@ -176,6 +176,12 @@ export const gearConsole = {
     deliveryTo: 'Lieferung: {{site}}',
     due: 'Rückgabe bis {{date}}',
     overdue: 'Überfällig seit {{date}}',
+    trip: {
+      cancelled:
+        'Der Trip dazu ist storniert. Der Taucher hat noch nicht gesagt, ob er die Ausrüstung behalten will.',
+      moved:
+        'Der Trip dazu hat sich geändert. Der Taucher hat noch nicht gesagt, ob die Ausrüstung folgen soll.',
+    },
     step: {
       confirm: 'Bestätigen',
       ready: 'Ist bereit',

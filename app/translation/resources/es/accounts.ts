@@ -89,9 +89,9 @@ export const accounts = {
     unreturnedOrders_other:
       'Aún tienes equipo alquilado de {{count}} pedidos. Devuélvelo primero.',
     unsynced_one:
-      '{{count}} cambio en tus inmersiones no se ha sincronizado. Se perderá al momento, aunque luego conserves tu cuenta.',
+      '{{count}} cambio no se ha sincronizado. Se perderá al momento, aunque luego conserves tu cuenta.',
     unsynced_other:
-      '{{count}} cambios en tus inmersiones no se han sincronizado. Se perderán al momento, aunque luego conserves tu cuenta.',
+      '{{count}} cambios no se han sincronizado. Se perderán al momento, aunque luego conserves tu cuenta.',
     lastStaff:
       'No queda nadie más en {{centre}}, así que se suspenderá. Invita antes a quien te sustituya.',
     confirmTitle: '¿Eliminar tu cuenta?',

@@ -104,6 +104,8 @@ export const bookingConsole = {
     add_other: 'Añadir {{count}} sesiones',
     added_one: '{{count}} sesión añadida',
     added_other: '{{count}} sesiones añadidas',
+    passed_one: '{{count}} inicio ya ha pasado y se omite.',
+    passed_other: '{{count}} inicios ya han pasado y se omiten.',
     alreadyThere: 'El paquete ya tiene sesiones a estas horas.',
   },
   sessionEditor: {
@@ -148,6 +150,17 @@ export const bookingConsole = {
       checked_in: 'Presente',
       no_show: 'No vino',
     },
+    unsent_one:
+      '{{count}} registro está guardado en este dispositivo y se enviará cuando haya cobertura.',
+    unsent_other:
+      '{{count}} registros están guardados en este dispositivo y se enviarán cuando haya cobertura.',
+    markRefused:
+      'El registro de {{name}} no se guardó: su plaza se canceló o cambió de fecha.',
+    confirmAll_one: 'Confirmar {{count}} reserva',
+    confirmAll_other: 'Confirmar {{count}} reservas',
+    confirmedAll_one: '{{count}} reserva confirmada',
+    confirmedAll_other: '{{count}} reservas confirmadas',
+    warned: 'Reservado pese a una advertencia',
     call: 'Llamar a {{name}}',
     export: 'Exportar como CSV',
   },
@@ -251,6 +264,8 @@ export const bookingConsole = {
     note: 'Nota para el buceador',
     nothingPaid: 'No se ha pagado nada. Las plazas vuelven a quedar libres.',
     refundByCard: 'Se reembolsan {{amount}} a la tarjeta.',
+    gearToo:
+      'El equipo alquilado solo para esta salida también se cancela y se reembolsa.',
     refundAtCounter:
       'Devuelve {{amount}} en el mostrador. Se anota en las cuentas como reembolsado.',
   },
@@ -272,6 +287,7 @@ export const bookingConsole = {
     sessionTooLong: 'Una sesión puede durar 60 días como máximo.',
     scheduleTooLong: 'Una programación puede abarcar dos años como máximo.',
     scheduleEmpty: 'Ningún día de esta programación está por llegar.',
+    startPassed: 'Esa hora ya ha pasado.',
     meetingsOverlap:
       'Cada clase debe empezar cuando haya terminado la anterior.',
     centreSite: 'Elige un punto de tu destino.',

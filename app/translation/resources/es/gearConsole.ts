@@ -172,6 +172,12 @@ export const gearConsole = {
     deliveryTo: 'Entrega en {{site}}',
     due: 'A devolver el {{date}}',
     overdue: 'Con retraso desde el {{date}}',
+    trip: {
+      cancelled:
+        'Su salida está cancelada. El buceador no ha dicho si aún quiere este equipo.',
+      moved:
+        'Su salida ha cambiado. El buceador no ha dicho si este equipo debe cambiar también.',
+    },
     step: {
       confirm: 'Confirmar',
       ready: 'Marcar listo',

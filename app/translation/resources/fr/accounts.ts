@@ -89,9 +89,9 @@ export const accounts = {
     unreturnedOrders_other:
       'Vous avez encore le matériel loué de {{count}} commandes. Merci de le rendre d’abord.',
     unsynced_one:
-      '{{count}} modification de vos plongées n’est pas synchronisée. Elle sera perdue aussitôt, même si vous gardez ensuite votre compte.',
+      '{{count}} modification n’est pas synchronisée. Elle sera perdue aussitôt, même si vous gardez ensuite votre compte.',
     unsynced_other:
-      '{{count}} modifications de vos plongées ne sont pas synchronisées. Elles seront perdues aussitôt, même si vous gardez ensuite votre compte.',
+      '{{count}} modifications ne sont pas synchronisées. Elles seront perdues aussitôt, même si vous gardez ensuite votre compte.',
     lastStaff:
       'Personne d’autre ne reste chez {{centre}} : le centre sera suspendu. Invitez d’abord un successeur.',
     confirmTitle: 'Supprimer votre compte ?',

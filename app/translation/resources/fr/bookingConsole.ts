@@ -104,6 +104,8 @@ export const bookingConsole = {
     add_other: 'Ajouter {{count}} séances',
     added_one: '{{count}} séance ajoutée',
     added_other: '{{count}} séances ajoutées',
+    passed_one: '{{count}} départ est déjà passé et n’est pas ajouté.',
+    passed_other: '{{count}} départs sont déjà passés et ne sont pas ajoutés.',
     alreadyThere: 'La formule a déjà des séances à ces horaires.',
   },
   sessionEditor: {
@@ -148,6 +150,17 @@ export const bookingConsole = {
       checked_in: 'Présent',
       no_show: 'Absent',
     },
+    unsent_one:
+      '{{count}} pointage est enregistré sur cet appareil et sera envoyé au retour du réseau.',
+    unsent_other:
+      '{{count}} pointages sont enregistrés sur cet appareil et seront envoyés au retour du réseau.',
+    markRefused:
+      'Le pointage de {{name}} n’a pas été enregistré : sa place a été annulée ou reportée.',
+    confirmAll_one: 'Confirmer {{count}} réservation',
+    confirmAll_other: 'Confirmer {{count}} réservations',
+    confirmedAll_one: '{{count}} réservation confirmée',
+    confirmedAll_other: '{{count}} réservations confirmées',
+    warned: 'Réservé malgré un avertissement',
     call: 'Appeler {{name}}',
     export: 'Exporter en CSV',
   },
@@ -252,6 +265,8 @@ export const bookingConsole = {
     note: 'Note au plongeur',
     nothingPaid: 'Rien n’a été payé. Les places redeviennent libres.',
     refundByCard: 'Remboursement de {{amount}} sur la carte.',
+    gearToo:
+      'Le matériel loué pour cette seule sortie est également annulé et remboursé.',
     refundAtCounter:
       'Rendez {{amount}} au comptoir. Le montant est inscrit dans les comptes comme remboursé.',
   },
@@ -274,6 +289,7 @@ export const bookingConsole = {
     sessionTooLong: 'Une séance dure 60 jours au plus.',
     scheduleTooLong: 'Un planning couvre deux ans au plus.',
     scheduleEmpty: 'Aucun jour de ce planning n’est à venir.',
+    startPassed: 'Cette heure est déjà passée.',
     meetingsOverlap: 'Chaque module doit commencer après la fin du précédent.',
     centreSite: 'Choisissez un site de votre destination.',
   },

@@ -174,6 +174,12 @@ export const gearConsole = {
     deliveryTo: 'Livraison : {{site}}',
     due: 'À rendre le {{date}}',
     overdue: 'En retard depuis le {{date}}',
+    trip: {
+      cancelled:
+        'La sortie liée est annulée. Le plongeur n’a pas dit s’il veut toujours ce matériel.',
+      moved:
+        'La sortie liée a changé. Le plongeur n’a pas dit si ce matériel doit suivre.',
+    },
     step: {
       confirm: 'Confirmer',
       ready: 'Marquer prête',

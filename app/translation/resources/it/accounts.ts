@@ -89,9 +89,9 @@ export const accounts = {
     unreturnedOrders_other:
       'Hai ancora l’attrezzatura a noleggio di {{count}} ordini. Prima restituiscila.',
     unsynced_one:
-      '{{count}} modifica alle tue immersioni non è sincronizzata. Andrà persa subito, anche se poi tieni l’account.',
+      '{{count}} modifica non è sincronizzata. Andrà persa subito, anche se poi tieni l’account.',
     unsynced_other:
-      '{{count}} modifiche alle tue immersioni non sono sincronizzate. Andranno perse subito, anche se poi tieni l’account.',
+      '{{count}} modifiche non sono sincronizzate. Andranno perse subito, anche se poi tieni l’account.',
     lastStaff:
       'Nello staff di {{centre}} non resta nessun altro, quindi il centro verrà sospeso. Prima invita chi ti sostituirà.',
     confirmTitle: 'Eliminare il tuo account?',

@@ -103,6 +103,8 @@ export const bookingConsole = {
     add_other: 'Aggiungi {{count}} sessioni',
     added_one: '{{count}} sessione aggiunta',
     added_other: '{{count}} sessioni aggiunte',
+    passed_one: '{{count}} partenza è già passata e viene esclusa.',
+    passed_other: '{{count}} partenze sono già passate e vengono escluse.',
     alreadyThere: 'Il pacchetto ha già sessioni in questi orari.',
   },
   sessionEditor: {
@@ -147,6 +149,17 @@ export const bookingConsole = {
       checked_in: 'Presente',
       no_show: 'Assente',
     },
+    unsent_one:
+      '{{count}} registrazione è salvata su questo dispositivo e sarà inviata quando torna il segnale.',
+    unsent_other:
+      '{{count}} registrazioni sono salvate su questo dispositivo e saranno inviate quando torna il segnale.',
+    markRefused:
+      'La registrazione di {{name}} non è stata salvata: il posto è stato annullato o spostato.',
+    confirmAll_one: 'Conferma {{count}} prenotazione',
+    confirmAll_other: 'Conferma {{count}} prenotazioni',
+    confirmedAll_one: '{{count}} prenotazione confermata',
+    confirmedAll_other: '{{count}} prenotazioni confermate',
+    warned: 'Prenotato nonostante un’avvertenza',
     call: 'Chiama {{name}}',
     export: 'Esporta in CSV',
   },
@@ -248,6 +261,8 @@ export const bookingConsole = {
     note: 'Nota per il sub',
     nothingPaid: 'Non è stato pagato nulla. I posti tornano liberi.',
     refundByCard: 'Rimborso di {{amount}} sulla carta.',
+    gearToo:
+      'Anche l’attrezzatura noleggiata solo per questa uscita viene annullata e rimborsata.',
     refundAtCounter:
       'Restituisci {{amount}} al banco. L’importo viene registrato come rimborsato.',
   },
@@ -269,6 +284,7 @@ export const bookingConsole = {
     sessionTooLong: 'Una sessione può durare al massimo 60 giorni.',
     scheduleTooLong: 'Un calendario può coprire al massimo due anni.',
     scheduleEmpty: 'Nessun giorno di questo calendario è futuro.',
+    startPassed: 'Questo orario è già passato.',
     meetingsOverlap:
       'Ogni lezione deve iniziare dopo la fine della precedente.',
     centreSite: 'Scegli un sito della tua destinazione.',

@@ -173,6 +173,12 @@ export const gearConsole = {
     deliveryTo: 'Consegna a {{site}}',
     due: 'Da restituire {{date}}',
     overdue: 'In ritardo da {{date}}',
+    trip: {
+      cancelled:
+        'L’uscita collegata è annullata. Il sub non ha detto se vuole ancora questa attrezzatura.',
+      moved:
+        'L’uscita collegata è cambiata. Il sub non ha detto se spostare anche questa attrezzatura.',
+    },
     step: {
       confirm: 'Conferma',
       ready: 'Segna pronto',

@@ -88,9 +88,9 @@ export const accounts = {
     unreturnedOrders_other:
       'Je hebt nog huuruitrusting van {{count}} bestellingen. Lever die eerst in.',
     unsynced_one:
-      '{{count}} wijziging in je duiken is niet gesynchroniseerd. Die gaat meteen verloren, ook als je je account later houdt.',
+      '{{count}} wijziging is niet gesynchroniseerd. Die gaat meteen verloren, ook als je je account later houdt.',
     unsynced_other:
-      '{{count}} wijzigingen in je duiken zijn niet gesynchroniseerd. Die gaan meteen verloren, ook als je je account later houdt.',
+      '{{count}} wijzigingen zijn niet gesynchroniseerd. Die gaan meteen verloren, ook als je je account later houdt.',
     lastStaff:
       'Er blijft niemand anders over bij {{centre}}, dus het wordt geschorst. Nodig eerst een opvolger uit.',
     confirmTitle: 'Je account verwijderen?',

@@ -103,6 +103,9 @@ export const bookingConsole = {
     add_other: '{{count}} sessies toevoegen',
     added_one: '{{count}} sessie toegevoegd',
     added_other: '{{count}} sessies toegevoegd',
+    passed_one: '{{count}} begintijd is al voorbij en wordt overgeslagen.',
+    passed_other:
+      '{{count}} begintijden zijn al voorbij en worden overgeslagen.',
     alreadyThere: 'Het pakket heeft op deze tijden al sessies.',
   },
   sessionEditor: {
@@ -148,6 +151,17 @@ export const bookingConsole = {
       checked_in: 'Ingecheckt',
       no_show: 'Niet gekomen',
     },
+    unsent_one:
+      '{{count}} registratie staat op dit apparaat en wordt verstuurd zodra er bereik is.',
+    unsent_other:
+      '{{count}} registraties staan op dit apparaat en worden verstuurd zodra er bereik is.',
+    markRefused:
+      'De registratie van {{name}} is niet opgeslagen: de plaats is geannuleerd of omgeboekt.',
+    confirmAll_one: '{{count}} boeking bevestigen',
+    confirmAll_other: '{{count}} boekingen bevestigen',
+    confirmedAll_one: '{{count}} boeking bevestigd',
+    confirmedAll_other: '{{count}} boekingen bevestigd',
+    warned: 'Geboekt ondanks een waarschuwing',
     call: '{{name}} bellen',
     export: 'Exporteren als CSV',
   },
@@ -250,6 +264,8 @@ export const bookingConsole = {
     note: 'Notitie voor de duiker',
     nothingPaid: 'Er is niets betaald. De plaatsen komen weer vrij.',
     refundByCard: '{{amount}} gaat terug naar de kaart.',
+    gearToo:
+      'Uitrusting die alleen voor deze trip is gehuurd, wordt ook geannuleerd en terugbetaald.',
     refundAtCounter:
       'Geef {{amount}} terug aan de balie. Het komt in het kasboek als terugbetaald.',
   },
@@ -270,6 +286,7 @@ export const bookingConsole = {
     sessionTooLong: 'Een sessie duurt hooguit 60 dagen.',
     scheduleTooLong: 'Een planning beslaat hooguit twee jaar.',
     scheduleEmpty: 'Geen dag van deze planning ligt in de toekomst.',
+    startPassed: 'Die tijd is al voorbij.',
     meetingsOverlap: 'Elke les moet beginnen nadat de vorige is afgelopen.',
     centreSite: 'Kies een duikstek in je bestemming.',
   },

@@ -175,6 +175,12 @@ export const gearConsole = {
     deliveryTo: 'Bezorging bij {{site}}',
     due: 'Inleveren op {{date}}',
     overdue: 'Te laat sinds {{date}}',
+    trip: {
+      cancelled:
+        'De bijbehorende trip is geannuleerd. De duiker heeft niet gezegd of deze uitrusting nog nodig is.',
+      moved:
+        'De bijbehorende trip is gewijzigd. De duiker heeft niet gezegd of deze uitrusting mee moet.',
+    },
     step: {
       confirm: 'Bevestigen',
       ready: 'Klaar melden',
