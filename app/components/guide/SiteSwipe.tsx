@@ -12,6 +12,8 @@ import {useGo} from '../navigation';
 const STARTS_AFTER = 12;
 const TURNS_AFTER = 60;
 const RESISTANCE_AT_AN_END = 4;
+/** Fresh for half an hour, so that each swipe need not fetch the destination. */
+const ORDER_OF_SITES = {refetchOnMountOrArgChange: 30 * 60};
 
 /** Swiping its children, or the arrows below them, turns to a neighbouring site. */
 export function SiteSwipe({
@@ -24,7 +26,8 @@ export function SiteSwipe({
   const {t} = useTranslation();
   const go = useGo();
   const [shift] = useState(() => new Animated.Value(0));
-  const sites = useDestinationPage(site.destinationId).data?.sites ?? [];
+  const sites =
+    useDestinationPage(site.destinationId, ORDER_OF_SITES).data?.sites ?? [];
   const at = sites.findIndex(other => other.id === site.id);
   const previous = sites[at - 1]?.id;
   const next = at < 0 ? undefined : sites[at + 1]?.id;
