@@ -5,7 +5,6 @@ import {fileForm, locatedJpeg} from '../../testing/files';
 import {DAY, serverForTests} from '../../testing/server';
 import {newCentre} from '../../testing/world';
 import {sweepUnusedPhotos} from './sweep';
-import {photos} from './tables';
 
 const server = serverForTests();
 
@@ -55,13 +54,12 @@ test("a centre's photos have a quota, which a sweep of the unused ones frees", a
     pricePerDiver: 100,
     photoId: used.id,
   });
-  const large = {
-    operatorId,
-    thumb: jpeg,
-    full: sql`repeat('x', ${10 * 2 ** 20})::bytea`,
-    createdAt: server.clock.now(),
-  };
-  await server.db.insert(photos).values(Array(50).fill(large));
+  // Made in the database, where it is stored compressed.
+  await server.db.execute(sql`
+    insert into photos (operator_id, thumb, "full", created_at)
+    select ${operatorId}, '', repeat(repeat('x', 1024), 10 * 1024)::bytea,
+      ${server.clock.now().toISOString()}
+    from generate_series(1, 50)`);
   expect((await upload()).code).toBe('PHOTOS_FULL');
 
   await sweepUnusedPhotos(server.context);
