@@ -10,14 +10,11 @@ export interface Figure {
 export function Figures({items}: {items: readonly Figure[]}): ReactElement {
   const {width, fontScale} = useWindowDimensions();
   // Equal columns, so that a second line stands under the first.
-  const columns = Math.min(items.length, width / fontScale < 340 ? 2 : 4);
+  const minWidth = width / fontScale < 340 ? '50%' : '25%';
   return (
     <View style={styles.figures}>
       {items.map(({label, value}) => (
-        <View
-          key={label}
-          accessible
-          style={[styles.figure, {minWidth: `${100 / columns}%`}]}>
+        <View key={label} accessible style={[styles.figure, {minWidth}]}>
           <Text variant="figure">{value ?? '–'}</Text>
           <Text variant="small" tone="muted">
             {label}

@@ -16,7 +16,7 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {column, space} from '../../stylesheets/metrics';
-import {useColors} from '../../stylesheets/theme';
+import {SchemeContext, useColors, useScheme} from '../../stylesheets/theme';
 import {OnSkyContext} from './tone';
 
 export interface FrameProps {
@@ -37,6 +37,7 @@ export function PageFrame({
   children,
 }: FrameProps): ReactElement {
   const colors = useColors();
+  const scheme = useScheme();
   const insets = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const frame = useRef<ComponentRef<typeof View>>(null);
@@ -59,9 +60,12 @@ export function PageFrame({
           behavior="padding"
           keyboardVerticalOffset={top}
           style={pageStyles.fill}>
-          {banner}
-          {children}
-          {footer}
+          {/* Sky is the same in both themes, and so is what stands on it. */}
+          <SchemeContext value={sky ? 'light' : scheme}>
+            {banner}
+            {children}
+            {footer}
+          </SchemeContext>
         </KeyboardAvoidingView>
       </View>
     </OnSkyContext>

@@ -84,7 +84,7 @@ export function CentreBookingsScreen(): ReactElement {
             value={filter.date}
             onChange={date => narrow({date: date ?? undefined})}
           />
-          <ChipRow scroll>
+          <ChipRow>
             <Chip
               label={t('common.all')}
               selected={!filter.status}

@@ -6,6 +6,7 @@ import {
   useGearSetupQuery,
   useSaveGearSetupMutation,
 } from '../../../store/centreGear';
+import {ActionBar} from '../../generic/ActionBar';
 import {Button} from '../../generic/Button';
 import {FormError} from '../../generic/form/FormError';
 import {NumberField} from '../../generic/form/NumberField';
@@ -13,7 +14,8 @@ import {useLeaveGuard} from '../../generic/form/useLeaveGuard';
 import {useZodForm} from '../../generic/form/useZodForm';
 import {Columns} from '../../generic/Layout';
 import {Notice} from '../../generic/Notice';
-import {QueryPage} from '../../generic/QueryPage';
+import {Page} from '../../generic/Page';
+import {QueryPending} from '../../generic/QueryView';
 import {Section} from '../../generic/Section';
 import {useToast} from '../../generic/useToast';
 import {useGo} from '../../navigation';
@@ -33,7 +35,14 @@ function SettingsForm({setup}: {setup: ShopSetup}): ReactElement {
     go.backTo('CentreConsole');
   });
   return (
-    <>
+    <Page
+      title={t('gearSettings.title')}
+      footer={
+        <ActionBar>
+          <FormError form={form} />
+          <Button label={t('common.save')} onPress={save} />
+        </ActionBar>
+      }>
       {!setup.saved && (
         <Notice tone="info" boxed>
           {t('gearSettings.defaults')}
@@ -59,17 +68,18 @@ function SettingsForm({setup}: {setup: ShopSetup}): ReactElement {
           />
         </Columns>
       </Section>
-      <FormError form={form} />
-      <Button label={t('common.save')} onPress={save} />
-    </>
+    </Page>
   );
 }
 
 export function CentreGearSettingsScreen(): ReactElement {
   const {t} = useTranslation();
-  return (
-    <QueryPage query={useGearSetupQuery()} title={t('gearSettings.title')}>
-      {setup => <SettingsForm setup={setup} />}
-    </QueryPage>
+  const setup = useGearSetupQuery();
+  return setup.data ? (
+    <SettingsForm setup={setup.data} />
+  ) : (
+    <Page title={t('gearSettings.title')}>
+      <QueryPending query={setup} />
+    </Page>
   );
 }

@@ -3,15 +3,17 @@ import {
   type StockedProduct,
 } from '@dive/domain/models/gearConsole';
 import {GEAR_CATEGORIES} from '@dive/domain/models/gearSizes';
-import {type ReactElement, useEffect} from 'react';
+import {type ReactElement, type ReactNode, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSaveGearMutation} from '../../../store/centreGear';
+import {ActionBar} from '../../generic/ActionBar';
 import {Button} from '../../generic/Button';
 import {FormError} from '../../generic/form/FormError';
 import {SelectField} from '../../generic/form/SelectField';
 import {TextField} from '../../generic/form/TextField';
 import {useLeaveGuard} from '../../generic/form/useLeaveGuard';
 import {useZodForm} from '../../generic/form/useZodForm';
+import {Page} from '../../generic/Page';
 import {useToast} from '../../generic/useToast';
 import {useGo} from '../../navigation';
 import {PhotoField} from '../../uploads';
@@ -23,9 +25,11 @@ const BLANK = {name: '', description: '', sizes: [{size: '', stock: 1}]};
 export function ItemForm({
   product,
   currency,
+  children,
 }: {
   product?: StockedProduct;
   currency: string;
+  children?: ReactNode;
 }): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
@@ -71,7 +75,14 @@ export function ItemForm({
   });
 
   return (
-    <>
+    <Page
+      title={product?.name ?? t('gearStock.add')}
+      footer={
+        <ActionBar>
+          <FormError form={form} />
+          <Button label={t('common.save')} onPress={save} />
+        </ActionBar>
+      }>
       <TextField
         control={control}
         name="name"
@@ -103,8 +114,7 @@ export function ItemForm({
         currency={currency}
         stocked={product?.sizes ?? []}
       />
-      <FormError form={form} />
-      <Button label={t('common.save')} onPress={save} />
-    </>
+      {children}
+    </Page>
   );
 }

@@ -8,7 +8,9 @@ import {
 } from '../../../store/centreGear';
 import {Button} from '../../generic/Button';
 import {ErrorNotice} from '../../generic/ErrorNotice';
-import {QueryPage} from '../../generic/QueryPage';
+import {Page} from '../../generic/Page';
+import {dataToShow} from '../../generic/query';
+import {QueryPending} from '../../generic/QueryView';
 import {useConfirm} from '../../generic/useConfirm';
 import {useToast} from '../../generic/useToast';
 import {type ScreenProps, useGo} from '../../navigation';
@@ -48,26 +50,29 @@ function ArchiveButton({
 export function CentreGearItemScreen({
   params,
 }: ScreenProps<'CentreGearItem'>): ReactElement {
-  return (
-    <QueryPage
-      query={useStockedGearQuery(params.id)}
-      title={product => product.name}>
-      {product => (
-        <>
-          <ItemForm product={product} currency={product.currency} />
-          <ServiceSection product={product} />
-          <ArchiveButton product={product} />
-        </>
-      )}
-    </QueryPage>
+  const {t} = useTranslation();
+  const query = useStockedGearQuery(params.id);
+  const product = dataToShow(query);
+  return product ? (
+    <ItemForm product={product} currency={product.currency}>
+      <ServiceSection product={product} />
+      <ArchiveButton product={product} />
+    </ItemForm>
+  ) : (
+    <Page title={t('gearEditor.title')}>
+      <QueryPending query={query} />
+    </Page>
   );
 }
 
 export function CentreGearNewScreen(): ReactElement {
   const {t} = useTranslation();
-  return (
-    <QueryPage query={useGearSetupQuery()} title={t('gearStock.add')}>
-      {({currency}) => <ItemForm currency={currency} />}
-    </QueryPage>
+  const setup = useGearSetupQuery();
+  return setup.data ? (
+    <ItemForm currency={setup.data.currency} />
+  ) : (
+    <Page title={t('gearStock.add')}>
+      <QueryPending query={setup} />
+    </Page>
   );
 }

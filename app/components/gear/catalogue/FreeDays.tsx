@@ -78,6 +78,7 @@ export function FreeDays({
 const useStyles = themedStyles(colors => ({
   day: {
     minWidth: 58,
+    marginVertical: 3,
     alignItems: 'center',
     padding: space.xs,
     borderWidth: 2,
