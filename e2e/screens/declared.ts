@@ -4,6 +4,7 @@ import {build} from 'esbuild';
 export interface Declared {
   name: string;
   path: string;
+  title: string;
   access?: 'operator' | 'editor' | 'signedOut';
 }
 
@@ -26,7 +27,7 @@ export async function declaredScreens(page: Page): Promise<Declared[]> {
   await page.goto('/health');
   return page.evaluate(
     `${outputFiles[0]!.text};
-    app.allScreens.map(({name, path, access}) => ({name, path, access}))`,
+    app.allScreens.map(({name, path, title, access}) => ({name, path, title, access}))`,
   );
 }
 

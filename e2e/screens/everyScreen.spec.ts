@@ -1,6 +1,6 @@
 import {AxeBuilder} from '@axe-core/playwright';
 import type {Page} from '@playwright/test';
-import {de} from './german';
+import {de, inGerman} from './german';
 import {expect, expectAccessible, openAs, test} from '../support';
 import {addressOf, declaredScreens} from './declared';
 import {layoutFaults} from './layoutFaults';
@@ -17,7 +17,7 @@ const UNWORDED = new RegExp(
 );
 
 async function inspect(page: Page): Promise<void> {
-  await expect.soft(page.getByRole('alert')).toHaveCount(0, {timeout: 1000});
+  expect.soft(await page.getByRole('alert').allInnerTexts()).toEqual([]);
   expect.soft(await page.locator('body').ariaSnapshot()).not.toMatch(UNWORDED);
   expect.soft(await layoutFaults(page)).toEqual([]);
   await expectAccessible(page);
@@ -60,9 +60,10 @@ for (const role of ['diver', 'operator', 'editor', 'signedOut'] as const) {
     for (const screen of own) {
       await test.step(screen.name, async () => {
         await tour.open(addressOf(screen, paramsOf[screen.name]!));
-        await expect(page.getByRole('heading', {level: 1})).not.toHaveText(
-          de.problem.notFoundTitle,
+        await expect(page.getByRole('main')).toHaveAccessibleName(
+          inGerman(screen.title),
         );
+        await tour.settle();
         await inspectBothThemes();
         if (screen.name === 'Wallet') {
           await unlockWallet(page, tour);

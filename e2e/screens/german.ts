@@ -5,3 +5,8 @@ import type * as German from '../../app/translation/resources/de';
 export const {de}: typeof German = createRequire(import.meta.url)(
   '../../app/translation/resources/de/index.ts',
 );
+
+export const inGerman = (key: string): string =>
+  String(
+    key.split('.').reduce<unknown>((group, name) => Object(group)[name], de),
+  );
