@@ -27,6 +27,7 @@ function settableClock() {
 
 export async function startServer(
   given?: Awaited<ReturnType<typeof openTestDatabase>>,
+  cipher = createCipher(randomBytes(32)),
 ) {
   const database = given ?? (await openTestDatabase());
   const clock = settableClock();
@@ -35,7 +36,7 @@ export async function startServer(
     ...database,
     clock,
     gateway: createTestGateway(database, clock),
-    cipher: createCipher(randomBytes(32)),
+    cipher,
     log: createLog('info', {
       write(line) {
         logLines.push(line);

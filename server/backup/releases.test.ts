@@ -1,0 +1,92 @@
+import {createHash} from 'node:crypto';
+import {readMigrationFiles} from 'drizzle-orm/migrator';
+import {afterAll, beforeAll, describe, expect, test} from 'vitest';
+import {MIGRATIONS} from '../database/migrations';
+import {ok} from '../testing/bookings';
+import {openTestDatabase} from '../testing/database';
+import {openRelease} from '../testing/fixtures/open';
+import {listReleases, readFixture} from '../testing/fixtures/releases';
+import type {Client, TestServer} from '../testing/server';
+import {GOOD_CARD as card} from '../testing/world';
+
+test.each(listReleases())('the migrations of %s are unchanged', version => {
+  const {migrations} = readFixture(version, 'release.json');
+  expect(
+    readMigrationFiles(MIGRATIONS)
+      .slice(0, migrations.length)
+      .map(({hash}) => hash),
+    'Add a migration instead. If this version is unreleased: npm run fixtures',
+  ).toEqual(migrations);
+});
+
+describe.each(listReleases())('the database of %s', version => {
+  const release = readFixture(version, 'release.json');
+  const {accounts, ids} = release;
+  let server: TestServer;
+  let diver: Client;
+  let operator: Client;
+
+  beforeAll(async () => {
+    server = await openRelease(version, await openTestDatabase());
+    server.clock.set(release.madeAt);
+    diver = server.client(accounts.diver.token);
+    operator = server.client(accounts.operator.token);
+  });
+  afterAll(() => server.close());
+
+  test('still takes its tokens and passwords', async () => {
+    for (const role of ['diver', 'operator', 'editor']) {
+      const {token, user} = accounts[role];
+      expect(await ok(server.client(token).get('/me'))).toMatchObject(user);
+    }
+    const login = {
+      email: accounts.diver.user.email,
+      password: release.password,
+    };
+    await ok(server.client().post('/auth/session', login));
+  });
+
+  test('has its bookings, orders and money', async () => {
+    const bookings = await ok(diver.get('/bookings'));
+    expect(bookings.items).toMatchObject(release.bookings);
+    const orders = await ok(diver.get('/gear-orders'));
+    expect(orders.items).toMatchObject(release.orders);
+    const ledger = await ok(
+      operator.get('/centre/ledger?from=2027-02-01&to=2027-03-31'),
+    );
+    expect(ledger.totals).toMatchObject(release.ledgerTotals);
+  });
+
+  test('has its logs, and decrypts its medical record and files', async () => {
+    const {items} = await ok(diver.get('/dive-logs/changes'));
+    expect(items).toMatchObject([
+      {id: ids.dive, maxDepthM: 18},
+      {deleted: true},
+    ]);
+    expect(
+      await ok(operator.get(`/bookings/${ids.booking}/medical`)),
+    ).toMatchObject({conditions: 'Quillfeather syndrome'});
+    const {bytes} = await diver.get(`/files/${ids.file}`);
+    expect(createHash('sha256').update(bytes).digest('hex')).toBe(
+      release.fileDigest,
+    );
+    await ok(server.client().get(`/photos/${ids.photo}`));
+  });
+
+  test("has every detail of the diver's in their download", async () => {
+    const everything = JSON.stringify(await ok(diver.get('/me/export')));
+    expect(
+      release.personal.filter((detail: string) => !everything.includes(detail)),
+    ).toEqual([]);
+  });
+
+  test('finds its guide, and goes on taking payments and refunds', async () => {
+    const found = await ok(diver.get('/guide/search?q=turtle'));
+    expect(JSON.stringify(found)).toContain(ids.site);
+    await ok(diver.post('/payments', {gearOrderId: ids.heldOrder, card}));
+    await ok(operator.post(`/bookings/${ids.booking}/cancel`, {}));
+    await server.runJobs();
+    const booking = await ok(diver.get(`/bookings/${ids.booking}`));
+    expect(booking.refunded).toBe(booking.total);
+  });
+});
