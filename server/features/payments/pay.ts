@@ -16,7 +16,7 @@ import {
   paymentOfTarget,
   type Share,
 } from './queries';
-import {discard, finishOpenPayment, settle} from './settle';
+import {discard, finishOpenPayment, type OpenPayment, settle} from './settle';
 
 const POLL_MS = 100;
 
@@ -31,6 +31,7 @@ const holdExpired = (): Refusal =>
 const stillPending = (): Refusal =>
   new Refusal('PAYMENT_PENDING', 'The bank has not answered yet.');
 
+type Attempt = Omit<Charge, 'card'> & OpenPayment;
 type Claimed = Claim & Share & Target;
 
 interface Moment {
@@ -79,7 +80,7 @@ async function begin(
   targets: Target[],
   {userId, key}: Payer,
   hasCard: boolean,
-): Promise<Omit<Charge, 'card'>> {
+): Promise<Attempt> {
   const now = context.clock.now();
   const moment = {now, graceEnd: new Date(now.getTime() + PAYMENT_GRACE_MS)};
   const claims = await claimAll(context, targets, {userId, ...moment});
@@ -96,6 +97,7 @@ async function begin(
   if (amount > 0 && !hasCard) {
     throw new Refusal('CARD_REQUIRED', 'This payment needs a card.');
   }
+  const shares = claims.map(({kind, id, total}) => ({kind, id, total}));
   const payment: NewPayment = {
     id: randomUUID(),
     userId,
@@ -106,20 +108,18 @@ async function begin(
     test: context.gateway.test,
     key,
     now,
-    shares: JSON.stringify(
-      claims.map(({kind, id, total}) => ({kind, id, total})),
-    ),
+    shares: JSON.stringify(shares),
   };
   const opened = await withGrace(context, claims, moment, () =>
     openPayment(context.db, payment),
   );
-  return {id: payment.id, amount, currency, ...only(opened)};
+  return {id: payment.id, amount, currency, shares, ...only(opened)};
 }
 
 /** Gives nothing while the outcome is unknown. */
 async function chargeAndSettle(
   context: Context,
-  charge: Omit<Charge, 'card'>,
+  {shares, ...charge}: Attempt,
   card: PaymentRequest['card'],
 ): Promise<Receipt | Refusal | undefined> {
   try {
@@ -133,7 +133,7 @@ async function chargeAndSettle(
         error: outcome.reason,
       });
     }
-    return (await settle(context, charge.id)) === 'paid'
+    return (await settle(context, {id: charge.id, shares})) === 'paid'
       ? {paymentRef: charge.id, test: context.gateway.test}
       : new Refusal(
           'PAYMENT_REFUNDED',

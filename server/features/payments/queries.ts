@@ -68,3 +68,14 @@ export const paymentOfTarget = prepared<{targetId: string}>()(
       .innerJoin(payments, eq(payments.id, allocations.paymentId))
       .where(eq(allocations.targetId, p.targetId)),
 );
+
+export const sharesOf = prepared<{id: string}>()('shares_of_payment', (db, p) =>
+  db
+    .select({
+      kind: allocations.targetKind,
+      id: allocations.targetId,
+      total: allocations.remaining,
+    })
+    .from(allocations)
+    .where(eq(allocations.paymentId, p.id)),
+);

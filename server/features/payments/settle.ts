@@ -2,14 +2,20 @@ import {and, eq, lt} from 'drizzle-orm';
 import type {Context} from '../../context';
 import {GATEWAY_PATIENCE_MS, within} from './patience';
 import {payablesOf} from './payables';
-import {enterCharge} from './queries';
+import {enterCharge, type Share, sharesOf} from './queries';
 import {refund} from './refunds';
 import {allocations, payments} from './tables';
 
 /** After this, an open payment's own request is taken to have died. */
 const ABANDONED_AFTER_MS = 30_000;
 
-class HoldLost extends Error {}
+/** A hold was lost, or the payment had been settled already. */
+class NotKept extends Error {}
+
+export interface OpenPayment {
+  id: string;
+  shares: Share[];
+}
 
 export type Settled = 'paid' | 'returned';
 
@@ -18,16 +24,33 @@ async function stateOf({db}: Context, id: string): Promise<Settled> {
   return row?.state === 'paid' ? 'paid' : 'returned';
 }
 
-async function keepCharge(context: Context, id: string): Promise<Settled> {
-  const now = context.clock.now();
-  const shares = await enterCharge(context.db, {id, now});
+async function markAllPaid(
+  context: Context,
+  {id, shares}: OpenPayment,
+  now: Date,
+): Promise<boolean> {
   for (const {kind, markPaid} of payablesOf(context)) {
     const share = shares.find(candidate => candidate.kind === kind);
     if (share && !(await markPaid(context, {...share, paymentRef: id, now}))) {
-      throw new HoldLost();
+      return false;
     }
   }
-  return shares.length > 0 ? 'paid' : stateOf(context, id);
+  return true;
+}
+
+/** Both steps are sent at once, and both are rolled back unless both succeed. */
+async function keepCharge(
+  context: Context,
+  payment: OpenPayment,
+): Promise<Settled> {
+  const now = context.clock.now();
+  const entering = enterCharge(context.db, {id: payment.id, now});
+  const marking = markAllPaid(context, payment, now);
+  await Promise.allSettled([entering, marking]);
+  if ((await entering).length === 0 || !(await marking)) {
+    throw new NotKept();
+  }
+  return 'paid';
 }
 
 async function returnCharge(context: Context, id: string): Promise<Settled> {
@@ -49,12 +72,15 @@ async function returnCharge(context: Context, id: string): Promise<Settled> {
 }
 
 /** Records an approved charge: everything it was for is paid, or all is refunded. */
-export async function settle(context: Context, id: string): Promise<Settled> {
+export async function settle(
+  context: Context,
+  payment: OpenPayment,
+): Promise<Settled> {
   try {
-    return await context.transaction(() => keepCharge(context, id));
+    return await context.transaction(() => keepCharge(context, payment));
   } catch (error) {
-    if (error instanceof HoldLost) {
-      return context.transaction(() => returnCharge(context, id));
+    if (error instanceof NotKept) {
+      return context.transaction(() => returnCharge(context, payment.id));
     }
     throw error;
   }
@@ -74,7 +100,9 @@ export async function finishOpenPayment(
   try {
     const charged =
       amount === 0 || (await context.gateway.resolve(id)) === 'approved';
-    await (charged ? settle(context, id) : discard(context, id));
+    await (charged
+      ? settle(context, {id, shares: await sharesOf(context.db, {id})})
+      : discard(context, id));
   } catch (err) {
     context.log.warn({err, paymentRef: id}, 'payment is still open');
   }
