@@ -1,4 +1,4 @@
-import {type DestinationStream, type Logger, pino} from 'pino';
+import {type DestinationStream, type Logger, destination, pino} from 'pino';
 import {driverError} from './database/errors';
 
 /** A database error's other fields quote the row, so they are left out. */
@@ -10,6 +10,18 @@ function describeError(error: unknown): object | undefined {
   return {type: name, message, code, stack};
 }
 
-export function createLog(level: string, to?: DestinationStream): Logger {
+/** Beyond this, lines are dropped rather than kept in memory. */
+const MAX_UNWRITTEN_BYTES = 8 * 2 ** 20;
+
+/** Lines are written together and in the background, so a slow disk stalls no request. */
+const standardOutput = (): DestinationStream =>
+  destination({
+    sync: false,
+    minLength: 2048,
+    periodicFlush: 100,
+    maxLength: MAX_UNWRITTEN_BYTES,
+  });
+
+export function createLog(level: string, to = standardOutput()): Logger {
   return pino({level, serializers: {err: describeError}}, to);
 }
