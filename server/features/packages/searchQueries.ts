@@ -56,11 +56,13 @@ const NOT_SELLING = sql.raw(
 const opaque = (value: Placeholder, type: string): SQL =>
   sql`(select ${value}::${sql.raw(type)})`;
 
-function packageFilters(p: Params, used: Indexed[]): SQL {
+/** A walk in price order must not be lured away by the index of words. */
+function packageFilters(p: Params, used: Indexed[], walking: boolean): SQL {
+  const hasWords = sql`p.search_text like ${opaque(p.word, 'text')}
+    and p.search_text like all (${opaque(p.words, 'text[]')}::text[])`;
   const site = opaque(p.site, 'uuid');
   const indexed: Record<Indexed, SQL> = {
-    word: sql`p.search_text like ${opaque(p.word, 'text')}
-      and p.search_text like all (${opaque(p.words, 'text[]')}::text[])`,
+    word: walking ? sql`case when ${hasWords} then true end` : hasWords,
     destination: sql`p.destination_id = ${opaque(p.destination, 'uuid')}`,
     site: sql`(p.site_id = ${site} or p.other_site_ids @> array[${site}])`,
     operator: sql`p.operator_id = ${opaque(p.operator, 'uuid')}`,
@@ -85,7 +87,7 @@ function inDates(p: Params): SQL {
 }
 
 /** Each matching package `p` with the `first` of its sessions that matches. */
-function matches(p: Params, used: Indexed[]): SQL {
+function matches(p: Params, used: Indexed[], walking = false): SQL {
   return sql`
     select p.id, p.currency, p.price_per_diver, first.id as session_id,
       first.start_at
@@ -97,7 +99,7 @@ function matches(p: Params, used: Indexed[]): SQL {
           else ${seatsLeftOf(p.now)} >= ${p.seats}::int end
       order by start_at, id limit 1
     ) first
-    where ${packageFilters(p, used)}`;
+    where ${packageFilters(p, used, walking)}`;
 }
 
 /**
@@ -142,7 +144,7 @@ function searchSql(p: Params, used: Indexed[], byPrice: boolean): SQL {
   const isPartial = sql`(select total from counted) = ${p.sample}::int`;
   const wanted = sql`${isPartial} and ${after}`;
   const walk = byPrice
-    ? sql`select * from (${matches(p, used)}) m where ${wanted} order by ${order}`
+    ? sql`select * from (${matches(p, used, true)}) m where ${wanted} order by ${order}`
     : sql`${walkByDate(p, used)} and ${wanted}`;
   return sql`
     with closed as materialized (
