@@ -18,11 +18,7 @@ import {Text} from '../generic/Text';
 import {useGo, useOnReturn} from '../navigation';
 import {LedgerTotals} from './LedgerTotals';
 
-const EntryRow = memo(function EntryRow({
-  entry,
-}: {
-  entry: LedgerEntry;
-}): ReactElement {
+function PlainEntryRow({entry}: {entry: LedgerEntry}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const go = useGo();
@@ -39,7 +35,9 @@ const EntryRow = memo(function EntryRow({
       onPress={id ? () => go.to(screen, {id}) : undefined}
     />
   );
-});
+}
+
+const EntryRow = memo(PlainEntryRow);
 
 export function CentreMoneyScreen(): ReactElement {
   const {t} = useTranslation();

@@ -20,7 +20,7 @@ interface Props {
   compact?: boolean;
 }
 
-const Conditions = memo(function Conditions({
+function PlainConditions({
   conditions,
   compact,
 }: {
@@ -43,7 +43,9 @@ const Conditions = memo(function Conditions({
       </AfterFirstFrame>
     </>
   );
-});
+}
+
+const Conditions = memo(PlainConditions);
 
 export function ConditionsPanel({siteId, compact}: Props): ReactElement {
   const {t} = useTranslation();

@@ -8,11 +8,7 @@ import {IconButton} from '../generic/IconButton';
 import {Wordmark} from '../generic/Wordmark';
 import {type DeclaredScreen, isTab, useGo} from '../navigation';
 
-export const Header = memo(function Header({
-  screen,
-}: {
-  screen: DeclaredScreen;
-}): ReactElement {
+function PlainHeader({screen}: {screen: DeclaredScreen}): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const styles = useStyles();
@@ -44,7 +40,9 @@ export const Header = memo(function Header({
       </View>
     </View>
   );
-});
+}
+
+export const Header = memo(PlainHeader);
 
 const useStyles = themedStyles(colors => ({
   bar: {backgroundColor: colors.sky},

@@ -16,11 +16,7 @@ interface Props {
   depthM?: number | null;
 }
 
-export const DepthThumb = memo(function DepthThumb({
-  figure,
-  caption,
-  depthM,
-}: Props): ReactElement {
+function PlainDepthThumb({figure, caption, depthM}: Props): ReactElement {
   const share = Math.min((depthM ?? 25) / DEEPEST_DRAWN_M, 1);
   const bottom = 36 + share * (HEIGHT - 37);
   const outline = `M1 1L15 ${bottom}L46 ${bottom - 3}L62 ${bottom / 2 + 11}H73L84 1z`;
@@ -51,7 +47,9 @@ export const DepthThumb = memo(function DepthThumb({
       </Text>
     </View>
   );
-});
+}
+
+export const DepthThumb = memo(PlainDepthThumb);
 
 const styles = StyleSheet.create({
   thumb: {width: WIDTH, height: HEIGHT},

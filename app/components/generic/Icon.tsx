@@ -13,7 +13,7 @@ interface Props {
   label?: string;
 }
 
-export const Icon = memo(function Icon({
+function PlainIcon({
   name,
   tone = 'accent',
   size = 24,
@@ -39,4 +39,6 @@ export const Icon = memo(function Icon({
       </Svg>
     </View>
   );
-});
+}
+
+export const Icon = memo(PlainIcon);

@@ -5,11 +5,7 @@ import {RADIUS, space} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
 import {Shimmer} from './Shimmer';
 
-export const Skeleton = memo(function Skeleton({
-  rows = 5,
-}: {
-  rows?: number;
-}): ReactElement {
+function PlainSkeleton({rows = 5}: {rows?: number}): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   return (
@@ -29,7 +25,9 @@ export const Skeleton = memo(function Skeleton({
       </Shimmer>
     </View>
   );
-});
+}
+
+export const Skeleton = memo(PlainSkeleton);
 
 const useStyles = themedStyles(colors => {
   const shape = {borderRadius: RADIUS, backgroundColor: colors.panel};

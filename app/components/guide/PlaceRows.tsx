@@ -17,7 +17,7 @@ import {capitalised, joined, monthRanges} from './wording';
 
 const ANIMALS_IN_A_ROW = 3;
 
-export const SiteRow = memo(function SiteRow({
+function PlainSiteRow({
   site,
   place = site.destinationName,
   sought,
@@ -62,7 +62,9 @@ export const SiteRow = memo(function SiteRow({
       onPress={() => go.push('Site', {id: site.id, month})}
     />
   );
-});
+}
+
+export const SiteRow = memo(PlainSiteRow);
 
 export function useWaterRange(): (
   place: DestinationSummary,
@@ -74,7 +76,7 @@ export function useWaterRange(): (
       : `${format.temperature(min).replace(/\s\S+$/, '')}–${format.temperature(max)}`;
 }
 
-export const DestinationRow = memo(function DestinationRow({
+function PlainDestinationRow({
   destination,
   detail,
   month,
@@ -110,7 +112,9 @@ export const DestinationRow = memo(function DestinationRow({
       onPress={() => go.push('Destination', {id, month})}
     />
   );
-});
+}
+
+export const DestinationRow = memo(PlainDestinationRow);
 
 export type Place = DestinationSummary | SiteSummary;
 

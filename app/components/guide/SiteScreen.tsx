@@ -111,10 +111,7 @@ function NearbySites({site}: Props): ReactElement {
   );
 }
 
-const TheDive = memo(function TheDive({
-  site,
-  party,
-}: Props & {party?: Party}): ReactElement {
+function PlainTheDive({site, party}: Props & {party?: Party}): ReactElement {
   const {t} = useTranslation();
   return (
     <>
@@ -138,7 +135,9 @@ const TheDive = memo(function TheDive({
       {site.animals.length > 0 && <MarineLife site={site} />}
     </>
   );
-});
+}
+
+const TheDive = memo(PlainTheDive);
 
 export function SiteScreen({
   params: {id, month},

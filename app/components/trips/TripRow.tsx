@@ -10,7 +10,7 @@ import {useGo} from '../navigation';
 import {HoldReminder} from './HoldReminder';
 import {type Standing, STANDING_TONES} from './standing';
 
-export const TripRow = memo(function TripRow({
+function PlainTripRow({
   booking,
   standing,
 }: {
@@ -51,4 +51,6 @@ export const TripRow = memo(function TripRow({
       </Text>
     </ListRow>
   );
-});
+}
+
+export const TripRow = memo(PlainTripRow);

@@ -18,11 +18,7 @@ import {useGo, useOnReturn} from '../../navigation';
 import {shownCount} from '../shownCount';
 import {Steps} from './Steps';
 
-const QueueRow = memo(function QueueRow({
-  entry,
-}: {
-  entry: QueueEntry;
-}): ReactElement {
+function PlainQueueRow({entry}: {entry: QueueEntry}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const go = useGo();
@@ -55,7 +51,9 @@ const QueueRow = memo(function QueueRow({
       )}
     </ListRow>
   );
-});
+}
+
+const QueueRow = memo(PlainQueueRow);
 
 export function CentreBookingsScreen(): ReactElement {
   const {t} = useTranslation();

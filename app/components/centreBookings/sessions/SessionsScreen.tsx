@@ -14,11 +14,7 @@ import {Section} from '../../generic/Section';
 import {type ScreenProps, useGo, useOnReturn} from '../../navigation';
 import {useManifestsAhead} from '../useManifestsAhead';
 
-const SessionRow = memo(function SessionRow({
-  session,
-}: {
-  session: CentreSession;
-}): ReactElement {
+function PlainSessionRow({session}: {session: CentreSession}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const go = useGo();
@@ -60,7 +56,9 @@ const SessionRow = memo(function SessionRow({
       onPress={() => go.to('CentreSession', {id})}
     />
   );
-});
+}
+
+const SessionRow = memo(PlainSessionRow);
 
 export function CentreSessionsScreen({
   params,

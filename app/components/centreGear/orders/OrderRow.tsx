@@ -42,11 +42,7 @@ export function OrderFlags({order}: {order: CentreGearOrder}): ReactElement {
   );
 }
 
-export const OrderRow = memo(function OrderRow({
-  order,
-}: {
-  order: CentreGearOrder;
-}): ReactElement {
+function PlainOrderRow({order}: {order: CentreGearOrder}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const words = useConsoleWords();
@@ -91,4 +87,6 @@ export const OrderRow = memo(function OrderRow({
       }
     />
   );
-});
+}
+
+export const OrderRow = memo(PlainOrderRow);

@@ -20,11 +20,7 @@ import {SearchField} from '../../generic/SearchField';
 import {Text} from '../../generic/Text';
 import {useGo} from '../../navigation';
 
-const StockRow = memo(function StockRow({
-  product,
-}: {
-  product: StockedProduct;
-}): ReactElement {
+function PlainStockRow({product}: {product: StockedProduct}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const go = useGo();
@@ -68,7 +64,9 @@ const StockRow = memo(function StockRow({
       </Text>
     </ListRow>
   );
-});
+}
+
+const StockRow = memo(PlainStockRow);
 
 export function CentreGearScreen(): ReactElement {
   const {t} = useTranslation();

@@ -31,7 +31,7 @@ interface Props {
   savedSizes: GearSizes | undefined;
 }
 
-export const ProductRow = memo(function ProductRow({
+function PlainProductRow({
   product,
   mode,
   dates,
@@ -107,7 +107,9 @@ export const ProductRow = memo(function ProductRow({
       </Stack>
     </View>
   );
-});
+}
+
+export const ProductRow = memo(PlainProductRow);
 
 const useStyles = themedStyles(colors => ({
   row: {

@@ -21,11 +21,7 @@ const TONES: Record<GearStatus, Tone> = {
   cancelled: 'danger',
 };
 
-export const OrderRow = memo(function OrderRow({
-  order,
-}: {
-  order: GearOrder;
-}): ReactElement {
+function PlainOrderRow({order}: {order: GearOrder}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const words = useGearWords();
@@ -55,7 +51,9 @@ export const OrderRow = memo(function OrderRow({
       onPress={() => go.to('GearOrder', {id: order.id})}
     />
   );
-});
+}
+
+export const OrderRow = memo(PlainOrderRow);
 
 // As wide as a trip's thumbnail, so that the two line up in one list.
 const styles = StyleSheet.create({thumb: {width: 85, alignItems: 'center'}});

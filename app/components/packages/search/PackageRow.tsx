@@ -23,11 +23,7 @@ export function seatsTone(seatsLeft: number): Tone {
   return seatsLeft === 1 ? 'warning' : 'muted';
 }
 
-export const PackageRow = memo(function PackageRow({
-  card,
-  divers,
-  onOpen,
-}: Props): ReactElement {
+function PlainPackageRow({card, divers, onOpen}: Props): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const go = useGo();
@@ -70,4 +66,6 @@ export const PackageRow = memo(function PackageRow({
       onPress={open}
     />
   );
-});
+}
+
+export const PackageRow = memo(PlainPackageRow);
