@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {DAY_MS} from '../rules/time';
 import {
   id,
   instant,
@@ -16,7 +17,6 @@ export const MAX_SCHEDULE_DAYS = 731;
 export const MAX_MEETINGS = 20;
 export const MAX_NEWS = 50;
 
-const DAY_MS = 86_400_000;
 const capacity = z.int().min(1).max(MAX_CAPACITY);
 const durationMin = z
   .int()

@@ -1,7 +1,8 @@
 import type {BookingStatus, DiverAction} from '../models/booking';
 import {isBeforeCancellationDeadline} from './cancellation';
+import {HOUR_MS} from './time';
 
-export const COMPLETES_AFTER_MS = 24 * 3_600_000;
+export const COMPLETES_AFTER_MS = 24 * HOUR_MS;
 
 type Actor = 'diver' | 'centre' | 'payment' | 'clock';
 

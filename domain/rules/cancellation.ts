@@ -1,4 +1,6 @@
-const CANCELLATION_NOTICE_MS = 48 * 3_600_000;
+import {HOUR_MS} from './time';
+
+const CANCELLATION_NOTICE_MS = 48 * HOUR_MS;
 
 /** The first instant at which a diver can no longer cancel. */
 export function cancellationDeadline(start: Date): Date {

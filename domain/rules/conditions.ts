@@ -7,8 +7,7 @@ import {
   type Source,
 } from '../models/conditions';
 import {clockOf, dayOf} from './days';
-
-const HOUR_MS = 3_600_000;
+import {HOUR_MS, MINUTE_MS} from './time';
 
 export const FORECAST_LEAD_HOURS = 72;
 const WEATHER_FRESH_HOURS = 6;
@@ -16,7 +15,7 @@ const WEATHER_FRESH_HOURS = 6;
 export const SEA_FRESH_HOURS = 24;
 /** How far to either side of its time a forecast may stand for now. */
 const FORECAST_REACH_MS = 1.5 * HOUR_MS;
-const CLOCK_TOLERANCE_MS = 5 * 60_000;
+const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 
 export interface Report extends Record<Quantity, number | null> {
   kind: ReportKind;

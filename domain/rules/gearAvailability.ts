@@ -1,8 +1,8 @@
 import type {DateRange} from '../models/gearItem';
 import {addDays} from './days';
 import type {Wanted} from './gearPrices';
+import {DAY_MS} from './time';
 
-const DAY_MS = 86_400_000;
 const NEXT_FREE_SEARCH_DAYS = 90;
 
 /** Units of one item that are spoken for. */

@@ -1,4 +1,4 @@
-const MINUTE_MS = 60_000;
+import {MINUTE_MS} from './time';
 
 export const HOLD_MS = 15 * MINUTE_MS;
 /** A hold lasts at least this long after its first payment starts. */

@@ -1,8 +1,7 @@
 import {CERT_LEVELS, type CertLevel} from '../models/common';
 import type {Concern} from '../models/warning';
 import {dayOf} from './days';
-
-const HOUR_MS = 3_600_000;
+import {HOUR_MS} from './time';
 
 /** The usual limit of each card. Rescue training adds no depth. */
 export const DEPTH_LIMITS_M = {

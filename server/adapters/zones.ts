@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '@dive/domain/rules/time';
 import moment from 'moment-timezone';
 
 /** The IANA spelling of a zone typed in any case, if there is such a zone. */
@@ -21,7 +22,7 @@ function rulesOf(name: string): moment.MomentZone {
 /** An instant as the API sends it: "2027-05-03T06:30:00+08:00". */
 export function zonedTimestamp(instant: Date, zone: string): string {
   const offset = -Math.round(rulesOf(zone).utcOffset(instant.getTime()));
-  const wall = new Date(instant.getTime() + offset * 60_000).toISOString();
+  const wall = new Date(instant.getTime() + offset * MINUTE_MS).toISOString();
   const size = Math.abs(offset);
   const sign = offset < 0 ? '-' : '+';
   return `${wall.slice(0, 19)}${sign}${pad(Math.floor(size / 60))}:${pad(size % 60)}`;

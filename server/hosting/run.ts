@@ -1,5 +1,6 @@
 import type {AddressInfo} from 'node:net';
 import {setFlagsFromString} from 'node:v8';
+import {HOUR_MS} from '@dive/domain/rules/time';
 import closeWithGrace from 'close-with-grace';
 import {sql} from 'drizzle-orm';
 import {buildApi, type NetworkOptions} from '../app';
@@ -18,7 +19,7 @@ const COLLECT_SOONER = '--heap-growing-percent=60';
 /** The embedded database has no background workers of its own. */
 const TIDY_EMBEDDED: Job = {
   name: 'tidy-embedded-database',
-  everyMs: 3_600_000,
+  everyMs: HOUR_MS,
   async run({db}) {
     await db.execute(sql`vacuum analyze`);
     await db.execute(sql`checkpoint`);

@@ -1,3 +1,4 @@
+import {DAY_MS, MINUTE_MS} from '@dive/domain/rules/time';
 import rateLimit from '@fastify/rate-limit';
 import type {Context} from '../context';
 import {Refusal} from '../refusal';
@@ -26,7 +27,7 @@ function nestsDeeperThan(value: unknown, levels: number): boolean {
 function limitChanges(api: Api): void {
   const count = api.createRateLimit({
     max: CHANGES_PER_DAY,
-    timeWindow: 86_400_000,
+    timeWindow: DAY_MS,
     keyGenerator: ({user}) => user.id,
   });
   api.addHook('preParsing', async request => {
@@ -48,7 +49,7 @@ export async function limitRequests(api: Api, context: Context): Promise<void> {
     await api.register(rateLimit, {
       global: false,
       max: REQUESTS_PER_MINUTE,
-      timeWindow: 60_000,
+      timeWindow: MINUTE_MS,
     });
     api.addHook('onRequest', api.rateLimit());
     limitChanges(api);

@@ -1,10 +1,11 @@
+import {HOUR_MS} from '@dive/domain/rules/time';
 import {useEffect} from 'react';
 import {serverNow} from '../../services/serverClock';
 import {useCentreSessionsInfiniteQuery} from '../../store/centreBookings';
 import {useAppDispatch} from '../../store/hooks';
 import {manifestsApi} from '../../store/manifests';
 
-const AHEAD_MS = 36 * 3_600_000;
+const AHEAD_MS = 36 * HOUR_MS;
 const MAX_SAVED = 20;
 const FRESH_SECONDS = 60;
 

@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '@dive/domain/rules/time';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../generic/Banner';
@@ -25,7 +26,7 @@ export function HoldBanner({
   if (leftMs <= 0) {
     return null;
   }
-  const minutes = Math.floor(leftMs / 60_000);
+  const minutes = Math.floor(leftMs / MINUTE_MS);
   const left =
     minutes > 0
       ? t('checkout.minutesLeft', {minutes})

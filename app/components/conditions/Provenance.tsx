@@ -4,6 +4,7 @@ import {
   VISIBILITY_DAYS,
 } from '@dive/domain/models/conditions';
 import {dayOf} from '@dive/domain/rules/days';
+import {HOUR_MS} from '@dive/domain/rules/time';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
@@ -13,7 +14,7 @@ import {Footnote} from './Footnote';
 import {GaugeNote} from './GaugeNote';
 import {useWording} from './useWording';
 
-const HALF_DAY_MS = 12 * 3_600_000;
+const HALF_DAY_MS = 12 * HOUR_MS;
 
 /** Where each current value comes from, and how old it is. */
 export function Provenance({

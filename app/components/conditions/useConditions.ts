@@ -1,11 +1,12 @@
 import type {SiteConditions} from '@dive/domain/models/conditions';
+import {MINUTE_MS} from '@dive/domain/rules/time';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useSiteConditionsQuery} from '../../store/conditions';
 import {useOnline} from '../../store/hooks';
 import {dataToShow, type Query} from '../generic/query';
 
-const CACHE_MS = 30 * 60_000;
-const CHECK_EVERY_MS = 60_000;
+const CACHE_MS = 30 * MINUTE_MS;
+const CHECK_EVERY_MS = MINUTE_MS;
 /** A diver on a weak signal should not wait out the request's timeout. */
 const SLOW_AFTER_MS = 4000;
 

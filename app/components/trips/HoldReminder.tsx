@@ -1,4 +1,5 @@
 import type {Booking} from '@dive/domain/models/booking';
+import {MINUTE_MS} from '@dive/domain/rules/time';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../generic/Notice';
@@ -20,7 +21,7 @@ export function HoldReminder({booking}: {booking: Booking}): ReactElement {
       }}>
       {t('trips.heldFor', {
         title: booking.title,
-        count: Math.max(1, Math.floor(leftMs / 60_000)),
+        count: Math.max(1, Math.floor(leftMs / MINUTE_MS)),
       })}
     </Notice>
   );

@@ -1,4 +1,5 @@
 import type {Booking} from '@dive/domain/models/booking';
+import {DAY_MS} from '@dive/domain/rules/time';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
@@ -18,7 +19,7 @@ import {HoldReminder} from './HoldReminder';
 import {isPaidFor, standingOf, wasCalledOff} from './standing';
 import {TripSummary} from './TripSummary';
 
-const WEEK_MS = 7 * 24 * 3_600_000;
+const WEEK_MS = 7 * DAY_MS;
 
 /** A trip that was called off must not just vanish from Home. */
 function CalledOff({now}: {now: number}): ReactElement[] {

@@ -1,6 +1,7 @@
 import type {Booking} from '@dive/domain/models/booking';
 import {diverActions} from '@dive/domain/rules/bookingStatus';
 import {clockOf, dayOf} from '@dive/domain/rules/days';
+import {HOUR_MS} from '@dive/domain/rules/time';
 import {useIsFocused} from '@react-navigation/native';
 import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -29,7 +30,7 @@ import {TripSummary} from './TripSummary';
 import {type TripChanges, useTripChanges} from './useTripChanges';
 
 /** As far ahead as the forecast reaches. */
-const FORECAST_MS = 48 * 3_600_000;
+const FORECAST_MS = 48 * HOUR_MS;
 
 /** The centre sees who has read its news, so only a fresh page in view counts. */
 function useMarkSeen(id: string, query: TripQuery): void {

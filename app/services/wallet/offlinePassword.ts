@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '@dive/domain/rules/time';
 import {fromByteArray} from 'base64-js';
 import {randomId} from '../randomId';
 import {stretchPassword} from './stretchPassword';
@@ -14,7 +15,7 @@ export type PasswordVerdict = 'right' | 'wrong' | 'paused' | 'unknown';
 
 const ENTRY = 'password';
 const FREE_MISSES = 5;
-const PAUSE_MS = 60_000;
+const PAUSE_MS = MINUTE_MS;
 
 async function digestOf(password: string, salt: string): Promise<string> {
   return fromByteArray(await stretchPassword(password, salt));

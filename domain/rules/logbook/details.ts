@@ -1,6 +1,7 @@
 import type {DiveDetails, EnteredDive} from '../../models/diveLog';
+import {HOUR_MS} from '../time';
 
-const EARLIEST_ZONE_MS = 14 * 3_600_000;
+const EARLIEST_ZONE_MS = 14 * HOUR_MS;
 
 /** The latest date that has begun somewhere on earth. */
 export function latestDateOnEarth(now: number): string {

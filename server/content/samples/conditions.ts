@@ -1,6 +1,7 @@
 import type {Quantity} from '@dive/domain/models/conditions';
 import {FORECAST_LEAD_HOURS, startOfHour} from '@dive/domain/rules/conditions';
 import {addDays} from '@dive/domain/rules/days';
+import {HOUR_MS} from '@dive/domain/rules/time';
 import {eq, isNotNull} from 'drizzle-orm';
 import {localDateAt} from '../../adapters/zones';
 import type {Context} from '../../context';
@@ -14,7 +15,6 @@ import {saveLog} from '../../features/logbook/write';
 import {sampleId} from './sampleId';
 import type {SampleCentre, SampleWorld} from './world';
 
-const HOUR_MS = 3_600_000;
 const STEP_HOURS = 3;
 /** Samples are renewed daily. Each reading waits unseen until its time. */
 const READING_HOURS = 30;

@@ -1,10 +1,10 @@
+import {MINUTE_MS} from '@dive/domain/rules/time';
 import {and, gt, inArray, lte, sql} from 'drizzle-orm';
 import {digest} from '../../adapters/secrets';
 import type {Context} from '../../context';
 import {Refusal} from '../../refusal';
 import {wrongGuesses} from './tables';
 
-const MINUTE_MS = 60_000;
 const WINDOW_MS = 15 * MINUTE_MS;
 
 /** Wrong guesses allowed in a window, by who is guessing at what. */

@@ -1,11 +1,10 @@
+import {HOUR_MS} from '@dive/domain/rules/time';
 import type {Feature} from '../../context';
 import {forgetOldGuesses} from './guesses';
 import {passwordRoutes} from './passwordRoutes';
 import {collectAccount} from './profile';
 import {accountRoutes} from './routes';
 import {forgetDeadTokens} from './tokens';
-
-const HOUR_MS = 3_600_000;
 
 export const accountsFeature: Feature = {
   routes(api, context) {

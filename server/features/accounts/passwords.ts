@@ -5,6 +5,7 @@ import type {
   SignedIn,
   User,
 } from '@dive/domain/models/account';
+import {DAY_MS} from '@dive/domain/rules/time';
 import {and, eq} from 'drizzle-orm';
 import {hashPassword, isPassword, readableCode} from '../../adapters/secrets';
 import type {Context} from '../../context';
@@ -20,7 +21,7 @@ export const ONE_TIME_DAYS = 7;
 
 /** The host has seen it, and so has whatever carried it to its owner. */
 export const oneTimeExpiry = ({clock}: Context): Date =>
-  new Date(clock.now().getTime() + ONE_TIME_DAYS * 86_400_000);
+  new Date(clock.now().getTime() + ONE_TIME_DAYS * DAY_MS);
 
 export interface Device {
   userId: string;

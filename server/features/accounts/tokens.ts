@@ -1,4 +1,5 @@
 import type {User} from '@dive/domain/models/account';
+import {DAY_MS} from '@dive/domain/rules/time';
 import {and, eq, lt, ne, sql} from 'drizzle-orm';
 import {digest, newToken} from '../../adapters/secrets';
 import type {Context} from '../../context';
@@ -7,7 +8,6 @@ import {prepared} from '../../database/statements';
 import {presentUser} from './present';
 import {retiredTokens, tokens, users} from './tables';
 
-const DAY_MS = 86_400_000;
 const UNUSED_LIFETIME_MS = 90 * DAY_MS;
 
 const usersByTokens = prepared<{digests: string[]}>()(

@@ -11,6 +11,7 @@ import {
 } from '@dive/domain/rules/bookingStatus';
 import {cancellationDeadline} from '@dive/domain/rules/cancellation';
 import {ageOn} from '@dive/domain/rules/suitability';
+import {MINUTE_MS} from '@dive/domain/rules/time';
 import {zonedTimestamp} from '../../adapters/zones';
 import {presentTimes} from '../packages/presentSession';
 import type {Outing} from './outing';
@@ -92,7 +93,7 @@ export function meetingOf(
   {offer, centre, timeZone}: Outing,
   startAt: Date,
 ): Pick<Booking, 'meetAt' | 'meetingPoint'> {
-  const meetAt = new Date(startAt.getTime() - offer.meetBeforeMin * 60_000);
+  const meetAt = new Date(startAt.getTime() - offer.meetBeforeMin * MINUTE_MS);
   return {
     meetAt: zonedTimestamp(meetAt, timeZone),
     meetingPoint: offer.meetingPoint || centre.shopAddressText,

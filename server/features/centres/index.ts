@@ -1,3 +1,4 @@
+import {DAY_MS} from '@dive/domain/rules/time';
 import type {Feature} from '../../context';
 import {applicationRoutes} from './applicationRoutes';
 import {ledgerRoutes} from './ledger/routes';
@@ -16,7 +17,7 @@ export const centresFeature: Feature = {
   jobs: [
     {
       name: 'forget-old-invitations',
-      everyMs: 86_400_000,
+      everyMs: DAY_MS,
       run: forgetOldInvitations,
     },
   ],

@@ -4,6 +4,7 @@ import {
   type NewInvitation,
   type Team,
 } from '@dive/domain/models/centre';
+import {DAY_MS} from '@dive/domain/rules/time';
 import {and, eq, gt, lte} from 'drizzle-orm';
 import {readableCode} from '../../adapters/secrets';
 import type {Context} from '../../context';
@@ -22,7 +23,7 @@ import {invitations} from './staffTables';
 
 /** Staff and open invitations together. */
 const MAX_TEAM = 200;
-const INVITATION_MS = INVITATION_DAYS * 86_400_000;
+const INVITATION_MS = INVITATION_DAYS * DAY_MS;
 
 export const colleagueColumns = {
   id: users.id,

@@ -1,13 +1,14 @@
 import {OUTLOOK_HOURS, type Tide} from '@dive/domain/models/conditions';
 import type {TideConstants} from '@dive/domain/models/tide';
 import {distanceKm} from '@dive/domain/rules/distance';
+import {HOUR_MS, MINUTE_MS} from '@dive/domain/rules/time';
 import {constituents, createTidePredictor} from '@neaps/tide-predictor';
 import {zonedTimestamp} from '../../adapters/zones';
 
-const STEP_MS = 30 * 60_000;
-const OUTLOOK_MS = OUTLOOK_HOURS * 3_600_000;
+const STEP_MS = 30 * MINUTE_MS;
+const OUTLOOK_MS = OUTLOOK_HOURS * HOUR_MS;
 /** The predictor tells a real turn from a ripple by the turns around it. */
-const MARGIN_MS = 12 * 3_600_000;
+const MARGIN_MS = 12 * HOUR_MS;
 const MAX_CACHED = 500;
 
 const PREDICTOR_NAMES = new Map(

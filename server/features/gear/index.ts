@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '@dive/domain/rules/time';
 import type {Feature} from '../../context';
 import {centreRoutes} from './centre/routes';
 import {closeLapsedHolds, forgetSpentClaims, remindOfReturns} from './jobs';
@@ -14,8 +15,6 @@ import {productRoutes} from './stock/productRoutes';
 import {onBookingEnded} from './trips/bookingEnded';
 import {onSeatsDropped} from './trips/seatsDropped';
 import {onSiteSwapped} from './trips/siteSwapped';
-
-const MINUTE_MS = 60_000;
 
 export const gearFeature: Feature = {
   routes(api, context) {

@@ -1,3 +1,4 @@
+import {DAY_MS} from '@dive/domain/rules/time';
 import {and, eq, lt} from 'drizzle-orm';
 import {digest} from '../../adapters/secrets';
 import type {Context} from '../../context';
@@ -5,7 +6,7 @@ import {only, prepared} from '../../database/statements';
 import {Refusal} from '../../refusal';
 import {idempotencyKeys} from './tables';
 
-const KEY_LIFETIME_MS = 7 * 86_400_000;
+const KEY_LIFETIME_MS = 7 * DAY_MS;
 
 export interface Attempt {
   userId: string;

@@ -10,6 +10,7 @@ import {
 } from '@dive/domain/models/package';
 import {dayOf} from '@dive/domain/rules/days';
 import {levelsUpTo} from '@dive/domain/rules/suitability';
+import {DAY_MS, HOUR_MS} from '@dive/domain/rules/time';
 import {z} from 'zod';
 import type {Context} from '../../context';
 import {readCursor, toPage} from '../../database/paging';
@@ -22,8 +23,6 @@ import {
 } from './searchQueries';
 import {wordPatterns} from './searchText';
 
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
 /** No zone is further than this from UTC. */
 const WIDEST_OFFSET_MS = 14 * HOUR_MS;
 /** The count reaches this far past the page; further where a place narrows it. */

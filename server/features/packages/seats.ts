@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '@dive/domain/rules/time';
 import {type SQL, sql, type SQLWrapper} from 'drizzle-orm';
 
 /**
@@ -14,5 +15,5 @@ export function seatsLeftOf(now: SQLWrapper | Date): SQL<number> {
 
 /** Sessions that start by then are past their cut-off. */
 export function closedUntil(offer: {cutoffMin: number}, now: Date): Date {
-  return new Date(now.getTime() + offer.cutoffMin * 60_000);
+  return new Date(now.getTime() + offer.cutoffMin * MINUTE_MS);
 }

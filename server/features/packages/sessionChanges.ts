@@ -4,6 +4,7 @@ import type {
   SessionScope,
 } from '@dive/domain/models/session';
 import {clockOf} from '@dive/domain/rules/days';
+import {MINUTE_MS} from '@dive/domain/rules/time';
 import {and, eq, gt, gte, inArray, isNull, type SQL} from 'drizzle-orm';
 import {zonedTimestamp} from '../../adapters/zones';
 import type {Context} from '../../context';
@@ -104,7 +105,7 @@ function retimed(
   const was = {
     startTime: clockOf(zonedTimestamp(first.startAt, zone)),
     durationMin: Math.ceil(
-      (first.endAt.getTime() - first.startAt.getTime()) / 60_000,
+      (first.endAt.getTime() - first.startAt.getTime()) / MINUTE_MS,
     ),
   };
   const {startTime = was.startTime, durationMin = was.durationMin} = change;

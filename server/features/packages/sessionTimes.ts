@@ -1,5 +1,6 @@
 import type {LaterMeeting} from '@dive/domain/models/session';
 import {addDays} from '@dive/domain/rules/days';
+import {MINUTE_MS} from '@dive/domain/rules/time';
 import {instantAt} from '../../adapters/zones';
 import {invalidField} from '../../refusal';
 import type {SessionTimes} from './presentSession';
@@ -15,7 +16,10 @@ export function meetingOn(
   zone: string,
 ): Meeting {
   const startAt = instantAt(day, startTime, zone);
-  return {startAt, endAt: new Date(startAt.getTime() + durationMin * 60_000)};
+  return {
+    startAt,
+    endAt: new Date(startAt.getTime() + durationMin * MINUTE_MS),
+  };
 }
 
 /** `path` is the field to blame if a meeting begins before the last has ended. */

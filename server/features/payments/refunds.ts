@@ -1,3 +1,4 @@
+import {HOUR_MS} from '@dive/domain/rules/time';
 import {and, eq, isNotNull, lte} from 'drizzle-orm';
 import type {Context} from '../../context';
 import {only} from '../../database/statements';
@@ -6,7 +7,7 @@ import {GATEWAY_PATIENCE_MS, within} from './patience';
 import {allocations, ledger, payments, refunds} from './tables';
 
 const FIRST_RETRY_MS = 15_000;
-const LONGEST_RETRY_MS = 3_600_000;
+const LONGEST_RETRY_MS = HOUR_MS;
 /** How long a cancellation's reply waits to be able to say "refunded". */
 const REPLY_PATIENCE_MS = 3000;
 

@@ -1,8 +1,9 @@
+import {HOUR_MS} from '@dive/domain/rules/time';
 import type {Feature} from '../../context';
 import {photoRoutes} from './routes';
 import {sweepUnusedPhotos} from './sweep';
 
 export const photosFeature: Feature = {
   routes: photoRoutes,
-  jobs: [{name: 'sweep-photos', everyMs: 3_600_000, run: sweepUnusedPhotos}],
+  jobs: [{name: 'sweep-photos', everyMs: HOUR_MS, run: sweepUnusedPhotos}],
 };

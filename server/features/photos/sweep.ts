@@ -1,3 +1,4 @@
+import {DAY_MS} from '@dive/domain/rules/time';
 import {and, eq, lt, notExists} from 'drizzle-orm';
 import type {Context} from '../../context';
 import {gearProducts} from '../gear/tables';
@@ -6,7 +7,7 @@ import {packages} from '../packages/tables';
 import {photos} from './tables';
 
 /** Long enough for a form that was left open with its photo. */
-const UNUSED_LIFETIME_MS = 86_400_000;
+const UNUSED_LIFETIME_MS = DAY_MS;
 
 export async function sweepUnusedPhotos({db, clock}: Context): Promise<void> {
   const oldest = new Date(clock.now().getTime() - UNUSED_LIFETIME_MS);

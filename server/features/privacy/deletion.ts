@@ -1,5 +1,6 @@
 import type {User} from '@dive/domain/models/account';
 import {DELETION_DAYS, type DeletionSummary} from '@dive/domain/models/privacy';
+import {DAY_MS} from '@dive/domain/rules/time';
 import {and, eq, isNull, lte, ne, type SQL} from 'drizzle-orm';
 import type {Context} from '../../context';
 import {only} from '../../database/statements';
@@ -11,8 +12,6 @@ import {users} from '../accounts/tables';
 import {forgetRetiredTokens, retireTokens} from '../accounts/tokens';
 import {centreOf} from '../centres/centre';
 import {looseEnds} from './looseEnds';
-
-export const DAY_MS = 86_400_000;
 
 const isEditor = eq(users.role, 'editor');
 

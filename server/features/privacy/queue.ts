@@ -9,13 +9,13 @@ import {
   type DeletionRequest,
   type EditorQueues,
 } from '@dive/domain/models/privacy';
+import {DAY_MS} from '@dive/domain/rules/time';
 import {and, eq, isNotNull, sql} from 'drizzle-orm';
 import {z} from 'zod';
 import type {Context} from '../../context';
 import {readCursor, toPage} from '../../database/paging';
 import {users} from '../accounts/tables';
 import {operators} from '../centres/tables';
-import {DAY_MS} from './deletion';
 import {looseEnds} from './looseEnds';
 
 const hasAsked = isNotNull(users.deletionRequestedAt);

@@ -4,6 +4,7 @@ import {
   WALLET_QUOTA,
   type WalletFile,
 } from '@dive/domain/models/wallet';
+import {DAY_MS} from '@dive/domain/rules/time';
 import {and, count, eq, inArray, lt, not, notInArray, sum} from 'drizzle-orm';
 import type {Context} from '../../context';
 import {only} from '../../database/statements';
@@ -12,7 +13,7 @@ import {acceptContent, type FileContent} from './fileContent';
 import {changingWallet} from './lock';
 import {walletFiles} from './tables';
 
-const LOOSE_FILE_LIFETIME_MS = 86_400_000;
+const LOOSE_FILE_LIFETIME_MS = DAY_MS;
 
 const sealOwner = (userId: string, id: string): string =>
   `file/${userId}/${id}`;

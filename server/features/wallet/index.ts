@@ -1,3 +1,4 @@
+import {HOUR_MS} from '@dive/domain/rules/time';
 import type {Feature} from '../../context';
 import {certificationRoutes} from './certificationRoutes';
 import {sweepLooseFiles} from './files';
@@ -9,8 +10,6 @@ export const walletFeature: Feature = {
     certificationRoutes(api, context);
     walletRoutes(api, context);
   },
-  jobs: [
-    {name: 'sweep-wallet-files', everyMs: 3_600_000, run: sweepLooseFiles},
-  ],
+  jobs: [{name: 'sweep-wallet-files', everyMs: HOUR_MS, run: sweepLooseFiles}],
   personalData: {collect: collectWallet},
 };

@@ -4,6 +4,7 @@ import {
   type SessionsChanged,
 } from '@dive/domain/models/session';
 import {clockOf} from '@dive/domain/rules/days';
+import {MINUTE_MS} from '@dive/domain/rules/time';
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -35,7 +36,9 @@ function valuesOf(session: Session): {
   const {startAt, endAt} = session.meetings[0] ?? session;
   return {
     startTime: clockOf(startAt),
-    durationMin: Math.ceil((Date.parse(endAt) - Date.parse(startAt)) / 60_000),
+    durationMin: Math.ceil(
+      (Date.parse(endAt) - Date.parse(startAt)) / MINUTE_MS,
+    ),
     capacity: session.capacity,
   };
 }

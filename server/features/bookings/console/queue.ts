@@ -9,6 +9,7 @@ import {id} from '@dive/domain/models/common';
 import {MAX_SESSION_DAYS} from '@dive/domain/models/session';
 import {COMPLETES_AFTER_MS} from '@dive/domain/rules/bookingStatus';
 import {addDays} from '@dive/domain/rules/days';
+import {DAY_MS} from '@dive/domain/rules/time';
 import {
   and,
   asc,
@@ -37,7 +38,7 @@ import {type BookingRecord, presentEntry} from '../present';
 import {recordsWhere} from '../reading';
 import {bookings} from '../tables';
 
-const LONGEST_SESSION_MS = (MAX_SESSION_DAYS + 2) * 86_400_000;
+const LONGEST_SESSION_MS = (MAX_SESSION_DAYS + 2) * DAY_MS;
 const OVER: BookingStatus[] = ['completed', 'cancelled'];
 
 /** `statusAt` as ranges of the queue's index. Holds that lapsed are left out. */

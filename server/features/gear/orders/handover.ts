@@ -4,12 +4,11 @@ import {
   type HandoverTerms,
   orderStart,
 } from '@dive/domain/rules/gearHandover';
+import {HOUR_MS} from '@dive/domain/rules/time';
 import {instantAt, zonedTimestamp} from '../../../adapters/zones';
 import {Refusal} from '../../../refusal';
 import type {Shop} from '../shop/shop';
 import type {Trip} from '../trips/trip';
-
-const HOUR_MS = 3_600_000;
 
 export function handoverTerms(
   {settings, now, timeZone}: Shop,
