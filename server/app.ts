@@ -16,7 +16,7 @@ import {answerError, answerErrors} from './http/errors';
 import {protectReplies} from './http/headers';
 import {limitRequests, MAX_BODY_BYTES, REQUEST_TIMEOUT_MS} from './http/limits';
 import {describeRoutes} from './http/openapi';
-import {encodeReplies} from './http/replies';
+import {DONE, encodeReplies} from './http/replies';
 import {RequestLog} from './http/requestLog';
 import {readRequests} from './http/requests';
 
@@ -62,7 +62,7 @@ export async function buildApi(
     },
     async () => {
       await context.db.execute(sql`select 1`);
-      return {ok: true as const};
+      return DONE;
     },
   );
   for (const feature of context.features) {

@@ -7,6 +7,7 @@ import {
   type Source,
 } from '../models/conditions';
 import {clockOf, dayOf} from './days';
+import {groupBy} from './groupBy';
 import {HOUR_MS, MINUTE_MS} from './time';
 
 export const FORECAST_LEAD_HOURS = 72;
@@ -96,13 +97,12 @@ export function forecastsByHour<Row extends Report>(
   reports: readonly Row[],
   now: number,
 ): Chosen<Row>[] {
-  const hours = new Map<number, Row[]>();
-  for (const report of reports) {
-    if (report.kind === 'forecast' && report.time.getTime() >= now) {
-      const hour = startOfHour(report.time).getTime();
-      hours.set(hour, [...(hours.get(hour) ?? []), report]);
-    }
-  }
+  const hours = groupBy(
+    reports.filter(
+      report => report.kind === 'forecast' && report.time.getTime() >= now,
+    ),
+    report => startOfHour(report.time).getTime(),
+  );
   return [...hours]
     .sort(([a], [b]) => a - b)
     .map(([, rivals]) => {

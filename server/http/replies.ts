@@ -1,5 +1,9 @@
+import type {Done} from '@dive/domain/models/common';
 import type {FastifySerializerCompiler} from 'fastify';
 import {z} from 'zod';
+
+/** The reply of a change that has nothing to give back. */
+export const DONE: Done = {ok: true};
 
 /**
  * A reply leaves through its schema, which drops every field that it does not

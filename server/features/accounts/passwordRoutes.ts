@@ -12,6 +12,7 @@ import type {Context} from '../../context';
 import {bearerToken, PUBLIC} from '../../http/access';
 import type {Api} from '../../http/api';
 import {networkAddress} from '../../http/networkAddress';
+import {DONE} from '../../http/replies';
 import {
   changePassword,
   type Device,
@@ -36,7 +37,7 @@ export function passwordRoutes(api: Api, context: Context): void {
     },
     async request => {
       await verifyPassword(context, deviceOf(request), request.body.password);
-      return {ok: true as const};
+      return DONE;
     },
   );
 

@@ -11,6 +11,7 @@ import type {Context} from '../../context';
 import {bearerToken, PUBLIC} from '../../http/access';
 import type {Api} from '../../http/api';
 import {networkAddress} from '../../http/networkAddress';
+import {DONE} from '../../http/replies';
 import {changeProfile} from './profile';
 import {signIn} from './signIn';
 import {revokeToken} from './tokens';
@@ -34,7 +35,7 @@ export function accountRoutes(api: Api, context: Context): void {
     {schema: {summary: 'Sign out', response: {200: done}}},
     async request => {
       await revokeToken(context, digest(bearerToken(request)));
-      return {ok: true as const};
+      return DONE;
     },
   );
 
@@ -50,7 +51,7 @@ export function accountRoutes(api: Api, context: Context): void {
     },
     async request => {
       await revokeToken(context, request.body.digest);
-      return {ok: true as const};
+      return DONE;
     },
   );
 

@@ -8,6 +8,7 @@ import {
 } from '@dive/domain/models/party';
 import type {Context} from '../../context';
 import type {Api} from '../../http/api';
+import {DONE} from '../../http/replies';
 import {
   addCompanion,
   changeCompanion,
@@ -78,7 +79,7 @@ export function partyRoutes(api: Api, context: Context): void {
     },
     async request => {
       await removeCompanion(context, request.user, request.params.id);
-      return {ok: true as const};
+      return DONE;
     },
   );
 }
@@ -123,7 +124,7 @@ export function waitlistRoutes(api: Api, context: Context): void {
     },
     async ({user, params}) => {
       await leaveWaitlist(context, user.id, params.id);
-      return {ok: true as const};
+      return DONE;
     },
   );
 }

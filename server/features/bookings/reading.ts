@@ -13,10 +13,10 @@ import {
   sql,
 } from 'drizzle-orm';
 import type {Context} from '../../context';
+import {timeKey} from '../../database/cursorKeys';
 import {readCursor, toPage} from '../../database/paging';
 import {found} from '../../refusal';
 import {users} from '../accounts/tables';
-import {timeKey} from '../packages/keys';
 import {movementsOf} from '../payments/movements';
 import {outingsOf} from './outing';
 import {type BookingRecord, presentBooking} from './present';

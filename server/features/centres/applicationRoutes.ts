@@ -8,6 +8,7 @@ import {done, idParams} from '@dive/domain/models/common';
 import type {Context} from '../../context';
 import {EDITORS} from '../../http/access';
 import type {Api} from '../../http/api';
+import {DONE} from '../../http/replies';
 import {applicationOf, apply, withdrawApplication} from './applications';
 import {decide} from './review';
 
@@ -45,7 +46,7 @@ export function applicationRoutes(api: Api, context: Context): void {
     {schema: {summary: 'Withdraw my application', response: {200: done}}},
     async request => {
       await withdrawApplication(context, request.user.id);
-      return {ok: true as const};
+      return DONE;
     },
   );
 

@@ -4,10 +4,10 @@ import type {
   ListedCentresQuery,
   ReviewQuery,
 } from '@dive/domain/models/centre';
-import {id, type Page, type PageQuery, text} from '@dive/domain/models/common';
+import type {Page, PageQuery} from '@dive/domain/models/common';
 import {and, eq, ilike, or, type SQL, sql} from 'drizzle-orm';
-import {z} from 'zod';
 import type {Context} from '../../context';
+import {nameKey} from '../../database/cursorKeys';
 import {readCursor, toPage} from '../../database/paging';
 import {containing} from '../../database/statements';
 import {found} from '../../refusal';
@@ -22,8 +22,6 @@ import {
 import {colleagueColumns} from './staff';
 import {applications} from './staffTables';
 import {operators} from './tables';
-
-const nameKey = z.tuple([text(200), id]);
 
 async function centresByName(
   {db}: Context,

@@ -4,6 +4,7 @@ import {done, idParams} from '@dive/domain/models/common';
 import type {Context} from '../../context';
 import {OPERATORS, staffOf} from '../../http/access';
 import type {Api} from '../../http/api';
+import {DONE} from '../../http/replies';
 import {invite, join, removeStaff, revokeInvitation, teamOf} from './staff';
 
 export function staffRoutes(api: Api, context: Context): void {
@@ -31,7 +32,7 @@ export function staffRoutes(api: Api, context: Context): void {
     },
     async request => {
       await removeStaff(context, staffOf(request), request.params.id);
-      return {ok: true as const};
+      return DONE;
     },
   );
 
@@ -63,7 +64,7 @@ export function staffRoutes(api: Api, context: Context): void {
         staffOf(request).operatorId,
         request.params.id,
       );
-      return {ok: true as const};
+      return DONE;
     },
   );
 

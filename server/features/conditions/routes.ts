@@ -12,6 +12,7 @@ import {
 import type {Context} from '../../context';
 import {bearerToken, PUBLIC} from '../../http/access';
 import type {Api} from '../../http/api';
+import {DONE} from '../../http/replies';
 import {reporterOf} from './reporter';
 import {deskOf, postReports, withdrawReport} from './reports';
 import {conditionsAt} from './siteConditions';
@@ -21,8 +22,6 @@ import {
   postFromStation,
   revokeStation,
 } from './stations';
-
-const OK = {ok: true} as const;
 
 export function conditionsRoutes(api: Api, context: Context): void {
   api.get(
@@ -66,7 +65,7 @@ export function conditionsRoutes(api: Api, context: Context): void {
         await reporterOf(context, user, body.destinationId),
         body,
       );
-      return OK;
+      return DONE;
     },
   );
 
@@ -81,7 +80,7 @@ export function conditionsRoutes(api: Api, context: Context): void {
     },
     async ({user, params}) => {
       await withdrawReport(context, user, params.id);
-      return OK;
+      return DONE;
     },
   );
 
@@ -121,7 +120,7 @@ export function conditionsRoutes(api: Api, context: Context): void {
     },
     async ({user, params}) => {
       await revokeStation(context, user, params.id);
-      return OK;
+      return DONE;
     },
   );
 
@@ -139,7 +138,7 @@ export function conditionsRoutes(api: Api, context: Context): void {
     },
     async request => {
       await postFromStation(context, bearerToken(request), request.body);
-      return OK;
+      return DONE;
     },
   );
 }

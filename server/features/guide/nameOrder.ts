@@ -1,9 +1,7 @@
-import {id, type Page, text} from '@dive/domain/models/common';
+import type {Page} from '@dive/domain/models/common';
 import {type SQL, sql, type SQLWrapper} from 'drizzle-orm';
-import {z} from 'zod';
+import {nameKey} from '../../database/cursorKeys';
 import {readCursor, toPage} from '../../database/paging';
-
-const nameKey = z.tuple([text(200), id]);
 
 /** The rows after the cursor, in a list that is ordered by these two columns. */
 export function afterName(

@@ -2,6 +2,7 @@ import {done, pageQuery} from '@dive/domain/models/common';
 import {inboxPage, readRequest} from '@dive/domain/models/inbox';
 import type {Context} from '../../context';
 import type {Api} from '../../http/api';
+import {DONE} from '../../http/replies';
 import {listMessages, markRead} from './inbox';
 
 export function inboxRoutes(api: Api, context: Context): void {
@@ -28,7 +29,7 @@ export function inboxRoutes(api: Api, context: Context): void {
     },
     async ({user, body}) => {
       await markRead(context, user.id, body);
-      return {ok: true as const};
+      return DONE;
     },
   );
 }

@@ -13,8 +13,8 @@ import {levelsUpTo} from '@dive/domain/rules/suitability';
 import {DAY_MS, HOUR_MS} from '@dive/domain/rules/time';
 import {z} from 'zod';
 import type {Context} from '../../context';
+import {instantKey, NO_ID} from '../../database/cursorKeys';
 import {readCursor, toPage} from '../../database/paging';
-import {instantKey, NO_ID} from './keys';
 import {presentTimes} from './presentSession';
 import {
   type SearchParams,

@@ -10,6 +10,7 @@ import type {Context} from '../../context';
 import {EDITORS} from '../../http/access';
 import type {Api} from '../../http/api';
 import {fileReply, sendDownload} from '../../http/download';
+import {DONE} from '../../http/replies';
 import {
   completeDeletion,
   requestDeletion,
@@ -91,7 +92,7 @@ export function privacyRoutes(api: Api, context: Context): void {
     },
     async request => {
       await completeDeletion(context, request.params.userId);
-      return {ok: true as const};
+      return DONE;
     },
   );
 

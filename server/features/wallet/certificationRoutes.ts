@@ -10,6 +10,7 @@ import type {Context} from '../../context';
 import type {Api} from '../../http/api';
 import {fileReply, sendDownload} from '../../http/download';
 import {idempotencyHeaders, idempotencyKey} from '../../http/idempotency';
+import {DONE} from '../../http/replies';
 import {readUpload} from '../../http/upload';
 import {
   addCertification,
@@ -77,7 +78,7 @@ export function certificationRoutes(api: Api, context: Context): void {
     },
     async ({user, params}) => {
       await deleteCertification(context, {id: params.id, userId: user.id});
-      return {ok: true as const};
+      return DONE;
     },
   );
 

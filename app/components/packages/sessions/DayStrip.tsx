@@ -1,5 +1,6 @@
 import type {OfferedSession} from '@dive/domain/models/session';
 import {dayOf} from '@dive/domain/rules/days';
+import {groupBy} from '@dive/domain/rules/groupBy';
 import {type ReactElement, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, ScrollView, useWindowDimensions, View} from 'react-native';
@@ -23,12 +24,7 @@ interface Props {
 }
 
 function byDay(sessions: OfferedSession[]): [string, OfferedSession[]][] {
-  const days = new Map<string, OfferedSession[]>();
-  for (const session of sessions) {
-    const day = dayOf(session.startAt);
-    days.set(day, [...(days.get(day) ?? []), session]);
-  }
-  return [...days];
+  return [...groupBy(sessions, session => dayOf(session.startAt))];
 }
 
 export function DayStrip({sessions, chosen, onPick}: Props): ReactElement {

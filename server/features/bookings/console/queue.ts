@@ -27,11 +27,11 @@ import {
 import {z} from 'zod';
 import {instantAt} from '../../../adapters/zones';
 import type {Context} from '../../../context';
+import {instantKey} from '../../../database/cursorKeys';
 import {readCursor, toPage} from '../../../database/paging';
 import {only} from '../../../database/statements';
 import type {Staff} from '../../../http/access';
 import {centreOf} from '../../centres/centre';
-import {instantKey} from '../../packages/keys';
 import {wordPatterns} from '../../packages/searchText';
 import {outingsOf} from '../outing';
 import {type BookingRecord, presentEntry} from '../present';

@@ -1,12 +1,12 @@
 import type {StockImport} from '@dive/domain/models/gearImport';
 import {MAX_LISTED_ROWS} from '@dive/domain/models/sheetImport';
 import {compareSizes} from '@dive/domain/rules/gearSizeLabels';
+import {groupBy} from '@dive/domain/rules/groupBy';
 import {amountAsDecimal} from '@dive/domain/rules/money';
 import {and, eq, sql} from 'drizzle-orm';
 import {readSheet} from '../../../adapters/csv/read';
 import {writeCsv} from '../../../adapters/csv/write';
 import type {Context} from '../../../context';
-import {groupBy} from '../../../groupBy';
 import {Refusal} from '../../../refusal';
 import {type Shop, shopOf} from '../shop/shop';
 import {editingStock, type Product} from '../stock/products';

@@ -8,6 +8,7 @@ import {
 import type {Context} from '../../../context';
 import {OPERATORS, staffOf} from '../../../http/access';
 import type {Api} from '../../../http/api';
+import {DONE} from '../../../http/replies';
 import {addItem, archiveItem, changeItem} from './items';
 import {putBackInStock, takeOutForService} from './service';
 
@@ -52,7 +53,7 @@ export function itemRoutes(api: Api, context: Context): void {
     },
     async request => {
       await archiveItem(context, staffOf(request), request.params.id);
-      return {ok: true as const};
+      return DONE;
     },
   );
 
@@ -92,7 +93,7 @@ export function itemRoutes(api: Api, context: Context): void {
         staffOf(request).operatorId,
         request.params.id,
       );
-      return {ok: true as const};
+      return DONE;
     },
   );
 }

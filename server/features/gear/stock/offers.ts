@@ -11,10 +11,10 @@ import {
   type Shelf,
 } from '@dive/domain/rules/gearAvailability';
 import {compareSizes} from '@dive/domain/rules/gearSizeLabels';
+import {groupBy} from '@dive/domain/rules/groupBy';
 import {and, eq, type SQL, sql} from 'drizzle-orm';
 import type {Context} from '../../../context';
 import {prepared} from '../../../database/statements';
-import {groupBy} from '../../../groupBy';
 import {operators} from '../../centres/tables';
 import {destinations} from '../../guide/tables';
 import {

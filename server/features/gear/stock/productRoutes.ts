@@ -8,6 +8,7 @@ import {gearItemQuery} from '@dive/domain/models/gearItem';
 import type {Context} from '../../../context';
 import {OPERATORS, staffOf} from '../../../http/access';
 import type {Api} from '../../../http/api';
+import {DONE} from '../../../http/replies';
 import {archiveProduct, saveProduct} from './editor';
 import {listStock, readStocked} from './stockList';
 
@@ -79,7 +80,7 @@ export function productRoutes(api: Api, context: Context): void {
     },
     async request => {
       await archiveProduct(context, staffOf(request), request.params.id);
-      return {ok: true as const};
+      return DONE;
     },
   );
 }

@@ -1,8 +1,8 @@
 import type {Shelf, Use} from '@dive/domain/rules/gearAvailability';
+import {groupBy} from '@dive/domain/rules/groupBy';
 import {and, eq, getTableColumns, type SQL, sql} from 'drizzle-orm';
 import type {Context} from '../../../context';
 import {prepared, statement} from '../../../database/statements';
-import {groupBy} from '../../../groupBy';
 import type {Shop} from '../shop/shop';
 import {gearClaims, gearItems, gearProducts} from '../tables';
 

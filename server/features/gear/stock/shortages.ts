@@ -1,10 +1,10 @@
 import type {Shortage} from '@dive/domain/models/gearConsole';
 import {leftShort} from '@dive/domain/rules/gearAvailability';
 import {addDays} from '@dive/domain/rules/days';
+import {groupBy} from '@dive/domain/rules/groupBy';
 import {and, eq, gte, isNull, sql} from 'drizzle-orm';
 import type {Context} from '../../../context';
 import {prepared} from '../../../database/statements';
-import {groupBy} from '../../../groupBy';
 import {Refusal} from '../../../refusal';
 import type {Shop} from '../shop/shop';
 import {gearClaims, gearOrders} from '../tables';

@@ -1,10 +1,10 @@
 import type {StockedProduct, StockPage} from '@dive/domain/models/gearConsole';
 import type {GearItemQuery} from '@dive/domain/models/gearItem';
 import type {Use} from '@dive/domain/rules/gearAvailability';
+import {groupBy} from '@dive/domain/rules/groupBy';
 import {and, eq, gte, inArray, isNull} from 'drizzle-orm';
 import type {Context} from '../../../context';
 import {only} from '../../../database/statements';
-import {groupBy} from '../../../groupBy';
 import {found} from '../../../refusal';
 import {shopOf} from '../shop/shop';
 import {gearClaims, gearProducts} from '../tables';

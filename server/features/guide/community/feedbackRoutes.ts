@@ -1,10 +1,4 @@
-import {
-  type Done,
-  done,
-  idParams,
-  page,
-  pageQuery,
-} from '@dive/domain/models/common';
+import {done, idParams, page, pageQuery} from '@dive/domain/models/common';
 import {
   correctionFields,
   flagRequest,
@@ -16,6 +10,7 @@ import {
 import type {Context} from '../../../context';
 import {EDITORS} from '../../../http/access';
 import type {Api} from '../../../http/api';
+import {DONE} from '../../../http/replies';
 import {destinationFor, siteFor} from '../reading';
 import {
   countWaiting,
@@ -29,20 +24,19 @@ import {
 } from './feedback';
 
 const step = {params: idParams, response: {200: done}};
-const ok = (): Done => ({ok: true});
 
 export function feedbackRoutes(api: Api, context: Context): void {
   api.post(
     '/site-reports/:id/flag',
     {schema: {...step, summary: 'Flag a report', body: flagRequest}},
     ({user, params, body}) =>
-      flagReport(context, user, params.id, body.reason).then(ok),
+      flagReport(context, user, params.id, body.reason).then(() => DONE),
   );
 
   api.post(
     '/site-reports/:id/hide-author',
     {schema: {...step, summary: "Stop seeing this author's reports"}},
-    ({user, params}) => hideAuthor(context, user, params.id).then(ok),
+    ({user, params}) => hideAuthor(context, user, params.id).then(() => DONE),
   );
 
   api.get(
@@ -62,7 +56,7 @@ export function feedbackRoutes(api: Api, context: Context): void {
   api.delete(
     '/me/hidden-authors/:id',
     {schema: {...step, summary: "See an author's reports again"}},
-    ({user, params}) => showAuthor(context, user, params.id).then(ok),
+    ({user, params}) => showAuthor(context, user, params.id).then(() => DONE),
   );
 
   api.post(
@@ -77,7 +71,7 @@ export function feedbackRoutes(api: Api, context: Context): void {
     async ({user, params, body}) => {
       const {id, destinationId} = await siteFor(context, user, params.id);
       const correction = {...body, destinationId, siteId: id};
-      return suggestCorrection(context, user, correction).then(ok);
+      return suggestCorrection(context, user, correction).then(() => DONE);
     },
   );
 
@@ -93,7 +87,7 @@ export function feedbackRoutes(api: Api, context: Context): void {
     async ({user, params, body}) => {
       const {id} = await destinationFor(context, user, params.id);
       const correction = {...body, destinationId: id};
-      return suggestCorrection(context, user, correction).then(ok);
+      return suggestCorrection(context, user, correction).then(() => DONE);
     },
   );
 }
@@ -131,6 +125,7 @@ export function queueRoutes(api: Api, context: Context): void {
         body: queueDecision,
       },
     },
-    ({params, body}) => decide(context, params.id, body.accepted).then(ok),
+    ({params, body}) =>
+      decide(context, params.id, body.accepted).then(() => DONE),
   );
 }

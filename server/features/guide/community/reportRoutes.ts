@@ -7,6 +7,7 @@ import {
 } from '@dive/domain/models/siteReport';
 import type {Context} from '../../../context';
 import type {Api} from '../../../http/api';
+import {DONE} from '../../../http/replies';
 import {
   deleteReport,
   editReport,
@@ -67,7 +68,7 @@ export function reportRoutes(api: Api, context: Context): void {
     },
     async ({user, params}) => {
       await deleteReport(context, user, params.id);
-      return {ok: true as const};
+      return DONE;
     },
   );
 }

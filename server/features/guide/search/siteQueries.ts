@@ -5,6 +5,7 @@ import type {Terms} from '@dive/domain/rules/search';
 import {and, sql} from 'drizzle-orm';
 import {z} from 'zod';
 import type {Context} from '../../../context';
+import {NO_ID} from '../../../database/cursorKeys';
 import {readCursor, toPage} from '../../../database/paging';
 import {ofItsDestination, siteSummaryColumns} from '../columns';
 import {afterName, pageByName} from '../nameOrder';
@@ -15,13 +16,11 @@ import {endOf, rarestTerm} from './terms';
 const wordKey = z.tuple([z.int().min(0).max(1), text(200), text(200), id]);
 type WordKey = z.infer<typeof wordKey>;
 
-const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
-
 /** The stretches of the word index that are left to read, and where each resumes. */
 function stretches(beginnings: string[], after: WordKey | undefined): object[] {
   return [0, 1].flatMap(tier =>
     beginnings.flatMap(start => {
-      const whole = {tier, start, word: start, sort: '', id: LOWEST_ID};
+      const whole = {tier, start, word: start, sort: '', id: NO_ID};
       if (!after || tier > after[0]) {
         return whole;
       }

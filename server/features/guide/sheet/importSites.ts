@@ -4,6 +4,7 @@ import {
   MAX_LISTED_ROWS,
   type RowProblem,
 } from '@dive/domain/models/sheetImport';
+import {groupBy} from '@dive/domain/rules/groupBy';
 import {foldText} from '@dive/domain/rules/text';
 import {sql} from 'drizzle-orm';
 import {readSheet, type Sheet, type SheetRow} from '../../../adapters/csv/read';
@@ -21,21 +22,13 @@ type Row = SheetRow<SheetKey>;
 
 interface Known {
   /** By folded name, and by id. */
-  destinationIds: Map<string, string[]>;
+  destinationsByName: Map<string, {id: string}[]>;
   sitesById: Map<string, SiteRow>;
   sitesByName: Map<string, SiteRow[]>;
 }
 
 const nameKey = (destinationId: string, name: string): string =>
   `${destinationId} ${foldText(name)}`;
-
-function grouped<Item>(entries: [string, Item][]): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const [key, item] of entries) {
-    groups.set(key, [...(groups.get(key) ?? []), item]);
-  }
-  return groups;
-}
 
 async function loadKnown({db}: Context, rows: Row[]): Promise<Known> {
   const ids = rows.flatMap(row => uuid.safeParse(row.cells.id).data ?? []);
@@ -51,22 +44,26 @@ async function loadKnown({db}: Context, rows: Row[]): Promise<Known> {
         or ${sites.sortName} = any(${sql.param(names)}::text[])`,
     );
   return {
-    destinationIds: grouped(
+    destinationsByName: groupBy(
       places.flatMap(({id, name}) => [
-        [foldText(name), id],
-        [foldText(id), id],
+        {id, name},
+        {id, name: id},
       ]),
+      place => foldText(place.name),
     ),
     sitesById: new Map(stored.map(site => [site.id, site])),
-    sitesByName: grouped(
-      stored.map(site => [nameKey(site.destinationId, site.name), site]),
+    sitesByName: groupBy(stored, site =>
+      nameKey(site.destinationId, site.name),
     ),
   };
 }
 
 /** A row is the site with its id or, failing that, with its name and destination. */
 function targetOf({cells}: Row, known: Known): RowTarget | Problem {
-  const named = known.destinationIds.get(foldText(cells.destination)) ?? [];
+  const named =
+    known.destinationsByName
+      .get(foldText(cells.destination))
+      ?.map(({id}) => id) ?? [];
   const stored = known.sitesById.get(cells.id.toLowerCase());
   if (stored && named.includes(stored.destinationId)) {
     return {stored, destinationId: stored.destinationId};

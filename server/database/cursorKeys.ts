@@ -1,4 +1,4 @@
-import {id, instant} from '@dive/domain/models/common';
+import {id, instant, text} from '@dive/domain/models/common';
 import {z} from 'zod';
 
 /** Sorts before every id. */
@@ -8,3 +8,6 @@ export const instantKey = instant.transform(value => new Date(value));
 
 /** The cursor of a list in order of time. */
 export const timeKey = z.tuple([instantKey, id]);
+
+/** The cursor of a list in order of name. */
+export const nameKey = z.tuple([text(200), id]);

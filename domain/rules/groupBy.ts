@@ -1,4 +1,4 @@
-/** `Map.groupBy`, which Node 20 lacks. */
+/** `Map.groupBy`, which Node 20 and Hermes lack. */
 export function groupBy<Item, Key>(
   items: Item[],
   keyOf: (item: Item) => Key,
