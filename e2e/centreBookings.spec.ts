@@ -1,13 +1,8 @@
 import {readFile} from 'node:fs/promises';
 import type {PackageDetail} from '@dive/domain/models/package';
-import type {Page} from '@playwright/test';
 import {expect, expectAccessible, openAs, test} from './support';
 import {paidBooking} from './support/outings';
-
-const press = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true}).click();
-const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({visible: true});
+import {press, visibleText} from './support/steps';
 
 test('a centre schedules a month, takes a walk-in and cancels a boat for weather', async ({
   page,
@@ -28,7 +23,7 @@ test('a centre schedules a month, takes a walk-in and cancels a boat for weather
   await press(page, /^Skip a date:/);
   await page.getByRole('dialog').getByRole('radio').nth(1).click();
   await press(page, 'Add 29 sessions');
-  await expect(shown(page, '29 sessions added')).toBeVisible();
+  await expect(visibleText(page, '29 sessions added')).toBeVisible();
   await expect(page).toHaveURL(/centre\/sessions\?package=/);
 
   const packageId = new URL(page.url()).searchParams.get('package');
@@ -47,9 +42,9 @@ test('a centre schedules a month, takes a walk-in and cancels a boat for weather
   await page.getByLabel('Phone').fill('+1 202 555 0152');
   await press(page, 'Book');
   await press(page, 'Book anyway');
-  await expect(shown(page, '3 of 8')).toBeVisible();
+  await expect(visibleText(page, '3 of 8')).toBeVisible();
   await press(page, 'Check in: Sample Walker');
-  await expect(shown(page, '1 checked in')).toBeVisible();
+  await expect(visibleText(page, '1 checked in')).toBeVisible();
   await expectAccessible(page);
   await press(page, 'Confirm 1 booking');
   await page
@@ -65,8 +60,8 @@ test('a centre schedules a month, takes a walk-in and cancels a boat for weather
   );
 
   await press(page, 'Cancel session');
-  await expect(shown(page, '$131 is refunded by card.')).toBeVisible();
-  await expect(shown(page, /Hand back \$65\.50/)).toBeVisible();
+  await expect(visibleText(page, '$131 is refunded by card.')).toBeVisible();
+  await expect(visibleText(page, /Hand back \$65\.50/)).toBeVisible();
   await press(page, 'Cancel and refund everyone');
   const unread = page.getByRole('group', {name: 'Not read yet'});
   await expect(unread).toContainText('+1 202 555 0152');
@@ -104,12 +99,14 @@ test('a centre confirms a booking, moves the boats around it, and checks divers 
 
   await openAs(page, operator, '/centre/bookings');
   await page.getByRole('searchbox').fill(trip.reference.toLowerCase());
-  await expect(shown(page, 'Booked despite 1 warning')).toBeVisible();
+  await expect(visibleText(page, 'Booked despite 1 warning')).toBeVisible();
   await expectAccessible(page);
   await press(page, 'Confirm');
   await expect(page.getByRole('heading', {name: 'Confirmed'})).toBeVisible();
   await press(page, /Deep wall/);
-  await expect(shown(page, /^Accepted warning: .*Advanced/)).toBeVisible();
+  await expect(
+    visibleText(page, /^Accepted warning: .*Advanced/),
+  ).toBeVisible();
 
   await openAs(page, operator, `/centre/sessions/${sessions[0]!.id}`);
   await press(page, 'Edit session');
@@ -126,7 +123,7 @@ test('a centre confirms a booking, moves the boats around it, and checks divers 
   await page.goBack();
   await context.setOffline(true);
   await press(page, /09:00/);
-  await expect(shown(page, /^Offline – data from/)).toBeVisible();
+  await expect(visibleText(page, /^Offline – data from/)).toBeVisible();
   await expect(page.getByRole('group', {name: trip.reference})).toContainText(
     diver.user.displayName,
   );
@@ -158,5 +155,5 @@ test('a centre edits a package, then removes it', async ({page, operator}) => {
   await page.getByLabel('Title').fill('Never saved');
   await press(page, 'Remove package');
   await press(page, 'Remove');
-  await expect(shown(page, /^No packages yet/)).toBeVisible();
+  await expect(visibleText(page, /^No packages yet/)).toBeVisible();
 });

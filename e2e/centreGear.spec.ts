@@ -1,11 +1,10 @@
 import type {GearShopDetail} from '@dive/domain/models/gearShop';
 import type {Page} from '@playwright/test';
 import {expect, expectAccessible, openAs, test} from './support';
+import {visibleText} from './support/steps';
 
 const press = (page: Page, name: string | RegExp) =>
   page.getByRole('button', {name, exact: true}).last().click();
-const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({visible: true});
 
 async function chooseSheet(page: Page, button: string, rows: string[]) {
   const chooser = page.waitForEvent('filechooser');
@@ -36,7 +35,7 @@ test('a centre lists an item, then imports its stock', async ({
   await size(1, 'Size').fill('M');
   await press(page, 'Save');
   await expect(
-    shown(page, 'Enter a rent per day, a sale price, or both.'),
+    visibleText(page, 'Enter a rent per day, a sale price, or both.'),
   ).toBeVisible();
   await size(1, 'Rent per day').fill('12,50');
   await press(page, 'Add a size');
@@ -51,13 +50,13 @@ test('a centre lists an item, then imports its stock', async ({
   await press(page, 'Import stock');
   const header = 'Item;Type;Size;Rent per day;Qty';
   await chooseSheet(page, 'Choose a CSV file', [header, 'Torch;other;;abc;2']);
-  await expect(shown(page, 'Row 2, Rent per day')).toBeVisible();
+  await expect(visibleText(page, 'Row 2, Rent per day')).toBeVisible();
   await chooseSheet(page, 'Choose another file', [
     header,
     'Torch;other;;6;2',
     'Shorty;Wetsuits;Medium;12,50;5',
   ]);
-  await expect(shown(page, 'Stock 1 → 5')).toBeVisible();
+  await expect(visibleText(page, 'Stock 1 → 5')).toBeVisible();
   await press(page, 'Import 2 rows');
   await expect(
     page.getByRole('button', {name: /Shorty.*8 of 8 free today/}),
@@ -87,9 +86,9 @@ test('a counter rental takes from the same stock, and comes back damaged', async
   await press(page, 'Add Jacket, M, 3 free');
   await press(page, 'Add Jacket, M, 2 free');
   await press(page, 'Done');
-  await expect(shown(page, 'Total: $24')).toBeVisible();
+  await expect(visibleText(page, 'Total: $24')).toBeVisible();
   await press(page, 'Paid at the counter');
-  await expect(shown(page, 'Status: Collected')).toBeVisible();
+  await expect(visibleText(page, 'Status: Collected')).toBeVisible();
   expect(await free()).toBe(1);
 
   await press(page, 'Returned');
@@ -98,8 +97,8 @@ test('a counter rental takes from the same stock, and comes back damaged', async
   await page.getByLabel('Damage note').fill('Inflator sticks');
   await press(page, 'Save return');
   await press(page, 'Complete');
-  await expect(shown(page, 'Status: Completed')).toBeVisible();
-  await expect(shown(page, 'Inflator sticks')).toBeVisible();
+  await expect(visibleText(page, 'Status: Completed')).toBeVisible();
+  await expect(visibleText(page, 'Inflator sticks')).toBeVisible();
   await expectAccessible(page);
   expect(await free()).toBe(2);
 });
@@ -127,12 +126,12 @@ test('lowering stock asks about the order that it leaves short, and flags it', a
   await page.getByRole('textbox', {name: 'Stock'}).fill('1');
   await press(page, 'Save');
   await expect(
-    shown(page, `${order.reference}, Test Diver: 1 × Torch`),
+    visibleText(page, `${order.reference}, Test Diver: 1 × Torch`),
   ).toBeVisible();
   await press(page, 'Go ahead');
   await expect(page.getByRole('heading', {name: 'Gear stock'})).toBeVisible();
   await page.goto('/app/centre/gear-orders');
-  await expect(shown(page, 'Short of 1 × Torch')).toBeVisible();
+  await expect(visibleText(page, 'Short of 1 × Torch')).toBeVisible();
   await expectAccessible(page);
 });
 

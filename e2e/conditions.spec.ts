@@ -1,6 +1,5 @@
 import {randomUUID} from 'node:crypto';
 import type {SiteConditions} from '@dive/domain/models/conditions';
-import type {Page} from '@playwright/test';
 import {
   demoAccount,
   expect,
@@ -9,11 +8,7 @@ import {
   openAs,
   test,
 } from './support';
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true});
-const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({visible: true});
+import {button, visibleText} from './support/steps';
 
 /** A site with a tide, in a destination that no other test reports on. */
 async function newReef() {
@@ -80,7 +75,9 @@ test("a centre's reading is offered for a dive on that day only", async ({
   await page.getByLabel(/^Sea/).fill('26,5');
   await page.getByLabel(/^Wind/).fill('12');
   await button(page, 'Post').click();
-  await expect(shown(page, /Wind: 12\skm\/h, Sea: 26\.5\s°C/)).toBeVisible();
+  await expect(
+    visibleText(page, /Wind: 12\skm\/h, Sea: 26\.5\s°C/),
+  ).toBeVisible();
   await expectAccessible(page);
   const {current} = await diver.get<SiteConditions>(
     `/sites/${reef.id}/conditions`,
@@ -111,7 +108,7 @@ test("a station's key posts until it is revoked", async ({page, request}) => {
   await button(page, /^Station keys/).click();
   await page.getByLabel('Station name').fill('Jetty mast');
   await button(page, 'Make a key').click();
-  const key = await shown(page, /^station_/).textContent();
+  const key = await visibleText(page, /^station_/).textContent();
   const post = () =>
     request.post('/stations/reports', {
       headers: {Authorization: `Bearer ${key}`},
@@ -121,6 +118,6 @@ test("a station's key posts until it is revoked", async ({page, request}) => {
 
   await button(page, 'Revoke the key of Jetty mast').click();
   await page.getByRole('dialog').getByRole('button', {name: 'Revoke'}).click();
-  await expect(shown(page, 'No stations yet')).toBeVisible();
+  await expect(visibleText(page, 'No stations yet')).toBeVisible();
   expect((await post()).status()).toBe(401);
 });

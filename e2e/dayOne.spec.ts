@@ -3,7 +3,7 @@ import type {Page} from '@playwright/test';
 import {test as base, expect, expectAccessible, PASSWORD} from './support';
 import {inHours, payOnCheckout} from './support/outings';
 import {type RunningServer, startServer} from './support/server';
-import {field, press, signInAs, visibleText} from './support/steps';
+import {field, press, shows, signInAs} from './support/steps';
 
 const test = base.extend<{host: RunningServer}>({
   host: [
@@ -16,9 +16,6 @@ const test = base.extend<{host: RunningServer}>({
   ],
   baseURL: ({host}, provide) => provide(host.origin),
 });
-
-const shows = (page: Page, text: string | RegExp) =>
-  expect(visibleText(page, text).first()).toBeVisible();
 
 const dayFromNow = (days: number) => inHours(days * 24).slice(0, 10);
 

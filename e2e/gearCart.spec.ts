@@ -16,10 +16,8 @@ import {
   rentalPage,
 } from './support/gear';
 import {payOnCheckout} from './support/outings';
-import {field, press, visibleText} from './support/steps';
+import {field, press, shows} from './support/steps';
 
-const shows = (page: Page, text: string | RegExp) =>
-  expect(visibleText(page, text).first()).toBeVisible();
 const cartLines = (page: Page) => page.getByTestId('cart-line');
 
 test('acceptance 4: two wetsuits at 1500 a day from 3 to 5 May cost 9000', async ({

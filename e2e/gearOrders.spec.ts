@@ -16,10 +16,8 @@ import {
 } from './support';
 import {chooseDays, may, newGear, openCart, paidRental} from './support/gear';
 import {newOuting, paidBooking, payOnCheckout} from './support/outings';
-import {field, press, visibleText} from './support/steps';
+import {field, press, shows} from './support/steps';
 
-const shows = (page: Page, text: string | RegExp) =>
-  expect(visibleText(page, text).first()).toBeVisible();
 const pick = (page: Page, name: string | RegExp) =>
   page.getByRole('radio', {name}).click();
 const stepsDone = (page: Page) =>

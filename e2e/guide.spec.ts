@@ -10,10 +10,7 @@ import {
   test,
 } from './support';
 import {newOuting, payOnCheckout} from './support/outings';
-import {field, press, visibleText} from './support/steps';
-
-const shows = (page: Page, text: string | RegExp) =>
-  expect(visibleText(page, text).first()).toBeVisible();
+import {field, press, shows, visibleText} from './support/steps';
 
 const heading = (page: Page, name: string) =>
   expect(page.getByRole('heading', {name, exact: true})).toBeVisible();

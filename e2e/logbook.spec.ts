@@ -2,11 +2,8 @@ import type {Page as Listing} from '@dive/domain/models/common';
 import type {DiveLog} from '@dive/domain/models/diveLog';
 import type {Page} from '@playwright/test';
 import {type Account, expect, expectAccessible, openAs, test} from './support';
+import {button, visibleText} from './support/steps';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true});
-const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({visible: true});
 const logsOf = async (diver: Account) =>
   (await diver.get<Listing<DiveLog>>('/dive-logs')).items;
 
@@ -19,7 +16,7 @@ async function enterDive(page: Page, site: string, depth = '18') {
 
 async function openEmptyLogbook(page: Page, diver: Account) {
   await openAs(page, diver, '/logbook');
-  await expect(shown(page, 'No dives logged')).toBeVisible();
+  await expect(visibleText(page, 'No dives logged')).toBeVisible();
 }
 
 test('acceptance 1: a new logbook is empty, with a count of 0', async ({
@@ -28,8 +25,8 @@ test('acceptance 1: a new logbook is empty, with a count of 0', async ({
 }) => {
   await openAs(page, diver);
   await button(page, 'Logbook').click();
-  await expect(shown(page, 'No dives logged')).toBeVisible();
-  await expect(shown(page, /^0 dives/)).toBeVisible();
+  await expect(visibleText(page, 'No dives logged')).toBeVisible();
+  await expect(visibleText(page, /^0 dives/)).toBeVisible();
 });
 
 test('acceptance 7: a depth of 150 m blocks Save; case 15: "18,5" is 18.5', async ({
@@ -39,13 +36,13 @@ test('acceptance 7: a depth of 150 m blocks Save; case 15: "18,5" is 18.5', asyn
   await openEmptyLogbook(page, diver);
   await enterDive(page, 'House reef', '150');
   await button(page, 'Save').click();
-  await expect(shown(page, /130 m/)).toBeVisible();
+  await expect(visibleText(page, /130 m/)).toBeVisible();
   await expectAccessible(page);
   expect(await logsOf(diver)).toEqual([]);
 
   await page.getByLabel('Max depth').fill('18,5');
   await button(page, 'Save').click();
-  await expect(shown(page, '1 dive · 45 min bottom time')).toBeVisible();
+  await expect(visibleText(page, '1 dive · 45 min bottom time')).toBeVisible();
   await expect.poll(() => logsOf(diver)).toMatchObject([{maxDepthM: 18.5}]);
 });
 
@@ -84,7 +81,7 @@ test('dives added offline in two tabs both outlive their tabs', async ({
     await expect(button(tab, new RegExp(site))).toContainText('pending sync');
   }
   await page.reload();
-  await expect(shown(page, 'pending sync')).toHaveCount(2);
+  await expect(visibleText(page, 'pending sync')).toHaveCount(2);
   await other.close();
 
   await context.unrouteAll();
@@ -122,6 +119,6 @@ test('cases 16 and 18: 60 ft and 32 °F survive an edit in metric; deleting asks
   await page.getByLabel('Buddy note').fill('Never mind');
   await button(page, 'Delete dive').click();
   await page.getByRole('dialog').getByRole('button', {name: 'Delete'}).click();
-  await expect(shown(page, 'No dives logged')).toBeVisible();
+  await expect(visibleText(page, 'No dives logged')).toBeVisible();
   await expect.poll(() => logsOf(diver)).toEqual([]);
 });

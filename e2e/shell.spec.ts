@@ -7,11 +7,10 @@ import {
   PASSWORD,
   test,
 } from './support';
+import {button} from './support/steps';
 
 const tab = (page: Page, name: string) =>
   page.getByRole('tab', {name, exact: true});
-const button = (page: Page, name: string) =>
-  page.getByRole('button', {name, exact: true});
 
 async function submitCredentials(page: Page, email: string) {
   await page.getByLabel('Email').fill(email);

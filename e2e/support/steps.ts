@@ -14,8 +14,12 @@ export function shows(page: Page, text: string | RegExp): Promise<void> {
   return expect(visibleText(page, text).first()).toBeVisible();
 }
 
+export function button(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', {name, exact: true});
+}
+
 export function press(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', {name, exact: true}).click();
+  return button(page, name).click();
 }
 
 export async function signInAs(

@@ -6,6 +6,7 @@ import {useFormat} from '../../services/format/useFormat';
 import {useAnimalPage} from '../../store/guideOffline';
 import {Banner} from '../generic/Banner';
 import {BarChart} from '../generic/BarChart';
+import {joinFacts} from '../generic/joinFacts';
 import {Stack} from '../generic/Layout';
 import {ListRow} from '../generic/ListRow';
 import {PagedList} from '../generic/PagedList';
@@ -14,7 +15,7 @@ import {Text} from '../generic/Text';
 import {type ScreenProps, useGo} from '../navigation';
 import {AnimalChips} from './AnimalChips';
 import {SiteRow} from './PlaceRows';
-import {capitalised, joined, monthRanges} from './wording';
+import {capitalised, monthRanges} from './wording';
 
 function Sightings({page}: {page: AnimalPage}): ReactElement {
   const {t} = useTranslation();
@@ -83,10 +84,10 @@ export function AnimalScreen({params}: ScreenProps<'Animal'>): ReactElement {
           <SiteRow
             site={site}
             sought={key}
-            place={joined(
+            place={joinFacts([
               site.destinationName,
               season && monthRanges(season.months, format),
-            )}
+            ])}
           />
         );
       }}

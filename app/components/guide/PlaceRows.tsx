@@ -11,9 +11,10 @@ import {useTranslation} from 'react-i18next';
 import {useCountryName} from '../../services/format/useCountries';
 import {useFormat} from '../../services/format/useFormat';
 import {DepthThumb} from '../generic/DepthThumb';
+import {joinFacts} from '../generic/joinFacts';
 import {ListRow} from '../generic/ListRow';
 import {useGo} from '../navigation';
-import {capitalised, joined, monthRanges} from './wording';
+import {capitalised, monthRanges} from './wording';
 
 const ANIMALS_IN_A_ROW = 3;
 
@@ -51,11 +52,11 @@ function PlainSiteRow({
     <ListRow
       title={site.name}
       thumb={<DepthThumb figure={figure} caption={unit} depthM={depthM} />}
-      subtitle={joined(
+      subtitle={joinFacts([
         place,
         site.kind && t(`siteKinds.${site.kind}`),
         !place && site.entry && t(`siteEntries.${site.entry}`),
-      )}
+      ])}
       detail={capitalised([...animals].slice(0, ANIMALS_IN_A_ROW).join(', '))}
       note={t(`difficulties.${site.difficulty}`)}
       noteTone={site.difficulty === 'advanced' ? 'warning' : 'muted'}
@@ -107,7 +108,7 @@ function PlainDestinationRow({
         />
       }
       subtitle={countryName(country)}
-      detail={detail ?? joined(season, waterRange(destination))}
+      detail={detail ?? joinFacts([season, waterRange(destination)])}
       trailing={trailing}
       onPress={() => go.push('Destination', {id, month})}
     />

@@ -6,6 +6,7 @@ import {useSiteReportsInfiniteQuery} from '../../store/siteReports';
 import {Button} from '../generic/Button';
 import {Facts} from '../generic/Facts';
 import {IconButton} from '../generic/IconButton';
+import {joinFacts} from '../generic/joinFacts';
 import {Row, Stack} from '../generic/Layout';
 import {ListRow} from '../generic/ListRow';
 import {Section} from '../generic/Section';
@@ -14,7 +15,7 @@ import {useGo} from '../navigation';
 import {ReportMenu} from './ReportMenu';
 import {SidePart} from '../generic/SidePart';
 import {Stars} from './Stars';
-import {capitalised, joined} from './wording';
+import {capitalised} from './wording';
 
 function ReportRow({
   report,
@@ -40,10 +41,10 @@ function ReportRow({
         <Row wrap>
           <Stars rating={report.rating} />
           <Text variant="small" tone="muted">
-            {joined(
+            {joinFacts([
               format.fullDay(report.date),
               report.editedAt && t('siteReports.edited'),
-            )}
+            ])}
           </Text>
           {report.booked && (
             <Text variant="small" tone="success">

@@ -6,10 +6,6 @@ export function capitalised(name: string): string {
   return first.toUpperCase() + rest.join('');
 }
 
-export const joined = (
-  ...parts: (string | null | undefined | false)[]
-): string => parts.filter(Boolean).join(' · ');
-
 /** A web address is named by its host. */
 export function sourceName(source: string): string {
   return (

@@ -6,12 +6,10 @@ import {useFormat} from '../../services/format/useFormat';
 import {useAppSelector} from '../../store/hooks';
 import {selectQueue} from '../../store/logbookStorage';
 import {DepthThumb} from '../generic/DepthThumb';
+import {joinFacts} from '../generic/joinFacts';
 import {ListRow} from '../generic/ListRow';
 import {Text} from '../generic/Text';
 import {useGo} from '../navigation';
-
-const joined = (parts: (string | null | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
 
 function Dive({dive, number}: {dive: ShownDive; number: number}): ReactElement {
   const {t} = useTranslation();
@@ -23,8 +21,8 @@ function Dive({dive, number}: {dive: ShownDive; number: number}): ReactElement {
     <ListRow
       thumb={<DepthThumb figure={number} depthM={dive.maxDepthM} />}
       title={placeOf(dive)}
-      subtitle={joined([format.fullDay(dive.date), dive.entryTime])}
-      detail={joined([
+      subtitle={joinFacts([format.fullDay(dive.date), dive.entryTime])}
+      detail={joinFacts([
         format.temperature(dive.waterTempC),
         visibility && t('logbook.rowVisibility', {visibility}),
       ])}

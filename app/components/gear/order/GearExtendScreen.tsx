@@ -16,6 +16,7 @@ import {Button} from '../../generic/Button';
 import {EmptyState} from '../../generic/EmptyState';
 import {DateInput} from '../../generic/form/DateField';
 import {SwitchInput} from '../../generic/form/SwitchField';
+import {joinFacts} from '../../generic/joinFacts';
 import {Notice} from '../../generic/Notice';
 import {toggleValue} from '../../generic/option';
 import {Page} from '../../generic/Page';
@@ -129,7 +130,7 @@ function Extend({order}: {order: GearOrder}): ReactElement {
             <SwitchInput
               key={line.id}
               label={t('gear.times', {name: words.itemName(line), qty})}
-              hint={hints.filter(Boolean).join(' · ')}
+              hint={joinFacts(hints)}
               error={
                 extra && extra.available < qty
                   ? t('gear.extend.short')
