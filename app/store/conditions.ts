@@ -12,7 +12,7 @@ import {api} from './api';
 
 const SITES_KEPT_OFFLINE = 60;
 
-export const conditionsApi = api.injectEndpoints({
+const conditionsApi = api.injectEndpoints({
   endpoints: build => ({
     siteConditions: build.query<SiteConditions, string>({
       query: siteId => `/sites/${siteId}/conditions`,

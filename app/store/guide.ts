@@ -15,7 +15,7 @@ import {type Cursor, paged} from './paging';
 
 type DestinationFilter = Pick<GuideFilter, 'q' | 'month'>;
 
-export const guideApi = api.injectEndpoints({
+const guideApi = api.injectEndpoints({
   endpoints: build => ({
     guideSearch: build.infiniteQuery<GuideResults, GuideFilter, Cursor>({
       ...paged((params: GuideFilter) => ({url: '/guide/search', params})),

@@ -74,7 +74,7 @@ const accountIdIn = (state: unknown): string =>
   (state as RootState).session.user?.id ?? '';
 
 /** None of these may be `offline`, which keeps replies unencrypted. */
-export const walletApi = api.injectEndpoints({
+const walletApi = api.injectEndpoints({
   endpoints: build => ({
     wallet: build.query<Wallet, void>({
       query: () => '/me/wallet',

@@ -19,7 +19,7 @@ import {moneyMovement} from './payment';
 import {meeting, named, newsText, sessionNews} from './session';
 import {acknowledged, concern} from './warning';
 
-export const BOOKING_STATUSES = [
+const BOOKING_STATUSES = [
   'pending_payment',
   'paid',
   'confirmed',
@@ -38,7 +38,7 @@ export const CANCEL_REASONS = [
 ] as const;
 export type CancelReason = (typeof CANCEL_REASONS)[number];
 
-export const DIVER_ACTIONS = ['pay', 'cancel', 'drop', 'move', 'name'] as const;
+const DIVER_ACTIONS = ['pay', 'cancel', 'drop', 'move', 'name'] as const;
 export type DiverAction = (typeof DIVER_ACTIONS)[number];
 
 export const attendance = z.enum(['checked_in', 'no_show']).nullable();
@@ -63,7 +63,7 @@ export const seat = z.object({
 });
 export type Seat = z.infer<typeof seat>;
 
-export const timelineEntry = z.object({
+const timelineEntry = z.object({
   kind: z.enum([
     'held',
     'paid',
@@ -137,7 +137,7 @@ export type Booking = z.infer<typeof booking>;
 export const bookingPage = page(booking);
 
 /** Who dives. The seats that are left over stay unnamed. */
-export const partyChoice = z.object({
+const partyChoice = z.object({
   /** Taken to be true if left out, unless companions fill every seat. */
   bookerDives: z.boolean().nullish(),
   companionIds: z.array(id).max(MAX_DIVERS).nullish(),
@@ -176,7 +176,6 @@ export const tripsQuery = pageQuery.extend({
 export type TripsQuery = z.infer<typeof tripsQuery>;
 
 export const waitlistRequest = z.object({divers: diverCount.default(1)});
-export type WaitlistRequest = z.infer<typeof waitlistRequest>;
 
 export const waitlistEntry = z.object({
   sessionId: id,

@@ -33,7 +33,7 @@ export const queueQuery = pageQuery.extend({
 });
 export type QueueQuery = z.infer<typeof queueQuery>;
 
-export const queueEntry = booking.pick({
+const queueEntry = booking.pick({
   id: true,
   reference: true,
   sessionId: true,
@@ -76,7 +76,7 @@ export type WalkInRequest = z.infer<typeof walkInRequest>;
 export const attendanceRequest = z.object({seat: seatNumber, attendance});
 export type AttendanceRequest = z.infer<typeof attendanceRequest>;
 
-export const manifestEntry = queueEntry.extend({
+const manifestEntry = queueEntry.extend({
   /** Has not opened the latest news, or has no inbox to find it in. */
   newsUnread: z.boolean(),
 });

@@ -73,7 +73,6 @@ export const ownApplication = z.object({centre: centre.nullable()});
 export type OwnApplication = z.infer<typeof ownApplication>;
 
 export const statusReason = z.object({reason: requiredText(500)});
-export type StatusReason = z.infer<typeof statusReason>;
 
 export const listedCentresQuery = pageQuery.extend({
   destination: id.optional(),
@@ -93,7 +92,7 @@ export const colleague = z.object({
 });
 export type Colleague = z.infer<typeof colleague>;
 
-export const centreInReview = centre.extend({
+const centreInReview = centre.extend({
   /** Only while the centre is pending or declined. */
   applicant: colleague.nullable(),
 });

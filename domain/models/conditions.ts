@@ -3,7 +3,7 @@ import {id, requiredText, timestamp} from './common';
 
 export const OUTLOOK_HOURS = 48;
 export const VISIBILITY_DAYS = 14;
-export const MAX_REPORTS_PER_POST = 200;
+const MAX_REPORTS_PER_POST = 200;
 export const MAX_STATIONS = 20;
 
 export const measuredValues = z.object({
@@ -118,7 +118,6 @@ const listedReport = z.object({
   source,
   ...knownValues,
 });
-export type ListedReport = z.infer<typeof listedReport>;
 
 /** What the posting screen shows. */
 export const reportingDesk = z.object({

@@ -11,7 +11,7 @@ import {site, siteSummary} from './site';
 
 const MAX_REGULATIONS_LENGTH = 10_000;
 
-export const localRule = z.object({
+const localRule = z.object({
   text: requiredText(MAX_REGULATIONS_LENGTH),
   /** A rule without one is shown as unsourced. */
   source: webAddress.nullish(),

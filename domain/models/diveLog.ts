@@ -5,7 +5,7 @@ export const CURRENTS = ['none', 'light', 'moderate', 'strong'] as const;
 
 /** Deleted dives count too, since each leaves a marker behind. */
 export const MAX_LOGBOOK_ENTRIES = 50_000;
-export const MAX_CHANGES_PER_PAGE = 500;
+const MAX_CHANGES_PER_PAGE = 500;
 
 /** Made by the client, so a UUID is only one of its forms. */
 export const diveLogId = z.string().regex(/^[\w-][\w.:~-]{0,99}$/);
@@ -27,7 +27,7 @@ const enteredFields = z.object({
 export type EnteredDive = z.infer<typeof enteredFields>;
 
 /** What a diver enters. Each side judges "in the future" by its own date. */
-export const enteredDive = enteredFields.refine(
+const enteredDive = enteredFields.refine(
   dive => Boolean(dive.siteId || dive.siteText),
   // Reported with the other fields' errors, not only once those are fixed.
   {path: ['siteText'], error: 'diveSite', when: ({value}) => Boolean(value)},

@@ -30,7 +30,7 @@ import {
 import {shopSettings} from './gearShop';
 import {gearCategory} from './gearSizes';
 
-export const sizeDraft = z
+const sizeDraft = z
   .object({
     id: id.optional(),
     ...sizeFields,
@@ -74,7 +74,7 @@ export const serviceSpell = z.object({
 });
 export type ServiceSpell = z.infer<typeof serviceSpell>;
 
-export const stockedSize = gearOffer.extend({
+const stockedSize = gearOffer.extend({
   /** With customers now. */
   out: z.int(),
   /** Sold, and counted in `stock` until handed over. */
@@ -139,7 +139,7 @@ export const stepRequest = z.object({acceptShort}).nullish();
 
 const units = z.int().min(0).max(MAX_LINE_QTY);
 
-export const returnedLine = z.object({
+const returnedLine = z.object({
   lineId: id,
   /** All that is accounted for so far, so that a repeat changes nothing. */
   returnedQty: units,

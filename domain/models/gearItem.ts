@@ -17,7 +17,7 @@ export const gearMode = z.enum(GEAR_MODES);
 export type GearMode = z.infer<typeof gearMode>;
 
 export const MAX_RENTAL_DAYS = 30;
-export const MAX_STOCK = 10_000_000;
+const MAX_STOCK = 10_000_000;
 export const MAX_SIZES = 40;
 export const CALENDAR_DAYS = 62;
 const MAX_LOOKUP_DAYS = 366;

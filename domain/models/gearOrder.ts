@@ -42,7 +42,7 @@ export type GearCancelReason = (typeof GEAR_CANCEL_REASONS)[number];
 export const MAX_ORDER_LINES = 60;
 export const MAX_LINE_QTY = 10_000;
 
-export const cartLine = z
+const cartLine = z
   .object({
     gearItemId: id,
     mode: gearMode,
@@ -94,7 +94,7 @@ export const newGearOrder = z
   });
 export type NewGearOrder = z.infer<typeof newGearOrder>;
 
-export const gearOrderLine = z.object({
+const gearOrderLine = z.object({
   id,
   orderId: id,
   gearItemId: id,

@@ -23,10 +23,10 @@ export const quoteRequest = z.object({
 });
 export type QuoteRequest = z.infer<typeof quoteRequest>;
 
-export const lineProblem = z.enum(['withdrawn', 'past', 'stock']);
+const lineProblem = z.enum(['withdrawn', 'past', 'stock']);
 export type LineProblem = z.infer<typeof lineProblem>;
 
-export const quotedLine = z.object({
+const quotedLine = z.object({
   gearItemId: id,
   productId: id,
   name: z.string(),
@@ -88,7 +88,7 @@ export const kitRequest = z.object({
 });
 export type KitRequest = z.infer<typeof kitRequest>;
 
-export const kitPick = z.object({
+const kitPick = z.object({
   category: gearCategory,
   gearItemId: id.nullable(),
   /** Why nothing is proposed. A size is never guessed. */

@@ -21,7 +21,7 @@ export const timeWindow = z
 export type TimeWindow = z.infer<typeof timeWindow>;
 
 /** 1 is Monday. A day may have several spans, or none when it is closed. */
-export const openingSpan = z
+const openingSpan = z
   .object({weekday: z.int().min(1).max(7), ...spanFields})
   .refine(endsAfterStart, END_BEFORE_START);
 export type OpeningSpan = z.infer<typeof openingSpan>;
@@ -79,7 +79,7 @@ export const gearShop = z.object({
 });
 export type GearShop = z.infer<typeof gearShop>;
 
-export const deliverySite = z.object({id, name: z.string(), fee: z.int()});
+const deliverySite = z.object({id, name: z.string(), fee: z.int()});
 export type DeliverySite = z.infer<typeof deliverySite>;
 
 export const gearShopDetail = gearShop.extend({

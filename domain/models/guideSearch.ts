@@ -10,7 +10,7 @@ import {
   siteSummary,
 } from './site';
 
-export const MAX_QUERY_LENGTH = 200;
+const MAX_QUERY_LENGTH = 200;
 
 export const destinationSearch = pageQuery.extend({
   q: text(MAX_QUERY_LENGTH).optional(),

@@ -16,7 +16,7 @@ export const messageKind = z.enum([
 export type MessageKind = z.infer<typeof messageKind>;
 
 /** What a tap on the message opens. */
-export const messageSubject = z.enum([
+const messageSubject = z.enum([
   'booking',
   'gear_order',
   'package',
@@ -29,13 +29,13 @@ export type MessageSubject = z.infer<typeof messageSubject>;
  * The facts that the app words in the reader's language. It formats `amount`
  * with `currency`, and any name ending in `At` as a local date and time.
  */
-export const messageFacts = z.record(
+const messageFacts = z.record(
   z.string(),
   z.union([z.string(), z.number(), z.array(z.string())]),
 );
 export type MessageFacts = z.infer<typeof messageFacts>;
 
-export const inboxMessage = z.object({
+const inboxMessage = z.object({
   id,
   kind: messageKind,
   subject: messageSubject,

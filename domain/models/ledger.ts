@@ -18,7 +18,7 @@ export function isLedgerRange(from: string, to: string): boolean {
   return from <= to && countDays(from, to) <= MAX_LEDGER_DAYS;
 }
 
-export const ledgerEntry = moneyMovement.omit({pending: true}).extend({
+const ledgerEntry = moneyMovement.omit({pending: true}).extend({
   position: z.int(),
   /** An extension's money is shown under its order. */
   subject: z.enum(['booking', 'gear_order']),
@@ -28,7 +28,7 @@ export const ledgerEntry = moneyMovement.omit({pending: true}).extend({
 export type LedgerEntry = z.infer<typeof ledgerEntry>;
 
 /** Refunds are negative, so the first four add up to `net`. */
-export const ledgerTotals = z.object({
+const ledgerTotals = z.object({
   cardPayments: z.int(),
   cardRefunds: z.int(),
   counterPayments: z.int(),

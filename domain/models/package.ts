@@ -18,7 +18,6 @@ import {named, offeredSession} from './session';
 
 export const PACKAGE_TYPES = ['recreational', 'course', 'excursion'] as const;
 export const packageType = z.enum(PACKAGE_TYPES);
-export type PackageType = z.infer<typeof packageType>;
 
 export const MAX_DIVERS = 6;
 export const diverCount = z.int().min(1).max(MAX_DIVERS);
@@ -107,7 +106,7 @@ export const packageCard = packageCore.extend({
 });
 export type PackageCard = z.infer<typeof packageCard>;
 
-export const PACKAGE_SORTS = ['date', 'price'] as const;
+const PACKAGE_SORTS = ['date', 'price'] as const;
 
 export const packageSearch = pageQuery.extend({
   q: text(100).optional(),

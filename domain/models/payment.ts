@@ -78,7 +78,6 @@ export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
 /** A `transfer` moves money already paid from one booking to its successor. */
 export const LEDGER_KINDS = ['charge', 'refund', 'transfer'] as const;
-export type LedgerKind = (typeof LEDGER_KINDS)[number];
 
 /** One line under "Payments and refunds" on a booking or an order. */
 export const moneyMovement = z.object({

@@ -5,7 +5,7 @@ import {tideConstants} from './tide';
 /** What destinations and dive sites have in common. */
 
 export const PLACE_STATUSES = ['draft', 'published', 'archived'] as const;
-export const placeStatus = z.enum(PLACE_STATUSES);
+const placeStatus = z.enum(PLACE_STATUSES);
 export type PlaceStatus = z.infer<typeof placeStatus>;
 
 export const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12] as const;
@@ -14,7 +14,7 @@ export const months = z.array(z.int().min(1).max(12)).max(12);
 export const webAddress = text(500).regex(/^https?:\/\/\S+$/i, 'webAddress');
 
 /** Where a fact came from: a web address or a name. Null is "unsourced". */
-export const factSource = z.object({
+const factSource = z.object({
   fact: z.enum([
     'position',
     'timeZone',

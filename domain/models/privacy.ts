@@ -24,7 +24,7 @@ export const deletionSummary = looseEnds.extend({
 });
 export type DeletionSummary = z.infer<typeof deletionSummary>;
 
-export const deletionRequest = looseEnds.extend({
+const deletionRequest = looseEnds.extend({
   userId: id,
   displayName: z.string(),
   email: z.string(),

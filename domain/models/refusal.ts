@@ -28,9 +28,3 @@ export const refusalBody = z.looseObject({
   code: z.string(),
   message: z.string(),
 });
-
-export interface RefusalBody {
-  code: RefusalCode;
-  message: string;
-  [detail: string]: unknown;
-}

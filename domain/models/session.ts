@@ -11,7 +11,7 @@ import {
   timestamp,
 } from './common';
 
-export const MAX_CAPACITY = 1_000_000;
+const MAX_CAPACITY = 1_000_000;
 export const MAX_SESSION_DAYS = 60;
 export const MAX_SCHEDULE_DAYS = 731;
 export const MAX_MEETINGS = 20;
@@ -84,7 +84,7 @@ export const sessionRequest = z
   });
 export type SessionRequest = z.infer<typeof sessionRequest>;
 
-export const laterMeeting = z.object({
+const laterMeeting = z.object({
   /** Days after the first meeting. */
   dayOffset: z.int().min(0).max(MAX_SESSION_DAYS),
   startTime: localTime,

@@ -5,7 +5,7 @@ export const importQuery = z.object({
   preview: z.stringbool().default(false),
 });
 
-export const rowProblem = z.object({
+const rowProblem = z.object({
   line: z.int(),
   /** The column's heading, as the file has it. */
   column: z.string(),

@@ -25,7 +25,7 @@ export const siteKind = z.enum(SITE_KINDS);
 export type SiteKind = z.infer<typeof siteKind>;
 
 export const ENTRIES = ['shore', 'boat', 'both'] as const;
-export const siteEntry = z.enum(ENTRIES);
+const siteEntry = z.enum(ENTRIES);
 export type SiteEntry = z.infer<typeof siteEntry>;
 
 export const animalName = requiredText(80).regex(/[\p{L}\p{N}]/u, 'animalName');
@@ -138,8 +138,7 @@ export const site = siteSummary.extend(placeDetails.shape).extend({
 });
 export type Site = z.infer<typeof site>;
 
-export const nearbySite = siteSummary.extend({distanceKm: z.number()});
-export type NearbySite = z.infer<typeof nearbySite>;
+const nearbySite = siteSummary.extend({distanceKm: z.number()});
 
 export const sitePage = site.extend({nearby: z.array(nearbySite)});
 export type SitePage = z.infer<typeof sitePage>;

@@ -36,7 +36,7 @@ export const reportPage = page(siteReport).extend({
 export type ReportPage = z.infer<typeof reportPage>;
 
 export const FLAG_REASONS = ['wrong', 'unsafe', 'abusive', 'spam'] as const;
-export const flagReason = z.enum(FLAG_REASONS);
+const flagReason = z.enum(FLAG_REASONS);
 export type FlagReason = z.infer<typeof flagReason>;
 
 export const flagRequest = z.object({reason: flagReason});
@@ -46,7 +46,6 @@ export const hiddenAuthor = z.object({id, name: z.string()});
 export type HiddenAuthor = z.infer<typeof hiddenAuthor>;
 
 export const correctionFields = z.object({text: requiredText(2000)});
-export type CorrectionFields = z.infer<typeof correctionFields>;
 
 export const queueItem = z.object({
   id,

@@ -74,7 +74,7 @@ export const medicalRecord = z.object({
 export type MedicalRecord = z.infer<typeof medicalRecord>;
 
 /** One person's reads of a medical record through one booking. */
-export const medicalReader = z.object({
+const medicalReader = z.object({
   centreName: z.string(),
   /** Null once their account is deleted. */
   readerName: z.string().nullable(),

@@ -21,7 +21,6 @@ export const concern = z.discriminatedUnion('code', [
   z.object({code: z.literal('FLIGHT'), hours: z.int()}),
 ]);
 export type Concern = z.infer<typeof concern>;
-export type WarningCode = Concern['code'];
 
 /** One entry of a `CONFIRM` refusal. An unnamed seat has no name. */
 export type Warning = Concern & {seat: number; name: string | null};

@@ -28,7 +28,7 @@ export interface Shelf {
 // Plain numbers, because a catalogue page compares thousands of days.
 const dayNumber = (date: string): number => Date.parse(date) / DAY_MS;
 
-export function isOverdue(use: Use, today: string): boolean {
+function isOverdue(use: Use, today: string): boolean {
   return use.out && (use.endDate === null || use.endDate < today);
 }
 
@@ -122,7 +122,7 @@ export function freeFor(shelf: Shelf, {startDate, endDate}: Use): number {
     : freeToRent(shelf, {startDate, endDate});
 }
 
-export function withUse(shelf: Shelf, use: Use): Shelf {
+function withUse(shelf: Shelf, use: Use): Shelf {
   return {...shelf, uses: [...shelf.uses, use]};
 }
 

@@ -2,7 +2,7 @@ import type {SiteKind, SiteSummary} from '@dive/domain/models/site';
 
 /** The geometry of a site's cross-section. Only its depths are to scale. */
 
-export const SURFACE_Y = 10;
+const SURFACE_Y = 10;
 export const SECTION_HEIGHT = 200;
 
 const FLOOR_Y = SECTION_HEIGHT - 22;

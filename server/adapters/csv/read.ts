@@ -4,7 +4,7 @@ import {Refusal} from '../../refusal';
 import {unguardFormula} from './write';
 
 export const MAX_SHEET_BYTES = 5 * 2 ** 20;
-export const MAX_SHEET_ROWS = 5000;
+const MAX_SHEET_ROWS = 5000;
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_ROWS_ABOVE_HEADER = 20;
 

@@ -40,9 +40,7 @@ export async function notify(
   }
 }
 
-export function presentMessage(
-  row: typeof messages.$inferSelect,
-): InboxMessage {
+function presentMessage(row: typeof messages.$inferSelect): InboxMessage {
   return {
     id: row.id,
     kind: row.kind,

@@ -1,18 +1,11 @@
 import type {MoneyMovement} from '@dive/domain/models/payment';
-import {eq, type SQL, sql, type SQLWrapper} from 'drizzle-orm';
+import {eq, sql} from 'drizzle-orm';
 import {zonedTimestamp} from '../../adapters/zones';
 import type {Context} from '../../context';
 import {statement} from '../../database/statements';
 import {ledger, payments, refunds} from './tables';
 
 export type TargetMovement = MoneyMovement & {targetId: string};
-
-/** A column for a select: what is refunded or on its way back. */
-export function refundedOf(targetId: SQLWrapper): SQL<number> {
-  return sql<number>`(
-    select coalesce(sum(r.amount), 0)::bigint from ${refunds} r
-    where r.target_id = ${sql`${targetId}`})`;
-}
 
 const movements = statement<{targetIds: string[]}, TargetMovement>(
   'movements',

@@ -38,7 +38,7 @@ export async function listCertifications(
   return cards.sort((a, b) => rank(b) - rank(a));
 }
 
-export async function readCertification(
+async function readCertification(
   {db}: Context,
   target: Owned,
 ): Promise<Certification> {

@@ -1,12 +1,14 @@
 import {type ReactElement, useState} from 'react';
-import {type Option, type OptionValue, toggleValue} from '../option';
+import type {Option, OptionValue} from '../option';
 import {OptionSheet, type OptionSource} from '../OptionSheet';
 import {FilterChip} from './FilterChip';
 
-interface Props<Value, Held, Changed> extends OptionSource<Value> {
+interface Props<Value> extends OptionSource<Value> {
   label: string;
-  value: Held;
-  onChange: (value: NoInfer<Changed>) => void;
+  value: Value | undefined;
+  onChange: (value: NoInfer<Value | undefined>) => void;
+  /** Names a starting value that `options` may not hold. */
+  selectedLabel?: string;
 }
 
 export function ChoiceFilter<Value extends OptionValue>({
@@ -15,10 +17,7 @@ export function ChoiceFilter<Value extends OptionValue>({
   onChange,
   selectedLabel = label,
   ...source
-}: Props<Value, Value | undefined, Value | undefined> & {
-  /** Names a starting value that `options` may not hold. */
-  selectedLabel?: string;
-}): ReactElement {
+}: Props<Value>): ReactElement {
   const [picked, setPicked] = useState<Option<Value>>();
   const chosen = [...source.options, picked].find(
     option => option?.value === value,
@@ -39,33 +38,6 @@ export function ChoiceFilter<Value extends OptionValue>({
             setPicked(option);
             onChange(option.value);
           }}
-          onClose={close}
-        />
-      )}
-    </FilterChip>
-  );
-}
-
-export function MultiChoiceFilter<Value extends OptionValue>({
-  label,
-  value,
-  onChange,
-  ...source
-}: Props<Value, readonly Value[], Value[]>): ReactElement {
-  const first = source.options.find(option => option.value === value[0]);
-  const others = value.length > 1 ? ` +${value.length - 1}` : '';
-  return (
-    <FilterChip
-      label={label}
-      summary={value.length > 0 ? (first?.label ?? label) + others : undefined}
-      onClear={() => onChange([])}>
-      {close => (
-        <OptionSheet
-          {...source}
-          many
-          title={label}
-          chosen={value}
-          onPick={option => onChange(toggleValue(value, option.value))}
           onClose={close}
         />
       )}

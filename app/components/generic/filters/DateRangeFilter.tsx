@@ -18,7 +18,7 @@ interface Props extends RangeLimits {
   onChange: (range: DayRange | undefined) => void;
 }
 
-export function DateRangeSheet({
+function DateRangeSheet({
   label,
   value,
   onChange,

@@ -10,7 +10,7 @@ interface Props<Value> extends Editable<readonly Value[], NoInfer<Value>[]> {
   options: readonly Option<Value>[];
 }
 
-export function ChipsInput<Value extends OptionValue>({
+function ChipsInput<Value extends OptionValue>({
   label,
   hint,
   error,

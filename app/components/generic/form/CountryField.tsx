@@ -7,7 +7,7 @@ import {type InForm, useField} from './useField';
 
 type Props = Omit<SelectProps<string>, 'options'>;
 
-export function CountryInput(props: Props): ReactElement {
+function CountryInput(props: Props): ReactElement {
   const names = useCountries();
   const {locale} = useFormat();
   const options = useMemo(() => {

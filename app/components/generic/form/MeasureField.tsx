@@ -17,7 +17,7 @@ interface Props extends Omit<NumericProps, 'unit'> {
 }
 
 /** Shows the user's units and holds a metric value. */
-export function MeasureInput({
+function MeasureInput({
   measure,
   signed = measure === 'temperature',
   ...props

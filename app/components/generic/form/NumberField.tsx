@@ -13,7 +13,7 @@ interface Props extends NumericProps {
   precise?: boolean;
 }
 
-export function NumberInput({
+function NumberInput({
   integer,
   signed,
   precise = signed,

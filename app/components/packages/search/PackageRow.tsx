@@ -16,7 +16,7 @@ interface Props {
   onOpen?: () => void;
 }
 
-export function seatsTone(seatsLeft: number): Tone {
+function seatsTone(seatsLeft: number): Tone {
   if (seatsLeft === 0) {
     return 'danger';
   }
