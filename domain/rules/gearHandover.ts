@@ -21,6 +21,8 @@ export interface HandoverTerms {
   firstRentalDay: string | null;
   /** The start of the diver's trip, if the gear is delivered to its site. */
   tripStartAt: string | null;
+  /** The trip's first day, on which a purchase can be had however far off it is. */
+  tripDay?: string;
 }
 
 function minutesOf(time: string): number {
@@ -94,9 +96,16 @@ export function handoverDays(terms: HandoverTerms): HandoverDay[] {
   if (terms.firstRentalDay) {
     return [handoverDay(terms, terms.firstRentalDay)];
   }
-  return Array.from({length: PURCHASE_DAYS}, (_, index) =>
-    handoverDay(terms, addDays(dayOf(terms.earliest), index)),
-  ).filter(day => day.pickupTimes.length + day.deliveryWindows.length > 0);
+  const soon = Array.from({length: PURCHASE_DAYS}, (_, index) =>
+    addDays(dayOf(terms.earliest), index),
+  );
+  const forTrip = terms.tripDay
+    ? [addDays(terms.tripDay, -1), terms.tripDay]
+    : [];
+  return [...new Set([...soon, ...forTrip])]
+    .sort()
+    .map(date => handoverDay(terms, date))
+    .filter(day => day.pickupTimes.length + day.deliveryWindows.length > 0);
 }
 
 export type CheckedHandover =

@@ -97,7 +97,11 @@ function FilledCart({cart, shop}: {cart: Cart; shop: CartShop}): ReactElement {
       {coinciding && (
         <SwitchInput
           label={t('gear.cart.forTrip', {title: coinciding.title})}
-          hint={t('gear.cart.forTripHint')}
+          hint={
+            items.some(({mode}) => mode === 'rent')
+              ? t('gear.cart.forTripHint')
+              : undefined
+          }
           value={!cart.apartFromTrip}
           onChange={linked => dispatch(tripLinkChanged(linked))}
         />

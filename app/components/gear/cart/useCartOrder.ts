@@ -12,6 +12,7 @@ import {
 import {useGearQuoteQuery} from '../../../store/gearCatalogue';
 import {useAppDispatch} from '../../../store/hooks';
 import {useKnownTrips} from '../../../store/trips';
+import {useServerNow} from '../../generic/useServerNow';
 import {useOnReturn} from '../../navigation';
 import {type OrderForm, useOrderForm} from '../handover/useOrderForm';
 import type {Query} from '../../generic/query';
@@ -20,21 +21,22 @@ interface CartOrder {
   form: OrderForm;
   quote: Query<unknown>;
   quotedFor: (item: CartItem) => QuotedLine | undefined;
-  /** A booking with the same centre that starts during the rental. */
+  /** A booking with the same centre that starts during the rental, or for purchases the next. */
   coinciding: Booking | undefined;
 }
 
 export function useCartOrder(cart: Cart): CartOrder {
   const dispatch = useAppDispatch();
   const {items, handover, orderId} = cart;
+  const now = useServerNow();
   const period = rentalPeriod(items);
   const coinciding = useKnownTrips('upcoming').find(
     ({operatorId, status, startAt}) =>
       operatorId === cart.shop?.id &&
       (status === 'paid' || status === 'confirmed') &&
-      period &&
-      period.startDate <= dayOf(startAt) &&
-      dayOf(startAt) <= period.endDate,
+      (period
+        ? period.startDate <= dayOf(startAt) && dayOf(startAt) <= period.endDate
+        : Date.parse(startAt) > now),
   );
   const trip = cart.apartFromTrip ? undefined : coinciding;
   const quote = useGearQuoteQuery({

@@ -47,7 +47,10 @@ export function planHandover(
     (draft.fulfilment ? draft.fulfilment === 'delivery_site' : site);
   const fulfilment = delivered ? 'delivery_site' : 'pickup';
   const days = handoverDays.filter(day => timesFor(day, fulfilment).length > 0);
-  const day = days.find(({date}) => date === draft.date) ?? days[0];
+  const dayOn = (wanted: string | null | undefined): HandoverDay | undefined =>
+    days.find(({date}) => date === wanted);
+  const day =
+    dayOn(draft.date) ?? dayOn(trip && dayOf(trip.startAt)) ?? days[0];
   const times = day ? timesFor(day, fulfilment) : [];
   const forTrip =
     trip && day?.date === dayOf(trip.startAt)

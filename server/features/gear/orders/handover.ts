@@ -23,6 +23,7 @@ export function handoverTerms(
     firstRentalDay,
     tripStartAt:
       trip?.siteId && trip.siteId === deliverySiteId ? trip.startAt : null,
+    tripDay: trip?.startDate,
   };
 }
 

@@ -95,6 +95,25 @@ describe('kit for a booking', () => {
     ).toBe(404);
   });
 
+  test('a purchase can be handed over at a trip that is weeks away', async () => {
+    const booking = await book(shop.diver, (await sessionOn(28)).id);
+    const {handoverDays} = await ok(
+      shop.diver.post('/gear-quotes', {
+        lines: [buy(await shop.list())],
+        bookingId: booking.id,
+        deliverySiteId: shop.centre.site.id,
+      }),
+    );
+    expect(handoverDays.slice(-2)).toMatchObject([
+      {date: may(27)},
+      {date: may(28)},
+    ]);
+    expect(handoverDays.pop().deliveryWindows[0]).toEqual({
+      from: '06:00',
+      to: '06:30',
+    });
+  });
+
   test('with no delivery or too little notice, the proposal says so', async () => {
     await shop.list();
     const booking = await book(shop.diver, (await sessionOn(3, '10:00')).id);
