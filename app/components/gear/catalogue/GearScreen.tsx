@@ -1,4 +1,5 @@
 import {id} from '@dive/domain/models/common';
+import type {GearMode} from '@dive/domain/models/gearItem';
 import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {today} from '../../../services/format/dates';
@@ -23,12 +24,13 @@ function searchFor({dates, q, ...filters}: Filters): CatalogueFilter {
 
 function Catalogue({operator}: {operator: string | undefined}): ReactElement {
   const {t} = useTranslation();
-  // Until the diver changes something, the server follows the next trip.
+  // Until the diver changes a filter, the server follows the next trip.
   const [chosen, setChosen] = useState<Filters | undefined>(
     operator ? {mode: 'rent', operator} : undefined,
   );
+  const [tripMode, setTripMode] = useState<GearMode>('rent');
   const query = useGearProductsInfiniteQuery(
-    chosen ? searchFor(chosen) : {mode: 'rent', nextTrip: true},
+    chosen ? searchFor(chosen) : {mode: tripMode, nextTrip: true},
   );
   useOnReturn(query.refetch);
   const {data: party} = usePartyQuery();
@@ -38,13 +40,13 @@ function Catalogue({operator}: {operator: string | undefined}): ReactElement {
   const filters = useMemo(
     (): Filters =>
       chosen ?? {
-        mode: 'rent',
+        mode: tripMode,
         ...(trip && {
           operator: trip.operatorId,
           dates: {from: trip.startDate, to: trip.endDate},
         }),
       },
-    [chosen, trip],
+    [chosen, trip, tripMode],
   );
   const {mode, q, operator: centre, destination, category, dates} = filters;
   const ofCentre = firstPage?.items.find(item => item.operatorId === centre);
@@ -64,7 +66,11 @@ function Catalogue({operator}: {operator: string | undefined}): ReactElement {
             today={(ofCentre ?? firstPage?.items[0])?.today ?? today()}
             onChange={change => {
               setCentreName(ofCentre?.operatorName ?? centreName);
-              setChosen({...filters, ...change});
+              if (change.mode && !chosen) {
+                setTripMode(change.mode);
+              } else {
+                setChosen({...filters, ...change});
+              }
             }}
           />
           {trip && (
