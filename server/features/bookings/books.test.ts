@@ -19,6 +19,7 @@ const WEIGHTS = {
   day: 1,
   confirm: 2,
   drop: 4,
+  regroup: 2,
   move: 4,
   cancel: 2,
   refuse: 1,
@@ -73,6 +74,7 @@ test('seats and money add up after any run of holds, payments, lapses, changes a
           day: () => server.clock.advance(size * 8 * HOUR),
           confirm: () => staff.post(`${url}/confirm`),
           drop: () => diver.post(`${url}/drop`, {seat: size}),
+          regroup: () => diver.put(`${url}/party`, {divers: size}),
           move: () =>
             diver.post(`${url}/move`, {sessionId, acknowledged: ['OVERLAP']}),
           cancel: () => diver.post(`${url}/cancel`),
