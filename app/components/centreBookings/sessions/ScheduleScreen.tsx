@@ -89,6 +89,7 @@ function ScheduleForm({offer}: {offer: PackageDetail}): ReactElement {
           <FormError form={form} />
           <Button
             label={t('schedule.add', {count: toCome.length})}
+            disabled={planned.length > 0 && toCome.length === 0}
             onPress={submit}
           />
         </ActionBar>
