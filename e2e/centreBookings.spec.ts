@@ -51,7 +51,7 @@ test('a centre schedules a month, takes a walk-in and cancels a boat for weather
     .getByRole('dialog')
     .getByRole('button', {name: /^Confirm/})
     .click();
-  await expect(shown(page, '1 booking confirmed')).toBeVisible();
+  await expect(visibleText(page, '1 booking confirmed')).toBeVisible();
 
   const download = page.waitForEvent('download');
   await press(page, 'Export as CSV');
@@ -128,10 +128,14 @@ test('a centre confirms a booking, moves the boats around it, and checks divers 
     diver.user.displayName,
   );
   await press(page, `Check in: ${diver.user.displayName}`);
-  await expect(shown(page, '1 checked in')).toBeVisible();
-  await expect(shown(page, /^1 mark is saved on this device/)).toBeVisible();
+  await expect(visibleText(page, '1 checked in')).toBeVisible();
+  await expect(
+    visibleText(page, /^1 mark is saved on this device/),
+  ).toBeVisible();
   await context.setOffline(false);
-  await expect(shown(page, /^1 mark is saved on this device/)).toBeHidden();
+  await expect(
+    visibleText(page, /^1 mark is saved on this device/),
+  ).toBeHidden();
   expect(await operator.get(`/bookings/${trip.id}`)).toMatchObject({
     seats: [{attendance: 'checked_in'}],
   });
