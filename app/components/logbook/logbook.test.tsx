@@ -43,10 +43,12 @@ function serveLogs(items: object[]) {
 }
 
 function acceptEdits() {
-  standIn.handle(PUT, ({body}) => ({
-    status: 200,
-    body: {...LOG, ...(body as object)},
-  }));
+  standIn.handle(PUT, ({body}) => {
+    const saved = {...LOG, ...(body as object)};
+    // A feed without it would look like a restored backup, and get it again.
+    serveLogs([saved]);
+    return {status: 200, body: saved};
+  });
 }
 
 async function openLogbook() {
@@ -86,6 +88,7 @@ test('an offline edit survives a restart and a 401, and stays with its account',
   expect(await screen.findByText('No dives logged')).toBeVisible();
 
   screen.unmount();
+  serveLogs([LOG]);
   const earlierTries = standIn.calls(PUT).length;
   await renderApp('/logbook', sampleUser);
   await screen.findByText('North wall');

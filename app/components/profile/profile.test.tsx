@@ -38,7 +38,7 @@ test('deletion names what is open, and clears the phone only once the server has
   await renderApp('/profile/delete');
   expect(await screen.findByText(/^1 booking is still to come/)).toBeVisible();
   expect(screen.getByText(/rented gear from 1 order/)).toBeVisible();
-  expect(screen.getByText(/^2 changes to your dives/)).toBeVisible();
+  expect(screen.getByText(/^2 changes have not synced/)).toBeVisible();
 
   await press('Delete my account');
   await press('Delete and sign out');
