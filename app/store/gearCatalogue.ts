@@ -11,10 +11,7 @@ import type {
   KitRequest,
   QuoteRequest,
 } from '@dive/domain/models/gearQuote';
-import type {
-  GearShop,
-  GearShopQuery,
-} from '@dive/domain/models/gearShop';
+import type {GearShop, GearShopQuery} from '@dive/domain/models/gearShop';
 import {api} from './api';
 import {type Cursor, paged} from './paging';
 

@@ -1,23 +1,17 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {callPhone} from '../../services/links';
 import {Button} from './Button';
-import {useToast} from './useToast';
+import {useCall} from './useCall';
 
 export function CallCentre({phone}: {phone: string}): ReactElement {
   const {t} = useTranslation();
-  const toast = useToast();
-  async function call(): Promise<void> {
-    if (!(await callPhone(phone))) {
-      toast(t('trips.cannotCall', {phone}));
-    }
-  }
+  const call = useCall();
   return (
     <Button
       kind="secondary"
       icon="phone"
       label={t('trips.call')}
-      onPress={call}
+      onPress={() => call(phone)}
     />
   );
 }

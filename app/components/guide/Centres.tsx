@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
-import {callPhone} from '../../services/links';
 import {
   useCentresAtDestinationQuery,
   useCentresDeliveringToQuery,
@@ -10,19 +9,9 @@ import {IconButton} from '../generic/IconButton';
 import {Stack} from '../generic/Layout';
 import {ListRow} from '../generic/ListRow';
 import {Section} from '../generic/Section';
-import {useToast} from '../generic/useToast';
+import {useCall} from '../generic/useCall';
 import {useGo} from '../navigation';
 import {SidePart} from '../generic/SidePart';
-
-export function useCall(): (phone: string) => Promise<void> {
-  const {t} = useTranslation();
-  const toast = useToast();
-  return async phone => {
-    if (!(await callPhone(phone))) {
-      toast(t('destination.dial', {phone}));
-    }
-  };
-}
 
 export function CentresHere({id}: {id: string}): ReactElement {
   const {t} = useTranslation();

@@ -2,7 +2,6 @@ import type {Attendance, Seat} from '@dive/domain/models/booking';
 import type {ManifestEntry} from '@dive/domain/models/bookingConsole';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {callPhone} from '../../../services/links';
 import {markAttendance} from '../../../store/attendance';
 import {useAppDispatch} from '../../../store/hooks';
 import {Chip, ChipRow} from '../../generic/Chip';
@@ -10,6 +9,7 @@ import {IconButton} from '../../generic/IconButton';
 import {joinFacts} from '../../generic/joinFacts';
 import {Panel, Row, Stack} from '../../generic/Layout';
 import {Text} from '../../generic/Text';
+import {useCall} from '../../generic/useCall';
 import {useGo} from '../../navigation';
 import {SeatRow, useSeatName} from '../SeatRow';
 
@@ -59,12 +59,13 @@ export function CallButton({
   entry: ManifestEntry;
 }): ReactElement | null {
   const {t} = useTranslation();
+  const call = useCall();
   const {bookerName: name, bookerPhone} = entry;
   return bookerPhone ? (
     <IconButton
       icon="phone"
       label={t('manifest.call', {name})}
-      onPress={() => callPhone(bookerPhone)}
+      onPress={() => call(bookerPhone)}
     />
   ) : null;
 }

@@ -3,7 +3,6 @@ import {nextStatuses} from '@dive/domain/rules/bookingStatus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
-import {callPhone} from '../../../services/links';
 import {useBookingQuery} from '../../../store/bookings';
 import {BookingGear} from '../../centreGear';
 import {ActionBar} from '../../generic/ActionBar';
@@ -15,6 +14,7 @@ import {MoneyMovements} from '../../generic/MoneyMovements';
 import {Notice} from '../../generic/Notice';
 import {QueryPage} from '../../generic/QueryPage';
 import {Section} from '../../generic/Section';
+import {useCall} from '../../generic/useCall';
 import {type ScreenProps, useGo, useOnReturn} from '../../navigation';
 import {TripTimeline} from '../../trips';
 import {SharedMedicalRecord} from '../../wallet';
@@ -23,6 +23,7 @@ import {Steps} from './Steps';
 
 function BookingDetails({booking}: {booking: Booking}): ReactElement {
   const {t} = useTranslation();
+  const call = useCall();
   const format = useFormat();
   const go = useGo();
   const {id, status, startAt, bookerPhone, cancelReason, movedToId} = booking;
@@ -53,7 +54,7 @@ function BookingDetails({booking}: {booking: Booking}): ReactElement {
           bookerPhone && {
             label: t('walkIn.phone'),
             value: bookerPhone,
-            onPress: () => void callPhone(bookerPhone),
+            onPress: () => void call(bookerPhone),
           },
           {label: t('schedule.package'), value: booking.title},
           {

@@ -2,12 +2,12 @@ import type {CentreGearOrder} from '@dive/domain/models/gearConsole';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
-import {callPhone} from '../../../services/links';
 import {Facts} from '../../generic/Facts';
 import {IconButton} from '../../generic/IconButton';
 import {joinFacts} from '../../generic/joinFacts';
 import {ListRow} from '../../generic/ListRow';
 import {Notice} from '../../generic/Notice';
+import {useCall} from '../../generic/useCall';
 import {useGo} from '../../navigation';
 import {useConsoleWords} from '../useConsoleWords';
 import {forwardStep, StepButton} from './StepButton';
@@ -44,6 +44,7 @@ export function OrderFlags({order}: {order: CentreGearOrder}): ReactElement {
 
 function PlainOrderRow({order}: {order: CentreGearOrder}): ReactElement {
   const {t} = useTranslation();
+  const call = useCall();
   const format = useFormat();
   const words = useConsoleWords();
   const go = useGo();
@@ -68,7 +69,7 @@ function PlainOrderRow({order}: {order: CentreGearOrder}): ReactElement {
           <IconButton
             icon="phone"
             label={t('gearQueue.call', {name: words.customer(order)})}
-            onPress={() => callPhone(order.phone)}
+            onPress={() => call(order.phone)}
           />
         ) : null
       }

@@ -4,7 +4,6 @@ import {isStillInShop} from '@dive/domain/rules/gearStatus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
-import {callPhone} from '../../../services/links';
 import {useCentreGearOrderQuery} from '../../../store/centreGear';
 import {GearPicture} from '../../gear';
 import {ActionBar} from '../../generic/ActionBar';
@@ -18,6 +17,7 @@ import {QueryPage} from '../../generic/QueryPage';
 import {Section} from '../../generic/Section';
 import {Text} from '../../generic/Text';
 import {Timeline} from '../../generic/Timeline';
+import {useCall} from '../../generic/useCall';
 import {type ScreenProps, useGo} from '../../navigation';
 import {useConsoleWords} from '../useConsoleWords';
 import {OrderFlags} from './OrderRow';
@@ -62,6 +62,7 @@ function Line({
 
 function OrderDetails({order}: {order: CentreGearOrder}): ReactElement {
   const {t} = useTranslation();
+  const call = useCall();
   const format = useFormat();
   const words = useConsoleWords();
   const go = useGo();
@@ -81,7 +82,7 @@ function OrderDetails({order}: {order: CentreGearOrder}): ReactElement {
           {
             label: t('gearHandling.phone'),
             value: phone,
-            onPress: () => void callPhone(phone),
+            onPress: () => void call(phone),
           },
           {
             label: t('gearHandling.handover'),

@@ -4,11 +4,11 @@ import {minutesBefore} from '@dive/domain/rules/days';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
-import {callPhone} from '../../../services/links';
 import {Facts} from '../../generic/Facts';
 import {FoldedText} from '../../generic/FoldedText';
 import {Section} from '../../generic/Section';
 import {useServerNow} from '../../generic/useServerNow';
+import {useCall} from '../../generic/useCall';
 
 interface Props {
   pack: PackageDetail;
@@ -17,6 +17,7 @@ interface Props {
 
 export function BeforeYouGo({pack, session}: Props): ReactElement {
   const {t} = useTranslation();
+  const call = useCall();
   const format = useFormat();
   const now = useServerNow();
   const {operator, destination, cutoffMin} = pack;
@@ -56,7 +57,7 @@ export function BeforeYouGo({pack, session}: Props): ReactElement {
           {
             label: t('party.phone'),
             value: operator.phone,
-            onPress: () => callPhone(operator.phone),
+            onPress: () => call(operator.phone),
           },
         ]}
       />

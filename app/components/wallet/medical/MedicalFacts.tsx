@@ -3,10 +3,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {today} from '../../../services/format/dates';
 import {useFormat} from '../../../services/format/useFormat';
-import {callPhone} from '../../../services/links';
 import {Facts} from '../../generic/Facts';
 import {Notice} from '../../generic/Notice';
 import {Text} from '../../generic/Text';
+import {useCall} from '../../generic/useCall';
 
 export const NOTE_FIELDS = ['conditions', 'medications', 'allergies'] as const;
 
@@ -19,6 +19,7 @@ export function MedicalFacts({
   emptyText: string;
 }): ReactElement {
   const {t} = useTranslation();
+  const call = useCall();
   const format = useFormat();
   const {fitToDiveUntil, emergencyName, emergencyPhone} = record;
   const facts = [
@@ -34,7 +35,7 @@ export function MedicalFacts({
     {
       label: t('wallet.medical.emergencyPhone'),
       value: emergencyPhone,
-      onPress: () => callPhone(emergencyPhone),
+      onPress: () => call(emergencyPhone),
     },
   ];
   if (facts.every(({value}) => !value)) {

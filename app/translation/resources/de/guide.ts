@@ -65,7 +65,6 @@ export const guide = {
       'Es sind keine eingetragen. Frag vor dem Tauchen eine Basis vor Ort.',
     emergency: 'Im Notfall',
     call: '{{name}} anrufen',
-    dial: 'Wähle {{phone}} auf einem Telefon.',
     centres: 'Tauchbasen',
     noCentres: 'Hier nimmt noch keine Basis Buchungen in der App an.',
   },

@@ -51,7 +51,6 @@ export const guide = {
     noRules: 'None are listed. Ask a local centre before you dive.',
     emergency: 'In an emergency',
     call: 'Call {{name}}',
-    dial: 'Dial {{phone}} from a phone.',
     centres: 'Dive centres',
     noCentres: 'No centre here takes bookings in the app yet.',
   },

@@ -65,7 +65,6 @@ export const guide = {
       'No consta ninguna norma. Pregunta en un centro local antes de bucear.',
     emergency: 'En caso de emergencia',
     call: 'Llamar a {{name}}',
-    dial: 'Marca el {{phone}} desde un teléfono.',
     centres: 'Centros de buceo',
     noCentres: 'Ningún centro de aquí acepta aún reservas en la app.',
   },

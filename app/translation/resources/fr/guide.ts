@@ -65,7 +65,6 @@ export const guide = {
       'Aucune règle répertoriée. Renseignez-vous auprès d’un centre local avant de plonger.',
     emergency: 'En cas d’urgence',
     call: 'Appeler {{name}}',
-    dial: 'Composez le {{phone}} depuis un téléphone.',
     centres: 'Centres de plongée',
     noCentres: 'Aucun centre d’ici ne prend encore de réservations dans l’app.',
   },

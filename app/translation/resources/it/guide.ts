@@ -64,7 +64,6 @@ export const guide = {
     noRules: 'Non ne risultano. Chiedi a un centro locale prima di immergerti.',
     emergency: 'In caso di emergenza',
     call: 'Chiama {{name}}',
-    dial: 'Componi {{phone}} da un telefono.',
     centres: 'Centri immersioni',
     noCentres: 'Nessun centro qui accetta ancora prenotazioni nell’app.',
   },

@@ -65,7 +65,6 @@ export const guide = {
       'Er zijn er geen vermeld. Vraag het een lokaal centrum voordat je duikt.',
     emergency: 'In noodgevallen',
     call: '{{name}} bellen',
-    dial: 'Bel {{phone}} met een telefoon.',
     centres: 'Duikcentra',
     noCentres: 'Nog geen centrum hier neemt boekingen aan in de app.',
   },
