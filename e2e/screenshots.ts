@@ -32,7 +32,9 @@ try {
   for (const [address, colorScheme] of screens) {
     await page.emulateMedia({colorScheme});
     await openAs(page, diver, address);
-    await page.getByRole('heading', {level: 1}).waitFor();
+    // Home draws its conditions last.
+    const last = address === '/' ? {name: /^Conditions/} : {level: 1};
+    await page.getByRole('heading', last).waitFor();
     await expect(page.getByRole('progressbar')).toHaveCount(0, {
       timeout: 30_000,
     });
