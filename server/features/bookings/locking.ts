@@ -1,4 +1,5 @@
-import {inArray, type SQL, sql} from 'drizzle-orm';
+import type {User} from '@dive/domain/models/account';
+import {and, eq, inArray, type SQL, sql} from 'drizzle-orm';
 import type {Context} from '../../context';
 import {found} from '../../refusal';
 import {sessions} from '../packages/tables';
@@ -34,6 +35,10 @@ export function withSessions<Result>(
     await tellWaitlist(context, before);
     return result;
   });
+}
+
+export function ownBooking(user: User, bookingId: string): SQL | undefined {
+  return and(eq(bookings.id, bookingId), eq(bookings.userId, user.id));
 }
 
 /** Locks a booking after its session, and after any session it may move to. */

@@ -1,9 +1,11 @@
 import type {Companion} from '@dive/domain/models/party';
 import type {Span} from '@dive/domain/rules/suitability';
 import {eq, type Placeholder, type SQL, sql} from 'drizzle-orm';
+import type {Context} from '../../context';
 import {prepared} from '../../database/statements';
+import {found} from '../../refusal';
 import {sessions} from '../packages/tables';
-import {selectOutings} from './outing';
+import {type Outing, selectOutings} from './outing';
 import type {StoredSeat} from './tables';
 
 export interface OtherBooking extends Span {
@@ -82,3 +84,19 @@ export const outingForParty = prepared<PartyQuery>()(
   (db, p) =>
     selectOutings(db, p.now, partyFacts(p)).where(eq(sessions.id, p.sessionId)),
 );
+
+/** The same read for a booking that is being changed or moved. */
+export async function outingForChange(
+  {db, clock}: Context,
+  query: {userId: string; bookingId: string; sessionId: string},
+  companionIds: string[] = [],
+): Promise<Outing & {extra: PartyFacts}> {
+  const [row] = await outingForParty(db, {
+    ...query,
+    companionIds,
+    sameSession: true,
+    key: null,
+    now: clock.now(),
+  });
+  return found(row, 'session');
+}

@@ -14,8 +14,9 @@ import type {Api} from '../../http/api';
 import {fileReply, sendDownload} from '../../http/download';
 import {idempotencyHeaders, idempotencyKey} from '../../http/idempotency';
 import {calendarOf} from './calendar';
-import {dropDiver, moveBooking, nameSeats} from './changes';
+import {dropDiver, nameSeats} from './changeParty';
 import {holdSeats} from './hold';
+import {moveBooking} from './move';
 import {bookingFor, listTrips} from './reading';
 import {cancelBooking} from './steps';
 
@@ -124,7 +125,8 @@ export function bookingRoutes(api: Api, context: Context): void {
     request =>
       dropDiver(
         context,
-        {user: request.user, key: idempotencyKey(request)},
+        request.user,
+        idempotencyKey(request),
         request.params.id,
         request.body.seat,
       ),
@@ -144,7 +146,8 @@ export function bookingRoutes(api: Api, context: Context): void {
     request =>
       moveBooking(
         context,
-        {user: request.user, key: idempotencyKey(request)},
+        request.user,
+        idempotencyKey(request),
         request.params.id,
         request.body,
       ),

@@ -1,21 +1,16 @@
 import type {User} from '@dive/domain/models/account';
-import type {
-  Booking,
-  MoveRequest,
-  PartyChange,
-} from '@dive/domain/models/booking';
+import type {Booking, PartyChange} from '@dive/domain/models/booking';
 import {MAX_DIVERS} from '@dive/domain/models/package';
-import {and, eq, type SQL} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 import type {Context} from '../../context';
-import {found, invalidField, Refusal} from '../../refusal';
+import {invalidField, Refusal} from '../../refusal';
 import {once} from '../housekeeping/once';
 import {paymentOfTarget} from '../payments/queries';
 import {refund} from '../payments/refunds';
-import {transferPayment} from '../payments/transfer';
-import {endBookings, freeSeats} from './ending';
-import {withBooking} from './locking';
-import {type Outing, outingOf, requireOnSale, requireSeats} from './outing';
-import {outingForParty, type PartyFacts} from './partyFacts';
+import {freeSeats} from './ending';
+import {ownBooking, withBooking} from './locking';
+import {type Outing, requireOnSale, requireSeats} from './outing';
+import {outingForChange} from './partyFacts';
 import {bookingFor} from './reading';
 import {
   confirmWarnings,
@@ -26,31 +21,6 @@ import {
 } from './seating';
 import {requireAction, wrongStatus} from './steps';
 import {type BookingRow, bookings, type StoredSeat} from './tables';
-import {newBooking, takeLockedSeats} from './takeSeats';
-import {leaveWaitlist} from './waitlist';
-
-export interface Asker {
-  user: User;
-  key: string | null;
-}
-
-const own = (user: User, bookingId: string): SQL | undefined =>
-  and(eq(bookings.id, bookingId), eq(bookings.userId, user.id));
-
-async function readFor(
-  {db, clock}: Context,
-  query: {userId: string; bookingId: string; sessionId: string},
-  companionIds: string[] = [],
-): Promise<Outing & {extra: PartyFacts}> {
-  const [row] = await outingForParty(db, {
-    ...query,
-    companionIds,
-    sameSession: true,
-    key: null,
-    now: clock.now(),
-  });
-  return found(row, 'session');
-}
 
 const SEAT_NUMBERS = Array.from({length: MAX_DIVERS}, (_, index) => index + 1);
 
@@ -120,9 +90,9 @@ export async function nameSeats(
   bookingId: string,
   choice: PartyChange,
 ): Promise<Booking> {
-  await withBooking(context, own(user, bookingId), async booking => {
+  await withBooking(context, ownBooking(user, bookingId), async booking => {
     requireAction(booking, 'name', context.clock.now());
-    const {extra: facts, ...outing} = await readFor(
+    const {extra: facts, ...outing} = await outingForChange(
       context,
       {userId: user.id, bookingId, sessionId: booking.sessionId},
       choice.companionIds ?? [],
@@ -151,13 +121,14 @@ export async function nameSeats(
 
 export async function dropDiver(
   context: Context,
-  {user, key}: Asker,
+  user: User,
+  key: string | null,
   bookingId: string,
   seatNumber: number,
 ): Promise<Booking> {
   const request = ['drop', bookingId, seatNumber];
   await once(context, {userId: user.id, key, request}, () =>
-    withBooking(context, own(user, bookingId), async booking => {
+    withBooking(context, ownBooking(user, bookingId), async booking => {
       const now = context.clock.now();
       const seats = booking.seats.filter(({number}) => number !== seatNumber);
       if (seats.length === booking.divers) {
@@ -177,86 +148,4 @@ export async function dropDiver(
     }),
   );
   return bookingFor(context, user, bookingId);
-}
-
-async function move(
-  context: Context,
-  user: User,
-  booking: BookingRow,
-  {sessionId, acknowledged}: MoveRequest,
-): Promise<string> {
-  const now = context.clock.now();
-  requireAction(booking, 'move', now);
-  const {offer} = await outingOf(context, booking.sessionId);
-  const {extra: facts, ...target} = await readFor(context, {
-    userId: user.id,
-    bookingId: booking.id,
-    sessionId,
-  });
-  if (target.offer.id !== offer.id || sessionId === booking.sessionId) {
-    throw invalidField(
-      'sessionId',
-      'otherSession',
-      'Choose another session of the same package.',
-    );
-  }
-  requireOnSale(target, now);
-  requireSeats(target, booking.divers);
-  const party = booking.seats.map(seat => ({
-    ...seat,
-    certLevel: seat.who === 'booker' ? user.certLevel : seat.certLevel,
-    attendance: null,
-  }));
-  const seats = await confirmWarnings(context, target, party, {
-    acknowledged,
-    flightAt: booking.flightAt?.toISOString(),
-    overlapping: facts.overlapping,
-  });
-  const {reference, pricePerDiver, currency, terms, flightAt} = booking;
-  const successor = newBooking(
-    target,
-    seats,
-    {
-      // The centre has yet to confirm the new date.
-      status: 'paid',
-      createdAt: now,
-      userId: user.id,
-      movedFromId: booking.id,
-      paymentRef: booking.paymentRef,
-      paidAt: booking.paidAt,
-      reference,
-      pricePerDiver,
-      currency,
-      terms,
-      flightAt,
-    },
-    user.displayName,
-  );
-  await takeLockedSeats(context, successor);
-  await endBookings(context, eq(bookings.id, booking.id), {
-    reason: 'moved',
-    movedToId: successor.id,
-  });
-  await transferPayment(context, booking.id, successor.id);
-  await leaveWaitlist(context, user.id, sessionId);
-  return successor.id;
-}
-
-/** Gives the new booking, which keeps the reference and the price paid. */
-export async function moveBooking(
-  context: Context,
-  {user, key}: Asker,
-  bookingId: string,
-  to: MoveRequest,
-): Promise<Booking> {
-  const request = ['move', bookingId, to.sessionId];
-  const movedToId = await once(context, {userId: user.id, key, request}, () =>
-    withBooking(
-      context,
-      own(user, bookingId),
-      booking => move(context, user, booking, to),
-      [to.sessionId],
-    ),
-  );
-  return bookingFor(context, user, movedToId);
 }
