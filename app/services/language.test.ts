@@ -1,4 +1,5 @@
 import {act, renderHook} from '@testing-library/react-native';
+import {getLocales, type Locale} from 'react-native-localize';
 import {useErrorText} from '../components/generic/useErrorText';
 import {i18n} from '../translation';
 import {chooseLanguage} from './language';
@@ -8,6 +9,14 @@ afterEach(() => act(() => chooseLanguage(null)));
 test('a million in French stays French', async () => {
   await chooseLanguage('fr');
   expect(i18n.t('packages.count', {count: 1_000_000})).toBe('1000000 formules');
+});
+
+test('a Latin American phone keeps its decimal point', async () => {
+  const locale = {languageCode: 'es', countryCode: 'UN'} as Locale;
+  jest.mocked(getLocales).mockReturnValueOnce([locale]);
+  await chooseLanguage(null);
+  expect(i18n.resolvedLanguage).toBe('es');
+  expect((18.5).toLocaleString(i18n.language)).toBe('18.5');
 });
 
 test('the server’s own sentences show only in English', async () => {

@@ -24,9 +24,10 @@ async function showIn(setting: Language | null): Promise<void> {
     i18n.addResourceBundle(language, 'translation', texts);
   }
   // The texts come from the language alone; formats follow the region too.
-  const region = locales[0]?.countryCode;
+  // The library calls Latin America "UN", which Intl would format as Spain.
+  const region = locales[0]?.countryCode?.replace('UN', '419') ?? '';
   await i18n.changeLanguage(
-    /^[A-Z]{2}$/.test(region ?? '') ? `${language}-${region}` : language,
+    /^([A-Z]{2}|419)$/.test(region) ? `${language}-${region}` : language,
   );
   setPageLanguage(language);
 }

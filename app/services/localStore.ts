@@ -4,6 +4,8 @@ import {takeTurns} from './takeTurns';
 /** Android can't read a row above 2 MB, and a character takes up to 3 bytes. */
 const ROW_LENGTH = 400_000;
 const EXTRA_ROW = '\n';
+/** The library binds each key, and Android 11's SQLite binds no more. */
+const KEYS_PER_CALL = 999;
 
 const storage = createAsyncStorage('dive-community');
 
@@ -39,16 +41,28 @@ function fromRows(key: string, rows: Record<string, string | null>): unknown {
   return JSON.parse(json);
 }
 
-async function rowKeys(belongs: (key: string) => boolean): Promise<string[]> {
-  const all = await storage.getAllKeys();
-  return all.filter(row => belongs(row.split(EXTRA_ROW)[0] ?? row));
+/** Sorted, so that a removal cut short leaves no value without its end. */
+async function keyBatches(
+  belongs: (key: string) => boolean,
+): Promise<string[][]> {
+  const keys = (await storage.getAllKeys())
+    .filter(row => belongs(row.split(EXTRA_ROW)[0] ?? row))
+    .sort();
+  const batches: string[][] = [];
+  while (keys.length > 0) {
+    batches.push(keys.splice(0, KEYS_PER_CALL));
+  }
+  return batches;
 }
 
 function readWhere<Value>(
   belongs: (key: string) => boolean,
 ): Promise<[string, Value][]> {
   return inTurn(async () => {
-    const rows = await storage.getMany(await rowKeys(belongs));
+    const rows: Record<string, string | null> = {};
+    for (const keys of await keyBatches(belongs)) {
+      Object.assign(rows, await storage.getMany(keys));
+    }
     return Object.keys(rows)
       .filter(key => !key.includes(EXTRA_ROW))
       .map(key => [key, fromRows(key, rows) as Value]);
@@ -56,7 +70,11 @@ function readWhere<Value>(
 }
 
 function removeWhere(belongs: (key: string) => boolean): Promise<void> {
-  return inTurn(async () => storage.removeMany(await rowKeys(belongs)));
+  return inTurn(async () => {
+    for (const keys of await keyBatches(belongs)) {
+      await storage.removeMany(keys);
+    }
+  });
 }
 
 /** JSON values of any size. Keys start with `device/` or `accountPrefix`. */

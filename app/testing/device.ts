@@ -18,7 +18,6 @@ export const secureStore: SecureStore = {
 export const deviceFiles = {
   chooseDocument: jest.fn(async () => ({outcome: 'cancelled'})),
   choosePhoto: jest.fn(async () => ({outcome: 'cancelled'})),
-  readText: jest.fn(async () => ''),
   toForm: jest.fn(file => {
     const form = new FormData();
     form.append('file', file.name);

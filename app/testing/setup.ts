@@ -3,13 +3,13 @@ import {setBearer} from '../services/apiClient';
 import {localStore} from '../services/localStore';
 import '../translation';
 import {keystore} from './device';
-import {disk} from './fileSystem';
+import {resetDisk} from './fileSystem';
 import {resetPhoneLock} from './keychain';
 import {resetStandIn, startStandIn, stopStandIn} from './standIn';
 
 jest.mock('@dr.pogodin/react-native-fs', () => require('./fileSystem'));
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest'),
+  require('./asyncStorage'),
 );
 jest.mock('@react-native-community/netinfo', () => require('./device').netInfo);
 jest.mock('react-native-date-picker', () => 'DatePicker');
@@ -17,7 +17,7 @@ jest.mock('react-native-keychain', () => require('./keychain'));
 jest.mock('react-native-localize', () => ({
   ...require('react-native-localize/mock'),
   // No region, so that formats are plain English.
-  getLocales: () => [{languageCode: 'en'}],
+  getLocales: jest.fn(() => [{languageCode: 'en'}]),
 }));
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock(
@@ -41,7 +41,7 @@ beforeEach(async () => {
   setBearer(null);
   resetStandIn();
   keystore.clear();
-  disk.clear();
+  resetDisk();
   resetPhoneLock();
   await localStore.removeAll('');
 });

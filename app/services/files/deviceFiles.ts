@@ -4,7 +4,7 @@ import {
   exists,
   mkdir,
   moveFile,
-  readFile,
+  readDir,
   stat,
   TemporaryDirectoryPath,
   unlink,
@@ -21,20 +21,43 @@ import {
 import {fromByteArray} from 'base64-js';
 import {Linking} from 'react-native';
 import {Image as Compressor} from 'react-native-compressor';
-import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
+import {
+  type ImagePickerResponse,
+  launchCamera,
+  launchImageLibrary,
+} from 'react-native-image-picker';
 import {randomId} from '../randomId';
-import {shrinkPhoto} from './shrinkPhoto';
-import type {DeviceFiles, LocalFile} from './types';
+import {LONGEST_SIDE, shrinkPhoto} from './shrinkPhoto';
+import type {DeviceFiles, FileChoice, LocalFile} from './types';
 import {WORKING_COPIES} from './workingCopies';
 
 /** Every working copy goes here, so that one deletion removes them all. */
 const FOLDER = `${CachesDirectoryPath}/${WORKING_COPIES}`;
 
-const PICKER_FOLDERS = [CachesDirectoryPath, TemporaryDirectoryPath];
+/**
+ * What the photo libraries leave in the temporary folder, which on Android is
+ * the whole cache. The picker's copies are whole, and say where they were taken.
+ */
+const LOOSE_PHOTO = /^rn_image_picker_|\.(jpg|png|gif)$/;
 
+// Android's compressor writes "file:/" with one slash.
 const toPath = (uri: string): string =>
-  decodeURIComponent(uri.replace(/^file:\/\//, ''));
+  decodeURIComponent(uri.replace(/^file:\/+/, '/'));
 const toUri = (path: string): string => `file://${encodeURI(path)}`;
+
+async function remove(path: string): Promise<void> {
+  if (await exists(path)) {
+    await unlink(path);
+  }
+}
+
+async function removeLoosePhotos(): Promise<void> {
+  for (const {name, path} of await readDir(TemporaryDirectoryPath)) {
+    if (LOOSE_PHOTO.test(name)) {
+      await remove(path);
+    }
+  }
+}
 
 async function adopt(
   uri: string,
@@ -52,6 +75,34 @@ function outcomeOf(error: unknown): 'cancelled' | 'failed' {
   }
   console.warn('The document picker failed', error);
   return 'failed';
+}
+
+async function choiceOf(
+  {didCancel, errorCode, assets}: ImagePickerResponse,
+  maxBytes: number,
+): Promise<FileChoice> {
+  if (didCancel) {
+    return {outcome: 'cancelled'};
+  }
+  const {uri, width = 0, height = 0} = assets?.[0] ?? {};
+  // iOS gives an empty photo for one that iCloud could not deliver, and its
+  // compressor would crash on that.
+  if (!uri || width <= 0) {
+    return {outcome: errorCode === 'permission' ? 'denied' : 'failed'};
+  }
+  return shrinkPhoto(maxBytes, async ({longestSide, quality}) => {
+    // The compressor would enlarge a smaller photo.
+    const side = Math.min(longestSide, Math.max(width, height));
+    const shrunk = await Compressor.compress(uri, {
+      compressionMethod: 'manual',
+      maxWidth: side,
+      maxHeight: side,
+      quality,
+      output: 'jpg',
+    });
+    // Android gives the original back if that is smaller; the next step needs it.
+    return adopt(shrunk, toPath(shrunk) === toPath(uri) ? copyFile : moveFile);
+  });
 }
 
 export const deviceFiles: DeviceFiles = {
@@ -73,6 +124,8 @@ export const deviceFiles: DeviceFiles = {
         name: picked.name ?? 'document',
         type: picked.type ?? 'application/octet-stream',
       };
+      // Each copy comes in a folder of its own.
+      await remove(toPath(copy.localUri).replace(/\/[^/]+$/, ''));
       return {outcome: 'chosen', file};
     } catch (error) {
       return {outcome: outcomeOf(error)};
@@ -81,38 +134,18 @@ export const deviceFiles: DeviceFiles = {
 
   async choosePhoto(source, maxBytes) {
     const launch = source === 'camera' ? launchCamera : launchImageLibrary;
-    // At quality 1, HEIC bytes arrive labelled as JPEG.
-    const reply = await launch({mediaType: 'photo', quality: 0.9});
-    const taken = reply.assets?.[0]?.uri;
-    if (reply.didCancel) {
-      return {outcome: 'cancelled'};
-    }
-    if (!taken) {
-      return {outcome: reply.errorCode === 'permission' ? 'denied' : 'failed'};
-    }
-    const choice = await shrinkPhoto(
-      maxBytes,
-      async ({longestSide, quality}) => {
-        const shrunk = await Compressor.compress(taken, {
-          compressionMethod: 'manual',
-          maxWidth: longestSide,
-          maxHeight: longestSide,
-          quality,
-          output: 'jpg',
-        });
-        // Android gives the original back if that is smaller; the next step needs it.
-        const isOriginal = shrunk.split('/').pop() === taken.split('/').pop();
-        return adopt(shrunk, isOriginal ? copyFile : moveFile);
-      },
-    );
-    // The picker's own copy is full size, and still says where it was taken.
-    if (PICKER_FOLDERS.some(folder => toPath(taken).includes(folder))) {
-      await unlink(toPath(taken)).catch(console.warn);
-    }
+    const reply = await launch({
+      mediaType: 'photo',
+      // At quality 1, HEIC bytes arrive labelled as JPEG.
+      quality: 0.9,
+      // The compressor holds every pixel in memory.
+      maxWidth: LONGEST_SIDE,
+      maxHeight: LONGEST_SIDE,
+    });
+    const choice = await choiceOf(reply, maxBytes);
+    await removeLoosePhotos().catch(console.warn);
     return choice;
   },
-
-  readText: file => readFile(toPath(file.uri), 'utf8'),
 
   toForm({uri, name, type}) {
     const form = new FormData();
@@ -131,17 +164,19 @@ export const deviceFiles: DeviceFiles = {
         sourceUris: [toUri(path)],
         fileName,
         mimeType,
+        copy: true,
       });
       return saved.error ? 'failed' : 'saved';
     } catch (error) {
       return outcomeOf(error);
+    } finally {
+      await remove(path).catch(console.warn);
     }
   },
 
   async discardCopies() {
-    if (await exists(FOLDER)) {
-      await unlink(FOLDER);
-    }
+    await remove(FOLDER);
+    await removeLoosePhotos();
   },
 
   openSettings: () => Linking.openSettings(),

@@ -72,8 +72,6 @@ export const deviceFiles: DeviceFiles = {
       : {outcome: 'cancelled'};
   },
 
-  readText: file => blobOf(file).text(),
-
   toForm(file) {
     const form = new FormData();
     form.append('file', blobOf(file), file.name);

@@ -5,8 +5,10 @@ export interface PhotoStep {
   quality: number;
 }
 
+export const LONGEST_SIDE = 2400;
+
 const STEPS: PhotoStep[] = [
-  {longestSide: 2400, quality: 0.85},
+  {longestSide: LONGEST_SIDE, quality: 0.85},
   {longestSide: 1800, quality: 0.7},
   {longestSide: 1200, quality: 0.6},
   {longestSide: 800, quality: 0.5},

@@ -24,7 +24,6 @@ export interface DeviceFiles {
   chooseDocument(kind: DocumentKind): Promise<FileChoice>;
   /** A JPEG of at most `maxBytes`. */
   choosePhoto(source: PhotoSource, maxBytes: number): Promise<FileChoice>;
-  readText(file: LocalFile): Promise<string>;
   /** A multipart body with the file in a field named `file`. */
   toForm(file: LocalFile): FormData;
   /** Lets the user keep the bytes as a file. */

@@ -1,2 +1,2 @@
-/** The folder of a phone's cache for plain files, which sign-out empties. */
+/** The folder of a phone's cache for plain files, emptied at launch and sign-out. */
 export const WORKING_COPIES = 'working-copies';
