@@ -96,6 +96,18 @@ test('both projects start the component that the app registers', () => {
   ).toContain(`getMainComponentName(): String = "${name}"`);
 });
 
+// Without one, a build from Xcode 27 is stopped at launch.
+test('iOS names a scene delegate that exists', () => {
+  const folder = 'app/ios/DiveCommunity';
+  const [name] = captured(
+    read(folder, 'Info.plist'),
+    /UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)/g,
+  );
+  expect(read(folder, 'AppDelegate.swift')).toContain(
+    `class ${name}: UIResponder, UIWindowSceneDelegate`,
+  );
+});
+
 test('Android is asked only for the network and the unlock prompt', () => {
   const ours = read('app/android/app/src/main/AndroidManifest.xml');
   const theirs = nativeLibraries
