@@ -10,7 +10,6 @@ import type {ZodTypeProvider} from 'fastify-type-provider-zod';
 import type {Context} from './context';
 import {guardRoutes, PUBLIC} from './http/access';
 import type {Api} from './http/api';
-import {ignoreBlankFilters} from './http/blankFilters';
 import {serveBrowserApp} from './http/browserApp';
 import {answerError, answerErrors} from './http/errors';
 import {protectReplies} from './http/headers';
@@ -51,7 +50,6 @@ export async function buildApi(
     globalDecompression: false,
   });
   guardRoutes(api, context);
-  ignoreBlankFilters(api);
   await describeRoutes(api);
   await serveBrowserApp(api);
   api.get(

@@ -1,3 +1,4 @@
+import type {CancelReason} from '@dive/domain/models/booking';
 import type {PayableKind} from '@dive/domain/models/payment';
 import type {Logger} from 'pino';
 import type {Cipher} from './adapters/cipher';
@@ -40,7 +41,7 @@ export interface Job {
 
 export interface EndedBooking {
   bookingId: string;
-  reason: 'diver' | 'operator' | 'weather' | 'expired' | 'moved';
+  reason: CancelReason;
   movedToId?: string;
 }
 

@@ -1,3 +1,4 @@
+import {MEGABYTE} from '@dive/domain/rules/units';
 import {type DestinationStream, type Logger, destination, pino} from 'pino';
 import {driverError} from './database/errors';
 
@@ -11,7 +12,7 @@ function describeError(error: unknown): object | undefined {
 }
 
 /** Beyond this, lines are dropped rather than kept in memory. */
-const MAX_UNWRITTEN_BYTES = 8 * 2 ** 20;
+const MAX_UNWRITTEN_BYTES = 8 * MEGABYTE;
 
 /** Lines are written together and in the background, so a slow disk stalls no request. */
 const standardOutput = (): DestinationStream =>

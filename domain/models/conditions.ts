@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {id, requiredText, timestamp} from './common';
+import {id, instantOrWallTime, requiredText, timestamp} from './common';
 
 export const OUTLOOK_HOURS = 48;
 export const VISIBILITY_DAYS = 14;
@@ -41,7 +41,7 @@ const postedReport = z
     /** A reading unless it says otherwise. */
     kind: z.enum(REPORT_KINDS).nullish(),
     /** Without an offset, the destination's wall time. Left out, now. */
-    time: z.iso.datetime({offset: true, local: true}).nullish(),
+    time: instantOrWallTime.nullish(),
   })
   .refine(hasAnyValue, 'noMeasurement');
 export type PostedReport = z.infer<typeof postedReport>;

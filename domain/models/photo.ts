@@ -1,7 +1,8 @@
 import {z} from 'zod';
+import {MEGABYTE} from '../rules/units';
 import {id} from './common';
 
-export const MAX_PHOTO_BYTES = 10 * 2 ** 20;
+export const MAX_PHOTO_BYTES = 10 * MEGABYTE;
 
 export const photoQuery = z.object({
   size: z.enum(['thumb', 'full']).default('full'),

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {MEGABYTE} from '../rules/units';
 import {
   certLevel,
   id,
@@ -10,7 +11,6 @@ import {
   timestamp,
 } from './common';
 
-export const MEGABYTE = 2 ** 20;
 export const MAX_IMAGE_BYTES = 2 * MEGABYTE;
 export const MAX_PDF_BYTES = 10 * MEGABYTE;
 export const MAX_FILES_PER_CERTIFICATION = 4;

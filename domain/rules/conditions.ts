@@ -6,7 +6,7 @@ import {
   type SiteConditions,
   type Source,
 } from '../models/conditions';
-import {clockOf, dayOf} from './days';
+import {clockOf, dayOf, minutesOf} from './days';
 import {groupBy} from './groupBy';
 import {HOUR_MS, MINUTE_MS} from './time';
 
@@ -112,9 +112,6 @@ export function forecastsByHour<Row extends Report>(
       );
     });
 }
-
-const minutesOf = (clock: string): number =>
-  Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3));
 
 /**
  * The values to offer for a dive: only those for its date, a current one

@@ -14,6 +14,10 @@ export function countDays(from: string, to: string): number {
   return inUtc(to).diff(inUtc(from), 'days') + 1;
 }
 
+export const earlierDay = (a: string, b: string): string => (a < b ? a : b);
+
+export const laterDay = (a: string, b: string): string => (a > b ? a : b);
+
 /** The first and last day of the next such month (1 to 12), which may be this one. */
 export function nextMonthSpan(
   month: number,
@@ -40,6 +44,11 @@ export function dayOf(timestamp: string): string {
 /** The wall-clock time of a reply's timestamp where it happens. */
 export function clockOf(timestamp: string): string {
   return timestamp.slice(11, 16);
+}
+
+/** Minutes since midnight, for "HH:mm". */
+export function minutesOf(clock: string): number {
+  return Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3));
 }
 
 /** An earlier timestamp with the same offset. */

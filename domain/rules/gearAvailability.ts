@@ -1,5 +1,5 @@
 import type {DateRange} from '../models/gearItem';
-import {addDays} from './days';
+import {addDays, laterDay} from './days';
 import type {Wanted} from './gearPrices';
 import {DAY_MS} from './time';
 
@@ -137,7 +137,7 @@ export function leftShort<Waiting extends Use>(
   }
   let left = shelf;
   return waiting.flatMap(use => {
-    const startDate = use.startDate < shelf.today ? shelf.today : use.startDate;
+    const startDate = laterDay(use.startDate, shelf.today);
     const served = Math.min(use.qty, freeFor(left, {...use, startDate}));
     left = withUse(left, {...use, qty: served});
     return served < use.qty ? [{use, missing: use.qty - served}] : [];

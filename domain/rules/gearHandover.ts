@@ -6,7 +6,7 @@ import type {
   ShopSettings,
   TimeWindow,
 } from '../models/gearShop';
-import {addDays, clockOf, dayOf, weekdayOf} from './days';
+import {addDays, clockOf, dayOf, minutesOf, weekdayOf} from './days';
 
 const PICKUP_STEP_MIN = 30;
 const TRIP_WINDOW_MIN = 30;
@@ -23,10 +23,6 @@ export interface HandoverTerms {
   tripStartAt: string | null;
   /** The trip's first day, on which a purchase can be had however far off it is. */
   tripDay?: string;
-}
-
-function minutesOf(time: string): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
 function timeOf(minutes: number): string {

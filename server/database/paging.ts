@@ -18,18 +18,28 @@ export function readCursor<Key>(
 }
 
 /** Takes up to `limit + 1` rows: the extra one shows that there are more. */
+export function pageOfRows<Row>(
+  rows: Row[],
+  limit: number,
+  keyOf: (row: Row) => unknown,
+): Page<Row> {
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit),
+    next:
+      last === undefined
+        ? null
+        : Buffer.from(JSON.stringify(keyOf(last))).toString('base64url'),
+  };
+}
+
+/** `pageOfRows`, with each row made into a reply's item. */
 export function toPage<Row, Item>(
   rows: Row[],
   limit: number,
   keyOf: (row: Row) => unknown,
   present: (row: Row) => Item,
 ): Page<Item> {
-  const last = rows.length > limit ? rows[limit - 1] : undefined;
-  return {
-    items: rows.slice(0, limit).map(row => present(row)),
-    next:
-      last === undefined
-        ? null
-        : Buffer.from(JSON.stringify(keyOf(last))).toString('base64url'),
-  };
+  const {items, next} = pageOfRows(rows, limit, keyOf);
+  return {items: items.map(row => present(row)), next};
 }

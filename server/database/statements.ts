@@ -74,3 +74,14 @@ export function only<Row>([row]: Row[]): Row {
 export function containing(text: string): string {
   return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 }
+
+const ROWS_PER_STATEMENT = 500;
+
+/** Cuts many rows into lots that one statement can write. */
+export function batches<Item>(items: Item[]): Item[][] {
+  return Array.from(
+    {length: Math.ceil(items.length / ROWS_PER_STATEMENT)},
+    (_, at) =>
+      items.slice(at * ROWS_PER_STATEMENT, (at + 1) * ROWS_PER_STATEMENT),
+  );
+}

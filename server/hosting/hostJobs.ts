@@ -1,17 +1,11 @@
-import {email} from '@dive/domain/models/account';
 import {writeBackup} from '../backup/write';
-import {addEditor, resetAccount} from '../features/accounts/hostJobs';
+import {
+  addEditor,
+  readEmail,
+  resetAccount,
+} from '../features/accounts/hostJobs';
 import {ONE_TIME_DAYS} from '../features/accounts/passwords';
-import {HostError} from '../hostError';
 import type {Installation} from './installation';
-
-function readEmail(typed: string): string {
-  const result = email.safeParse(typed);
-  if (!result.success) {
-    throw new HostError(`"${typed}" is not an email address.`);
-  }
-  return result.data;
-}
 
 const handOver = (password: string): string =>
   `Sign in within ${ONE_TIME_DAYS} days, and choose a new password.\nOne-time password: ${password}`;

@@ -1,10 +1,11 @@
 import {DAY_MS, MINUTE_MS} from '@dive/domain/rules/time';
+import {MEGABYTE} from '@dive/domain/rules/units';
 import rateLimit from '@fastify/rate-limit';
 import type {Context} from '../context';
 import {Refusal} from '../refusal';
 import type {Api} from './api';
 
-export const MAX_BODY_BYTES = 2 ** 20;
+export const MAX_BODY_BYTES = MEGABYTE;
 /** For sending a request, which a 10 MB upload on a weak signal needs. */
 export const REQUEST_TIMEOUT_MS = 300_000;
 const MAX_NESTING = 16;

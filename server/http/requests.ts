@@ -14,7 +14,7 @@ function nullAsAbsent(validate: Validate): Validate {
   };
 }
 
-/** As in `?type=&destination=`, from a form with filters left blank. */
+/** A filter left blank is no filter: "maxPrice=" must not mean zero. */
 function blankAsAbsent(validate: Validate): Validate {
   return (query: object) =>
     validate(

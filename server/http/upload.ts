@@ -1,3 +1,4 @@
+import {MEGABYTE} from '@dive/domain/rules/units';
 import type {FastifyRequest} from 'fastify';
 import {Refusal} from '../refusal';
 
@@ -10,7 +11,7 @@ export async function readUpload(
 ): Promise<Buffer> {
   const tooLarge = new Refusal(
     'TOO_LARGE',
-    `A file may be up to ${Math.round(maxBytes / 2 ** 20)} MB.`,
+    `A file may be up to ${Math.round(maxBytes / MEGABYTE)} MB.`,
   );
   // The margin is for the multipart wrapping.
   if (Number(request.headers['content-length']) > maxBytes + 65_536) {

@@ -1,3 +1,4 @@
+import {MEGABYTE} from '@dive/domain/rules/units';
 import {type ReactElement, useState} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -12,7 +13,7 @@ import {Columns, Stack} from '../generic/Layout';
 import {Notice} from '../generic/Notice';
 import {Photo} from '../generic/Photo';
 
-const MAX_UPLOAD_BYTES = 2 * 2 ** 20;
+const MAX_UPLOAD_BYTES = 2 * MEGABYTE;
 
 /** Uploads a public photo at once, and holds its id. */
 export function PhotoField<Values extends FieldValues, Output>({

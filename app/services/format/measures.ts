@@ -1,4 +1,5 @@
 import type {Units} from '@dive/domain/models/account';
+import {METRES_PER_FOOT} from '@dive/domain/rules/units';
 
 interface Scale {
   symbol: string;
@@ -14,13 +15,12 @@ function scale(symbol: string, decimals: number, size = 1, zero = 0): Scale {
   return {symbol, decimals, size, zero};
 }
 
-const FOOT = 0.3048;
 const MILE = 1.609344;
 const POUND = 0.45359237;
 
 const SCALES = {
-  depth: {metric: scale('m', 1), imperial: scale('ft', 0, FOOT)},
-  height: {metric: scale('m', 1), imperial: scale('ft', 1, FOOT)},
+  depth: {metric: scale('m', 1), imperial: scale('ft', 0, METRES_PER_FOOT)},
+  height: {metric: scale('m', 1), imperial: scale('ft', 1, METRES_PER_FOOT)},
   temperature: {metric: scale('°C', 1), imperial: scale('°F', 0, 5 / 9, 32)},
   speed: {metric: scale('km/h', 0), imperial: scale('mph', 0, MILE)},
   distance: {metric: scale('km', 1), imperial: scale('mi', 1, MILE)},

@@ -1,12 +1,4 @@
 import type {DiveDetails, EnteredDive} from '../../models/diveLog';
-import {HOUR_MS} from '../time';
-
-const EARLIEST_ZONE_MS = 14 * HOUR_MS;
-
-/** The latest date that has begun somewhere on earth. */
-export function latestDateOnEarth(now: number): string {
-  return new Date(now + EARLIEST_ZONE_MS).toISOString().slice(0, 10);
-}
 
 /** Gives every field, in a fixed order, and nothing else. */
 export function toDetails(

@@ -1,9 +1,10 @@
 import {foldText} from '@dive/domain/rules/text';
+import {MEGABYTE} from '@dive/domain/rules/units';
 import {CsvError, type Options, parse} from 'csv-parse/sync';
 import {Refusal} from '../../refusal';
 import {unguardFormula} from './write';
 
-export const MAX_SHEET_BYTES = 5 * 2 ** 20;
+export const MAX_SHEET_BYTES = 5 * MEGABYTE;
 const MAX_SHEET_ROWS = 5000;
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_ROWS_ABOVE_HEADER = 20;

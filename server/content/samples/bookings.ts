@@ -3,9 +3,8 @@ import {MAX_DIVERS} from '@dive/domain/models/package';
 import {concern} from '@dive/domain/models/warning';
 import {and, eq} from 'drizzle-orm';
 import type {Context} from '../../context';
-import {only} from '../../database/statements';
+import {accountOf} from '../../features/accounts/account';
 import {presentUser} from '../../features/accounts/present';
-import {users} from '../../features/accounts/tables';
 import {sellAtCounter} from '../../features/bookings/console/walkIns';
 import {holdSeats} from '../../features/bookings/hold';
 import {outingsOf, saleRefusal} from '../../features/bookings/outing';
@@ -94,7 +93,7 @@ export async function installSampleTrip(
     })
     .onConflictDoNothing();
   const account = async (id: string): Promise<User> =>
-    presentUser(only(await db.select().from(users).where(eq(users.id, id))));
+    presentUser(await accountOf(context, id));
   const {id} = await holdSeats(context, await account(diverId), null, {
     sessionId: outing.session.id,
     divers: 2,

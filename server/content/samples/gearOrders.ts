@@ -7,6 +7,7 @@ import {hashPassword, readableCode} from '../../adapters/secrets';
 import {localDateAt} from '../../adapters/zones';
 import type {Context} from '../../context';
 import {only} from '../../database/statements';
+import {accountOf} from '../../features/accounts/account';
 import {presentUser} from '../../features/accounts/present';
 import {users} from '../../features/accounts/tables';
 import {takeStep} from '../../features/gear/centre/steps';
@@ -45,7 +46,8 @@ const ORDERS = [
 ] as const;
 
 /** Nobody signs in as the customer, so its password is thrown away. */
-async function installCustomer({db, clock}: Context): Promise<User> {
+async function installCustomer(context: Context): Promise<User> {
+  const {db, clock} = context;
   const id = sampleId('customer');
   await db
     .insert(users)
@@ -58,9 +60,7 @@ async function installCustomer({db, clock}: Context): Promise<User> {
       createdAt: clock.now(),
     })
     .onConflictDoNothing();
-  return presentUser(
-    only(await db.select().from(users).where(eq(users.id, id))),
-  );
+  return presentUser(await accountOf(context, id));
 }
 
 async function placeOrders(

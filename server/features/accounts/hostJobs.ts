@@ -6,10 +6,10 @@ import {accountWithEmail} from './account';
 import {oneTimeExpiry, replacePassword} from './passwords';
 import {users} from './tables';
 
-function readEmail(typed: string): string {
+export function readEmail(typed: string): string {
   const {data} = email.safeParse(typed);
   if (!data) {
-    throw invalidField('email', 'email', 'That is not an email address.');
+    throw invalidField('email', 'email', `"${typed}" is not an email address.`);
   }
   return data;
 }

@@ -1,4 +1,4 @@
-import {HOUR_MS} from '@dive/domain/rules/time';
+import {DAY_MS, HOUR_MS} from '@dive/domain/rules/time';
 import type {Feature} from '../../context';
 import {forgetOldGuesses} from './guesses';
 import {passwordRoutes} from './passwordRoutes';
@@ -12,7 +12,7 @@ export const accountsFeature: Feature = {
     passwordRoutes(api, context);
   },
   jobs: [
-    {name: 'forget-dead-tokens', everyMs: 24 * HOUR_MS, run: forgetDeadTokens},
+    {name: 'forget-dead-tokens', everyMs: DAY_MS, run: forgetDeadTokens},
     {name: 'forget-old-guesses', everyMs: HOUR_MS, run: forgetOldGuesses},
   ],
   personalData: {collect: collectAccount},

@@ -37,13 +37,17 @@ export const users = pgTable(
 
 export type UserRow = typeof users.$inferSelect;
 
+/** A column that names an account, and whose row goes with it. */
+export const owner = (): ReturnType<ReturnType<typeof uuid>['notNull']> =>
+  uuid()
+    .notNull()
+    .references(() => users.id, {onDelete: 'cascade'});
+
 export const tokens = pgTable(
   'tokens',
   {
     digest: text().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, {onDelete: 'cascade'}),
+    userId: owner(),
     /** Of the account and the network address that it signed in from. */
     placeDigest: text().notNull().default(''),
     usedAt: instant().notNull(),

@@ -1,11 +1,13 @@
+import {MINUTE_MS} from '@dive/domain/rules/time';
 import type {Feature} from '../../context';
 import {bookingConsoleRoutes} from './console/routes';
 import {sweepLapsedHolds} from './locking';
-import {partyRoutes, waitlistRoutes} from './partyRoutes';
+import {partyRoutes} from './partyRoutes';
 import {bookingPayable} from './payable';
 import {bookingData} from './personalData';
 import {bookingRoutes} from './routes';
 import {forgetPastWaitlists} from './waitlist';
+import {waitlistRoutes} from './waitlistRoutes';
 
 export const bookingsFeature: Feature = {
   routes(api, context) {
@@ -17,7 +19,11 @@ export const bookingsFeature: Feature = {
   payables: [bookingPayable],
   jobs: [
     {name: 'release lapsed holds', everyMs: 15_000, run: sweepLapsedHolds},
-    {name: 'forget past waitlists', everyMs: 600_000, run: forgetPastWaitlists},
+    {
+      name: 'forget past waitlists',
+      everyMs: 10 * MINUTE_MS,
+      run: forgetPastWaitlists,
+    },
   ],
   personalData: bookingData,
 };

@@ -19,13 +19,14 @@ export async function tellBookers(
   kind: InboxMessage['kind'],
   facts: MessageFacts = {},
 ): Promise<void> {
-  for (const {id, userId} of told) {
-    await notify(context, {
+  await notify(
+    context,
+    ...told.map(({id, userId}) => ({
       userId,
       kind,
-      subject: 'booking',
+      subject: 'booking' as const,
       subjectId: id,
       facts: {...factsOf(outing), ...facts},
-    });
-  }
+    })),
+  );
 }

@@ -14,6 +14,7 @@ import {ageOn} from '@dive/domain/rules/suitability';
 import {MINUTE_MS} from '@dive/domain/rules/time';
 import {zonedTimestamp} from '../../adapters/zones';
 import {presentTimes} from '../packages/presentSession';
+import {refundedIn} from '../payments/movements';
 import type {Outing} from './outing';
 import type {BookingRow} from './tables';
 
@@ -123,10 +124,7 @@ export function presentBooking(
     flightAt: flightAt && local(flightAt),
     pricePerDiver: booking.pricePerDiver,
     paymentRef: booking.paymentRef,
-    refunded: movements.reduce(
-      (sum, {kind, amount}) => (kind === 'refund' ? sum - amount : sum),
-      0,
-    ),
+    refunded: refundedIn(movements),
     movements,
     type: offer.type,
     requiredCertLevel: offer.requiredCertLevel,

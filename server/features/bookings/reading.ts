@@ -14,7 +14,7 @@ import {
 } from 'drizzle-orm';
 import type {Context} from '../../context';
 import {timeKey} from '../../database/cursorKeys';
-import {readCursor, toPage} from '../../database/paging';
+import {pageOfRows, readCursor} from '../../database/paging';
 import {found} from '../../refusal';
 import {users} from '../accounts/tables';
 import {movementsOf} from '../payments/movements';
@@ -121,11 +121,9 @@ export async function listTrips(
       limit: limit + 1,
     },
   );
-  const {items, next} = toPage(
-    records,
-    limit,
-    ({booking}) => [booking[time], booking.id],
-    record => record,
-  );
+  const {items, next} = pageOfRows(records, limit, ({booking}) => [
+    booking[time],
+    booking.id,
+  ]);
   return {items: await presentAll(context, items), next};
 }

@@ -15,7 +15,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import {instant, money} from '../../database/columns';
-import {users} from '../accounts/tables';
+import {owner, users} from '../accounts/tables';
 import {sessions} from '../packages/tables';
 
 export type StoredSeat = Omit<Seat, 'age'> & {birthDate: string | null};
@@ -100,11 +100,6 @@ export const bookings = pgTable(
 );
 
 export type BookingRow = typeof bookings.$inferSelect;
-
-const owner = (): ReturnType<ReturnType<typeof uuid>['notNull']> =>
-  uuid()
-    .notNull()
-    .references(() => users.id, {onDelete: 'cascade'});
 
 export const companions = pgTable(
   'companions',

@@ -1,6 +1,6 @@
 import {index, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 import {instant} from '../../database/columns';
-import {users} from '../accounts/tables';
+import {owner, users} from '../accounts/tables';
 import {operators} from './tables';
 
 /** Who asked for a pending or declined centre. Approval ends it. */
@@ -23,9 +23,7 @@ export const invitations = pgTable(
     operatorId: uuid()
       .notNull()
       .references(() => operators.id),
-    invitedBy: uuid()
-      .notNull()
-      .references(() => users.id, {onDelete: 'cascade'}),
+    invitedBy: owner(),
     expiresAt: instant().notNull(),
   },
   table => [index().on(table.operatorId), index().on(table.invitedBy)],

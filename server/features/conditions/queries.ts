@@ -3,6 +3,7 @@ import {and, between, eq, isNull, or, type SQL, sql} from 'drizzle-orm';
 import {toSnakeCase} from 'drizzle-orm/casing';
 import type {Db} from '../../database/database';
 import {prepared} from '../../database/statements';
+import {ofItsDestination} from '../guide/columns';
 import {destinations, sites} from '../guide/tables';
 import {conditionReports as reports, type NewReportRow} from './tables';
 
@@ -22,7 +23,7 @@ export const sitePlace = prepared<{id: string}>()('conditions_site', (db, p) =>
       timeZone: destinations.timeZone,
     })
     .from(sites)
-    .innerJoin(destinations, eq(destinations.id, sites.destinationId))
+    .innerJoin(destinations, ofItsDestination)
     .where(eq(sites.id, p.id)),
 );
 

@@ -13,9 +13,10 @@ import {
   startOfHour,
 } from '@dive/domain/rules/conditions';
 import {and, desc, eq, gte, lt, ne} from 'drizzle-orm';
-import {instantAt, localDateAt, zonedTimestamp} from '../../adapters/zones';
+import {instantOf, localDateAt, zonedTimestamp} from '../../adapters/zones';
 import type {Context} from '../../context';
 import {found, invalidField} from '../../refusal';
+import {publishedSites} from '../guide/publishedSites';
 import {sites} from '../guide/tables';
 import {mergeReports} from './queries';
 import {
@@ -27,20 +28,12 @@ import {
 import {sourceOf} from './siteConditions';
 import {conditionReports as reports, type NewReportRow} from './tables';
 
-const HAS_OFFSET = /(Z|[+-]\d\d:\d\d)$/;
 const LISTED_REPORTS = 30;
-const LISTED_SITES = 1000;
 
 const TIME_RULES = {
   reading: `A reading's time must be within the last ${SEA_FRESH_HOURS} hours.`,
   forecast: `A forecast's time must be within the next ${FORECAST_LEAD_HOURS} hours.`,
 };
-
-function instantOf(time: string, zone: string): Date {
-  return HAS_OFFSET.test(time)
-    ? new Date(time)
-    : instantAt(time.slice(0, 10), time.slice(11), zone);
-}
 
 type DatedReport = Omit<PostedReport, 'time'> &
   Pick<NewReportRow, 'kind' | 'time'>;
@@ -121,17 +114,7 @@ export async function deskOf(
   const {db, clock} = context;
   const {destination} = await reporterOf(context, user, destinationId);
   const [places, rows] = await Promise.all([
-    db
-      .select({id: sites.id, name: sites.name})
-      .from(sites)
-      .where(
-        and(
-          eq(sites.destinationId, destination.id),
-          eq(sites.status, 'published'),
-        ),
-      )
-      .orderBy(sites.name)
-      .limit(LISTED_SITES),
+    publishedSites(db, {destinationId: destination.id}),
     db
       .select()
       .from(reports)

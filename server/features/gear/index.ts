@@ -1,4 +1,4 @@
-import {MINUTE_MS} from '@dive/domain/rules/time';
+import {HOUR_MS, MINUTE_MS} from '@dive/domain/rules/time';
 import type {Feature} from '../../context';
 import {centreRoutes} from './centre/routes';
 import {closeLapsedHolds, forgetSpentClaims, remindOfReturns} from './jobs';
@@ -32,7 +32,7 @@ export const gearFeature: Feature = {
     {name: 'remind-of-returns', everyMs: 15 * MINUTE_MS, run: remindOfReturns},
     {
       name: 'forget-gear-claims',
-      everyMs: 360 * MINUTE_MS,
+      everyMs: 6 * HOUR_MS,
       run: forgetSpentClaims,
     },
   ],

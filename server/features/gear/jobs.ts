@@ -2,10 +2,10 @@ import {addDays} from '@dive/domain/rules/days';
 import {and, eq, inArray, lt, lte, min, sql} from 'drizzle-orm';
 import {localDateAt} from '../../adapters/zones';
 import type {Context} from '../../context';
+import {atItsDestination} from '../centres/centre';
 import {operators} from '../centres/tables';
 import {destinations} from '../guide/tables';
 import {tellDiver, updateOrder} from './orders/changes';
-import {ITS_DESTINATION} from './shop/shop';
 import {CLAIM_AFTERLIFE_DAYS} from './stock/shelves';
 import {gearClaims, gearOrders} from './tables';
 
@@ -65,7 +65,7 @@ export async function remindOfReturns(context: Context): Promise<void> {
     .from(gearClaims)
     .innerJoin(gearOrders, eq(gearOrders.id, gearClaims.holderId))
     .innerJoin(operators, eq(operators.id, gearOrders.operatorId))
-    .innerJoin(destinations, ITS_DESTINATION)
+    .innerJoin(destinations, atItsDestination)
     .where(
       and(
         sql`${gearClaims.out}`,

@@ -13,7 +13,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import {instant, sequence} from '../../database/columns';
-import {users} from '../accounts/tables';
+import {owner} from '../accounts/tables';
 import {destinations, sites} from './tables';
 
 export const siteReports = pgTable(
@@ -23,9 +23,7 @@ export const siteReports = pgTable(
     siteId: uuid()
       .notNull()
       .references(() => sites.id),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, {onDelete: 'cascade'}),
+    userId: owner(),
     date: date().notNull(),
     rating: integer().notNull(),
     visibilityM: doublePrecision(),
@@ -50,12 +48,8 @@ export const hiddenAuthors = pgTable(
   'hidden_authors',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, {onDelete: 'cascade'}),
-    authorId: uuid()
-      .notNull()
-      .references(() => users.id, {onDelete: 'cascade'}),
+    userId: owner(),
+    authorId: owner(),
   },
   table => [
     unique('hidden_authors_once').on(table.userId, table.authorId),
@@ -69,9 +63,7 @@ export const guideFeedback = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     position: sequence().notNull(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, {onDelete: 'cascade'}),
+    userId: owner(),
     destinationId: uuid()
       .notNull()
       .references(() => destinations.id),
@@ -93,9 +85,7 @@ export const guideFeedback = pgTable(
 export const wishes = pgTable(
   'wishes',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, {onDelete: 'cascade'}),
+    userId: owner(),
     /** A destination or a site. Neither is ever deleted. */
     placeId: uuid().notNull(),
   },

@@ -9,8 +9,9 @@ import {
   type NewSite,
   type SiteChange,
 } from '@dive/domain/models/site';
+import {latestDateOnEarth} from '@dive/domain/rules/time';
 import {and, eq, or, sql} from 'drizzle-orm';
-import {localDateAt, zoneNamed} from '../../adapters/zones';
+import {zoneNamed} from '../../adapters/zones';
 import type {Context} from '../../context';
 import {only} from '../../database/statements';
 import {found, invalidField, Refusal} from '../../refusal';
@@ -32,10 +33,6 @@ import {destinations, sites} from './tables';
 
 const MAX_NAMED_CENTRES = 5;
 
-/** The latest date that has begun anywhere, since editors may be anywhere. */
-export const latestDate = ({clock}: Context): string =>
-  localDateAt(clock.now(), 'Pacific/Kiritimati');
-
 async function checkPlace(
   context: Context,
   user: User,
@@ -44,7 +41,7 @@ async function checkPlace(
   if (photoId && !photoCredit) {
     throw invalidField('photoCredit', 'photoCredit', 'Credit the photo.');
   }
-  if (checkedOn && checkedOn > latestDate(context)) {
+  if (checkedOn && checkedOn > latestDateOnEarth(context.clock.now())) {
     throw invalidField('checkedOn', 'notYet', 'That day is still to come.');
   }
   await requirePhoto(context, user, photoId);

@@ -1,19 +1,14 @@
 import type {User} from '@dive/domain/models/account';
-import {id, idParams} from '@dive/domain/models/common';
+import {idParams} from '@dive/domain/models/common';
 import {
   destination,
   destinationChange,
   newDestination,
 } from '@dive/domain/models/destination';
-import {importOutcome, importQuery} from '@dive/domain/models/sheetImport';
 import {newSite, site, siteChange} from '@dive/domain/models/site';
-import {z} from 'zod';
-import {MAX_SHEET_BYTES} from '../../adapters/csv/read';
 import type {Context} from '../../context';
 import {EDITORS} from '../../http/access';
 import type {Api} from '../../http/api';
-import {CSV_TYPE, fileReply, sendDownload} from '../../http/download';
-import {readUpload} from '../../http/upload';
 import {
   changeDestination,
   changeSite,
@@ -21,8 +16,6 @@ import {
   createSite,
 } from './editing';
 import {destinationFor, siteFor} from './reading';
-import {exportSites} from './sheet/exportSites';
-import {importSites} from './sheet/importSites';
 
 const ARCHIVED = {status: 'archived'} as const;
 
@@ -111,47 +104,7 @@ function siteRoutes(api: Api, context: Context): void {
   );
 }
 
-function sheetRoutes(api: Api, context: Context): void {
-  api.get(
-    '/sites/export',
-    {
-      config: EDITORS,
-      schema: {
-        summary: 'Every site, or those of one destination, as CSV',
-        querystring: z.object({destination: id.optional()}),
-        response: fileReply('text/csv'),
-      },
-    },
-    async ({query}, reply) =>
-      sendDownload(reply, {
-        name: 'dive-sites.csv',
-        type: CSV_TYPE,
-        body: await exportSites(context, query.destination),
-      }),
-  );
-
-  api.post(
-    '/sites/import',
-    {
-      config: EDITORS,
-      schema: {
-        summary: 'Add and change sites from a CSV, in a field named "file"',
-        consumes: ['multipart/form-data'],
-        querystring: importQuery,
-        response: {200: importOutcome},
-      },
-    },
-    async request =>
-      importSites(
-        context,
-        await readUpload(request, MAX_SHEET_BYTES),
-        request.query.preview,
-      ),
-  );
-}
-
 export function editorRoutes(api: Api, context: Context): void {
   destinationRoutes(api, context);
   siteRoutes(api, context);
-  sheetRoutes(api, context);
 }

@@ -1,7 +1,7 @@
 import type {Page} from '@dive/domain/models/common';
 import {type SQL, sql, type SQLWrapper} from 'drizzle-orm';
 import {nameKey} from '../../database/cursorKeys';
-import {readCursor, toPage} from '../../database/paging';
+import {pageOfRows, readCursor} from '../../database/paging';
 
 /** The rows after the cursor, in a list that is ordered by these two columns. */
 export function afterName(
@@ -17,10 +17,5 @@ export function pageByName<Row extends {id: string; sortName: string}>(
   rows: Row[],
   limit: number,
 ): Page<Row> {
-  return toPage(
-    rows,
-    limit,
-    row => [row.sortName, row.id],
-    row => row,
-  );
+  return pageOfRows(rows, limit, row => [row.sortName, row.id]);
 }

@@ -1,6 +1,7 @@
 import {eq, getTableColumns, inArray, type SQL, sql} from 'drizzle-orm';
 import {toSnakeCase} from 'drizzle-orm/casing';
 import type {Context} from '../../context';
+import {batches} from '../../database/statements';
 import {invalidField} from '../../refusal';
 import {indexSites, learnWords, splitWords} from './indexing';
 import {
@@ -11,19 +12,9 @@ import {
 } from './rows';
 import {destinations, sites} from './tables';
 
-const ROWS_PER_STATEMENT = 500;
-
 /** Edits take turns, since one can rewrite many rows of the search index. */
 export async function lockGuide({db}: Context): Promise<void> {
   await db.execute(sql`select pg_advisory_xact_lock(hashtext('guide'))`);
-}
-
-function batches<Item>(items: Item[]): Item[][] {
-  return Array.from(
-    {length: Math.ceil(items.length / ROWS_PER_STATEMENT)},
-    (_, at) =>
-      items.slice(at * ROWS_PER_STATEMENT, (at + 1) * ROWS_PER_STATEMENT),
-  );
 }
 
 /** Inserts or replaces rows. As JSON, since the builder is slow with many. */

@@ -1,6 +1,6 @@
 import {index, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
 import {instant} from '../../database/columns';
-import {users} from '../accounts/tables';
+import {owner} from '../accounts/tables';
 
 /** Facts about the installation, such as whether it is a demo. */
 export const installation = pgTable('installation', {
@@ -16,9 +16,7 @@ export const jobRuns = pgTable('job_runs', {
 export const idempotencyKeys = pgTable(
   'idempotency_keys',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, {onDelete: 'cascade'}),
+    userId: owner(),
     key: text().notNull(),
     requestDigest: text().notNull(),
     resultId: uuid(),

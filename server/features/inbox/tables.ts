@@ -6,16 +6,14 @@ import type {
 import {isNull} from 'drizzle-orm';
 import {index, jsonb, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 import {instant, sequence} from '../../database/columns';
-import {users} from '../accounts/tables';
+import {owner} from '../accounts/tables';
 
 export const messages = pgTable(
   'messages',
   {
     id: uuid().primaryKey().defaultRandom(),
     position: sequence(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, {onDelete: 'cascade'}),
+    userId: owner(),
     kind: text().$type<MessageKind>().notNull(),
     subject: text().$type<MessageSubject>().notNull(),
     subjectId: uuid().notNull(),

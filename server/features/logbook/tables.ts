@@ -12,7 +12,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import {instant} from '../../database/columns';
-import {users} from '../accounts/tables';
+import {owner, users} from '../accounts/tables';
 
 /** Every write locks its account's row, so revisions commit in order. */
 export const logbooks = pgTable('logbooks', {
@@ -26,9 +26,7 @@ export const logbooks = pgTable('logbooks', {
 });
 
 const versionColumns = {
-  userId: uuid()
-    .notNull()
-    .references(() => users.id, {onDelete: 'cascade'}),
+  userId: owner(),
   /** Made by the client, so unique only within its account. */
   id: text().notNull(),
   revision: bigint({mode: 'number'}).notNull(),

@@ -4,8 +4,9 @@ import {
   type DiveLogVersion,
   MAX_LOGBOOK_ENTRIES,
 } from '@dive/domain/models/diveLog';
-import {latestDateOnEarth, toDetails} from '@dive/domain/rules/logbook/details';
+import {toDetails} from '@dive/domain/rules/logbook/details';
 import {checksumOf, winningTime} from '@dive/domain/rules/logbook/merge';
+import {latestDateOnEarth} from '@dive/domain/rules/time';
 import {and, eq, ne} from 'drizzle-orm';
 import type {Context} from '../../context';
 import {only} from '../../database/statements';
@@ -37,7 +38,7 @@ async function detailsOf(
   dive: DiveLogRequest,
   held: DiveLogVersion | undefined,
 ): Promise<DiveDetails> {
-  if (dive.date > latestDateOnEarth(clock.now().getTime())) {
+  if (dive.date > latestDateOnEarth(clock.now())) {
     throw invalidField('date', 'diveInFuture', 'The date is in the future.');
   }
   if (!dive.siteId) {

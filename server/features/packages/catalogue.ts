@@ -14,12 +14,11 @@ import {only} from '../../database/statements';
 import type {Staff} from '../../http/access';
 import {found, invalidField} from '../../refusal';
 import {centreOf, lockCentre} from '../centres/centre';
+import {publishedSites} from '../guide/publishedSites';
 import {sites} from '../guide/tables';
 import {requirePhoto} from '../photos/photos';
 import {reindexPackages} from './searchText';
 import {packages} from './tables';
-
-const MAX_SITE_OPTIONS = 2000;
 
 export type PackageRow = typeof packages.$inferSelect;
 
@@ -161,16 +160,6 @@ export async function packageOptionsOf(
   return {
     currency: centre.currency,
     today: localDateAt(context.clock.now(), centre.timeZone),
-    sites: await context.db
-      .select({id: sites.id, name: sites.name})
-      .from(sites)
-      .where(
-        and(
-          eq(sites.destinationId, centre.destinationId),
-          eq(sites.status, 'published'),
-        ),
-      )
-      .orderBy(sites.name)
-      .limit(MAX_SITE_OPTIONS),
+    sites: await publishedSites(context.db, centre),
   };
 }

@@ -6,25 +6,13 @@ import {
   packageOptions,
   packageRequest,
 } from '@dive/domain/models/package';
-import {
-  centreSession,
-  centreSessionsQuery,
-  schedule,
-  scheduleRequest,
-  session,
-  sessionChange,
-  sessionRequest,
-  sessionsChanged,
-  sessionScope,
-} from '@dive/domain/models/session';
+import {sessionsChanged} from '@dive/domain/models/session';
 import type {Context} from '../../context';
 import {OPERATORS, staffOf} from '../../http/access';
 import type {Api} from '../../http/api';
 import {addPackage, listOwnPackages, packageOptionsOf} from './catalogue';
-import {listCentreSessions} from './centreSessions';
 import {changePackage} from './packageChanges';
-import {addSchedule, addSession} from './schedules';
-import {changeSessions, removePackage, removeSessions} from './sessionChanges';
+import {removePackage} from './sessionChanges';
 
 export function centrePackageRoutes(api: Api, context: Context): void {
   api.get(
@@ -91,90 +79,5 @@ export function centrePackageRoutes(api: Api, context: Context): void {
       },
     },
     request => removePackage(context, staffOf(request), request.params.id),
-  );
-}
-
-export function centreSessionRoutes(api: Api, context: Context): void {
-  api.get(
-    '/centre/sessions',
-    {
-      config: OPERATORS,
-      schema: {
-        summary: "The centre's sessions, in order of time",
-        querystring: centreSessionsQuery,
-        response: {200: page(centreSession)},
-      },
-    },
-    request => listCentreSessions(context, staffOf(request), request.query),
-  );
-
-  api.post(
-    '/packages/:id/sessions',
-    {
-      config: OPERATORS,
-      schema: {
-        summary: 'Add one session',
-        params: idParams,
-        body: sessionRequest,
-        response: {200: session},
-      },
-    },
-    request =>
-      addSession(context, staffOf(request), request.params.id, request.body),
-  );
-
-  api.post(
-    '/packages/:id/schedules',
-    {
-      config: OPERATORS,
-      schema: {
-        summary: 'Add sessions in a weekly pattern',
-        params: idParams,
-        body: scheduleRequest,
-        response: {200: schedule},
-      },
-    },
-    request =>
-      addSchedule(context, staffOf(request), request.params.id, request.body),
-  );
-
-  api.patch(
-    '/sessions/:id',
-    {
-      config: OPERATORS,
-      schema: {
-        summary: 'Change a session, or this and the following',
-        params: idParams,
-        body: sessionChange,
-        response: {200: sessionsChanged},
-      },
-    },
-    request =>
-      changeSessions(
-        context,
-        staffOf(request),
-        request.params.id,
-        request.body,
-      ),
-  );
-
-  api.delete(
-    '/sessions/:id',
-    {
-      config: OPERATORS,
-      schema: {
-        summary: 'Remove an unbooked session, or this and the following',
-        params: idParams,
-        querystring: sessionScope,
-        response: {200: sessionsChanged},
-      },
-    },
-    request =>
-      removeSessions(
-        context,
-        staffOf(request),
-        request.params.id,
-        request.query.scope,
-      ),
   );
 }

@@ -1,6 +1,7 @@
 import type {Feature} from '../../context';
-import {centrePackageRoutes, centreSessionRoutes} from './centreRoutes';
+import {centrePackageRoutes} from './centreRoutes';
 import {packageRoutes} from './routes';
+import {centreSessionRoutes} from './sessionRoutes';
 
 export const packagesFeature: Feature = {
   routes(api, context) {

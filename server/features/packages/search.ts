@@ -10,7 +10,7 @@ import {
 } from '@dive/domain/models/package';
 import {dayOf} from '@dive/domain/rules/days';
 import {levelsUpTo} from '@dive/domain/rules/suitability';
-import {DAY_MS, HOUR_MS} from '@dive/domain/rules/time';
+import {DAY_MS, WIDEST_OFFSET_MS} from '@dive/domain/rules/time';
 import {z} from 'zod';
 import type {Context} from '../../context';
 import {instantKey, NO_ID} from '../../database/cursorKeys';
@@ -23,8 +23,6 @@ import {
 } from './searchQueries';
 import {wordPatterns} from './searchText';
 
-/** No zone is further than this from UTC. */
-const WIDEST_OFFSET_MS = 14 * HOUR_MS;
 /** The count reaches this far past the page; further where a place narrows it. */
 const COUNT_AHEAD = 30;
 const COUNT_AHEAD_IN_PLACE = 980;

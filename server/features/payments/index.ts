@@ -1,5 +1,5 @@
 import type {Feature} from '../../context';
-import {collectPayments} from './movements';
+import {collectPayments} from './personalData';
 import {retryRefunds} from './refunds';
 import {paymentRoutes} from './routes';
 import {finishAbandonedPayments} from './settle';

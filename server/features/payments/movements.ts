@@ -1,5 +1,5 @@
 import type {MoneyMovement} from '@dive/domain/models/payment';
-import {eq, sql} from 'drizzle-orm';
+import {sql} from 'drizzle-orm';
 import {zonedTimestamp} from '../../adapters/zones';
 import type {Context} from '../../context';
 import {statement} from '../../database/statements';
@@ -36,24 +36,9 @@ export async function movementsOf(
   }));
 }
 
-export async function collectPayments(
-  {db}: Context,
-  userId: string,
-): Promise<Record<string, unknown>> {
-  return {
-    payments: await db
-      .select({
-        paymentRef: payments.id,
-        for: ledger.targetKind,
-        id: ledger.targetId,
-        kind: ledger.kind,
-        amount: ledger.amount,
-        currency: payments.currency,
-        at: ledger.at,
-      })
-      .from(payments)
-      .innerJoin(ledger, eq(ledger.paymentId, payments.id))
-      .where(eq(payments.userId, userId))
-      .orderBy(ledger.position),
-  };
+export function refundedIn(all: MoneyMovement[]): number {
+  return all.reduce(
+    (sum, {kind, amount}) => (kind === 'refund' ? sum - amount : sum),
+    0,
+  );
 }

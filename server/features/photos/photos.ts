@@ -1,5 +1,6 @@
 import type {User} from '@dive/domain/models/account';
 import type {PhotoSize, Uploaded} from '@dive/domain/models/photo';
+import {MEGABYTE} from '@dive/domain/rules/units';
 import {eq, isNull, sql} from 'drizzle-orm';
 import {cleanImage} from '../../adapters/images';
 import type {Context} from '../../context';
@@ -37,7 +38,7 @@ async function requireRoom(
           : isNull(photos.operatorId),
       ),
   );
-  if (held >= megabytes * 2 ** 20) {
+  if (held >= megabytes * MEGABYTE) {
     throw new Refusal(
       'PHOTOS_FULL',
       `Photos may take up to ${megabytes} MB. Unused ones are cleared after a day.`,

@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '@dive/domain/rules/time';
 import type {Feature} from '../../context';
 import {completeOverdueDeletions} from './deletion';
 import {privacyRoutes} from './routes';
@@ -7,7 +8,7 @@ export const privacyFeature: Feature = {
   jobs: [
     {
       name: 'complete-deletions',
-      everyMs: 600_000,
+      everyMs: 10 * MINUTE_MS,
       run: completeOverdueDeletions,
     },
   ],

@@ -1,9 +1,4 @@
-import {
-  id,
-  instant,
-  type Page,
-  type PageQuery,
-} from '@dive/domain/models/common';
+import type {Page, PageQuery} from '@dive/domain/models/common';
 import {
   DELETION_DAYS,
   type DeletionRequest,
@@ -11,8 +6,8 @@ import {
 } from '@dive/domain/models/privacy';
 import {DAY_MS} from '@dive/domain/rules/time';
 import {and, eq, isNotNull, sql} from 'drizzle-orm';
-import {z} from 'zod';
 import type {Context} from '../../context';
+import {timeKey} from '../../database/cursorKeys';
 import {readCursor, toPage} from '../../database/paging';
 import {users} from '../accounts/tables';
 import {operators} from '../centres/tables';
@@ -25,7 +20,7 @@ export async function listDeletionRequests(
   {db, clock}: Context,
   {cursor, limit}: PageQuery,
 ): Promise<Page<DeletionRequest>> {
-  const after = readCursor(cursor, z.tuple([instant, id]));
+  const after = readCursor(cursor, timeKey);
   const now = clock.now();
   const rows = await db
     .select({
@@ -41,7 +36,7 @@ export async function listDeletionRequests(
       and(
         hasAsked,
         after &&
-          sql`(${users.deletionRequestedAt}, ${users.id}) > (${new Date(after[0]).toISOString()}::timestamptz, ${after[1]}::uuid)`,
+          sql`(${users.deletionRequestedAt}, ${users.id}) > (${after[0].toISOString()}::timestamptz, ${after[1]}::uuid)`,
       ),
     )
     .orderBy(users.deletionRequestedAt, users.id)

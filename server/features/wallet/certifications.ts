@@ -4,8 +4,8 @@ import {
   type CertificationInput,
   MAX_CERTIFICATIONS,
 } from '@dive/domain/models/wallet';
+import {latestDateOnEarth} from '@dive/domain/rules/time';
 import {and, desc, eq, type SQL} from 'drizzle-orm';
-import {localDateAt} from '../../adapters/zones';
 import type {Context} from '../../context';
 import {only} from '../../database/statements';
 import {found, invalidField, Refusal} from '../../refusal';
@@ -14,9 +14,6 @@ import {once} from '../housekeeping/once';
 import {keepOnlyFiles} from './files';
 import {changingWallet} from './lock';
 import {certifications} from './tables';
-
-/** Where each day begins first. */
-const EARLIEST_ZONE = 'Pacific/Kiritimati';
 
 type Owned = Pick<Certification, 'id' | 'userId'>;
 
@@ -76,7 +73,7 @@ function changingCards<Result>(
 }
 
 function requireIssued({clock}: Context, {issuedOn}: CertificationInput): void {
-  if (issuedOn > localDateAt(clock.now(), EARLIEST_ZONE)) {
+  if (issuedOn > latestDateOnEarth(clock.now())) {
     throw invalidField('issuedOn', 'issuedLater', 'That day is still to come.');
   }
 }

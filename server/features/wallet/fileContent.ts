@@ -1,9 +1,9 @@
 import {
   MAX_IMAGE_BYTES,
-  MEGABYTE,
   PDF_TYPE,
   type WalletFile,
 } from '@dive/domain/models/wallet';
+import {MEGABYTE} from '@dive/domain/rules/units';
 import {fileTypeFromBuffer} from 'file-type';
 import {cleanImage} from '../../adapters/images';
 import {Refusal} from '../../refusal';

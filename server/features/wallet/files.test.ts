@@ -3,9 +3,9 @@ import {
   MAX_CERTIFICATIONS,
   MAX_IMAGE_BYTES,
   MAX_PDF_BYTES,
-  MEGABYTE,
   WALLET_QUOTA,
 } from '@dive/domain/models/wallet';
+import {MEGABYTE} from '@dive/domain/rules/units';
 import {eq} from 'drizzle-orm';
 import sharp from 'sharp';
 import {describe, expect, test} from 'vitest';

@@ -1,10 +1,7 @@
 import {randomUUID} from 'node:crypto';
-import {
-  MEGABYTE,
-  WALLET_QUOTA,
-  type WalletFile,
-} from '@dive/domain/models/wallet';
+import {WALLET_QUOTA, type WalletFile} from '@dive/domain/models/wallet';
 import {DAY_MS} from '@dive/domain/rules/time';
+import {MEGABYTE} from '@dive/domain/rules/units';
 import {and, count, eq, inArray, lt, not, notInArray, sum} from 'drizzle-orm';
 import type {Context} from '../../context';
 import {only} from '../../database/statements';

@@ -11,13 +11,8 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import {bytes, instant} from '../../database/columns';
-import {users} from '../accounts/tables';
+import {owner, users} from '../accounts/tables';
 import {bookings} from '../bookings/tables';
-
-const owner = (): ReturnType<ReturnType<typeof uuid>['notNull']> =>
-  uuid()
-    .notNull()
-    .references(() => users.id, {onDelete: 'cascade'});
 
 export const certifications = pgTable(
   'certifications',

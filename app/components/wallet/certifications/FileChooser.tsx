@@ -1,9 +1,9 @@
 import {
   MAX_IMAGE_BYTES,
   MAX_PDF_BYTES,
-  MEGABYTE,
   PDF_TYPE,
 } from '@dive/domain/models/wallet';
+import {MEGABYTE} from '@dive/domain/rules/units';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';

@@ -1,9 +1,9 @@
 import {
   MAX_FILES_PER_CERTIFICATION,
   MAX_PDF_BYTES,
-  MEGABYTE,
   type WalletFile,
 } from '@dive/domain/models/wallet';
+import {MEGABYTE} from '@dive/domain/rules/units';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../generic/IconButton';

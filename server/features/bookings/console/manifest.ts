@@ -4,7 +4,6 @@ import type {
 } from '@dive/domain/models/bookingConsole';
 import {newsMessages} from '@dive/domain/models/messages/booking';
 import {and, eq, inArray, isNull} from 'drizzle-orm';
-import {writeCsv} from '../../../adapters/csv/write';
 import type {Context} from '../../../context';
 import type {Staff} from '../../../http/access';
 import {invalidField} from '../../../refusal';
@@ -75,48 +74,6 @@ export async function manifestOf(
       };
     }),
   };
-}
-
-const CSV_HEADER = [
-  'Package',
-  'Start',
-  'Reference',
-  'Status',
-  'Booked by',
-  'Phone',
-  'Diver',
-  'Level',
-  'Age',
-  'Confirmed warnings',
-  'Wetsuit',
-  'BCD',
-  'Fins',
-  'Attendance',
-];
-
-/** One row for each seat. */
-export function manifestCsv({bookings: entries}: Manifest): string {
-  return writeCsv(
-    CSV_HEADER,
-    entries.flatMap(entry =>
-      entry.seats.map(seat => [
-        entry.title,
-        entry.startAt,
-        entry.reference,
-        entry.status,
-        entry.bookerName,
-        entry.bookerPhone,
-        seat.name,
-        seat.certLevel,
-        seat.age,
-        seat.warnings.map(({code}) => code).join(' '),
-        seat.gearSizes.wetsuit,
-        seat.gearSizes.bcd,
-        seat.gearSizes.mask_fins,
-        seat.attendance,
-      ]),
-    ),
-  );
 }
 
 /** A no-show changes neither the status nor the money. */

@@ -5,7 +5,7 @@ import type {
   ExtensionRequest,
   GearExtension,
 } from '@dive/domain/models/gearOrder';
-import {addDays} from '@dive/domain/rules/days';
+import {addDays, laterDay} from '@dive/domain/rules/days';
 import {holdExpiry} from '@dive/domain/rules/holds';
 import {eq} from 'drizzle-orm';
 import {zonedTimestamp} from '../../../adapters/zones';
@@ -25,7 +25,6 @@ import {
   extendTo,
   fits,
   isUsableEnd,
-  later,
   requireUsableEnd,
   totalOf,
 } from './extraDays';
@@ -49,7 +48,7 @@ export async function quoteExtension(
     ...order.extensionIds,
   ]);
   const lines = extendTo(order, rentals, request.endDate, items, others);
-  const lastStart = rentals.map(line => line.startDate).reduce(later);
+  const lastStart = rentals.map(line => line.startDate).reduce(laterDay);
   const latestEndDate = Array.from({length: 2 * MAX_RENTAL_DAYS}, (_, back) =>
     addDays(lastStart, MAX_RENTAL_DAYS - 1 - back),
   ).find(

@@ -1,6 +1,6 @@
 import {MAX_RENTAL_DAYS} from '@dive/domain/models/gearItem';
 import type {ExtensionRequest} from '@dive/domain/models/gearOrder';
-import {addDays, countDays} from '@dive/domain/rules/days';
+import {addDays, countDays, laterDay} from '@dive/domain/rules/days';
 import {freeToRent, type Use} from '@dive/domain/rules/gearAvailability';
 import {found, invalidField, Refusal} from '../../../refusal';
 import {requireTrading} from '../shop/shop';
@@ -18,8 +18,6 @@ export interface Extended {
   amount: number;
   available: number;
 }
-
-export const later = (a: string, b: string): string => (a > b ? a : b);
 
 export function chosenRentals(
   order: Order,
@@ -82,7 +80,7 @@ export function extendTo(
       'gear item',
     );
     const range = {
-      startDate: later(addDays(line.endDate, 1), order.shop.today),
+      startDate: laterDay(addDays(line.endDate, 1), order.shop.today),
       endDate,
     };
     const available = freeToRent(shelfOf(order.shop, item, uses), range);

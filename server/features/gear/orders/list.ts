@@ -16,7 +16,7 @@ import {
 } from 'drizzle-orm';
 import {z} from 'zod';
 import type {Context} from '../../../context';
-import {readCursor, toPage} from '../../../database/paging';
+import {pageOfRows, readCursor} from '../../../database/paging';
 import {gearOrders} from '../tables';
 import {presentOrders} from './present';
 import {findOrders, type Order} from './read';
@@ -45,12 +45,7 @@ export async function pageOfOrders(
     [direction(gearOrders.day), direction(gearOrders.position)],
     limit + 1,
   );
-  return toPage(
-    orders,
-    limit,
-    order => [order.day, order.position],
-    order => order,
-  );
+  return pageOfRows(orders, limit, order => [order.day, order.position]);
 }
 
 /** A hold that was dropped or has lapsed is not worth a row in the diver's list. */

@@ -14,7 +14,7 @@ import {
 import {zonedTimestamp} from '../../../adapters/zones';
 import type {Context} from '../../../context';
 import {only} from '../../../database/statements';
-import {movementsOf} from '../../payments/movements';
+import {movementsOf, refundedIn} from '../../payments/movements';
 import {presentShop} from '../shop/shop';
 import {startInstant} from './handover';
 import {
@@ -135,10 +135,7 @@ function presentOrder(order: Order, movements: MoneyMovement[]): GearOrder {
     holdExpiresAt: holdExpiresAt && local(holdExpiresAt),
     holdSecondsLeft: holdExpiresAt && secondsUntil(holdExpiresAt, shop.now),
     movements,
-    refunded: movements.reduce(
-      (sum, {kind, amount}) => (kind === 'refund' ? sum - amount : sum),
-      0,
-    ),
+    refunded: refundedIn(movements),
     handover: handoverFrom
       ? {date: order.day, from: handoverFrom, to: order.handoverTo}
       : null,

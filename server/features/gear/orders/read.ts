@@ -4,10 +4,10 @@ import type {Context} from '../../../context';
 import type {Db} from '../../../database/database';
 import {prepared} from '../../../database/statements';
 import {found} from '../../../refusal';
+import {atItsDestination} from '../../centres/centre';
 import {operators} from '../../centres/tables';
 import {destinations, sites} from '../../guide/tables';
 import {
-  ITS_DESTINATION,
   ITS_SETTINGS,
   type Shop,
   shopAt,
@@ -52,7 +52,7 @@ const selectOrders = (db: Db) =>
     .select(selection)
     .from(gearOrders)
     .innerJoin(operators, eq(operators.id, gearOrders.operatorId))
-    .innerJoin(destinations, ITS_DESTINATION)
+    .innerJoin(destinations, atItsDestination)
     .leftJoin(gearShops, ITS_SETTINGS)
     .leftJoin(sites, eq(sites.id, gearOrders.deliverySiteId));
 

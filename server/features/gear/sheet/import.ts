@@ -7,6 +7,7 @@ import {and, eq, sql} from 'drizzle-orm';
 import {readSheet} from '../../../adapters/csv/read';
 import {writeCsv} from '../../../adapters/csv/write';
 import type {Context} from '../../../context';
+import {batches} from '../../../database/statements';
 import {Refusal} from '../../../refusal';
 import {type Shop, shopOf} from '../shop/shop';
 import {editingStock, type Product} from '../stock/products';
@@ -15,8 +16,6 @@ import {shortagesOf, worsened} from '../stock/shortages';
 import {gearItems, gearProducts} from '../tables';
 import {type ImportPlan, planImport} from './plan';
 import {isTotalRow, stockColumns, USUAL_HEADINGS} from './vocabulary';
-
-const ROWS_PER_STATEMENT = 1000;
 
 async function listedBy(
   {db}: Context,
@@ -41,10 +40,10 @@ async function save(
   {db}: Context,
   {products, items}: ImportPlan,
 ): Promise<void> {
-  for (let at = 0; at < products.length; at += ROWS_PER_STATEMENT) {
+  for (const batch of batches(products)) {
     await db
       .insert(gearProducts)
-      .values(products.slice(at, at + ROWS_PER_STATEMENT))
+      .values(batch)
       .onConflictDoUpdate({
         target: gearProducts.id,
         set: {
@@ -53,10 +52,10 @@ async function save(
         },
       });
   }
-  for (let at = 0; at < items.length; at += ROWS_PER_STATEMENT) {
+  for (const batch of batches(items)) {
     await db
       .insert(gearItems)
-      .values(items.slice(at, at + ROWS_PER_STATEMENT))
+      .values(batch)
       .onConflictDoUpdate({
         target: gearItems.id,
         set: {

@@ -1,4 +1,4 @@
-import {id, type Page, text} from '@dive/domain/models/common';
+import type {Page} from '@dive/domain/models/common';
 import type {
   DeliveringShops,
   GearShop,
@@ -6,18 +6,18 @@ import type {
 } from '@dive/domain/models/gearShop';
 import {deliveryFeeTo} from '@dive/domain/rules/gearHandover';
 import {and, eq, ilike, or, type SQL, sql} from 'drizzle-orm';
-import {z} from 'zod';
 import type {Context} from '../../../context';
+import {nameKey} from '../../../database/cursorKeys';
 import {readCursor, toPage} from '../../../database/paging';
 import {containing} from '../../../database/statements';
 import {found} from '../../../refusal';
+import {atItsDestination} from '../../centres/centre';
 import {operators} from '../../centres/tables';
 import {destinations} from '../../guide/tables';
 import {gearItems, gearProducts, gearShops} from '../tables';
 import {
   destinationOfSite,
   IS_TRADING,
-  ITS_DESTINATION,
   ITS_SETTINGS,
   presentShop,
   type Shop,
@@ -40,7 +40,7 @@ async function findShops(
   const rows = await db
     .select(shopColumns)
     .from(operators)
-    .innerJoin(destinations, ITS_DESTINATION)
+    .innerJoin(destinations, atItsDestination)
     .leftJoin(gearShops, ITS_SETTINGS)
     .where(and(IS_TRADING, HAS_GEAR, where))
     .orderBy(operators.name, operators.id)
@@ -52,7 +52,7 @@ export async function listShops(
   context: Context,
   {destination, q, cursor, limit}: GearShopQuery,
 ): Promise<Page<GearShop>> {
-  const after = readCursor(cursor, z.tuple([text(400), id]));
+  const after = readCursor(cursor, nameKey);
   const shops = await findShops(
     context,
     and(

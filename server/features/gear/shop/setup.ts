@@ -3,8 +3,9 @@ import type {ShopSettings} from '@dive/domain/models/gearShop';
 import type {Context} from '../../../context';
 import {invalidField} from '../../../refusal';
 import {lockCentre} from '../../centres/centre';
+import {publishedSites} from '../../guide/publishedSites';
 import {gearShops} from '../tables';
-import {publishedSites, shopOf} from './shop';
+import {shopOf} from './shop';
 
 export async function readSetup(
   context: Context,

@@ -10,7 +10,9 @@ import {localDateAt} from '../../../adapters/zones';
 import type {Context} from '../../../context';
 import {prepared} from '../../../database/statements';
 import {found, Refusal} from '../../../refusal';
+import {atItsDestination} from '../../centres/centre';
 import {operators} from '../../centres/tables';
+import {publishedSites} from '../../guide/publishedSites';
 import {destinations, sites} from '../../guide/tables';
 import {gearItems, gearProducts, gearShops} from '../tables';
 
@@ -27,7 +29,6 @@ export const shopColumns = {
   currency: operators.currency,
   savedSettings: gearShops.settings,
 };
-export const ITS_DESTINATION = eq(destinations.id, operators.destinationId);
 export const ITS_SETTINGS = eq(gearShops.operatorId, operators.id);
 export const IS_TRADING = eq(operators.status, 'approved');
 
@@ -35,7 +36,7 @@ const shopById = prepared<{id: string}>()('gear_shop', (db, p) =>
   db
     .select(shopColumns)
     .from(operators)
-    .innerJoin(destinations, ITS_DESTINATION)
+    .innerJoin(destinations, atItsDestination)
     .leftJoin(gearShops, ITS_SETTINGS)
     .where(eq(operators.id, p.id)),
 );
@@ -52,7 +53,7 @@ const shopByItem = prepared<{id: string; buyerId: string | null}>()(
       .from(gearItems)
       .innerJoin(gearProducts, eq(gearProducts.id, gearItems.productId))
       .innerJoin(operators, eq(operators.id, gearProducts.operatorId))
-      .innerJoin(destinations, ITS_DESTINATION)
+      .innerJoin(destinations, atItsDestination)
       .leftJoin(gearShops, ITS_SETTINGS)
       .where(eq(gearItems.id, p.id)),
 );
@@ -96,22 +97,6 @@ export function presentShop(shop: Shop): GearShop {
   const {openingHours, noticeHours, collectsAtSite} = settings;
   return {...facts, openingHours, noticeHours, collectsAtSite};
 }
-
-export const publishedSites = prepared<{destinationId: string}>()(
-  'gear_sites',
-  (db, p) =>
-    db
-      .select({id: sites.id, name: sites.name})
-      .from(sites)
-      .where(
-        and(
-          eq(sites.destinationId, p.destinationId),
-          eq(sites.status, 'published'),
-        ),
-      )
-      .orderBy(sites.sortName)
-      .limit(1000),
-);
 
 const siteById = prepared<{id: string}>()('gear_site', (db, p) =>
   db

@@ -7,13 +7,13 @@ import {
   type GearProduct,
   type GearProductDetail,
 } from '@dive/domain/models/gearItem';
-import {addDays} from '@dive/domain/rules/days';
+import {addDays, laterDay} from '@dive/domain/rules/days';
 import {freeByDay} from '@dive/domain/rules/gearAvailability';
 import {foldText} from '@dive/domain/rules/text';
 import {and, eq, inArray, like, type SQL, sql} from 'drizzle-orm';
 import {z} from 'zod';
 import type {Context} from '../../../context';
-import {readCursor, toPage} from '../../../database/paging';
+import {pageOfRows, readCursor, toPage} from '../../../database/paging';
 import {containing} from '../../../database/statements';
 import {found} from '../../../refusal';
 import {operators} from '../../centres/tables';
@@ -61,12 +61,7 @@ export async function pageOfProducts(
     mode: query.mode,
     limit: query.limit + 1,
   });
-  return toPage(
-    products,
-    query.limit,
-    p => [p.sortKey, p.id],
-    p => p,
-  );
+  return pageOfRows(products, query.limit, p => [p.sortKey, p.id]);
 }
 
 export async function listProducts(
@@ -144,7 +139,7 @@ export async function readProduct(
   const product = found(first, 'gear');
   const {today} = product.shop;
   const lead = addDays(dates.from ?? today, -CALENDAR_LEAD_DAYS);
-  const from = lead > today ? lead : today;
+  const from = laterDay(lead, today);
   const free = product.sizes.map(size => [
     size.id,
     freeByDay(size.shelf, from, CALENDAR_DAYS),

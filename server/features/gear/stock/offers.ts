@@ -15,15 +15,10 @@ import {groupBy} from '@dive/domain/rules/groupBy';
 import {and, eq, type SQL, sql} from 'drizzle-orm';
 import type {Context} from '../../../context';
 import {prepared} from '../../../database/statements';
+import {atItsDestination} from '../../centres/centre';
 import {operators} from '../../centres/tables';
 import {destinations} from '../../guide/tables';
-import {
-  ITS_DESTINATION,
-  ITS_SETTINGS,
-  type Shop,
-  shopAt,
-  shopColumns,
-} from '../shop/shop';
+import {ITS_SETTINGS, type Shop, shopAt, shopColumns} from '../shop/shop';
 import {gearItems, gearProducts, gearShops} from '../tables';
 import {readUses, shelfOf} from './shelves';
 
@@ -70,7 +65,7 @@ export async function loadProducts(
     .select({product: gearProducts, shop: shopColumns})
     .from(gearProducts)
     .innerJoin(operators, eq(operators.id, gearProducts.operatorId))
-    .innerJoin(destinations, ITS_DESTINATION)
+    .innerJoin(destinations, atItsDestination)
     .leftJoin(gearShops, ITS_SETTINGS)
     .where(and(where, hasSize))
     .orderBy(gearProducts.sortKey, gearProducts.id)

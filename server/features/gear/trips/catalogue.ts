@@ -1,4 +1,5 @@
 import type {Catalogue, CatalogueQuery} from '@dive/domain/models/gearItem';
+import {laterDay} from '@dive/domain/rules/days';
 import type {Context} from '../../../context';
 import {listProducts} from '../stock/catalogue';
 import {shopOf} from '../shop/shop';
@@ -14,7 +15,7 @@ export async function catalogueFor(
   if (next) {
     const {operatorId: operator, endDate: to} = next;
     const {today} = await shopOf(context, operator);
-    const from = next.startDate < today ? today : next.startDate;
+    const from = laterDay(next.startDate, today);
     const page = await listProducts(context, {...query, operator, from, to});
     if (from <= to && (page.items.length > 0 || query.cursor)) {
       return {...page, trip: {...next, startDate: from}};

@@ -2,6 +2,7 @@ import type {GearProduct} from '@dive/domain/models/gearItem';
 import type {KitProposal, KitRequest} from '@dive/domain/models/gearQuote';
 import type {Fulfilment, HandoverDay} from '@dive/domain/models/gearShop';
 import type {GearCategory} from '@dive/domain/models/gearSizes';
+import {laterDay} from '@dive/domain/rules/days';
 import {
   handoverDays,
   timeBeforeTrip,
@@ -105,8 +106,8 @@ export async function proposeKitFor(
     }),
   ]);
   // A course may already be under way.
-  const startDate = trip.startDate < shop.today ? shop.today : trip.startDate;
-  const endDate = trip.endDate < startDate ? startDate : trip.endDate;
+  const startDate = laterDay(trip.startDate, shop.today);
+  const endDate = laterDay(trip.endDate, startDate);
   const products = loaded.map(product =>
     presentProduct(product, {from: startDate, to: endDate}),
   );

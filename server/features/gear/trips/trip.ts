@@ -2,7 +2,7 @@ import type {BookingStatus} from '@dive/domain/models/booking';
 import {type DateRange, MAX_RENTAL_DAYS} from '@dive/domain/models/gearItem';
 import type {GearCategory} from '@dive/domain/models/gearSizes';
 import {statusAt} from '@dive/domain/rules/bookingStatus';
-import {addDays, dayOf} from '@dive/domain/rules/days';
+import {addDays, dayOf, earlierDay} from '@dive/domain/rules/days';
 import {and, eq, gt, inArray, type SQL, sql} from 'drizzle-orm';
 import {localDateAt, zonedTimestamp} from '../../../adapters/zones';
 import type {Context} from '../../../context';
@@ -28,8 +28,6 @@ export interface Trip extends DateRange {
   included: GearCategory[];
   seats: StoredSeat[];
 }
-
-const earlier = (a: string, b: string): string => (a < b ? a : b);
 
 async function findTrips(
   {db, clock}: Context,
@@ -73,7 +71,7 @@ async function findTrips(
       seats: booking.seats,
       startAt,
       startDate,
-      endDate: earlier(lastDay, addDays(startDate, MAX_RENTAL_DAYS - 1)),
+      endDate: earlierDay(lastDay, addDays(startDate, MAX_RENTAL_DAYS - 1)),
     };
   });
 }

@@ -1,24 +1,17 @@
-import {done, idParams, page, pageQuery} from '@dive/domain/models/common';
+import {done, idParams, page} from '@dive/domain/models/common';
 import {
   correctionFields,
   flagRequest,
   hiddenAuthor,
-  queueCount,
-  queueDecision,
-  queueItem,
 } from '@dive/domain/models/siteReport';
 import type {Context} from '../../../context';
-import {EDITORS} from '../../../http/access';
 import type {Api} from '../../../http/api';
 import {DONE} from '../../../http/replies';
 import {destinationFor, siteFor} from '../reading';
 import {
-  countWaiting,
-  decide,
   flagReport,
   hideAuthor,
   listHiddenAuthors,
-  listWaiting,
   showAuthor,
   suggestCorrection,
 } from './feedback';
@@ -89,43 +82,5 @@ export function feedbackRoutes(api: Api, context: Context): void {
       const correction = {...body, destinationId: id};
       return suggestCorrection(context, user, correction).then(() => DONE);
     },
-  );
-}
-
-export function queueRoutes(api: Api, context: Context): void {
-  api.get(
-    '/guide/queue',
-    {
-      config: EDITORS,
-      schema: {
-        summary: 'Flags and corrections that are waiting, oldest first',
-        querystring: pageQuery,
-        response: {200: page(queueItem)},
-      },
-    },
-    ({query}) => listWaiting(context, query),
-  );
-
-  api.get(
-    '/guide/queue/count',
-    {
-      config: EDITORS,
-      schema: {summary: 'How many are waiting', response: {200: queueCount}},
-    },
-    async () => ({waiting: await countWaiting(context)}),
-  );
-
-  api.post(
-    '/guide/queue/:id',
-    {
-      config: EDITORS,
-      schema: {
-        ...step,
-        summary: 'Accept or dismiss a flag or a correction',
-        body: queueDecision,
-      },
-    },
-    ({params, body}) =>
-      decide(context, params.id, body.accepted).then(() => DONE),
   );
 }

@@ -1,5 +1,4 @@
 import {done, idParams, pageQuery} from '@dive/domain/models/common';
-import {wishList} from '@dive/domain/models/guideSearch';
 import {
   reportFields,
   reportPage,
@@ -15,7 +14,6 @@ import {
   postReport,
   readOwnReport,
 } from './reports';
-import {addWish, listWishes, removeWish} from './wishes';
 
 export function reportRoutes(api: Api, context: Context): void {
   const oneReport = {params: idParams, response: {200: siteReport}};
@@ -70,39 +68,5 @@ export function reportRoutes(api: Api, context: Context): void {
       await deleteReport(context, user, params.id);
       return DONE;
     },
-  );
-}
-
-export function wishRoutes(api: Api, context: Context): void {
-  const response = {200: wishList};
-
-  api.get(
-    '/me/wish-list',
-    {schema: {summary: 'Your saved destinations and sites', response}},
-    ({user}) => listWishes(context, user.id),
-  );
-
-  api.put(
-    '/me/wish-list/:id',
-    {
-      schema: {
-        summary: 'Save a destination or a site',
-        params: idParams,
-        response,
-      },
-    },
-    ({user, params}) => addWish(context, user, params.id),
-  );
-
-  api.delete(
-    '/me/wish-list/:id',
-    {
-      schema: {
-        summary: 'Take a place off your wish list',
-        params: idParams,
-        response,
-      },
-    },
-    ({user, params}) => removeWish(context, user, params.id),
   );
 }

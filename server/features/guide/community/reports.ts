@@ -21,7 +21,7 @@ import {z} from 'zod';
 import {localDateAt} from '../../../adapters/zones';
 import type {Context} from '../../../context';
 import {violates} from '../../../database/errors';
-import {readCursor, toPage} from '../../../database/paging';
+import {pageOfRows, readCursor} from '../../../database/paging';
 import {only} from '../../../database/statements';
 import {found, invalidField, Refusal} from '../../../refusal';
 import {users} from '../../accounts/tables';
@@ -87,12 +87,7 @@ export async function listReports(
   ]);
   return {
     ...only(totals),
-    ...toPage(
-      rows,
-      limit,
-      row => [row.date, row.id],
-      row => row,
-    ),
+    ...pageOfRows(rows, limit, row => [row.date, row.id]),
   };
 }
 

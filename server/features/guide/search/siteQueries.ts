@@ -6,7 +6,7 @@ import {and, sql} from 'drizzle-orm';
 import {z} from 'zod';
 import type {Context} from '../../../context';
 import {NO_ID} from '../../../database/cursorKeys';
-import {readCursor, toPage} from '../../../database/paging';
+import {pageOfRows, readCursor} from '../../../database/paging';
 import {ofItsDestination, siteSummaryColumns} from '../columns';
 import {afterName, pageByName} from '../nameOrder';
 import {destinations, sites} from '../tables';
@@ -78,12 +78,12 @@ async function sitesByWord(
     .innerJoin(hits, sql`hit.site_id = ${sites.id}`)
     .innerJoin(destinations, ofItsDestination)
     .orderBy(sql`hit.tier, hit.word, hit.sort_name, hit.site_id`);
-  return toPage(
-    rows,
-    search.limit,
-    row => [row.tier, row.word, row.sortName, row.id],
-    row => row,
-  );
+  return pageOfRows(rows, search.limit, row => [
+    row.tier,
+    row.word,
+    row.sortName,
+    row.id,
+  ]);
 }
 
 async function sitesByName(

@@ -1,12 +1,12 @@
 import {MONTHS} from '@dive/domain/models/place';
 import {readNumber} from '@dive/domain/rules/numbers';
 import {foldText} from '@dive/domain/rules/text';
+import {METRES_PER_FOOT} from '@dive/domain/rules/units';
 import moment from 'moment';
 
 /** Reads cells as people type them. The message is a validation key. */
 export class CellProblem extends Error {}
 
-const METRES_PER_FOOT = 0.3048;
 const SCIENTIFIC = /^-?\d([.,]\d+)?e[-+]?\d{1,2}$/i;
 const FEET = /(^|[\d\s(_])(ft|feet)\b|'$/i;
 

@@ -6,12 +6,12 @@ import {
 } from '@dive/domain/models/sheetImport';
 import {groupBy} from '@dive/domain/rules/groupBy';
 import {foldText} from '@dive/domain/rules/text';
+import {latestDateOnEarth} from '@dive/domain/rules/time';
 import {sql} from 'drizzle-orm';
 import {readSheet, type Sheet, type SheetRow} from '../../../adapters/csv/read';
 import type {Context} from '../../../context';
 import {Refusal} from '../../../refusal';
 import {reindexPackages} from '../../packages/searchText';
-import {latestDate} from '../editing';
 import {type SiteEntry, type SiteRow, sortNameOf} from '../rows';
 import {addSites, lockGuide} from '../saving';
 import {destinations, sites} from '../tables';
@@ -91,7 +91,10 @@ async function planImport(
   {rows, headings, ignoredHeadings}: Sheet<SheetKey>,
 ): Promise<{entries: SiteEntry[]; outcome: ImportOutcome}> {
   const known = await loadKnown(context, rows);
-  const surroundings = {headings, latestDate: latestDate(context)};
+  const surroundings = {
+    headings,
+    latestDate: latestDateOnEarth(context.clock.now()),
+  };
   const seen = new Set<string>();
   const read = (row: Row): ReturnType<typeof readRow> => {
     const target = targetOf(row, known);
