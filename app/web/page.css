@@ -15,6 +15,31 @@ body {
   flex-direction: column;
 }
 
+.scenes {
+  position: relative;
+  flex: 1;
+}
+
+.scene {
+  position: absolute;
+  inset: 0;
+  display: flex;
+  flex-direction: column;
+  contain: strict;
+}
+
+/* Keeps its layout, so that going back to it is quick. */
+.scene[aria-hidden='true'] {
+  content-visibility: hidden;
+  z-index: -1;
+}
+
+@supports not (content-visibility: hidden) {
+  .scene[aria-hidden='true'] {
+    display: none;
+  }
+}
+
 /* Two rings, so that one shows on the page, on sky and in the dark. */
 :focus-visible:not(input, textarea, main) {
   outline: 2px solid #04283b;

@@ -56,9 +56,7 @@ export default defineConfig(({mode}) => ({
   resolve: {
     alias: [
       {find: /^react-native$/, replacement: 'react-native-web'},
-      // Both are otherwise reached by `require`, which keeps and runs the whole
-      // of react-native-web in the first load.
-      {find: /^react-native-screens$/, replacement: here('noNativeScreens.ts')},
+      // Its index uses `require`, which would keep all of react-native-web.
       {
         find: /^react-native-swiper-flatlist$/,
         replacement:

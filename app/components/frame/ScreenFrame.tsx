@@ -1,10 +1,8 @@
-import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {
   StackActions,
-  useIsFocused,
   useNavigation,
 } from '@react-navigation/native';
-import {type ReactElement, type ReactNode, useMemo} from 'react';
+import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, View} from 'react-native';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
@@ -12,7 +10,8 @@ import {setAsideSavedReplies} from '../../store/offlineReplies';
 import {themedStyles} from '../../stylesheets/theme';
 import {Banner} from '../generic/Banner';
 import {ErrorBoundary} from '../generic/ErrorBoundary';
-import {type DeclaredScreen, type TabName, useGo} from '../navigation';
+import {AboveTabBar} from '../generic/PageFrame';
+import {type DeclaredScreen, isTab, type TabName, useGo} from '../navigation';
 import {CalmWhileCovered} from './CalmWhileCovered';
 import {DeadEnd} from './DeadEnd';
 import {Header} from './Header';
@@ -26,27 +25,15 @@ interface Props {
   params: object | undefined;
 }
 
-function WithTabBar({
-  under,
-  children,
-}: {
-  under: TabName;
-  children: ReactNode;
-}): ReactElement {
+function TabBarBelow({under}: {under: TabName}): ReactElement {
   const navigation = useNavigation();
   return (
-    <>
-      {/* Tells the page that the bar keeps clear of the home bar for it. */}
-      <BottomTabBarHeightContext value={0}>
-        {children}
-      </BottomTabBarHeightContext>
       <TabBar
         current={under}
         onChoose={screen =>
           navigation.dispatch(StackActions.popTo('Tabs', {screen, merge: true}))
         }
       />
-    </>
   );
 }
 
@@ -65,9 +52,7 @@ export function ScreenFrame({screen, params = NO_PARAMS}: Props): ReactElement {
   const styles = useStyles();
   const role = useAppSelector(state => state.session.user?.role ?? 'signedOut');
   const unsaved = useAppSelector(state => state.session.unsaved);
-  // A browser would let the keyboard reach a covered tab. Phones detach it.
-  const isHidden = !useIsFocused() && Platform.OS === 'web';
-  const focusTarget = useScreenFocus(!isHidden);
+  const focusTarget = useScreenFocus();
   const content = useMemo(
     () => (
       <CalmWhileCovered>
@@ -95,18 +80,16 @@ export function ScreenFrame({screen, params = NO_PARAMS}: Props): ReactElement {
     </View>
   );
   return (
-    <View style={[styles.frame, isHidden && styles.hidden]}>
+    <View style={styles.frame}>
       {screen.name !== 'SignIn' && <Header screen={screen} />}
-      {screen.under ? (
-        <WithTabBar under={screen.under}>{main}</WithTabBar>
-      ) : (
-        main
-      )}
+      <AboveTabBar value={isTab(screen.name) || screen.under !== undefined}>
+        {main}
+      </AboveTabBar>
+      {screen.under && <TabBarBelow under={screen.under} />}
     </View>
   );
 }
 
 const useStyles = themedStyles(colors => ({
   frame: {flex: 1, backgroundColor: colors.page},
-  hidden: {display: 'none'},
 }));

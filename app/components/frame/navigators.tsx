@@ -1,16 +1,10 @@
-import {
-  type BottomTabBarProps,
-  createBottomTabNavigator,
-} from '@react-navigation/bottom-tabs';
-import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {Platform} from 'react-native';
 import {type DeclaredScreen, isTab} from '../navigation';
+import {Stack, Tabs} from './navigatorViews';
 import {ScreenFrame} from './ScreenFrame';
 import {TabBar} from './TabBar';
-
-const Stack = createNativeStackNavigator();
-const Tabs = createBottomTabNavigator();
 
 // Each screen draws its own header, so it is the same on every platform.
 const NO_HEADER = {headerShown: false};

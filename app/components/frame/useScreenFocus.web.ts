@@ -1,32 +1,42 @@
-import {useEffect, useRef} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useRef} from 'react';
 import type {View} from 'react-native';
+import {afterNextFrame} from '../generic/afterNextFrame';
 import type * as Native from './useScreenFocus';
 
 /** A screen that is shown takes the focus, where it was last if it can. */
-export const useScreenFocus: typeof Native.useScreenFocus = isShown => {
+export const useScreenFocus: typeof Native.useScreenFocus = () => {
   const content = useRef<View & HTMLElement>(null);
   const last = useRef<HTMLElement>(null);
-  useEffect(() => {
-    const main = content.current;
-    const screen = main?.parentElement;
-    if (!isShown || !main || !screen) {
-      return undefined;
-    }
-    main.tabIndex = -1;
-    for (const target of [last.current, main]) {
-      if (!screen.contains(document.activeElement)) {
-        target?.focus({preventScroll: true});
+  useFocusEffect(
+    useCallback(() => {
+      const main = content.current;
+      const screen = main?.parentElement;
+      if (!main || !screen) {
+        return undefined;
       }
-    }
-    const remember = ({target}: FocusEvent): void => {
-      // Going back to a text field would raise a touch screen's keyboard.
-      last.current =
-        target instanceof HTMLElement && !target.matches('input, textarea')
-          ? target
-          : null;
-    };
-    screen.addEventListener('focusin', remember);
-    return () => screen.removeEventListener('focusin', remember);
-  }, [isShown]);
+      const remember = ({target}: FocusEvent): void => {
+        // Going back to a text field would raise a touch screen's keyboard.
+        last.current =
+          target instanceof HTMLElement && !target.matches('input, textarea')
+            ? target
+            : null;
+      };
+      screen.addEventListener('focusin', remember);
+      // Focusing lays the page out, which would hold up its first frame.
+      const cancel = afterNextFrame(() => {
+        main.tabIndex = -1;
+        for (const target of [last.current, main]) {
+          if (!screen.contains(document.activeElement)) {
+            target?.focus({preventScroll: true});
+          }
+        }
+      });
+      return () => {
+        cancel();
+        screen.removeEventListener('focusin', remember);
+      };
+    }, []),
+  );
   return content;
 };

@@ -1,6 +1,6 @@
-import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {
   type ComponentRef,
+  createContext,
   type ReactElement,
   type ReactNode,
   useContext,
@@ -18,6 +18,9 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {column, space} from '../../stylesheets/metrics';
 import {SchemeContext, useColors, useScheme} from '../../stylesheets/theme';
 import {OnSkyContext} from './tone';
+
+/** Tells a page that the tab bar keeps clear of the home bar for it. */
+export const AboveTabBar = createContext(false);
 
 export interface FrameProps {
   /** A strip under the header, which stays in view. */
@@ -39,7 +42,7 @@ export function PageFrame({
   const colors = useColors();
   const scheme = useScheme();
   const insets = useSafeAreaInsets();
-  const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const aboveTabBar = useContext(AboveTabBar);
   const frame = useRef<ComponentRef<typeof View>>(null);
   const [top, setTop] = useState(0);
   const surface = {
