@@ -22,10 +22,13 @@ function rulesOf(name: string): moment.MomentZone {
 /** An instant as the API sends it: "2027-05-03T06:30:00+08:00". */
 export function zonedTimestamp(instant: Date, zone: string): string {
   const offset = -Math.round(rulesOf(zone).utcOffset(instant.getTime()));
-  const wall = new Date(instant.getTime() + offset * MINUTE_MS).toISOString();
+  const wall = new Date(instant.getTime() + offset * MINUTE_MS);
+  // Several times as fast as `toISOString`, and a list writes hundreds.
+  const day = `${wall.getUTCFullYear()}-${pad(wall.getUTCMonth() + 1)}-${pad(wall.getUTCDate())}`;
+  const time = `${pad(wall.getUTCHours())}:${pad(wall.getUTCMinutes())}:${pad(wall.getUTCSeconds())}`;
   const size = Math.abs(offset);
   const sign = offset < 0 ? '-' : '+';
-  return `${wall.slice(0, 19)}${sign}${pad(Math.floor(size / 60))}:${pad(size % 60)}`;
+  return `${day}T${time}${sign}${pad(Math.floor(size / 60))}:${pad(size % 60)}`;
 }
 
 export function localDateAt(instant: Date, zone: string): string {

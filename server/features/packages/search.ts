@@ -25,7 +25,8 @@ import {wordPatterns} from './searchText';
 
 /** The count reaches this far past the page; further where a place narrows it. */
 const COUNT_AHEAD = 30;
-const COUNT_AHEAD_IN_PLACE = 980;
+/** By date, sorting all of a place's packages beats a walk past every other place's sessions. */
+const COUNT_AHEAD_IN_PLACE = {date: 980, price: 80};
 
 const position = z.tuple([
   z.int().min(0).max(1_000_000),
@@ -47,9 +48,11 @@ function paramsOf(
   const {from = '1900-01-01', to = '2200-01-01'} = search;
   const words = search.q ? wordPatterns(search.q) : [];
   const ahead =
-    (destination ?? site ?? operator) ? COUNT_AHEAD_IN_PLACE : COUNT_AHEAD;
+    (destination ?? site ?? operator)
+      ? COUNT_AHEAD_IN_PLACE[search.sort]
+      : COUNT_AHEAD;
   const earliest = new Date(
-    Math.max(now.getTime(), Date.parse(from) - WIDEST_OFFSET_MS),
+    Math.max(now.getTime(), Date.parse(from) - WIDEST_OFFSET_MS - 1),
   );
   const isPastStart = search.sort === 'price' || afterStart >= earliest;
   return {
@@ -72,22 +75,23 @@ function paramsOf(
     afterCurrency,
     afterPrice,
     afterId: isPastStart ? afterId : NO_ID,
+    seen,
     sample: seen + limit + ahead + 1,
     limit: limit + 1,
   };
 }
 
 function presentCard(row: SearchRow): PackageCard {
-  const start = new Date(row.startAt);
-  const end = new Date(row.endAt);
+  const start = new Date(row.startMs);
+  const end = new Date(row.endMs);
   const {startAt, endAt, meetings} = presentTimes(
     {startAt: start, endAt: end, meetings: row.meetings},
     row.timeZone,
   );
   const days = row.meetings
     ? new Set(meetings.map(meeting => dayOf(meeting.startAt))).size
-    : Math.ceil((end.getTime() - start.getTime()) / DAY_MS);
-  return {...row, startAt, endAt, days};
+    : Math.ceil((row.endMs - row.startMs) / DAY_MS);
+  return Object.assign(row, {startAt, endAt, days});
 }
 
 async function filtersToRelax(
@@ -127,7 +131,7 @@ export async function searchPackages(
       search.limit,
       row => [
         seen + search.limit,
-        new Date(row.startAt),
+        new Date(row.startMs),
         row.currency,
         row.pricePerDiver,
         row.id,

@@ -23,7 +23,7 @@ export interface SearchParams extends Record<Indexed, string | null> {
   seats: number;
   from: string;
   to: string;
-  /** Instants that enclose `from` and `to` in every zone. */
+  /** Instants just outside `from` and `to` in every zone. */
   earliest: Date;
   latest: Date;
   now: Date;
@@ -31,12 +31,16 @@ export interface SearchParams extends Record<Indexed, string | null> {
   afterCurrency: string;
   afterPrice: number;
   afterId: string;
+  /** Matches on earlier pages. */
+  seen: number;
   /** Matches are counted up to here. */
   sample: number;
   limit: number;
 }
 
-export type SearchRow = Omit<PackageCard, 'days'> & {
+export type SearchRow = Omit<PackageCard, 'startAt' | 'endAt' | 'days'> & {
+  startMs: number;
+  endMs: number;
   meetings: Span[] | null;
   timeZone: string;
   total: number;
@@ -78,23 +82,30 @@ function packageFilters(p: Params, used: Indexed[], walking: boolean): SQL {
   return sql.join([others, ...used.map(name => indexed[name])], sql` and `);
 }
 
-function inDates(p: Params): SQL {
-  return sql`sessions.cancelled_at is null
-    and sessions.start_at >= ${opaque(p.earliest, 'timestamptz')}
+function inDates(p: Params, after: SQL): SQL {
+  return sql`sessions.cancelled_at is null and sessions.start_at > ${after}
     and sessions.start_at < ${opaque(p.latest, 'timestamptz')}
-    and (sessions.day between ${opaque(p.from, 'date')}
-      and ${opaque(p.to, 'date')}) is true`;
+    and (sessions.day between ${p.from}::date and ${p.to}::date) is true`;
 }
 
-/** Each matching package `p` with the `first` of its sessions that matches. */
+/** Saves a look at every package when nothing at all runs on those dates. */
+const anySession = (p: Params): SQL => sql`(
+  select true from sessions
+  where ${inDates(p, opaque(p.earliest, 'timestamptz'))}
+  order by start_at limit 1)`;
+
+/**
+ * Each matching package `p` with the `first` of its sessions that matches.
+ * Within one statement, a row is found again soonest by its `ctid`.
+ */
 function matches(p: Params, used: Indexed[], walking = false): SQL {
+  const onSaleAfter = sql`greatest(${p.earliest}::timestamptz,
+    ${p.now}::timestamptz + make_interval(mins => p.cutoff_min))`;
   return sql`
-    select p.id, p.currency, p.price_per_diver, first.id as session_id,
-      first.start_at
+    select p.id, p.currency, p.price_per_diver, p.ctid as package_row, first.*
     from packages p cross join lateral (
-      select id, start_at from sessions
-      where package_id = p.id and ${inDates(p)}
-        and start_at > ${p.now}::timestamptz + p.cutoff_min * interval '1 minute'
+      select start_at, ctid as session_row from sessions
+      where package_id = p.id and ${inDates(p, onSaleAfter)}
         and case when capacity - seats_taken >= ${p.seats}::int then true
           else ${seatsLeftOf(p.now)} >= ${p.seats}::int end
       order by start_at, id limit 1
@@ -102,85 +113,108 @@ function matches(p: Params, used: Indexed[], walking = false): SQL {
     where ${packageFilters(p, used, walking)}`;
 }
 
-/**
- * Sessions in time order, read only as far as the page needs. A row at a time,
- * because the planner would otherwise fetch and sort the whole range.
- */
-function walkByDate(p: Params, used: Indexed[]): SQL {
-  return sql`
-    with recursive walked (start_at, package_id) as (
-      select ${p.afterStart}::timestamptz, ${p.afterId}::uuid
-      union all
-      select following.* from walked cross join lateral (
-        select start_at, package_id from sessions
-        where (start_at, package_id) > (walked.start_at, walked.package_id)
-          and start_at <= (select latest from counted) and cancelled_at is null
-          and day >= ${opaque(p.from, 'date')}
-        order by start_at, package_id limit 1
-      ) following
-    )
-    select m.* from walked cross join lateral (
+interface Order {
+  key: SQL;
+  /** The key that the last page ended on. */
+  last: (p: Params) => SQL;
+  /** The matches past the last page, in order, read only as far as needed. */
+  walk: (p: Params, used: Indexed[], when: SQL) => SQL;
+}
+
+const BY_PRICE: Order = {
+  key: sql`m.currency, m.price_per_diver, m.id`,
+  last: p => sql`${opaque(p.afterCurrency, 'text')},
+    ${opaque(p.afterPrice, 'bigint')}, ${opaque(p.afterId, 'uuid')}`,
+  walk: (p, used, when) => sql`
+    select * from (${matches(p, used, true)}) m
+    where ${when} and (${BY_PRICE.key}) > (${BY_PRICE.last(p)})
+    order by ${BY_PRICE.key}`,
+};
+
+const BY_DATE: Order = {
+  key: sql`m.start_at, m.id`,
+  last: p =>
+    sql`${opaque(p.afterStart, 'timestamptz')}, ${opaque(p.afterId, 'uuid')}`,
+  // Without a limit of unknown size, the planner fetches and sorts the whole range.
+  walk: (p, used, when) => sql`
+    select m.* from (
+      select distinct start_at, package_id from sessions
+      where (start_at, package_id) > (${BY_DATE.last(p)})
+        and start_at <= (select max(start_at) from sample)
+        and cancelled_at is null and day >= ${opaque(p.from, 'date')}
+      order by start_at, package_id limit (select null::int)
+    ) walked cross join lateral (
       ${matches(p, used)} and p.id = walked.package_id limit 1
     ) m
-    where m.start_at = walked.start_at`;
-}
+    where ${when} and m.start_at = walked.start_at
+    order by walked.start_at, walked.package_id`,
+};
 
 /**
  * Takes a sample of the matches, which is also the count. If that is all of
  * them, it is sorted. If not, they are common enough that a walk in sort order
  * soon fills the page. Either way the work follows the page, not the tables.
  */
-function searchSql(p: Params, used: Indexed[], byPrice: boolean): SQL {
+function sampleThenPage(p: Params, used: Indexed[], order: Order): SQL {
   const limit = opaque(p.limit, 'int');
-  const afterId = opaque(p.afterId, 'uuid');
-  const afterStart = opaque(p.afterStart, 'timestamptz');
-  const order = sql.raw(
-    byPrice ? 'm.currency, m.price_per_diver, m.id' : 'm.start_at, m.id',
-  );
-  const after = byPrice
-    ? sql`(${order}) > (${opaque(p.afterCurrency, 'text')},
-        ${opaque(p.afterPrice, 'bigint')}, ${afterId})`
-    : sql`(${order}) > (${afterStart}, ${afterId})`;
   const isPartial = sql`(select total from counted) = ${p.sample}::int`;
-  const wanted = sql`${isPartial} and ${after}`;
-  const walk = byPrice
-    ? sql`select * from (${matches(p, used, true)}) m where ${wanted} order by ${order}`
-    : sql`${walkByDate(p, used)} and ${wanted}`;
+  return sql`
+    sample as materialized (
+      ${matches(p, used)} and ${anySession(p)} limit ${opaque(p.sample, 'int')}
+    ), counted as materialized (
+      select count(*)::int as total from sample
+    ), page as (
+      (select * from sample m
+        where not ${isPartial} and (${order.key}) > (${order.last(p)})
+        order by ${order.key} limit ${limit})
+      union all (${order.walk(p, used, isPartial)} limit ${limit})
+    )`;
+}
+
+/** Packages can be put in price order before any session is read, so one walk gives the page and the count. */
+function cheapestPage(p: Params, used: Indexed[]): SQL {
+  return sql`
+    sample as materialized (
+      ${BY_PRICE.walk(p, used, anySession(p))}
+      limit (select ${p.sample}::int - ${p.seen}::int)
+    ), counted as (
+      select ${p.seen}::int + count(*)::int as total from sample
+    ), page as (
+      select * from sample m order by ${BY_PRICE.key} limit ${opaque(p.limit, 'int')}
+    )`;
+}
+
+// Cheaper than an instant's text, to write and to read.
+const inMs = (instant: string): SQL =>
+  sql.raw(`round(date_part('epoch', ${instant}) * 1000)`);
+
+function searchSql(p: Params, used: Indexed[], order: Order): SQL {
+  const paging =
+    order === BY_PRICE && !used.includes('word')
+      ? cheapestPage(p, used)
+      : sampleThenPage(p, used, order);
   return sql`
     with closed as materialized (
       select id from operators where status in (${NOT_SELLING})
-    ), sample as materialized (
-      ${matches(p, used)} and (
-        select true from sessions where ${inDates(p)} order by start_at limit 1)
-      limit ${opaque(p.sample, 'int')}
-    ), counted as materialized (
-      select count(*)::int as total, max(start_at) as latest from sample
-    ), page as (
-      (select * from sample m where not ${isPartial} and ${after}
-        order by ${order} limit ${limit})
-      union all (${walk} limit ${limit})
-    )
-    select card.*, (select total from counted), o.name as "operatorName",
-      d.name as "destinationName", d.time_zone as "timeZone"
+    ), ${paging}
+    select card.*, (select total from counted)
     from page m cross join lateral (
       select p.id, p.operator_id as "operatorId", p.site_id as "siteId",
         p.destination_id as "destinationId", p.type, p.title, p.currency,
         p.price_per_diver as "pricePerDiver", p.active, p.photo_id as "photoId",
         p.required_cert_level as "requiredCertLevel",
         p.planned_depth_m as "plannedDepthM", p.description,
-        sessions.id as "sessionId", sessions.start_at as "startAt",
-        sessions.end_at as "endAt", sessions.meetings,
+        (select name from operators where id = p.operator_id) as "operatorName",
+        d.name as "destinationName", d.time_zone as "timeZone",
+        sessions.id as "sessionId", ${inMs('sessions.start_at')} as "startMs",
+        ${inMs('sessions.end_at')} as "endMs", sessions.meetings,
         ${seatsLeftOf(p.now)} as "seatsLeft"
-      from packages p, sessions
-      where p.id = m.id and sessions.id = m.session_id limit 1
+      from sessions, packages p cross join lateral (
+        select name, time_zone from destinations where id = p.destination_id limit 1
+      ) d
+      where p.ctid = m.package_row and sessions.ctid = m.session_row limit 1
     ) card
-    cross join lateral (
-      select name from operators where id = card."operatorId" limit 1
-    ) o cross join lateral (
-      select name, time_zone from destinations
-      where id = card."destinationId" limit 1
-    ) d
-    order by ${order}`;
+    order by ${order.key}`;
 }
 
 const statements = new Map<string, Statement<SearchParams, SearchRow[]>>();
@@ -195,7 +229,7 @@ export function searchStatement(
   const search =
     statements.get(name) ??
     statement<SearchParams, SearchRow>(name, p =>
-      searchSql(p, used, sort === 'price'),
+      searchSql(p, used, sort === 'price' ? BY_PRICE : BY_DATE),
     );
   statements.set(name, search);
   return search;
