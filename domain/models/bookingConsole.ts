@@ -13,9 +13,6 @@ import {MAX_DIVERS} from './package';
 import {centreSession, named, sessionNews} from './session';
 import {acknowledged} from './warning';
 
-/** Counts stop here, and read "99+". */
-export const COUNT_CAP = 100;
-
 /** What needs the centre's attention comes first. */
 export const QUEUE_ORDER = [
   'paid',

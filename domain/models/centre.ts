@@ -10,6 +10,9 @@ import {
   timestamp,
 } from './common';
 
+/** The counts of a centre's queues stop here, and read "99+". */
+export const COUNT_CAP = 100;
+
 export const CENTRE_STATUSES = [
   'pending',
   'approved',

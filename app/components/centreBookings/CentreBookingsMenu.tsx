@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {Stack} from '../generic/Layout';
 import {MenuRow} from '../generic/MenuRow';
 import {Section} from '../generic/Section';
+import {shownCount} from '../generic/shownCount';
 import {useGo} from '../navigation';
-import {shownCount} from './shownCount';
 import {useManifestsAhead} from './useManifestsAhead';
 
 const ROWS = [

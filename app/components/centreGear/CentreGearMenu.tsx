@@ -4,6 +4,7 @@ import {useGearCountsQuery} from '../../store/centreGear';
 import {Stack} from '../generic/Layout';
 import {MenuRow} from '../generic/MenuRow';
 import {Section} from '../generic/Section';
+import {shownCount} from '../generic/shownCount';
 import {useGo, useOnReturn} from '../navigation';
 
 const ROWS = [
@@ -28,7 +29,11 @@ export function CentreGearMenu(): ReactElement {
             icon={icon}
             label={t(`${words}.title`)}
             detail={t(`${words}.menuDetail`)}
-            count={(screen === 'CentreGearOrders' && counts?.paid) || undefined}
+            count={
+              screen === 'CentreGearOrders'
+                ? shownCount(counts?.paid)
+                : undefined
+            }
             onPress={() => go.to(screen)}
           />
         ))}

@@ -14,8 +14,8 @@ import {Notice} from '../../generic/Notice';
 import {PagedList} from '../../generic/PagedList';
 import {SearchField} from '../../generic/SearchField';
 import {Section} from '../../generic/Section';
+import {shownCount} from '../../generic/shownCount';
 import {useGo, useOnReturn} from '../../navigation';
-import {shownCount} from '../shownCount';
 import {Steps} from './Steps';
 
 function PlainQueueRow({entry}: {entry: QueueEntry}): ReactElement {

@@ -13,6 +13,7 @@ import {DateInput} from '../../generic/form/DateField';
 import {IconButton} from '../../generic/IconButton';
 import {PagedList} from '../../generic/PagedList';
 import {SearchField} from '../../generic/SearchField';
+import {shownCount} from '../../generic/shownCount';
 import {useGo, useOnReturn} from '../../navigation';
 import {OrderRow} from './OrderRow';
 
@@ -70,7 +71,7 @@ export function CentreGearOrdersScreen(): ReactElement {
               <Chip
                 key={status}
                 label={t(`gearQueue.group.${status}`)}
-                count={counts[status] || undefined}
+                count={shownCount(counts[status])}
                 selected={filter.status === status}
                 onPress={() => setFilter({...filter, status})}
               />

@@ -1,7 +1,6 @@
 import {type BookingStatus, bookingStatus} from '@dive/domain/models/booking';
 import {
   type BookingQueue,
-  COUNT_CAP,
   QUEUE_ORDER,
   type QueueQuery,
 } from '@dive/domain/models/bookingConsole';
@@ -27,6 +26,7 @@ import {
 import {z} from 'zod';
 import {instantAt} from '../../../adapters/zones';
 import type {Context} from '../../../context';
+import {cappedCount} from '../../../database/cappedCount';
 import {instantKey} from '../../../database/cursorKeys';
 import {readCursor, toPage} from '../../../database/paging';
 import {only} from '../../../database/statements';
@@ -68,17 +68,15 @@ function groupsAt(now: Date): Record<BookingStatus, SQL | undefined> {
   };
 }
 
-const cappedCount = (where: SQL | undefined): SQL =>
-  sql`(select count(*)::int from (
-    select from ${bookings} where ${where}
-    order by ${bookings.startAt} limit ${COUNT_CAP}) counted)`;
+const countOf = (where: SQL | undefined): SQL =>
+  cappedCount(where, bookings.startAt);
 
 /** Paid bookings that await the centre's confirmation, up to `COUNT_CAP`. */
 export async function countWaitingBookings(
   {db}: Context,
   operatorId: string,
 ): Promise<number> {
-  const waiting = cappedCount(
+  const waiting = countOf(
     and(eq(bookings.operatorId, operatorId), eq(bookings.status, 'paid')),
   );
   const {rows} = await db.execute<{count: number}>(
@@ -122,7 +120,7 @@ export async function listQueue(
   const groups = groupsAt(now);
   const columns = QUEUE_ORDER.map(
     status =>
-      sql`${cappedCount(and(wanted, groups[status]))} as ${sql.identifier(status)}`,
+      sql`${countOf(and(wanted, groups[status]))} as ${sql.identifier(status)}`,
   );
   const {rows: counted} = await context.db.execute<BookingQueue['counts']>(
     sql`select ${sql.join(columns, sql`, `)}`,

@@ -8,9 +8,10 @@ import {
 } from '@dive/domain/models/gearConsole';
 import {isInShop, nextGearSteps} from '@dive/domain/rules/gearStatus';
 import {foldText} from '@dive/domain/rules/text';
-import {and, count, eq, inArray, isNotNull, like} from 'drizzle-orm';
+import {and, eq, isNotNull, like, sql} from 'drizzle-orm';
 import type {Context} from '../../../context';
-import {containing, only, prepared} from '../../../database/statements';
+import {cappedCount} from '../../../database/cappedCount';
+import {containing, only, statement} from '../../../database/statements';
 import {pageOfOrders} from '../orders/list';
 import {itemIdsOf} from '../orders/plan';
 import {presentOrders} from '../orders/present';
@@ -19,31 +20,25 @@ import {readItems} from '../stock/shelves';
 import {shortagesOf} from '../stock/shortages';
 import {gearOrders} from '../tables';
 
-const countByStatus = prepared<{operatorId: string}>()(
+const countByStatus = statement<{operatorId: string}, GearCounts>(
   'gear_queue_counts',
-  (db, p) =>
-    db
-      .select({status: gearOrders.status, orders: count()})
-      .from(gearOrders)
-      .where(
-        and(
-          eq(gearOrders.operatorId, p.operatorId),
-          inArray(gearOrders.status, OPEN_GEAR_STATUSES),
-        ),
-      )
-      .groupBy(gearOrders.status),
+  p => {
+    const counts = OPEN_GEAR_STATUSES.map(status => {
+      const inQueue = and(
+        eq(gearOrders.operatorId, p.operatorId),
+        eq(gearOrders.status, status),
+      );
+      return sql`${cappedCount(inQueue, gearOrders.day)} as ${sql.identifier(status)}`;
+    });
+    return sql`select ${sql.join(counts, sql`, `)}`;
+  },
 );
 
 export async function countOrders(
   {db}: Context,
   operatorId: string,
 ): Promise<GearCounts> {
-  const counts = {paid: 0, confirmed: 0, ready: 0, dispatched: 0, returned: 0};
-  const rows = await countByStatus(db, {operatorId});
-  return {
-    ...counts,
-    ...Object.fromEntries(rows.map(row => [row.status, row.orders])),
-  };
+  return only(await countByStatus(db, {operatorId}));
 }
 
 async function shortagesAmong(

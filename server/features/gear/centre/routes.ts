@@ -46,7 +46,7 @@ export function centreRoutes(api: Api, context: Context): void {
     {
       config: OPERATORS,
       schema: {
-        summary: 'How many gear orders are in each open status',
+        summary: 'How many gear orders are in each open status, up to 100',
         response: {200: gearCounts},
       },
     },

@@ -1,4 +1,4 @@
-import {COUNT_CAP} from '@dive/domain/models/bookingConsole';
+import {COUNT_CAP} from '@dive/domain/models/centre';
 
 /** The server stops counting at its cap. Nothing to count needs no pill. */
 export function shownCount(count = 0): number | string | undefined {
