@@ -85,6 +85,7 @@ export function importStock(
     const {rows, problems} = plan;
     const added = rows.filter(row => row.action === 'added').length;
     const faulty = new Set(problems.map(problem => problem.line)).size;
+    const changedIds = new Set(plan.items.map(item => item.id));
     const outcome = {
       added,
       changed: rows.length - added,
@@ -95,7 +96,11 @@ export function importStock(
       ignoredHeadings: sheet.ignoredHeadings,
       currency: shop.currency,
       shortages: worsened(
-        await shortagesOf(context, shop, listed.items),
+        await shortagesOf(
+          context,
+          shop,
+          listed.items.filter(item => changedIds.has(item.id)),
+        ),
         await shortagesOf(context, shop, plan.items),
       ),
     };
@@ -109,11 +114,7 @@ export function importStock(
         {problems: outcome.problems},
       );
     }
-    await lockItems(
-      context,
-      shop,
-      plan.items.map(item => item.id),
-    );
+    await lockItems(context, shop, [...changedIds]);
     await save(context, plan);
     return outcome;
   });
