@@ -1,13 +1,26 @@
 import {createHash} from 'node:crypto';
+import {join} from 'node:path';
 import {readMigrationFiles} from 'drizzle-orm/migrator';
-import {afterAll, beforeAll, describe, expect, test} from 'vitest';
+import {
+  afterAll,
+  beforeAll,
+  describe,
+  expect,
+  onTestFinished,
+  test,
+} from 'vitest';
 import {MIGRATIONS} from '../database/migrations';
+import {ledgerDays} from '../features/payments/tables';
 import {ok} from '../testing/bookings';
 import {openTestDatabase} from '../testing/database';
-import {openRelease} from '../testing/fixtures/open';
+import {openRelease, SAMPLE_KEY} from '../testing/fixtures/open';
 import {listReleases, readFixture} from '../testing/fixtures/releases';
+import {scratchFolder} from '../testing/hosting';
 import type {Client, TestServer} from '../testing/server';
 import {GOOD_CARD as card} from '../testing/world';
+import {openBackup} from './file';
+import {restoreBackup} from './restore';
+import {writeBackup} from './write';
 
 test.each(listReleases())('the migrations of %s are unchanged', version => {
   const {migrations} = readFixture(version, 'release.json');
@@ -55,6 +68,24 @@ describe.each(listReleases())('the database of %s', version => {
       operator.get('/centre/ledger?from=2027-02-01&to=2027-03-31'),
     );
     expect(ledger.totals).toMatchObject(release.ledgerTotals);
+  });
+
+  test('has the same daily sums after another backup and restore', async () => {
+    const file = join(await scratchFolder(), 'again.backup');
+    await writeBackup(server.context, SAMPLE_KEY, file);
+    const copy = await openTestDatabase();
+    onTestFinished(() => copy.close());
+    await restoreBackup(copy, await openBackup(file, SAMPLE_KEY), {
+      replace: false,
+    });
+    const days = await server.db
+      .select()
+      .from(ledgerDays)
+      .orderBy(ledgerDays.id);
+    expect(days).not.toEqual([]);
+    expect(
+      await copy.db.select().from(ledgerDays).orderBy(ledgerDays.id),
+    ).toEqual(days);
   });
 
   test('has its logs, and decrypts its medical record and files', async () => {

@@ -35,10 +35,15 @@ async function checkTarget(db: Db, replace: boolean): Promise<void> {
 async function load(db: Db, backup: Backup): Promise<number> {
   const tables = new Map((await tablesOf(db)).map(t => [t.name, t.columns]));
   const foreignKeys = await foreignKeysOf(db);
-  await runAll(
-    db,
-    foreignKeys.map(key => key.drop),
-  );
+  // What triggers derive from a row is in the backup too.
+  const triggers = (state: string): string[] =>
+    [...tables.keys()].map(
+      name => `alter table "${name}" ${state} trigger user`,
+    );
+  await runAll(db, [
+    ...foreignKeys.map(key => key.drop),
+    ...triggers('disable'),
+  ]);
   let loaded = 0;
   for await (const part of backup.parts()) {
     if ('sequences' in part) {
@@ -58,10 +63,7 @@ async function load(db: Db, backup: Backup): Promise<number> {
       loaded += part.rows.length;
     }
   }
-  await runAll(
-    db,
-    foreignKeys.map(key => key.add),
-  );
+  await runAll(db, [...foreignKeys.map(key => key.add), ...triggers('enable')]);
   return loaded;
 }
 

@@ -1,10 +1,16 @@
+import {AsyncResource} from 'node:async_hooks';
+import {randomUUID} from 'node:crypto';
+import {eq, sql} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 import {GUESS_LIMITS} from '../features/accounts/guesses';
 import {startJobs} from '../features/housekeeping/jobs';
+import {takeAtCounter} from '../features/payments/counter';
+import {ledgerDays} from '../features/payments/tables';
 import {openDatabase} from '../database/open';
 import {signUp} from '../testing/hosting';
 import {twoProcesses} from '../testing/processes';
 import {serverForTests} from '../testing/server';
+import {newCentre, newUser} from '../testing/world';
 
 const server = serverForTests();
 
@@ -40,4 +46,39 @@ test('of all that share a database, one takes each turn of a job', async () => {
   await tryTogether();
   expect(runs).toBe(2);
   await other.close();
+});
+
+test("a centre's payments do not wait for each other's daily sum", async () => {
+  const {context} = server;
+  const {id: operatorId} = await newCentre(server);
+  const take = (total: number) =>
+    takeAtCounter(context, {
+      kind: 'booking',
+      id: randomUUID(),
+      total,
+      operatorId,
+      currency: 'USD',
+    });
+  await take(1);
+  // Bound here, so that it runs outside the transaction that waits for it.
+  const takeAside = AsyncResource.bind(take);
+  await context.transaction(async () => {
+    await take(10);
+    await takeAside(100);
+  });
+  const days = await server.db
+    .select()
+    .from(ledgerDays)
+    .where(eq(ledgerDays.operatorId, operatorId))
+    .orderBy(ledgerDays.id);
+  expect(days.map(day => day.amount)).toEqual([11, 100]);
+});
+
+test('a plan that is made while a table is small uses its index', async () => {
+  await newUser(server);
+  await server.db.execute(sql`analyze users`);
+  const {rows} = await server.db.execute(
+    sql`explain select * from users where email = 'a@example.com'`,
+  );
+  expect(rows[0]?.['QUERY PLAN']).toMatch(/^Index Scan using users_email/);
 });

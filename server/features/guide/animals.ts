@@ -1,14 +1,14 @@
 import type {Page, PageQuery} from '@dive/domain/models/common';
 import type {AnimalPage} from '@dive/domain/models/guideSearch';
-import {MONTHS} from '@dive/domain/models/place';
 import type {Animal, SiteSummary} from '@dive/domain/models/site';
 import {animalKey} from '@dive/domain/rules/animals';
 import type {Terms} from '@dive/domain/rules/search';
-import {and, arrayContains, desc, eq, not, type SQL, sql} from 'drizzle-orm';
+import {and, eq, type SQL, sql, type SQLWrapper} from 'drizzle-orm';
 import type {Context} from '../../context';
+import {only, statement} from '../../database/statements';
 import {found} from '../../refusal';
 import {ofItsDestination, siteIsPublished, siteSummaryColumns} from './columns';
-import {siteReports} from './communityTables';
+import {sightings} from './communityTables';
 import {afterName, pageByName} from './nameOrder';
 import {matching} from './search/conditions';
 import {searchForgivingly} from './search/terms';
@@ -18,12 +18,14 @@ const MAX_SUGGESTIONS = 20;
 const MAX_SIGHTINGS = 8;
 const MAX_COUNTED_REPORTS = 1000;
 
+const isPublishedSite = (siteId: SQLWrapper): SQL => sql`(
+  select ${siteIsPublished} from sites
+  join destinations on ${ofItsDestination} where sites.id = ${siteId})`;
+
 const isAtAPublishedSite = sql`(
   select true from site_animals
   where site_animals.animal_key = animals.key
-    and (select ${siteIsPublished} from sites
-      join destinations on ${ofItsDestination}
-      where sites.id = site_animals.site_id)
+    and ${isPublishedSite(siteAnimals.siteId)}
   order by site_animals.sort_name limit 1)`;
 
 function listedAnimals(
@@ -83,40 +85,31 @@ async function sitesListing(
   return pageByName(rows, limit);
 }
 
-async function reportsNaming(
-  {db}: Context,
-  key: string,
-): Promise<Pick<AnimalPage, 'reportsByMonth' | 'sightings'>> {
-  const reports = await db
-    .select({
-      siteId: sites.id,
-      siteName: sites.name,
-      destinationName: destinations.name,
-      lastSeenOn: siteReports.date,
-    })
-    .from(siteReports)
-    .innerJoin(sites, eq(sites.id, siteReports.siteId))
-    .innerJoin(destinations, ofItsDestination)
-    .where(
-      and(
-        arrayContains(siteReports.animalKeys, [key]),
-        not(siteReports.takenDown),
-        siteIsPublished,
-      ),
+type Reported = Pick<AnimalPage, 'reportsByMonth' | 'sightings'>;
+
+const reportsNaming = statement<{key: string}, Reported>(
+  'animal_reports',
+  p => sql`
+    with latest as materialized (
+      select site_id, date from ${sightings}
+      where animal_key = ${p.key}::text and ${isPublishedSite(sightings.siteId)}
+      order by date desc limit ${sql.raw(String(MAX_COUNTED_REPORTS))}
     )
-    .orderBy(desc(siteReports.date))
-    .limit(MAX_COUNTED_REPORTS);
-  const months = reports.map(report => Number(report.lastSeenOn.slice(5, 7)));
-  const siteIds = reports.map(report => report.siteId);
-  return {
-    reportsByMonth: MONTHS.map(
-      month => months.filter(each => each === month).length,
-    ),
-    sightings: reports
-      .filter((report, at) => siteIds.indexOf(report.siteId) === at)
-      .slice(0, MAX_SIGHTINGS),
-  };
-}
+    select to_json(array(
+      select coalesce(reports, 0) from generate_series(1, 12) month left join (
+        select date_part('month', date)::int as month, count(*) as reports
+        from latest group by 1
+      ) counted using (month) order by month
+    )) as "reportsByMonth", to_json(array(
+      select (
+        select json_build_object('siteId', sites.id, 'siteName', sites.name,
+          'destinationName', destinations.name, 'lastSeenOn', max(latest.date))
+        from sites join destinations on ${ofItsDestination}
+        where sites.id = latest.site_id)
+      from latest group by site_id
+      order by max(date) desc, site_id limit ${sql.raw(String(MAX_SIGHTINGS))}
+    )) as sightings`,
+);
 
 export async function animalPageFor(
   context: Context,
@@ -129,7 +122,7 @@ export async function animalPageFor(
   const [[animal], listing, reports, related] = await Promise.all([
     context.db.select().from(animals).where(eq(animals.key, key)),
     sitesListing(context, key, page),
-    reportsNaming(context, key),
+    reportsNaming(context.db, {key}).then(only),
     listedAnimals(context, isRelated, MAX_SUGGESTIONS),
   ]);
   const isPublic =

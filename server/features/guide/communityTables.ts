@@ -38,9 +38,23 @@ export const siteReports = pgTable(
   table => [
     unique('site_reports_one_a_day').on(table.userId, table.siteId, table.date),
     index().on(table.siteId, table.date, table.id),
-    index().using('gin', table.animalKeys),
-    // The latest reports of a common animal are found sooner by date.
-    index().on(table.date),
+  ],
+);
+
+/** An animal's reports in date order, but for those taken down. A trigger keeps it. */
+export const sightings = pgTable(
+  'sightings',
+  {
+    reportId: uuid()
+      .notNull()
+      .references(() => siteReports.id, {onDelete: 'cascade'}),
+    animalKey: text().notNull(),
+    date: date().notNull(),
+    siteId: uuid().notNull(),
+  },
+  table => [
+    primaryKey({columns: [table.reportId, table.animalKey]}),
+    index().on(table.animalKey, table.date, table.siteId),
   ],
 );
 

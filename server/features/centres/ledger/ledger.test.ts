@@ -1,9 +1,15 @@
+import {randomUUID} from 'node:crypto';
+import {isDeepStrictEqual} from 'node:util';
+import {LEDGER_KINDS, PAYMENT_METHODS} from '@dive/domain/models/payment';
 import {parse} from 'csv-parse/sync';
+import fc from 'fast-check';
 import {expect, test} from 'vitest';
+import {localDateAt} from '../../../adapters/zones';
 import {book, newBoat, newSession, ok} from '../../../testing/bookings';
 import {buy, may, newGearShop, rent} from '../../../testing/gear';
 import {DAY, serverForTests} from '../../../testing/server';
-import {newUser} from '../../../testing/world';
+import {newCentre, newUser} from '../../../testing/world';
+import {ledger, payments} from '../../payments/tables';
 
 const server = serverForTests();
 
@@ -137,4 +143,79 @@ test('a moved booking keeps its reference, and its money counts once', async () 
       {kind: 'charge', amount: 36000, reference, subject: 'booking'},
     ],
   });
+});
+
+test.each([
+  'UTC',
+  'Pacific/Kiritimati',
+  'Pacific/Pago_Pago',
+  'America/St_Johns',
+])('in %s, the totals of any range equal its entries', async timeZone => {
+  const {id: operatorId, staff} = await newCentre(server, {timeZone});
+  const paymentId = randomUUID();
+  await server.db
+    .insert(payments)
+    .values({
+      id: paymentId,
+      operatorId,
+      method: 'card',
+      state: 'paid',
+      amount: 0,
+      currency: 'USD',
+      test: true,
+      createdAt: server.clock.now(),
+    });
+  // Half hours meet every midnight, and St John's moves its clocks on the 14th.
+  const at = fc
+    .tuple(fc.nat(6 * 48), fc.constantFrom(0, -1))
+    .map(
+      ([halfHours, ms]) =>
+        new Date(Date.UTC(2027, 2, 11, 0, halfHours * 30, 0, ms)),
+    );
+  const entry = fc.record({
+    at,
+    kind: fc.constantFrom(...LEDGER_KINDS),
+    method: fc.constantFrom(...PAYMENT_METHODS),
+    test: fc.boolean(),
+    amount: fc.integer({min: -1e11, max: 1e11}),
+  });
+  const day = fc.integer({min: 10, max: 18}).map(date => `2027-03-${date}`);
+  const entered: (typeof ledger.$inferInsert)[] = [];
+  const property = fc.asyncProperty(
+    fc.array(entry, {minLength: 1, maxLength: 60, size: 'max'}),
+    fc.tuple(day, day),
+    async (more, days) => {
+      const rows = more.map(row => ({
+        ...row,
+        operatorId,
+        paymentId,
+        targetId: paymentId,
+        targetKind: 'booking' as const,
+      }));
+      await server.db.insert(ledger).values(rows);
+      entered.push(...rows);
+      const [from, to] = days.sort();
+      const sumOf = (wanted: object) =>
+        entered
+          .filter(
+            row =>
+              localDateAt(row.at, timeZone) >= from &&
+              localDateAt(row.at, timeZone) <= to,
+          )
+          .filter(row => isDeepStrictEqual(row, {...row, ...wanted}))
+          .reduce((sum, row) => sum + row.amount, 0);
+      const {totals} = await ok(
+        staff.get(`/centre/ledger?from=${from}&to=${to}`),
+      );
+      expect(totals).toEqual({
+        cardPayments: sumOf({method: 'card', kind: 'charge'}),
+        cardRefunds: sumOf({method: 'card', kind: 'refund'}),
+        counterPayments: sumOf({method: 'counter', kind: 'charge'}),
+        counterRefunds: sumOf({method: 'counter', kind: 'refund'}),
+        net: sumOf({}),
+        test: sumOf({test: true}),
+      });
+    },
+  );
+  await fc.assert(property, {seed: 3, numRuns: 15, endOnFailure: true});
 });

@@ -14,7 +14,6 @@ import {type Cell, writeCsv} from '../../../adapters/csv/write';
 import {instantAt, localDateAt, zonedTimestamp} from '../../../adapters/zones';
 import type {Context} from '../../../context';
 import {readCursor, toPage} from '../../../database/paging';
-import {only} from '../../../database/statements';
 import {invalidField} from '../../../refusal';
 import {type Centre, centreOf} from '../centre';
 import {entriesBefore, type Span, totalsOf} from './queries';
@@ -63,7 +62,7 @@ export async function listLedger(
       position,
       limit: limit + 1,
     }),
-    cursor ? null : totalsOf(context.db, range).then(only),
+    cursor ? null : totalsOf(context.db, range),
   ]);
   return {
     ...toPage(

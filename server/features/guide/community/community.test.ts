@@ -1,3 +1,4 @@
+import {eq} from 'drizzle-orm';
 import {beforeAll, expect, it} from 'vitest';
 import {book, newBoat, ok} from '../../../testing/bookings';
 import {
@@ -9,6 +10,7 @@ import {
 } from '../../../testing/guide';
 import {type Client, DAY, serverForTests} from '../../../testing/server';
 import {newUser} from '../../../testing/world';
+import {siteReports} from '../communityTables';
 
 const server = serverForTests();
 const REPORT = {date: '2027-02-20', rating: 4, tip: 'Go early'};
@@ -80,8 +82,10 @@ it('marks a report as booked once the booked dive has begun', async () => {
 });
 
 it('counts sightings by month under one name, which an editor has the last word on', async () => {
-  const {site, reader, url} = await reportedSite({animals: ['WOBBEGONGS']});
-  await ok(
+  const {site, author, reader, url, id} = await reportedSite({
+    animals: ['WOBBEGONGS'],
+  });
+  const second = await ok(
     reader.post(url, {
       ...REPORT,
       date: '2026-05-03',
@@ -94,6 +98,28 @@ it('counts sightings by month under one name, which an editor has the last word 
     reportsByMonth: [0, 1, 0, 0, 1, 0, 0, 0, 0, 0, 0, 0],
     sightings: [{siteId: site.id, lastSeenOn: '2027-02-20'}],
   });
+
+  const seen = async () => {
+    const {reportsByMonth, sightings} = await ok(
+      reader.get('/animals/wobbegong'),
+    );
+    return [reportsByMonth.join(''), sightings[0]?.lastSeenOn];
+  };
+  await ok(
+    author.put(`/site-reports/${id}`, {
+      ...REPORT,
+      date: '2026-03-04',
+      animals: ['Wobbegong'],
+    }),
+  );
+  expect(await seen()).toEqual(['001010000000', '2026-05-03']);
+  await ok(reader.delete(`/site-reports/${second.id}`));
+  expect(await seen()).toEqual(['001000000000', '2026-03-04']);
+  await server.db
+    .update(siteReports)
+    .set({takenDown: true})
+    .where(eq(siteReports.id, id));
+  expect(await seen()).toEqual(['000000000000', undefined]);
 });
 
 it('hides an author from one reader, until that reader undoes it', async () => {
