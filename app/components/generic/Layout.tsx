@@ -10,12 +10,17 @@ import {themedStyles} from '../../stylesheets/theme';
 import {OnSkyContext} from './tone';
 import {useTextRoom} from './useTextRoom';
 
-const ALIGNMENTS = {
-  start: 'flex-start',
-  center: 'center',
-  end: 'flex-end',
-  stretch: 'stretch',
-} as const;
+// From sheets, since a browser renders a class much faster than an inline style.
+const ALIGNMENTS = StyleSheet.create({
+  start: {alignItems: 'flex-start'},
+  center: {alignItems: 'center'},
+  end: {alignItems: 'flex-end'},
+  stretch: {alignItems: 'stretch'},
+});
+
+const GAPS = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, {gap}])),
+);
 
 interface StackProps extends ViewProps {
   gap?: Space;
@@ -35,7 +40,7 @@ export function Stack({
     <View
       {...rest}
       style={[
-        {gap: space[gap], alignItems: ALIGNMENTS[align]},
+        GAPS[gap], ALIGNMENTS[align],
         grow && styles.grow,
         style,
       ]}

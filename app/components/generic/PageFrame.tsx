@@ -9,6 +9,7 @@ import {
 } from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   RefreshControl,
   type RefreshControlProps,
   StyleSheet,
@@ -45,6 +46,9 @@ export function PageFrame({
   const aboveTabBar = useContext(AboveTabBar);
   const frame = useRef<ComponentRef<typeof View>>(null);
   const [top, setTop] = useState(0);
+  // A browser makes room for its keyboard by itself.
+  const measureTop = (): void =>
+    frame.current?.measureInWindow((_x, y) => setTop(y));
   const surface = {
     backgroundColor: sky ? colors.sky : colors.page,
     paddingTop: sky ? insets.top : space.none,
@@ -56,7 +60,7 @@ export function PageFrame({
     <OnSkyContext value={sky}>
       <View
         ref={frame}
-        onLayout={() => frame.current?.measureInWindow((_x, y) => setTop(y))}
+        onLayout={Platform.OS === 'web' ? undefined : measureTop}
         style={[pageStyles.fill, surface]}>
         {/* Android draws edge to edge, so it no longer resizes by itself. */}
         <KeyboardAvoidingView
@@ -110,5 +114,6 @@ export const pageStyles = StyleSheet.create({
     paddingTop: space.l,
     paddingBottom: space.xl,
   },
+  clipped: {flex: 1, overflow: 'hidden'},
   spaced: {gap: space.m},
 });

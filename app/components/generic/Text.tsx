@@ -1,7 +1,7 @@
 import {createContext, type ReactElement, useContext} from 'react';
 import {StyleSheet, Text as NativeText, type TextProps} from 'react-native';
 import {typeScale} from '../../stylesheets/metrics';
-import {type Tone, useToneColor} from './tone';
+import {type Tone, useToneStyle} from './tone';
 
 export type {Tone};
 
@@ -32,7 +32,7 @@ export function Text({
 }: Props): ReactElement {
   const nested = useContext(InsideText);
   const ownTone = tone ?? (ACCENTED.includes(variant) ? 'accent' : undefined);
-  const color = useToneColor(ownTone ?? 'text');
+  const color = useToneStyle(ownTone ?? 'text');
   return (
     <InsideText value>
       <NativeText
@@ -40,7 +40,7 @@ export function Text({
         style={[
           !nested && styles.block,
           (variant || !nested) && styles[variant ?? 'body'],
-          (ownTone || !nested) && {color},
+          (ownTone || !nested) && color,
           bold && styles.bold,
           center && styles.center,
           style,

@@ -1,6 +1,7 @@
 import type {ComponentType} from 'react';
+import {View} from 'react-native';
 import {AfterFirstFrame} from '../generic/AfterFirstFrame';
-import {Page} from '../generic/Page';
+import {pageStyles} from '../generic/PageFrame';
 import {Skeleton} from '../generic/Skeleton';
 import {lazyPart} from './lazyPart';
 import type {
@@ -15,9 +16,9 @@ type ScreenModule<Name extends ScreenName> = {
 };
 
 const loadingPage = (
-  <Page>
+  <View style={[pageStyles.content, pageStyles.clipped]}>
     <Skeleton />
-  </Page>
+  </View>
 );
 
 /** `load` gives a module that exports `CartScreen` for `Cart`, and so on. */
