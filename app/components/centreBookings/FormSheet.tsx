@@ -1,6 +1,6 @@
 import type {Manifest} from '@dive/domain/models/bookingConsole';
 import type {ReactElement, ReactNode} from 'react';
-import type {FieldValues} from 'react-hook-form';
+import {type FieldValues, useFormState} from 'react-hook-form';
 import {Button} from '../generic/Button';
 import {FormError} from '../generic/form/FormError';
 import type {ZodForm} from '../generic/form/useZodForm';
@@ -30,11 +30,13 @@ export function FormSheet<Input extends FieldValues, Output>({
   onClose,
   children,
 }: Props<Input, Output>): ReactElement {
+  const {isDirty} = useFormState({control: form.control});
   return (
     <Sheet
       visible
       title={title}
       onClose={onClose}
+      dirty={isDirty}
       footer={
         <>
           <FormError form={form} />

@@ -16,7 +16,6 @@ import {TextField} from '../generic/form/TextField';
 import {useZodForm} from '../generic/form/useZodForm';
 import {Columns} from '../generic/Layout';
 import {Sheet} from '../generic/Sheet';
-import {useConfirm} from '../generic/useConfirm';
 
 const tideForm = tideConstants
   .omit({constituents: true, correction: true})
@@ -30,14 +29,12 @@ interface Props {
 
 export function TideSheet({value, onDone, onClose}: Props): ReactElement {
   const {t} = useTranslation();
-  const confirm = useConfirm();
   const form = useZodForm(tideForm, {
     ...value,
     table: writeTideTable(value?.constituents ?? []),
     isCorrected: Boolean(value?.correction),
   });
   const {control} = form;
-  const {isDirty} = form.formState;
 
   const finish = form.submit(({table, isCorrected, ...gauge}) => {
     const read = readTideTable(table);
@@ -58,25 +55,12 @@ export function TideSheet({value, onDone, onClose}: Props): ReactElement {
     return true;
   });
 
-  async function leave(): Promise<void> {
-    const mayLeave =
-      !isDirty ||
-      (await confirm({
-        title: t('common.discardTitle'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.keepEditing'),
-        danger: true,
-      }));
-    if (mayLeave) {
-      onClose();
-    }
-  }
-
   return (
     <Sheet
       visible
       title={t('tideForm.title')}
-      onClose={leave}
+      onClose={onClose}
+      dirty={form.formState.isDirty}
       footer={<Button label={t('common.done')} onPress={finish} />}>
       <TextField
         control={control}

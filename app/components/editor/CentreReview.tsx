@@ -19,40 +19,6 @@ import {useToast} from '../generic/useToast';
 
 type Refusing = Exclude<CentreDecision['step'], 'approve'>;
 
-interface ReasonProps {
-  id: string;
-  step: Refusing;
-  onDone: () => void;
-}
-
-function ReasonForm({id, step, onDone}: ReasonProps): ReactElement {
-  const {t} = useTranslation();
-  const [decide] = useDecideOnCentreMutation();
-  const form = useZodForm(statusReason, {reason: ''});
-  const submit = form.submit(async ({reason}) => {
-    await decide({id, step, reason}).unwrap();
-    onDone();
-  });
-  return (
-    <>
-      <TextField
-        control={form.control}
-        name="reason"
-        kind="multiline"
-        label={t('centreReview.reason')}
-        hint={t(`centreReview.${step}Hint`)}
-        autoFocus
-      />
-      <FormError form={form} />
-      <Button
-        kind="danger"
-        label={t(`centreReview.${step}`)}
-        onPress={submit}
-      />
-    </>
-  );
-}
-
 interface Props {
   centre: CentreInReview;
   onClose: () => void;
@@ -62,6 +28,7 @@ export function CentreReview({centre, onClose}: Props): ReactElement {
   const {t} = useTranslation();
   const toast = useToast();
   const [decide, {error}] = useDecideOnCentreMutation();
+  const form = useZodForm(statusReason, {reason: ''});
   const [refusing, setRefusing] = useState<Refusing>();
   const {id, name, status, applicant} = centre;
 
@@ -76,6 +43,12 @@ export function CentreReview({centre, onClose}: Props): ReactElement {
     }
   }
 
+  const refuse = (step: Refusing): (() => Promise<void>) =>
+    form.submit(async ({reason}) => {
+      await decide({id, step, reason}).unwrap();
+      finish(step);
+    });
+
   const refusal = (step: Refusing): ReactElement => (
     <Button
       kind="secondary"
@@ -85,7 +58,11 @@ export function CentreReview({centre, onClose}: Props): ReactElement {
   );
 
   return (
-    <Sheet visible title={name} onClose={onClose}>
+    <Sheet
+      visible
+      title={name}
+      onClose={onClose}
+      dirty={form.formState.isDirty}>
       <CentreFacts centre={centre} />
       <Facts
         items={[
@@ -95,7 +72,22 @@ export function CentreReview({centre, onClose}: Props): ReactElement {
         ]}
       />
       {refusing ? (
-        <ReasonForm id={id} step={refusing} onDone={() => finish(refusing)} />
+        <>
+          <TextField
+            control={form.control}
+            name="reason"
+            kind="multiline"
+            label={t('centreReview.reason')}
+            hint={t(`centreReview.${refusing}Hint`)}
+            autoFocus
+          />
+          <FormError form={form} />
+          <Button
+            kind="danger"
+            label={t(`centreReview.${refusing}`)}
+            onPress={refuse(refusing)}
+          />
+        </>
       ) : (
         <>
           <ErrorNotice error={error} />

@@ -10,10 +10,13 @@ import {OverlayHost} from './OverlayHost';
 import {useOverlayControls} from './overlays';
 import {Text} from './Text';
 import {useFieldInView} from './useFieldInView';
+import {useMayDiscard} from './useMayDiscard';
 
 interface Props {
   title: string;
   onClose: () => void;
+  /** Holds unsaved changes, so closing it asks first. */
+  dirty?: boolean;
   /** Stays in view above the scrolling children. */
   header?: ReactNode;
   footer?: ReactNode;
@@ -25,6 +28,7 @@ interface Props {
 function OpenSheet({
   title,
   onClose,
+  dirty,
   header,
   footer,
   tall,
@@ -34,8 +38,14 @@ function OpenSheet({
   const id = useId();
   const {addHost} = useOverlayControls();
   useEffect(() => addHost(id), [addHost, id]);
+  const mayDiscard = useMayDiscard();
+  async function close(): Promise<void> {
+    if (!dirty || (await mayDiscard())) {
+      onClose();
+    }
+  }
   return (
-    <ModalFrame label={title} tall={tall} onClose={onClose}>
+    <ModalFrame label={title} tall={tall} onClose={close}>
       <Row spread style={styles.title}>
         <Text variant="section" {...heading(2)}>
           {title}
@@ -44,7 +54,7 @@ function OpenSheet({
           icon="close"
           tone="muted"
           label={t('common.close')}
-          onPress={onClose}
+          onPress={close}
         />
       </Row>
       {header ? <Stack style={styles.header}>{header}</Stack> : null}

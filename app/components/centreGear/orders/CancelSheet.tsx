@@ -33,6 +33,7 @@ export function CancelSheet({order, onClose}: OrderSheetProps): ReactElement {
       visible
       title={t('gearHandling.cancelTitle', {reference: order.reference})}
       onClose={onClose}
+      dirty={note !== ''}
       footer={
         <>
           <ErrorNotice error={error} />

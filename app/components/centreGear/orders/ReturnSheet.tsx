@@ -99,7 +99,7 @@ export function ReturnSheet({order, onClose}: OrderSheetProps): ReactElement {
   const {t} = useTranslation();
   const toast = useToast();
   const [takeStep, {error}] = useTakeGearStepMutation();
-  const [entries, setEntries] = useState<Entry[]>(() =>
+  const [untouched] = useState<Entry[]>(() =>
     order.lines
       .filter(line => line.outQty > 0)
       .map(line => ({
@@ -110,6 +110,7 @@ export function ReturnSheet({order, onClose}: OrderSheetProps): ReactElement {
         damageNote: line.damageNote,
       })),
   );
+  const [entries, setEntries] = useState(untouched);
   const stillOut = entries.reduce(
     (sum, {line, back, lost}) => sum + line.outQty - back - lost,
     0,
@@ -132,6 +133,7 @@ export function ReturnSheet({order, onClose}: OrderSheetProps): ReactElement {
       visible
       title={t('gearReturns.title', {reference: order.reference})}
       onClose={onClose}
+      dirty={entries !== untouched}
       footer={
         <>
           {stillOut > 0 && (

@@ -57,6 +57,7 @@ function ServiceSheet({
       visible
       title={t('gearService.takeOut')}
       onClose={onClose}
+      dirty={form.formState.isDirty}
       footer={
         <>
           <FormError form={form} />

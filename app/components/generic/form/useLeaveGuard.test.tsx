@@ -4,6 +4,7 @@ import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {z} from 'zod';
 import {Button} from '../Button';
 import {OverlayProvider} from '../OverlayProvider';
+import {Sheet} from '../Sheet';
 import {TextField} from './TextField';
 import {useLeaveGuard} from './useLeaveGuard';
 import {useZodForm} from './useZodForm';
@@ -58,4 +59,22 @@ test('a save leaves without a question', async () => {
   await press('Save');
   expect(screen.queryByText('Discard')).toBeNull();
   expect(screen.queryByLabelText('Note')).toBeNull();
+});
+
+test('a sheet with changes closes only after a yes', async () => {
+  const onClose = jest.fn();
+  render(
+    <Sheet visible dirty title="Note" onClose={onClose}>
+      <Blank />
+    </Sheet>,
+    {wrapper: OverlayProvider},
+  );
+  const close = () =>
+    act(async () => void fireEvent.press(screen.getByLabelText('Close')));
+  await close();
+  await press('Keep editing');
+  expect(onClose).not.toHaveBeenCalled();
+  await close();
+  await press('Discard');
+  expect(onClose).toHaveBeenCalled();
 });
