@@ -5,6 +5,7 @@ import {useFormat} from '../../services/format/useFormat';
 import {useWithdrawConditionsMutation} from '../../store/conditions';
 import {ErrorNotice} from '../generic/ErrorNotice';
 import {IconButton} from '../generic/IconButton';
+import {joinFacts} from '../generic/joinFacts';
 import {Stack} from '../generic/Layout';
 import {ListRow} from '../generic/ListRow';
 import {Section} from '../generic/Section';
@@ -51,7 +52,7 @@ export function RecentReports({desk}: {desk: ReportingDesk}): ReactElement {
               key={report.id}
               title={title}
               subtitle={words.summary(report)}
-              detail={`${place} · ${words.source(report.source)}`}
+              detail={joinFacts([place, words.source(report.source)])}
               trailing={
                 <IconButton
                   icon="trash"

@@ -1,22 +1,24 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {useAppSelector} from '../../store/hooks';
 import {selectQueue} from '../../store/logbookStorage';
 import {ActionBar} from '../generic/ActionBar';
 import {Button} from '../generic/Button';
+import {IconButton} from '../generic/IconButton';
 import {Notice} from '../generic/Notice';
 import {PagedList} from '../generic/PagedList';
 import {Totals} from '../generic/Totals';
 import {useGo} from '../navigation';
 import {DiveRow} from './DiveRow';
-import {ExportButton} from './ExportButton';
+import {ExportOffer} from './ExportOffer';
 import {useLogbook} from './useLogbook';
 
 export function LogbookScreen(): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const go = useGo();
+  const [offersExport, setOffersExport] = useState(false);
   const query = useLogbook();
   const queued = Object.values(useAppSelector(selectQueue));
   const deletions = queued.filter(change => !change.details).length;
@@ -31,10 +33,19 @@ export function LogbookScreen(): ReactElement {
       query={query}
       title={t('home.logbook')}
       action={
-        dives.length > 0 && <ExportButton hasUnsynced={queued.length > 0} />
+        dives.length > 0 && (
+          <IconButton
+            icon="download"
+            label={t('logbook.export')}
+            selected={offersExport}
+            filled={false}
+            onPress={() => setOffersExport(!offersExport)}
+          />
+        )
       }
       header={
         <>
+          {offersExport && <ExportOffer hasUnsynced={queued.length > 0} />}
           {refusals > 0 && (
             <Notice tone="warning">
               {t('logbook.refusals', {count: refusals})}

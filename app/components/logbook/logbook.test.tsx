@@ -3,6 +3,7 @@ import {checksumOf} from '@dive/domain/rules/logbook/merge';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {localStore} from '../../services/localStore';
 import {
+  deviceFiles,
   press,
   relaunch,
   renderApp,
@@ -111,6 +112,15 @@ test('an offline deletion is counted, and signing out asks first', async () => {
   expect(
     await screen.findByText(/^1 change has not reached the server/),
   ).toBeVisible();
+});
+
+test('the export opens its picker with no sheet in the way', async () => {
+  await openLogbook();
+  standIn.reply('GET /dive-logs.csv', 'Date');
+  await press('Export logbook');
+  await press('Save spreadsheet');
+  await waitFor(() => expect(deviceFiles.save).toHaveBeenCalled());
+  expect(screen.queryByRole('button', {name: 'Close'})).toBeNull();
 });
 
 test('a refused dive stays, and says why', async () => {
