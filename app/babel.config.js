@@ -1,9 +1,14 @@
-/** Writes DIVE_SERVER_URL into the bundle, and stops a release that would talk in the clear. */
-function inlineServerAddress({types}, {release}) {
+const domainDigest = require('./domainDigest');
+
+/** Writes the build's settings into the bundle, and stops a release that would talk in the clear. */
+function inlineSettings({types}, {release}) {
   const address = process.env.DIVE_SERVER_URL ?? '';
   return {
     visitor: {
       MemberExpression(path) {
+        if (path.matchesPattern('process.env.DIVE_DOMAIN_DIGEST')) {
+          path.replaceWith(types.stringLiteral(domainDigest));
+        }
         if (!path.matchesPattern('process.env.DIVE_SERVER_URL')) return;
         if (
           release &&
@@ -26,6 +31,6 @@ module.exports = api => ({
     '@babel/plugin-transform-export-namespace-from',
     ...(api.env('test')
       ? []
-      : [[inlineServerAddress, {release: !api.env('development')}]]),
+      : [[inlineSettings, {release: !api.env('development')}]]),
   ],
 });

@@ -9,6 +9,8 @@ const ES_MODULE_PACKAGES = [
   'standard-navigation',
 ];
 
+process.env.DIVE_DOMAIN_DIGEST = require('./domainDigest');
+
 module.exports = {
   preset: '@react-native/jest-preset',
   cacheDirectory: '<rootDir>/../.cache/jest',

@@ -1,5 +1,4 @@
 import NetInfo from '@react-native-community/netinfo';
-import {AppState} from 'react-native';
 import {serverAddress} from './serverAddress';
 
 // "Online" means that our server answers. The default probes a Google address.
@@ -24,16 +23,4 @@ export function watchOnline(onChange: (online: boolean) => void): () => void {
 /** Probes now, so that an outage is noticed and its end is too. */
 export function recheckOnline(): void {
   NetInfo.refresh();
-}
-
-export function watchForeground(
-  onChange: (inFront: boolean) => void,
-): () => void {
-  const subscription = AppState.addEventListener('change', state => {
-    // iOS is "inactive" under a Face ID prompt or the control centre.
-    if (state !== 'inactive') {
-      onChange(state === 'active');
-    }
-  });
-  return () => subscription.remove();
 }

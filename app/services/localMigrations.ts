@@ -5,8 +5,9 @@ const VERSION = 'device/version';
 export type LocalMigration = () => Promise<void>;
 
 /**
- * Append one whenever a release changes the shape of stored data; its number
- * is its place in the list. It runs again if the app is killed halfway.
+ * Append one whenever a release changes the shape of stored data, beyond a new
+ * field with a default. Its number is its place in the list. It runs again if
+ * the app is killed halfway.
  */
 const MIGRATIONS: LocalMigration[] = [];
 

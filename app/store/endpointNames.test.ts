@@ -1,5 +1,12 @@
 import {readdirSync} from 'node:fs';
 import {api} from './api';
+import {REPLY_SCHEMAS} from './replySchemas';
+
+function loadAreas() {
+  readdirSync(__dirname, {recursive: true, encoding: 'utf8'})
+    .filter(name => /(?<!\.test)\.ts$/.test(name))
+    .forEach(file => require(`./${file}`));
+}
 
 // RTK Query would silently keep the first, whichever area loaded first.
 test('no two areas use the same endpoint name', () => {
@@ -7,9 +14,21 @@ test('no two areas use the same endpoint name', () => {
   const injections = jest
     .spyOn(api, 'injectEndpoints')
     .mockImplementation(area => inject({...area, overrideExisting: 'throw'}));
-  const files = readdirSync(__dirname, {recursive: true, encoding: 'utf8'});
-  for (const file of files.filter(name => /(?<!\.test)\.ts$/.test(name))) {
-    expect(() => require(`./${file}`)).not.toThrow();
-  }
+  expect(loadAreas).not.toThrow();
   expect(injections).toHaveBeenCalled();
+});
+
+// After an update, a saved reply with no schema is removed.
+test('every endpoint that is kept offline has its schema', () => {
+  loadAreas();
+  const kept = Object.keys(api.endpoints).filter(name => {
+    let offline;
+    api.enhanceEndpoints({
+      endpoints: {
+        [name]: ({extraOptions}) => (offline = extraOptions?.offline),
+      },
+    });
+    return offline;
+  });
+  expect(kept.sort()).toEqual(Object.keys(REPLY_SCHEMAS).sort());
 });

@@ -1,6 +1,7 @@
 import {configureStore, type Store} from '@reduxjs/toolkit';
 import {setupListeners} from '@reduxjs/toolkit/query';
-import {watchForeground, watchOnline} from '../services/connectivity';
+import {watchOnline} from '../services/connectivity';
+import {watchForeground} from '../services/foreground';
 import {sendRevocations} from '../services/revocations';
 import {syncAreas} from './accountWork';
 import {api} from './api';

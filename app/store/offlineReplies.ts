@@ -44,7 +44,7 @@ export function adoptSavedReplies(replies: SavedReplies): UnknownAction {
 }
 
 /**
- * For a screen that crashed. An earlier release's reply may be the cause, and
+ * For a screen that crashed. An older server's reply may be the cause, and
  * would crash it each time before a new one could be fetched. They stay on the
  * device for the next launch, and in use while nothing could replace them.
  */

@@ -5,7 +5,12 @@ import {
   readFixture,
 } from '../../server/testing/fixtures/releases';
 import {accountPrefix, localStore} from '../services/localStore';
-import {loadFile} from '../services/wallet/offlineCopy';
+import {migrateLocalStore} from '../services/localMigrations';
+import {
+  loadFile,
+  readSavedWallet,
+  refitSavedWallet,
+} from '../services/wallet/offlineCopy';
 import {press, setOnline, standIn} from '../testing';
 import {fillPhone} from '../testing/phoneStore';
 import {
@@ -15,6 +20,7 @@ import {
   tour,
   travelTo,
 } from '../testing/tour';
+import {checkAfterUpdate} from './checkAfterUpdate';
 
 describe.each(listReleases())('a phone last used with %s', version => {
   const {accounts, ids, madeAt, fileDigest} = readFixture(
@@ -29,7 +35,18 @@ describe.each(listReleases())('a phone last used with %s', version => {
     standIn.setReachable(false);
   });
 
-  // When this fails, add a local migration that reshapes or removes the rows.
+  // When this fails, give the new field a default or add a local migration.
+  test('loses nothing in the update', async () => {
+    await migrateLocalStore();
+    const before = await localStore.readAll('account/');
+    const wallet = await readSavedWallet(diverId);
+    await checkAfterUpdate();
+    const after = await localStore.readAll('account/');
+    expect(Object.keys(after)).toEqual(Object.keys(before));
+    expect(after).toMatchObject(before);
+    expect(await readSavedWallet(diverId)).toMatchObject(wallet!);
+  });
+
   test('opens every screen with no signal', async () => {
     expect(await tour(addressesFor(undefined, ids))).toEqual({});
   }, 240_000);
@@ -72,13 +89,37 @@ describe.each(listReleases())('a phone last used with %s', version => {
     );
   });
 
-  test('gets past a saved reply that this release cannot show', async () => {
-    const prefix = `${accountPrefix(diverId)}reply/`;
-    const replies = await localStore.readAll<{data: object}>(prefix);
-    const [key, reply] = Object.entries(replies).find(([name]) =>
-      name.startsWith('booking('),
+  async function spoil(name: string, change: object) {
+    const prefix = accountPrefix(diverId);
+    const rows = await localStore.readAll<{data: object}>(prefix);
+    const [key, row] = Object.entries(rows).find(([each]) =>
+      each.startsWith(name),
     )!;
-    await localStore.write(prefix + key, {...reply, data: {id: ids.booking}});
+    await localStore.write(prefix + key, {...row, ...change});
+    return row;
+  }
+
+  test('with no signal, drops only what this release cannot show', async () => {
+    await spoil('reply/booking(', {data: {id: ids.booking}});
+    await spoil('slice/logbookCopy', {logs: [{id: ids.dive}]});
+    await spoil('slice/guideDownloads', {saved: {[ids.destination]: {}}});
+    await refitSavedWallet(diverId, () => ({}) as never);
+    expect(await openByLink(`trips/${ids.booking}`)).toEqual([]);
+    for (const address of [`destinations/${ids.destination}`, 'wallet']) {
+      expect(await followLink(address)).toEqual([]);
+    }
+    await followLink('logbook');
+    expect(screen.getByText('Unsent reef')).toBeVisible();
+    await followLink('trips');
+    expect(screen.getAllByText(/Sample reef dive/)).not.toEqual([]);
+    expect(
+      await localStore.read(`${accountPrefix(diverId)}slice/guideDownloads`),
+    ).toEqual({saved: {}, wanted: [ids.destination]});
+  });
+
+  test('with signal, gets past any saved reply that crashes a screen', async () => {
+    await checkAfterUpdate();
+    const reply = await spoil('reply/booking(', {data: {id: ids.booking}});
     expect(await openByLink(`trips/${ids.booking}`)).toContain(
       'Something went wrong',
     );

@@ -8,6 +8,7 @@ import {queueRevocation, sendRevocations} from '../services/revocations';
 import {savedSignIn} from '../services/savedSignIn';
 import {cleanUpAreas, passwordAccepted, syncAreas} from './accountWork';
 import {api} from './api';
+import {checkAfterUpdate} from './checkAfterUpdate';
 import {forgetSubmissions} from './idempotency';
 import {adoptSavedReplies, readSavedReplies} from './offlineReplies';
 import {accountSwitched, userChanged} from './sessionSlice';
@@ -80,13 +81,19 @@ function showAccount(signedIn: SignedIn): AsyncThunk {
 export const startApp: AsyncThunk = async dispatch => {
   try {
     await migrateLocalStore();
-    const [saved] = await Promise.all([savedSignIn.read(), restoreLanguage()]);
+    const [saved] = await Promise.all([
+      savedSignIn.read(),
+      restoreLanguage(),
+      checkAfterUpdate(),
+    ]);
     if (saved) {
       await dispatch(showAccount(saved));
     } else {
       dispatch(accountSwitched({status: 'anonymous', user: null}));
     }
     sendRevocations();
+    // A run that was killed may have left some.
+    deviceFiles.discardCopies().catch(console.warn);
   } catch (error) {
     console.error('The app could not start', error);
     dispatch(accountSwitched({status: 'failed', user: null}));

@@ -1,3 +1,4 @@
+import {createRequire} from 'node:module';
 import {fileURLToPath} from 'node:url';
 import react from '@vitejs/plugin-react';
 import {defineConfig} from 'vite';
@@ -5,6 +6,8 @@ import {VitePWA} from 'vite-plugin-pwa';
 
 const here = (path: string): string =>
   fileURLToPath(new URL(path, import.meta.url));
+
+const domainDigest = createRequire(import.meta.url)('../domainDigest.js');
 
 const extensions = [
   ...['.web.tsx', '.web.ts', '.web.mjs', '.web.js'],
@@ -62,6 +65,7 @@ export default defineConfig(({mode}) => ({
   ],
   define: {
     global: 'globalThis',
+    'process.env.DIVE_DOMAIN_DIGEST': JSON.stringify(domainDigest),
     __DEV__: JSON.stringify(mode === 'development'),
   },
   resolve: {

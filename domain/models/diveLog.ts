@@ -77,7 +77,7 @@ export const diveLog = diveDetails.extend({
 });
 export type DiveLog = z.infer<typeof diveLog>;
 
-const deletedDiveLog = z.object({
+export const deletedDiveLog = z.object({
   id: z.string(),
   updatedAt: timestamp,
   deleted: z.literal(true),

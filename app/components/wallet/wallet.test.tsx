@@ -119,7 +119,8 @@ describe('the certification form', () => {
     expect(standIn.calls(SAVE)).toMatchObject([
       {body: {files: ['pdf-1', 'new-1', 'new-2']}},
     ]);
-    expect(deviceFiles.discardCopies).toHaveBeenCalled();
+    // At launch, and on leaving the form.
+    expect(deviceFiles.discardCopies).toHaveBeenCalledTimes(2);
   });
 
   test('an edit that leaves the files alone does not send them', async () => {

@@ -1,5 +1,5 @@
 import {Platform} from 'react-native';
-import {watchForeground} from '../connectivity';
+import {watchForeground} from '../foreground';
 
 /** Time enough to photograph a card, but not to leave the phone lying about. */
 const LONGEST_ERRAND_MS = 120_000;

@@ -57,6 +57,22 @@ export function readSavedWallet(
   return withVault(accountId, vault => readJson<SavedWallet>(vault, CONTENTS));
 }
 
+/** Rewrites what an earlier release saved, or removes it if `refit` can't. */
+export function refitSavedWallet(
+  accountId: string,
+  refit: (old: unknown) => Wallet | undefined,
+): Promise<void> {
+  return withVault(accountId, async vault => {
+    const saved = await readJson<SavedWallet>(vault, CONTENTS);
+    if (saved) {
+      const wallet = refit(saved.wallet);
+      await (wallet
+        ? writeJson(vault, CONTENTS, {...saved, wallet})
+        : vault.remove(CONTENTS));
+    }
+  });
+}
+
 /** Makes the device's copy match. Resolves to whether every file is in it. */
 export async function saveWallet(
   accountId: string,
