@@ -40,11 +40,13 @@ test('codegen writes the bindings of every library that declares some', async ()
     generated,
     'android/app/build/generated/source/codegen/jni',
   );
-  const names = nativeLibraries.flatMap(
-    name =>
-      JSON.parse(read('node_modules', name, 'package.json')).codegenConfig
-        ?.name ?? [],
-  );
+  const names = nativeLibraries.flatMap(library => {
+    const {codegenConfig: config} = JSON.parse(
+      read('node_modules', library, 'package.json'),
+    );
+    // The compressor still lists its one module in the older way.
+    return config?.name ?? config?.libraries[0].name ?? [];
+  });
   expect(names).toContain('rnscreens');
   for (const name of names) {
     // A library has a module, components, or both.
