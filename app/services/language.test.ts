@@ -8,7 +8,9 @@ afterEach(() => act(() => chooseLanguage(null)));
 
 test('a million in French stays French', async () => {
   await chooseLanguage('fr');
-  expect(i18n.t('packages.count', {count: 1_000_000})).toBe('1000000 formules');
+  expect(i18n.t('packages.count', {count: 1_000_000})).toBe(
+    '1\u202f000\u202f000 formules',
+  );
 });
 
 test('a Latin American phone keeps its decimal point', async () => {

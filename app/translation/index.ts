@@ -1,6 +1,7 @@
 import './pluralRules';
 import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
+import {numbersInTexts} from './numbersInTexts';
 import {en} from './resources/en';
 
 declare module 'i18next' {
@@ -16,8 +17,8 @@ export const i18n = createInstance({
   resources: {en: {translation: en}},
   initAsync: false,
   // React never reads text as markup, so escaping would show "&amp;".
-  interpolation: {escapeValue: false},
+  interpolation: {escapeValue: false, alwaysFormat: true},
   react: {useSuspense: false},
 });
 
-i18n.use(initReactI18next).init();
+i18n.use(numbersInTexts).use(initReactI18next).init();

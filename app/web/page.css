@@ -8,6 +8,11 @@ body,
 body {
   overflow: hidden;
   background: #3fb9f2;
+  /* Only long words, which would otherwise break anywhere. */
+  hyphens: auto;
+  hyphenate-limit-chars: 15 5 5;
+  -webkit-hyphenate-limit-before: 7;
+  -webkit-hyphenate-limit-after: 7;
 }
 
 #root {

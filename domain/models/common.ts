@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {readTime} from '../rules/typedTime';
 import {CURRENCIES, MAX_PRICE} from './currency';
 
 /**
@@ -30,10 +31,10 @@ const hasUsableYear = (value: string): boolean =>
 /** A calendar day, `YYYY-MM-DD`, in the zone of whatever it belongs to. */
 export const localDate = z.iso.date().refine(hasUsableYear, 'date');
 
-/** A wall-clock time, `HH:mm`. Seconds are dropped. */
+/** A wall-clock time, `HH:mm`. Other spellings, such as "2:30 pm", are read too. */
 export const localTime = z
   .string()
-  .overwrite(time => time.replace(/^(\d\d:\d\d):[0-5]\d$/, '$1'))
+  .overwrite(time => readTime(time) ?? time)
   .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'time');
 
 /** An instant in a request. ISO 8601 lets it omit the seconds and the offset's colon. */

@@ -2,7 +2,7 @@ import type {Shortage} from '@dive/domain/models/gearConsole';
 import type {GearOrder, GearStatus} from '@dive/domain/models/gearOrder';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
-import {timeSpan, useGearWords} from '../gear';
+import {useGearWords} from '../gear';
 
 interface Sized {
   name: string;
@@ -35,7 +35,7 @@ export function useConsoleWords(): ConsoleWords {
       site
         ? t('gearQueue.deliveryTo', {site})
         : t(counter ? 'gearQueue.counter' : 'gearQueue.pickup'),
-    time: ({handover}) => (handover ? timeSpan(handover) : undefined),
+    time: ({handover}) => format.timeSpan(handover),
     shortage: short =>
       t('gearShort.line', {
         reference: short.reference,

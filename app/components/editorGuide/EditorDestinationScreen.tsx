@@ -23,6 +23,7 @@ import {useZodForm} from '../generic/form/useZodForm';
 import {Columns} from '../generic/Layout';
 import {Page} from '../generic/Page';
 import {QueryPending} from '../generic/QueryView';
+import {useTitleOnFailure} from '../generic/screenTitle';
 import type {ScreenProps} from '../navigation';
 import {type Edition, PlaceForm} from './PlaceForm';
 import {
@@ -167,8 +168,9 @@ export function EditorDestinationScreen({
   params: {id},
 }: ScreenProps<'EditorDestination'>): ReactElement {
   const query = useDestinationToEditQuery(id ?? skipToken);
+  const failedTitle = useTitleOnFailure(query);
   return id && !query.currentData ? (
-    <Page>
+    <Page title={failedTitle}>
       <QueryPending query={query} />
     </Page>
   ) : (

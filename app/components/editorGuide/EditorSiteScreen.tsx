@@ -23,6 +23,7 @@ import {useZodForm} from '../generic/form/useZodForm';
 import {Columns} from '../generic/Layout';
 import {Page} from '../generic/Page';
 import {QueryPending} from '../generic/QueryView';
+import {useTitleOnFailure} from '../generic/screenTitle';
 import {Text} from '../generic/Text';
 import type {ScreenProps} from '../navigation';
 import {type Edition, PlaceForm} from './PlaceForm';
@@ -172,8 +173,9 @@ export function EditorSiteScreen({
   params: {id},
 }: ScreenProps<'EditorSite'>): ReactElement {
   const query = useSiteToEditQuery(id ?? skipToken);
+  const failedTitle = useTitleOnFailure(query);
   return id && !query.currentData ? (
-    <Page>
+    <Page title={failedTitle}>
       <QueryPending query={query} />
     </Page>
   ) : (

@@ -1,7 +1,4 @@
-import {
-  StackActions,
-  useNavigation,
-} from '@react-navigation/native';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, View} from 'react-native';
@@ -11,6 +8,7 @@ import {themedStyles} from '../../stylesheets/theme';
 import {Banner} from '../generic/Banner';
 import {ErrorBoundary} from '../generic/ErrorBoundary';
 import {AboveTabBar} from '../generic/PageFrame';
+import {ScreenTitleContext} from '../generic/screenTitle';
 import {type DeclaredScreen, isTab, type TabName, useGo} from '../navigation';
 import {CalmWhileCovered} from './CalmWhileCovered';
 import {DeadEnd} from './DeadEnd';
@@ -28,12 +26,12 @@ interface Props {
 function TabBarBelow({under}: {under: TabName}): ReactElement {
   const navigation = useNavigation();
   return (
-      <TabBar
-        current={under}
-        onChoose={screen =>
-          navigation.dispatch(StackActions.popTo('Tabs', {screen, merge: true}))
-        }
-      />
+    <TabBar
+      current={under}
+      onChoose={screen =>
+        navigation.dispatch(StackActions.popTo('Tabs', {screen, merge: true}))
+      }
+    />
   );
 }
 
@@ -74,7 +72,9 @@ export function ScreenFrame({screen, params = NO_PARAMS}: Props): ReactElement {
         {screen.access && screen.access !== role ? (
           <DeadEnd reason="forbidden" />
         ) : (
-          content
+          <ScreenTitleContext value={t(screen.title)}>
+            {content}
+          </ScreenTitleContext>
         )}
       </ErrorBoundary>
     </View>

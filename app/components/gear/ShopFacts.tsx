@@ -1,9 +1,9 @@
 import type {GearShop} from '@dive/domain/models/gearShop';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {Format} from '../../services/format/createFormat';
 import {useFormat} from '../../services/format/useFormat';
 import {Facts} from '../generic/Facts';
-import {timeSpan} from './useGearWords';
 
 interface Run {
   first: number;
@@ -12,13 +12,13 @@ interface Run {
 }
 
 /** Joins neighbouring weekdays that have the same hours. Closed days have none. */
-function runsOf(openingHours: GearShop['openingHours']): Run[] {
+function runsOf(openingHours: GearShop['openingHours'], format: Format): Run[] {
   const runs: Run[] = [];
   for (let weekday = 1; weekday <= 7; weekday++) {
     const hours = openingHours
       .filter(span => span.weekday === weekday)
-      .map(timeSpan)
-      .sort()
+      .sort((a, b) => (a.from < b.from ? -1 : 1))
+      .map(span => format.timeSpan(span))
       .join(', ');
     const run = runs[runs.length - 1];
     if (run?.hours === hours) {
@@ -33,7 +33,7 @@ function runsOf(openingHours: GearShop['openingHours']): Run[] {
 export function ShopFacts({shop}: {shop: GearShop}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
-  const week = runsOf(shop.openingHours).map(run => {
+  const week = runsOf(shop.openingHours, format).map(run => {
     const first = format.weekday(run.first, 'short');
     const last = format.weekday(run.last, 'short');
     return t('gear.handover.openSpan', {

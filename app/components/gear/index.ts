@@ -49,4 +49,4 @@ export const TripGear = lazyPart(async () => (await parts()).TripGear);
 export {CartButton};
 export {GearFact} from './order/GearFact';
 export {GearPicture} from './GearPicture';
-export {timeSpan, useGearWords} from './useGearWords';
+export {useGearWords} from './useGearWords';

@@ -17,20 +17,10 @@ interface GearWords {
   handover: (order: Pick<GearOrder, 'handover' | 'day'>) => string;
 }
 
-export function timeSpan({
-  from,
-  to,
-}: {
-  from: string;
-  to: string | null;
-}): string {
-  return to ? `${from}–${to}` : from;
-}
-
 export function useGearWords(): GearWords {
   const {t} = useTranslation();
   const format = useFormat();
-  const moment: GearWords['moment'] = ({date, time}) =>
+  const onDay = (date: string, time: string | undefined): string =>
     time
       ? t('gear.dayAndTime', {day: format.day(date), time})
       : format.day(date);
@@ -54,8 +44,7 @@ export function useGearWords(): GearWords {
       status === 'dispatched' && fulfilment === 'pickup'
         ? t('gear.status.collected')
         : t(`gear.status.${status}`),
-    moment,
-    handover: ({handover, day}) =>
-      moment({date: day, time: handover && timeSpan(handover)}),
+    moment: ({date, time}) => onDay(date, format.time(time)),
+    handover: ({handover, day}) => onDay(day, format.timeSpan(handover)),
   };
 }

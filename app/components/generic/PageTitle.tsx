@@ -22,6 +22,7 @@ export function PageTitle({
         variant="title"
         {...heading(1)}
         maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        android_hyphenationFrequency="normal"
         style={room}>
         {children}
       </Text>

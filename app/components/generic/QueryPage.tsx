@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {Page} from './Page';
 import {dataToShow, type Query} from './query';
 import {QueryPending} from './QueryView';
+import {useTitleOnFailure} from './screenTitle';
 import {StaleBanner} from './StaleBanner';
 
 type Slot<Data> = (data: Data) => ReactNode;
@@ -24,10 +25,11 @@ export function QueryPage<Data>({
   children,
 }: Props<Data>): ReactElement {
   const data = dataToShow(query);
+  const failedTitle = useTitleOnFailure(query);
   if (data === undefined) {
     return (
       <Page
-        title={typeof title === 'string' ? title : undefined}
+        title={typeof title === 'string' ? title : failedTitle}
         onRefresh={query.refetch}>
         <QueryPending query={query} />
       </Page>

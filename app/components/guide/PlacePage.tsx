@@ -13,6 +13,7 @@ import {Page} from '../generic/Page';
 import {Photo} from '../generic/Photo';
 import {dataToShow, type Query} from '../generic/query';
 import {QueryPending} from '../generic/QueryView';
+import {useTitleOnFailure} from '../generic/screenTitle';
 import {StaleBanner} from '../generic/StaleBanner';
 import {useErrorText} from '../generic/useErrorText';
 import {useToast} from '../generic/useToast';
@@ -66,9 +67,10 @@ export function PlacePage<Place extends Destination | Site>({
   const {t} = useTranslation();
   const wishList = useWishListQuery();
   const place = dataToShow(query);
+  const failedTitle = useTitleOnFailure(query);
   return (
     <Page
-      title={place?.name}
+      title={place?.name ?? failedTitle}
       action={place && <WishButton place={place} list={wishList} />}
       banner={<StaleBanner query={query} />}
       onRefresh={query.refetch}>

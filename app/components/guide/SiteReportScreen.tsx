@@ -113,12 +113,13 @@ function ReportForm({
 export function SiteReportScreen({
   params: {siteId, id},
 }: ScreenProps<'SiteReport'>): ReactElement {
+  const {t} = useTranslation();
   const site = useSitePage(siteId);
   const report = useOwnSiteReportQuery(id ?? skipToken);
   return site.data && (!id || report.data) ? (
     <ReportForm site={site.data} report={report.data} />
   ) : (
-    <Page>
+    <Page title={t('siteReports.formTitle')}>
       <QueryPending query={site.data ? report : site} />
     </Page>
   );

@@ -21,7 +21,10 @@ function Dive({dive, number}: {dive: ShownDive; number: number}): ReactElement {
     <ListRow
       thumb={<DepthThumb figure={number} depthM={dive.maxDepthM} />}
       title={placeOf(dive)}
-      subtitle={joinFacts([format.fullDay(dive.date), dive.entryTime])}
+      subtitle={joinFacts([
+        format.fullDay(dive.date),
+        format.time(dive.entryTime),
+      ])}
       detail={joinFacts([
         format.temperature(dive.waterTempC),
         visibility && t('logbook.rowVisibility', {visibility}),

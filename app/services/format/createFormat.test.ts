@@ -1,3 +1,4 @@
+import {localTime} from '@dive/domain/models/common';
 import {i18n} from '../../translation';
 import {createFormat} from './createFormat';
 import {toShown, toStored} from './measures';
@@ -102,4 +103,36 @@ test.each([
 test('Swiss German has a decimal point', () => {
   expect(german.depth(18.5)).toBe('18,5 m');
   expect(createFormat('de-CH', 'metric', t).depth(18.5)).toBe('18.5 m');
+});
+
+test('a device on 12 hours gets its times that way, and reads them back', () => {
+  const format = createFormat('en-US', 'metric', t, true);
+  const shown = [
+    format.dayAndClock('2027-05-03T00:30:00+08:00'),
+    format.timeSpan({from: '11:30', to: '12:00'}),
+  ];
+  expect(shown.join(' | ').replaceAll('\u00a0', ' ')).toBe(
+    'Mon, May 3, 12:30 AM | 11:30 AM–12:00 PM',
+  );
+  for (const locale of ['en-US', 'en-CA', 'es-MX', 'fr-CA', 'de-DE']) {
+    const {time} = createFormat(locale, 'metric', t, true);
+    expect(
+      ['00:05', '12:05', '21:45'].map(wall => localTime.parse(time(wall))),
+    ).toEqual(['00:05', '12:05', '21:45']);
+  }
+});
+
+test.each([
+  ['14:30', ['2:30 pm', '2.30P.M.', '14.30', '14h30', '1430', '14:30:59']],
+  ['09:00', ['9:00', '9am', '9 Uhr', '9 h', '900']],
+  [undefined, ['', '9', '24:00', '9:60', '13:00 pm', '0 am', 'noon']],
+])('typed times are read as %s', (time, spellings) => {
+  expect(spellings.map(typed => localTime.safeParse(typed).data)).toEqual(
+    spellings.map(() => time),
+  );
+});
+
+test('a count in a text has its thousands marked', () => {
+  expect(t('packages.days', {count: 12345})).toBe('12,345 days');
+  expect(t('packages.days', {count: 12345, lng: 'en-DE'})).toBe('12.345 days');
 });

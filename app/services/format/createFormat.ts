@@ -24,6 +24,11 @@ function optional<Value, Rest extends unknown[]>(
       : write(value, ...rest)) as Formatter<Value, Rest>;
 }
 
+interface TimeSpan {
+  from: string;
+  to: string | null;
+}
+
 type DateStyle = Exclude<
   keyof DateFormat,
   'month' | 'weekday' | 'dayRange' | 'weekdayOf'
@@ -43,6 +48,7 @@ export interface Format
   depthRange: (fromM: number, toM: number) => string;
   duration: Formatter<number>;
   weekdayOf: Formatter<string, [width?: NameWidth]>;
+  timeSpan: Formatter<TimeSpan>;
   localClock: Formatter<number | string>;
   localDayAndClock: Formatter<number | string>;
   list: (items: readonly string[]) => string;
@@ -52,8 +58,9 @@ export function createFormat(
   locale: string,
   units: Units,
   t: TFunction,
+  twelveHours = false,
 ): Format {
-  const dates = dateFormat(locale);
+  const dates = dateFormat(locale, twelveHours);
   const unit = (measure: Measure): string => scaleOf(measure, units).symbol;
   const reading = (stored: number, measure: Measure): string =>
     formatNumber(
@@ -115,6 +122,10 @@ export function createFormat(
     shortDay: optional(dates.shortDay),
     day: optional(dates.day),
     fullDay: optional(dates.fullDay),
+    time: optional(dates.time),
+    timeSpan: optional(({from, to}: TimeSpan) =>
+      to ? `${dates.time(from)}–${dates.time(to)}` : dates.time(from),
+    ),
     clock: optional(dates.clock),
     dayAndClock: optional(dates.dayAndClock),
     localClock: optional((instant: number | string) =>

@@ -8,6 +8,21 @@ const MONTH_FIRST = ['en-US', 'en-CA', 'en-PH'];
 
 const names = new Map<string, string>();
 
+function halfOfDay(hour: number, locale: string): string {
+  const letter = hour < 12 ? 'a' : 'p';
+  if (/^(es|fr|nl|en-CA)/.test(locale)) {
+    return `${letter}.m.`;
+  }
+  return /^en-(AU|GB|IE|IN|NZ|SG)/.test(locale)
+    ? `${letter}m`
+    : `${letter.toUpperCase()}M`;
+}
+
+function onTwelveHours(time: string, locale: string): string {
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}${time.slice(2)}\u00a0${halfOfDay(hour, locale)}`;
+}
+
 /** 2024 began on a Monday, so its first days name the weekdays. */
 function nameIn2024(
   locale: string,
@@ -48,6 +63,8 @@ export interface DateFormat {
   shortDay: DateText;
   day: DateText;
   fullDay: DateText;
+  /** Of an `HH:mm` time; `clock` takes a timestamp. */
+  time: DateText;
   clock: DateText;
   dayAndClock: DateText;
   dayRange: (from: string, to: string) => string;
@@ -57,7 +74,7 @@ export interface DateFormat {
  * Dates are read from the text of a day or timestamp and never pass through
  * the phone's zone, so a dive shows the wall time of the place it happens.
  */
-export function dateFormat(locale: string): DateFormat {
+export function dateFormat(locale: string, twelveHours: boolean): DateFormat {
   const ordinalMark = locale.startsWith('de') ? '.' : '';
   const monthFirst = MONTH_FIRST.includes(locale);
   const comma = monthFirst ? ',' : '';
@@ -78,6 +95,9 @@ export function dateFormat(locale: string): DateFormat {
   const day: DateText = date =>
     `${weekdayName(date)}${comma} ${shortDay(date)}`;
   const fullDay: DateText = date => `${shortDay(date)}${comma} ${yearOf(date)}`;
+  const time: DateText = wall =>
+    twelveHours ? onTwelveHours(wall, locale) : wall;
+  const clock: DateText = date => time(clockOf(date));
 
   function dayRange(from: string, to: string): string {
     if (yearOf(from) !== yearOf(to)) {
@@ -104,8 +124,9 @@ export function dateFormat(locale: string): DateFormat {
     shortDay,
     day,
     fullDay,
-    clock: clockOf,
-    dayAndClock: date => `${day(date)}, ${clockOf(date)}`,
+    time,
+    clock,
+    dayAndClock: date => `${day(date)}, ${clock(date)}`,
     dayRange,
   };
 }

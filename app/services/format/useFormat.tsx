@@ -8,6 +8,7 @@ import {
 import {useTranslation} from 'react-i18next';
 import type {Units} from '@dive/domain/models/account';
 import {i18n} from '../../translation';
+import {uses12Hours} from './clockSetting';
 import {createFormat, type Format} from './createFormat';
 
 const FormatContext = createContext(
@@ -27,7 +28,7 @@ export function FormatProvider({
     i18n: {language},
   } = useTranslation();
   const format = useMemo(
-    () => createFormat(language, units, t),
+    () => createFormat(language, units, t, uses12Hours()),
     [language, units, t],
   );
   return <FormatContext value={format}>{children}</FormatContext>;

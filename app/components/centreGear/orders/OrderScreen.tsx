@@ -69,7 +69,7 @@ function OrderDetails({order}: {order: CentreGearOrder}): ReactElement {
   const {currency, phone, returnMethod, cancelReason, bookingId} = order;
   return (
     <>
-      <WithPlaque date={order.day} figure={order.handover?.from}>
+      <WithPlaque date={order.day} figure={format.time(order.handover?.from)}>
         <Facts
           items={[
             {label: t('gearHandling.customer'), value: words.customer(order)},

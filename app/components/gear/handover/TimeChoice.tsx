@@ -8,7 +8,6 @@ import {SelectInput} from '../../generic/form/SelectField';
 import {Columns} from '../../generic/Layout';
 import {Notice} from '../../generic/Notice';
 import {CallCentre} from '../../generic/CallCentre';
-import {timeSpan} from '../useGearWords';
 import type {HandoverPlan, Trip} from './plan';
 
 interface Props {
@@ -77,7 +76,7 @@ export function TimeChoice({plan, shop, trip, onChange}: Props): ReactElement {
             .join(' ')}
           options={spans.map(span => ({
             value: span.from,
-            label: timeSpan(span),
+            label: format.timeSpan(span),
           }))}
           value={time}
           onChange={chosen => onChange({time: chosen ?? undefined})}

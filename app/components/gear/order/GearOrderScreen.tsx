@@ -18,7 +18,7 @@ import {Timeline} from '../../generic/Timeline';
 import {type ScreenProps, useGo, useOnReturn} from '../../navigation';
 import {ReturnFacts} from '../handover/ReturnFacts';
 import {ShopFacts} from '../ShopFacts';
-import {timeSpan, useGearWords} from '../useGearWords';
+import {useGearWords} from '../useGearWords';
 import {OrderActions} from './OrderActions';
 import {OrderLines} from './OrderLines';
 import {TripChangeOffer} from './TripChangeOffer';
@@ -90,7 +90,7 @@ function Details({order}: Props): ReactElement {
   }));
   return (
     <>
-      <WithPlaque date={order.day} figure={handover?.from}>
+      <WithPlaque date={order.day} figure={format.time(handover?.from)}>
         <Facts
           items={[
             order.deliverySiteId
@@ -98,7 +98,7 @@ function Details({order}: Props): ReactElement {
               : {label: t('gear.order.pickup'), value: shop.name},
             {
               label: t('gear.handover.when'),
-              value: handover?.to && timeSpan(handover),
+              value: handover?.to && format.timeSpan(handover),
             },
             {label: t('gear.handover.meet'), value: order.meetingNote},
           ]}

@@ -28,6 +28,14 @@ function DateRangeSheet({
   const {t} = useTranslation();
   const [draft, setDraft] = useState<OpenRange>(value ?? {});
   const range = isAllowedRange(draft, limits) ? draft : undefined;
+
+  function apply(): void {
+    if (range) {
+      onChange(range);
+      onClose();
+    }
+  }
+
   return (
     <Sheet visible title={label} onClose={onClose}>
       <DateRangeInput
@@ -35,15 +43,9 @@ function DateRangeSheet({
         label={label}
         value={draft}
         onChange={setDraft}
+        onEnter={apply}
       />
-      <Button
-        label={t('common.apply')}
-        disabled={!range}
-        onPress={() => {
-          onChange(range);
-          onClose();
-        }}
-      />
+      <Button label={t('common.apply')} disabled={!range} onPress={apply} />
     </Sheet>
   );
 }

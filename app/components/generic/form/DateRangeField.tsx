@@ -25,6 +25,7 @@ interface Props extends Wording {
   onChange: (range: OpenRange) => void;
   fromError?: string;
   error?: string;
+  onEnter?: () => void;
 }
 
 export function DateRangeInput({
@@ -36,6 +37,7 @@ export function DateRangeInput({
   onChange,
   fromError,
   error,
+  onEnter,
   ...limits
 }: Props): ReactElement {
   const {t} = useTranslation();
@@ -49,6 +51,7 @@ export function DateRangeInput({
           min={limits.min}
           max={limits.max}
           error={fromError}
+          onEnter={onEnter}
           onChange={from => onChange(withStart(range, from))}
         />
         <DateInput
@@ -57,6 +60,7 @@ export function DateRangeInput({
           min={range.from ?? limits.min}
           max={latestEnd(range.from, limits)}
           error={error}
+          onEnter={onEnter}
           onChange={to => onChange({from: range.from, to})}
         />
       </Columns>
@@ -87,6 +91,7 @@ export function DateRangeField<Values extends FieldValues, Output>({
       value={{from: from.value, to: to.value}}
       fromError={from.error}
       error={to.error}
+      onEnter={to.onEnter}
       onChange={range => {
         from.onChange(range.from ?? null);
         to.onChange(range.to ?? null);

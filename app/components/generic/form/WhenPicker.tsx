@@ -41,7 +41,7 @@ export function WhenPicker({
   const [draft, setDraft] = useState<string>();
   const isDay = mode === 'date';
   const close = (): void => setDraft(undefined);
-  const shown = value && isDay ? format.fullDay(value) : value;
+  const shown = value && (isDay ? format.fullDay : format.time)(value);
   return (
     <>
       <PickerBox

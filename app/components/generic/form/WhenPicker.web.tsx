@@ -4,6 +4,7 @@ import {space, SYSTEM_FONT, TOUCH_SIZE} from '../../../stylesheets/metrics';
 import {useColors, useScheme} from '../../../stylesheets/theme';
 import {useInputStyles} from '../inputStyles';
 import {FieldFrame} from './FieldFrame';
+import {TimeBox} from './TimeBox';
 import type {WhenPickerProps} from './whenPickerProps';
 
 const BARE_INPUT = {
@@ -22,7 +23,7 @@ const BARE_INPUT = {
 const LAST_DAY = '2199-12-31';
 
 /** The browser's own picker, which can be typed into and cleared as well. */
-export function WhenPicker({
+function BrowserPicker({
   label,
   hint,
   error,
@@ -60,5 +61,14 @@ export function WhenPicker({
         </View>
       )}
     </FieldFrame>
+  );
+}
+
+/** At a keyboard, the browser's time field would take "2:30 pm" for 02:30. */
+export function WhenPicker(props: WhenPickerProps): ReactElement {
+  return props.mode === 'time' && !matchMedia('(pointer: coarse)').matches ? (
+    <TimeBox {...props} />
+  ) : (
+    <BrowserPicker {...props} />
   );
 }

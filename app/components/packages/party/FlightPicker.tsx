@@ -1,3 +1,4 @@
+import {readTime} from '@dive/domain/rules/typedTime';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../generic/Button';
@@ -42,7 +43,9 @@ export function FlightPicker({flight, onChange}: Props): ReactElement {
           <TimeInput
             label={t('party.flightTime')}
             value={flight.time}
-            onChange={time => time && onChange({...flight, time})}
+            onChange={time =>
+              time && readTime(time) && onChange({...flight, time})
+            }
           />
         )}
       </Columns>

@@ -1,0 +1,3 @@
+import {uses24HourClock} from 'react-native-localize';
+
+export const uses12Hours = (): boolean => !uses24HourClock();
