@@ -61,7 +61,7 @@ export const common = {
     invalid: 'Das ist ungültig.',
     characters: 'Entferne die unsichtbaren Steuerzeichen.',
     date: 'Wähle ein gültiges Datum.',
-    time: 'Wähle eine gültige Uhrzeit.',
+    time: 'Gib eine Uhrzeit wie 14:30 ein.',
     phone: 'Gib eine Telefonnummer ein, z. B. +356 2100 0000.',
     country: 'Wähle ein Land.',
     currency: 'Wähle eine Währung.',

@@ -60,7 +60,7 @@ export const common = {
     invalid: 'This is not valid.',
     characters: 'Remove the hidden control characters.',
     date: 'Choose a valid date.',
-    time: 'Choose a valid time.',
+    time: 'Enter a time such as 14:30 or 2:30 pm.',
     phone: 'Enter a phone number, such as +356 2100 0000.',
     country: 'Choose a country.',
     currency: 'Choose a currency.',

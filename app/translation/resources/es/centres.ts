@@ -78,7 +78,7 @@ export const centres = {
       'Entrégalo ahora: no se volverá a mostrar. Basta con entrar, abrir Perfil y elegir «Unirse a un centro».',
   },
   ledger: {
-    title: 'Cuentas',
+    title: 'Contabilidad',
     dates: 'Fechas',
     period: 'Del {{from}} al {{to}}, en la hora del centro',
     monthBefore: 'Mes anterior',

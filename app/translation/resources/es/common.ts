@@ -61,7 +61,7 @@ export const common = {
     invalid: 'Esto no es válido.',
     characters: 'Quita los caracteres de control ocultos.',
     date: 'Elige una fecha válida.',
-    time: 'Elige una hora válida.',
+    time: 'Escribe una hora como 14:30.',
     phone: 'Introduce un teléfono, como +356 2100 0000.',
     country: 'Elige un país.',
     currency: 'Elige una moneda.',

@@ -38,8 +38,8 @@ export const conditions = {
     title: 'Altura de la marea',
     readout: 'Marea {{height}} · {{time}}',
     turns: {
-      high: 'Alta',
-      low: 'Baja',
+      high: 'Pleamar',
+      low: 'Bajamar',
     },
     turnAt: {
       high: 'Pleamar de {{height}} el {{time}}.',
@@ -87,7 +87,7 @@ export const conditions = {
       reading: 'Medición actual',
       forecast: 'Previsión',
     },
-    site: 'Punto',
+    site: 'Punto de buceo',
     allOf: '{{name}} (todos los puntos)',
     date: 'Fecha',
     time: 'Hora local',

@@ -67,7 +67,7 @@ export const gearConsole = {
     out: 'En manos de clientes',
     sold: 'Vendido, sin entregar',
     archive: 'Quitar del catálogo',
-    archiveTitle: '¿Quitar a {{name}}?',
+    archiveTitle: '¿Quitar {{name}}?',
     archiveMessage:
       'Nadie podrá pedirlo ya. Los pedidos que lo incluyen siguen adelante.',
     archived: 'Se ha quitado {{name}}',
@@ -154,11 +154,11 @@ export const gearConsole = {
     group: {
       paid: 'Por confirmar',
       confirmed: 'Por preparar',
-      ready: 'Listo',
+      ready: 'Listos',
       dispatched: 'Fuera',
-      returned: 'Devuelto',
-      completed: 'Completado',
-      cancelled: 'Cancelado',
+      returned: 'Devueltos',
+      completed: 'Completados',
+      cancelled: 'Cancelados',
     },
     none: 'Aquí no hay pedidos.',
     noMatch: 'Ningún pedido coincide.',
@@ -207,7 +207,7 @@ export const gearConsole = {
       diver: 'El buceador',
       operator: 'Tu centro',
       weather: 'Tu centro, por mal tiempo',
-      expired: 'Fin de la retención',
+      expired: 'Falta de pago',
     },
     gear: 'Equipo',
     purchase: 'Compra',
@@ -260,7 +260,7 @@ export const gearConsole = {
     done: 'Pedido {{reference}} registrado',
   },
   gearToday: {
-    title: 'Equipo de hoy',
+    title: 'Pedidos de hoy',
     menuDetail: 'Preparación, entregas y devoluciones',
     previous: 'Día anterior',
     next: 'Día siguiente',
@@ -304,7 +304,7 @@ export const gearConsole = {
     gear_ready_delivery:
       '{{centre}} ha preparado el pedido {{reference}} para la entrega.',
     gear_on_its_way:
-      'Tu equipo va de camino al punto. Muestra el localizador {{reference}}.',
+      'Tu equipo va de camino al punto de buceo. Muestra el localizador {{reference}}.',
     gear_collected: 'Has recogido el pedido {{reference}} en {{centre}}.',
     gear_returned:
       '{{centre}} ha recibido de vuelta el equipo del pedido {{reference}}.',

@@ -2,7 +2,7 @@ export const guide = {
   guide: {
     destination: 'Destino',
     site: 'Punto de buceo',
-    search: 'Lugar, punto, país o animal',
+    search: 'Lugar, país o animal',
     places: 'Lugares',
     month: 'Mes',
     level: 'Nivel',
@@ -37,7 +37,7 @@ export const guide = {
     reef: 'Arrecife',
     wall: 'Pared',
     wreck: 'Pecio',
-    drift: 'Deriva',
+    drift: 'Corriente',
     cave: 'Cueva',
     muck: 'Muck',
     other: 'Otro',

@@ -7,8 +7,8 @@ export const payments = {
       gear: 'Equipo retenido: {{left}}',
       both: 'Plazas y equipo retenidos: {{left}}',
     },
-    minutesLeft: '{{minutes}} min más',
-    lastMinute: 'menos de un minuto',
+    minutesLeft: 'quedan {{minutes}} min',
+    lastMinute: 'queda menos de un minuto',
     unnamed_one: '{{count}} sin nombre',
     unnamed_other: '{{count}} sin nombre',
     terms: 'Condiciones',
@@ -79,17 +79,17 @@ export const payments = {
   },
   refusals: {
     DECLINED: 'La tarjeta ha sido rechazada.',
-    HOLD_EXPIRED: 'La retención ha caducado. No se ha cobrado nada.',
+    HOLD_EXPIRED: 'Se ha agotado el plazo para pagar. No se ha cobrado nada.',
     PAYMENT_PENDING:
       'Esperando la respuesta del banco. No se te cobrará dos veces.',
     PAYMENT_REFUNDED:
-      'La retención caducó durante el pago, así que se reembolsa por completo.',
+      'El plazo se agotó durante el pago, así que se reembolsa por completo.',
     ALREADY_PAID: 'Una parte ya está pagada.',
     MIXED_CENTRES: 'Cada pago va a un solo centro. Págalos por separado.',
     CARD_REQUIRED: 'Introduce una tarjeta para pagar.',
   },
   validation: {
-    cardNumber: 'Introduce el número largo de la tarjeta.',
+    cardNumber: 'Introduce el número de la tarjeta.',
     cardExpiry: 'Introduce el mes y el año, como 08/29.',
     cardCvc: 'Introduce los 3 o 4 dígitos.',
   },

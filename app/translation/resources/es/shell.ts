@@ -23,7 +23,7 @@ export const shell = {
   signIn: {
     title: 'Iniciar sesión',
     tagline:
-      'Reserva inmersiones, alquila equipo y conoce el punto antes de ir.',
+      'Reserva inmersiones, alquila equipo y conoce el punto de buceo antes de ir.',
     email: 'Correo electrónico',
     password: 'Contraseña',
     submit: 'Entrar o crear cuenta',

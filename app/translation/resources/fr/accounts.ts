@@ -13,7 +13,7 @@ export const accounts = {
       'Impossible de charger cette langue. Vérifiez votre réseau.',
     security: 'Sécurité',
     forCentres: 'Pour les centres de plongée',
-    work: 'Travail',
+    work: 'Espace pro',
     privacy: 'Vos données',
   },
   password: {
@@ -68,7 +68,7 @@ export const accounts = {
     title: 'Supprimer mon compte',
     how: 'Tous vos appareils sont déconnectés et celui-ci est effacé aussitôt. Les centres perdent l’accès à votre fiche médicale. Votre compte est ensuite supprimé définitivement sous {{days}} jours ; d’ici là, vous pouvez vous connecter et le garder.',
     goesTitle: 'Ce qui disparaît',
-    goes: 'Vos profil, carnet, brevets et leurs fichiers, fiche médicale, équipiers, avis et messages, ainsi que les noms et détails de vos réservations et commandes.',
+    goes: 'Votre profil, votre carnet, vos brevets et leurs fichiers, votre fiche médicale, vos équipiers, avis et messages, ainsi que les noms et détails de vos réservations et commandes.',
     staysTitle: 'Ce qui reste',
     stays:
       'Les références, dates et montants des réservations, commandes et paiements, sans rien qui vous identifie.',

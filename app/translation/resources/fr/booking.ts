@@ -19,8 +19,8 @@ export const booking = {
       excursion: 'Excursion',
     },
     oneSite: 'Sur un seul site',
-    seatsFor_one: 'Places pour {{count}}',
-    seatsFor_other: 'Places pour {{count}}',
+    seatsFor_one: '{{count}} place',
+    seatsFor_other: '{{count}} places',
     currency: 'Devise',
     currencyHint: 'Seules les formules dans cette devise sont affichées.',
     upTo: 'Jusqu’à {{amount}} ({{currency}})',
@@ -41,7 +41,7 @@ export const booking = {
     days_one: '{{count}} jour',
     days_other: '{{count}} jours',
     noCard: 'Sans brevet',
-    lastSeat: 'Plus que 1 place',
+    lastSeat: 'Plus qu’une place',
     seatsLeft_one: '{{count}} place restante',
     seatsLeft_other: '{{count}} places restantes',
     fullWaitlist: 'Complet · liste d’attente',
@@ -58,9 +58,9 @@ export const booking = {
     times: '{{divers}} × {{price}}',
     book: 'Réserver',
     held_one:
-      '{{count}} place non payée vous est retenue. « Réserver » la reprend.',
+      '{{count}} place non payée vous attend. Touchez « Réserver » pour continuer.',
     held_other:
-      '{{count}} places non payées vous sont retenues. « Réserver » les reprend.',
+      '{{count}} places non payées vous attendent. Touchez « Réserver » pour continuer.',
     alreadyBooked: 'Vous avez déjà une réservation pour cette séance.',
     beforeYouGo: 'Avant de partir',
     localRules: 'Règles locales',
@@ -89,7 +89,7 @@ export const booking = {
   },
   waitlist: {
     title: 'Liste d’attente',
-    join: 'M’inscrire en attente',
+    join: 'Rejoindre la liste d’attente',
     leave: 'Quitter la liste d’attente',
     leaveNamed: 'Quitter la liste d’attente de {{title}}',
     waiting_one:
@@ -230,7 +230,7 @@ export const booking = {
     nextDates: 'Prochaines dates',
     noNextDates: 'Aucune autre date n’a encore de place pour votre groupe.',
     otherPackages: 'Autres formules à proximité',
-    nameSeats: 'Nommer les plongeurs',
+    nameSeats: 'Indiquer les plongeurs',
     changeSeats: 'Modifier plongeurs ou vol',
     unnamedSeat: 'Plongeur {{number}}',
     attendance: {
@@ -277,7 +277,7 @@ export const booking = {
     cancelled: 'Annulée',
     diver: 'Annulée',
     operator: 'Annulée par le centre',
-    weather: 'Annulée pour météo',
+    weather: 'Annulée pour cause de météo',
     expired: 'Expirée sans paiement',
     moved: 'Reportée à une autre date',
   },

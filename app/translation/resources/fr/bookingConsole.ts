@@ -73,8 +73,8 @@ export const bookingConsole = {
     meetings_one: '{{count}} module',
     meetings_other: '{{count}} modules',
     taken: '{{taken}} sur {{capacity}}',
-    free_one: 'Libre : {{count}}',
-    free_other: 'Libre : {{count}}',
+    free_one: '{{count}} libre',
+    free_other: '{{count}} libres',
     full: 'Complet',
     waiting_one: '{{count}} plongeur en liste d’attente',
     waiting_other: '{{count}} plongeurs en liste d’attente',
@@ -113,7 +113,7 @@ export const bookingConsole = {
     scope: 'Appliquer à',
     scopes: {
       one: 'Cette séance',
-      following: 'Et les suivantes',
+      following: 'Celle-ci et les suivantes',
     },
     bookedHint:
       'Une séance réservée garde son horaire. Informez les plongeurs ou annulez-la.',
@@ -140,8 +140,8 @@ export const bookingConsole = {
     cancelled: 'Cette séance est annulée et ses réservations sont remboursées.',
     divers: 'Plongeurs',
     nobody: 'Personne n’est inscrit à cette séance.',
-    checkedIn_one: 'Présents : {{count}}',
-    checkedIn_other: 'Présents : {{count}}',
+    checkedIn_one: '{{count}} présent',
+    checkedIn_other: '{{count}} présents',
     mark: {
       checked_in: 'Pointer',
       no_show: 'Absent',
@@ -170,14 +170,14 @@ export const bookingConsole = {
       notice: 'Information',
       site_swap: 'Nouveau site : {{site}}',
       meeting: 'Nouveau lieu ou horaire de rendez-vous',
-      weather: 'Annulée pour météo',
+      weather: 'Annulée pour cause de météo',
       cancelled: 'Annulée',
     },
     unread: 'Pas encore lu',
     allRead: 'Tout le monde a lu les nouvelles.',
     noPhone: 'Aucun numéro indiqué',
     noInbox: 'Client de passage, sans messagerie',
-    notice: 'Envoyer une information',
+    notice: 'Informer les plongeurs',
     message: 'Message',
     inboxHint:
       'Il arrive dans la messagerie de tous les inscrits à cette séance.',
@@ -253,7 +253,7 @@ export const bookingConsole = {
     reasons: {
       diver: 'Annulée par le plongeur',
       operator: 'Annulée par le centre',
-      weather: 'Annulée pour météo',
+      weather: 'Annulée pour cause de météo',
       expired: 'Non payée à temps',
       moved: 'Reportée sur une autre séance',
     },
@@ -276,7 +276,7 @@ export const bookingConsole = {
   },
   refusals: {
     TOO_MANY_NOTICES:
-      'Une séance peut avoir {{limit}} informations. Appelez plutôt les plongeurs.',
+      'Une séance est limitée à {{limit}} messages. Appelez plutôt les plongeurs.',
     SESSION_BOOKED:
       'Cette séance est réservée : impossible de la déplacer ou de la supprimer. Informez les plongeurs ou annulez-la.',
     CAPACITY_one:

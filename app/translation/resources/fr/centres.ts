@@ -78,7 +78,7 @@ export const centres = {
       'Donnez-le maintenant à votre collègue : il ne sera plus affiché. Il suffit de se connecter, d’ouvrir Profil et de choisir « Rejoindre un centre ».',
   },
   ledger: {
-    title: 'Comptes',
+    title: 'Comptabilité',
     dates: 'Dates',
     period: 'Du {{from}} au {{to}}, à l’heure du centre',
     monthBefore: 'Mois précédent',

@@ -61,7 +61,7 @@ export const common = {
     invalid: 'Cette valeur n’est pas valide.',
     characters: 'Supprimez les caractères de contrôle invisibles.',
     date: 'Choisissez une date valide.',
-    time: 'Choisissez une heure valide.',
+    time: 'Saisissez une heure, par exemple 14:30.',
     phone: 'Saisissez un numéro de téléphone, par ex. +356 2100 0000.',
     country: 'Choisissez un pays.',
     currency: 'Choisissez une devise.',

@@ -40,20 +40,20 @@ export const conditions = {
     title: 'Hauteur de marée',
     readout: 'Marée {{height}} · {{time}}',
     turns: {
-      high: 'Haute',
-      low: 'Basse',
+      high: 'Pleine mer',
+      low: 'Basse mer',
     },
     turnAt: {
       high: 'Pleine mer de {{height}} le {{time}}.',
       low: 'Basse mer de {{height}} le {{time}}.',
     },
-    gauge: 'Marée prédite d’après le marégraphe {{name}}',
-    gaugeAway: 'Marée prédite d’après le marégraphe {{name}}, à {{distance}}',
+    gauge: 'Marée calculée d’après le marégraphe {{name}}',
+    gaugeAway: 'Marée calculée d’après le marégraphe {{name}}, à {{distance}}',
     unnamedGauge:
-      'Marée prédite d’après les constantes de la rédaction du guide',
+      'Marée calculée d’après les constantes de la rédaction du guide',
     correctedFor: 'Corrigée pour {{place}}',
     caution:
-      'La hauteur de marée ne prédit pas le courant. Ne pas utiliser pour la navigation.',
+      'La hauteur d’eau ne renseigne pas sur le courant. Ne pas utiliser pour la navigation.',
     showCredit: 'Source des données de marée',
     none: 'Aucun marégraphe ne couvre ce site.',
   },

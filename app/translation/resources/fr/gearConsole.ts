@@ -119,7 +119,7 @@ export const gearConsole = {
     closes: 'Fermeture',
     addHours: 'Ajouter des horaires le {{day}}',
     removeHours: 'Retirer ces horaires du {{day}}',
-    copyHours: 'Horaires du {{day}} tous les jours',
+    copyHours: 'Appliquer le {{day}} à tous les jours',
     delivery: 'Livraison',
     deliversTo: 'Sites livrés',
     reach: {
@@ -156,11 +156,11 @@ export const gearConsole = {
     group: {
       paid: 'À confirmer',
       confirmed: 'À préparer',
-      ready: 'Prête',
-      dispatched: 'Sorties',
+      ready: 'Prêtes',
+      dispatched: 'Chez les clients',
       returned: 'Rendues',
-      completed: 'Terminée',
-      cancelled: 'Annulée',
+      completed: 'Terminées',
+      cancelled: 'Annulées',
     },
     none: 'Aucune commande ici.',
     noMatch: 'Aucune commande ne correspond.',
@@ -208,7 +208,7 @@ export const gearConsole = {
     cancelledBy: {
       diver: 'Le plongeur',
       operator: 'Votre centre',
-      weather: 'Votre centre, pour météo',
+      weather: 'Votre centre, pour cause de météo',
       expired: 'L’expiration du délai',
     },
     gear: 'Matériel',

@@ -89,7 +89,7 @@ export const payments = {
     CARD_REQUIRED: 'Saisissez une carte pour payer.',
   },
   validation: {
-    cardNumber: 'Saisissez le long numéro de la carte.',
+    cardNumber: 'Saisissez le numéro de la carte.',
     cardExpiry: 'Saisissez le mois et l’année, par ex. 08/29.',
     cardCvc: 'Saisissez les 3 ou 4 chiffres.',
   },

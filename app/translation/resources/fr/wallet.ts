@@ -54,8 +54,8 @@ export const wallet = {
       title: 'Photos et PDF',
       limits:
         'Ajoutez jusqu’à {{limit}} fichiers, comme le recto et le verso. Un PDF peut peser jusqu’à {{megabytes}} Mo.',
-      camera: 'Appareil',
-      library: 'Photos',
+      camera: 'Photographier',
+      library: 'Galerie',
       pdf: 'PDF',
       numbered: 'Fichier {{position}}',
       place: 'Fichier {{position}} sur {{total}}',

@@ -12,7 +12,7 @@ export const accounts = {
     deviceLanguage: 'Come il dispositivo',
     languageFailed: 'Impossibile caricare la lingua. Controlla il segnale.',
     security: 'Sicurezza',
-    forCentres: 'Per i centri immersioni',
+    forCentres: 'Per i centri diving',
     work: 'Lavoro',
     privacy: 'I tuoi dati',
   },
@@ -99,7 +99,7 @@ export const accounts = {
       'La disconnessione è immediata. L’eliminazione può avvenire in qualsiasi momento nei prossimi {{days}} giorni ed è definitiva.',
     confirmAction: 'Elimina ed esci',
     pending:
-      'Hai chiesto di eliminare questo account. Può accadere in qualsiasi momento, al più tardi entro: {{date}}.',
+      'Hai chiesto di eliminare questo account. Può accadere in qualsiasi momento, al più tardi il giorno {{date}}.',
     keepTitle: 'Tenere il tuo account?',
     keep: 'Tieni l’account',
     notNow: 'Non ora',

@@ -78,7 +78,7 @@ export const centres = {
       'Dallo subito al collega: non verrà più mostrato. Dovrà accedere, aprire il Profilo e scegliere “Unisciti a un centro”.',
   },
   ledger: {
-    title: 'Conti',
+    title: 'Contabilità',
     dates: 'Date',
     period: '{{from}} – {{to}}, nell’ora del centro',
     monthBefore: 'Mese precedente',
@@ -88,7 +88,7 @@ export const centres = {
     counterRefunds: 'Rimborsi al banco',
     net: 'Netto',
     ofWhichTest:
-      'Di questi, {{amount}} sono pagamenti di prova. Nessuna carta è stata addebitata.',
+      'Di questi, {{amount}} sono pagamenti di prova, senza alcun addebito.',
     export: 'Scarica CSV',
     booking: 'Prenotazione {{reference}}',
     gear_order: 'Ordine {{reference}}',

@@ -50,7 +50,7 @@ export const conditions = {
     unnamedGauge: 'Marea prevista dalle costanti della redazione della guida',
     correctedFor: 'Corretta per {{place}}',
     caution:
-      'L’altezza di marea non prevede la corrente. Non adatta alla navigazione.',
+      'L’altezza di marea non indica la corrente. Da non usare per la navigazione.',
     showCredit: 'Fonte dei dati di marea',
     none: 'Nessun mareografo copre questo sito.',
   },

@@ -64,7 +64,7 @@ export const guide = {
     noRules: 'Non ne risultano. Chiedi a un centro locale prima di immergerti.',
     emergency: 'In caso di emergenza',
     call: 'Chiama {{name}}',
-    centres: 'Centri immersioni',
+    centres: 'Centri diving',
     noCentres: 'Nessun centro qui accetta ancora prenotazioni nell’app.',
   },
   site: {
@@ -88,7 +88,7 @@ export const guide = {
     hazards: 'Pericoli',
     marineLife: 'Vita marina',
     typicalConditions: 'Condizioni tipiche',
-    delivery: 'Attrezzatura consegnata qui',
+    delivery: 'Consegna attrezzatura',
     noDelivery: 'Nessun centro consegna attrezzatura a questo sito.',
     freeDelivery: 'Consegna gratis',
     deliveryFee: 'Consegna {{fee}}',
@@ -96,7 +96,7 @@ export const guide = {
     closeBy: 'A due passi',
   },
   siteFit: {
-    title: 'È adatta a tutti noi?',
+    title: 'È adatto a tutti noi?',
     titleAlone: 'Posso immergermi qui?',
     companions: 'Compagni',
     you: 'Tu',
@@ -114,7 +114,7 @@ export const guide = {
       tooDeep:
         '{{name}} ({{level}}): il sito inizia a {{top}} e il limite è {{limit}}.',
       noCard:
-        '{{name}}: nessun brevetto registrato. Chiedi di un corso a un centro.',
+        '{{name}}: nessun brevetto registrato. Informati su un corso presso un centro.',
     },
     askTheCentre:
       'Il confronto riguarda brevetti, età e profondità. Decide il centro il giorno stesso.',

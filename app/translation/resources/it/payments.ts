@@ -24,9 +24,9 @@ export const payments = {
     cvc: 'Codice CVC',
     pay: 'Paga',
     confirmFree: 'Conferma',
-    cancelBefore: 'Annullamento gratuito prima di {{day}}, {{time}}',
-    cancelPassed: 'L’annullamento gratuito è scaduto: inizia entro 48 ore',
-    cancelUntilDispatch: 'Annullamento gratuito finché non lascia il negozio',
+    cancelBefore: 'Cancellazione gratuita prima di {{day}}, {{time}}',
+    cancelPassed: 'La cancellazione gratuita è scaduta: mancano meno di 48 ore',
+    cancelUntilDispatch: 'Cancellazione gratuita finché l’ordine è in negozio',
     checking: 'Verifica in corso',
     checkAgain: 'Verifica di nuovo',
     findingOut:
@@ -79,17 +79,18 @@ export const payments = {
   },
   refusals: {
     DECLINED: 'La carta è stata rifiutata.',
-    HOLD_EXPIRED: 'Il blocco è scaduto. Non è stato addebitato nulla.',
+    HOLD_EXPIRED:
+      'Il tempo per pagare è scaduto. Non è stato addebitato nulla.',
     PAYMENT_PENDING:
       'In attesa della risposta della banca. Non ci sarà un doppio addebito.',
     PAYMENT_REFUNDED:
-      'Il blocco è scaduto durante il pagamento, che viene rimborsato per intero.',
+      'Il tempo è scaduto durante il pagamento, che viene rimborsato per intero.',
     ALREADY_PAID: 'Una parte è già pagata.',
     MIXED_CENTRES: 'Un pagamento va a un solo centro. Pagali separatamente.',
     CARD_REQUIRED: 'Inserisci una carta per pagare.',
   },
   validation: {
-    cardNumber: 'Inserisci il numero lungo della carta.',
+    cardNumber: 'Inserisci il numero della carta.',
     cardExpiry: 'Inserisci mese e anno, ad es. 08/29.',
     cardCvc: 'Inserisci le 3 o 4 cifre.',
   },

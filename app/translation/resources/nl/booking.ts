@@ -29,7 +29,7 @@ export const booking = {
     byPrice: 'Op prijs',
     count_one: '{{count}} pakket',
     count_other: '{{count}} pakketten',
-    noneAtAll: 'Er zijn nog geen pakketten te koop. Kom snel terug.',
+    noneAtAll: 'Er zijn nog geen pakketten te boeken. Kom snel terug.',
     noMatch: 'Geen pakketten gevonden. Probeer minder filters.',
     relax_one: 'Geen pakketten gevonden. Zonder ‘{{filters}}’ zijn er wel.',
     relax_other:
@@ -82,7 +82,7 @@ export const booking = {
     earlier: 'Eerdere datums',
     later: 'Latere datums',
     jump: 'Naar een datum',
-    none: 'Er zijn geen datums te koop. Het centrum kan je zeggen wanneer weer wel.',
+    none: 'Er zijn geen datums te boeken. Vraag het centrum wanneer er nieuwe komen.',
     when: 'Wanneer',
     meeting: 'Les {{number}}',
     swappedSite: 'Duikstek op deze dag',
@@ -97,7 +97,7 @@ export const booking = {
     waiting_other:
       'Je wacht op {{count}} plaatsen. Je inbox meldt het als die vrij zijn.',
     free: 'Er is plaats',
-    notYet: 'Wachtend',
+    notYet: 'Op de wachtlijst',
   },
   party: {
     title: 'Mijn groep',
@@ -130,7 +130,7 @@ export const booking = {
     who: 'Wie duikt er?',
     chooseUpTo_one: 'Kies wie de plaats bij {{title}} krijgt.',
     chooseUpTo_other: 'Kies maximaal {{count}} personen voor {{title}}.',
-    check: 'Kan iedereen dit duiken?',
+    check: 'Geschikt voor iedereen?',
     unnamedSeats_one: 'Voor {{count}} plaats kun je later een naam opgeven.',
     unnamedSeats_other:
       'Voor {{count}} plaatsen kun je later een naam opgeven.',
@@ -179,7 +179,7 @@ export const booking = {
     booked: 'Geboekt',
     lists: {
       upcoming: 'Gepland',
-      past: 'Geweest',
+      past: 'Afgelopen',
     },
     empty: {
       upcoming: 'Geen geplande trips.',
@@ -240,7 +240,7 @@ export const booking = {
       'De plaats en de set komen vrij en je krijgt {{amount}} terug.',
     dropConfirm: 'Afmelden, geld terug',
     dropDone: 'De plaats is vrijgegeven',
-    changes: 'Plannen gewijzigd',
+    changes: 'Wijzigen of annuleren',
     changeBefore: 'Gratis wijzigen of annuleren vóór {{deadline}}.',
     contactToCancel:
       'Het begint binnen 48 uur. Neem om nu te annuleren contact op met het centrum via {{phone}}.',
@@ -271,7 +271,7 @@ export const booking = {
     cancelled: 'Geannuleerd',
     diver: 'Geannuleerd',
     operator: 'Geannuleerd door het centrum',
-    weather: 'Afgelast door het weer',
+    weather: 'Afgelast vanwege het weer',
     expired: 'Onbetaald verlopen',
     moved: 'Omgeboekt',
   },
@@ -281,7 +281,7 @@ export const booking = {
     count_one: '{{count}} bericht',
     count_other: '{{count}} berichten',
     unread: 'Ongelezen',
-    markAllRead: 'Alles gelezen',
+    markAllRead: 'Markeer als gelezen',
     note: '‘{{note}}’',
     nextDates: 'Volgende datums: {{dates}}',
     unknownKind: 'Er is nieuws. Open het voor meer.',
@@ -297,7 +297,7 @@ export const booking = {
       '{{title}} op {{startAt}}, waarop je wachtte, gaat niet door.',
     session_notice: 'Een mededeling over {{title}} op {{startAt}}',
     site_swapped: '{{title}} op {{startAt}} gaat nu naar {{site}}.',
-    weather_cancelled: '{{title}} op {{startAt}} is afgelast door het weer.',
+    weather_cancelled: '{{title}} op {{startAt}} is afgelast vanwege het weer.',
     session_cancelled:
       'Het centrum heeft {{title}} op {{startAt}} geannuleerd.',
   },
@@ -310,7 +310,7 @@ export const booking = {
     SESSION_CANCELLED: 'Het centrum heeft deze sessie geannuleerd.',
     BOOKING_CLOSED:
       'Online boeken is voor deze sessie gesloten. Bel het centrum of kies een latere.',
-    NOT_ON_SALE: 'Dit pakket is nu niet te koop.',
+    NOT_ON_SALE: 'Dit pakket is nu niet te boeken.',
     TOO_MANY_HOLDS:
       'Je hebt al {{limit}} onbetaalde reserveringen. Betaal er een of geef die vrij in Trips.',
     CANCELLATION_CLOSED:

@@ -15,7 +15,7 @@ export const bookingConsole = {
     count_one: '{{count}} pakket',
     count_other: '{{count}} pakketten',
     next: 'Volgende: {{start}}',
-    onSale: 'Te koop',
+    onSale: 'Boekbaar',
     paused: 'Gepauzeerd',
     noDates: 'Geen datums',
     sessionsOf: 'Sessies van {{title}}',
@@ -171,7 +171,7 @@ export const bookingConsole = {
       notice: 'Mededeling',
       site_swap: 'Duikstek gewijzigd in {{site}}',
       meeting: 'Nieuw verzamelpunt of nieuwe tijd',
-      weather: 'Afgelast door het weer',
+      weather: 'Afgelast vanwege het weer',
       cancelled: 'Geannuleerd',
     },
     unread: 'Nog niet gelezen',
@@ -190,7 +190,7 @@ export const bookingConsole = {
     cancel: 'Sessie annuleren',
     reason: 'Reden',
     reasons: {
-      weather: 'Weer',
+      weather: 'Slecht weer',
       operator: 'Iets anders',
     },
     cancelEffect:
@@ -252,7 +252,7 @@ export const bookingConsole = {
     reasons: {
       diver: 'Geannuleerd door de duiker',
       operator: 'Geannuleerd door het centrum',
-      weather: 'Afgelast door het weer',
+      weather: 'Afgelast vanwege het weer',
       expired: 'Niet op tijd betaald',
       moved: 'Omgeboekt naar andere sessie',
     },

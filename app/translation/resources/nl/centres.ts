@@ -1,6 +1,6 @@
 export const centres = {
   centreStatus: {
-    pending: 'Wachtend',
+    pending: 'In behandeling',
     approved: 'Goedgekeurd',
     suspended: 'Geschorst',
     declined: 'Afgewezen',
@@ -87,7 +87,7 @@ export const centres = {
     counterRefunds: 'Terugbetaald aan balie',
     net: 'Netto',
     ofWhichTest:
-      'Hiervan is {{amount}} aan testbetalingen. Daarvoor is geen kaart belast.',
+      'Hiervan bestaat {{amount}} uit testbetalingen. Daarvoor is niets afgeschreven.',
     export: 'CSV downloaden',
     booking: 'Boeking {{reference}}',
     gear_order: 'Bestelling {{reference}}',

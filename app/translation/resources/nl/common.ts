@@ -61,7 +61,7 @@ export const common = {
     invalid: 'Dit is niet geldig.',
     characters: 'Verwijder de verborgen stuurtekens.',
     date: 'Kies een geldige datum.',
-    time: 'Kies een geldige tijd.',
+    time: 'Vul een tijd in zoals 14:30.',
     phone: 'Vul een telefoonnummer in, zoals +356 2100 0000.',
     country: 'Kies een land.',
     currency: 'Kies een valuta.',

@@ -36,8 +36,8 @@ export const conditions = {
     title: 'Getijhoogte',
     readout: 'Getij {{height}} · {{time}}',
     turns: {
-      high: 'Hoog',
-      low: 'Laag',
+      high: 'Hoogwater',
+      low: 'Laagwater',
     },
     turnAt: {
       high: 'Hoogwater van {{height}} op {{time}}.',

@@ -119,7 +119,7 @@ export const gearConsole = {
     closes: 'Sluit',
     addHours: 'Tijden toevoegen op {{day}}',
     removeHours: 'Deze tijden op {{day}} verwijderen',
-    copyHours: 'Tijden van {{day}} elke dag',
+    copyHours: 'Elke dag zoals {{day}}',
     delivery: 'Bezorging',
     deliversTo: 'Bezorgen bij duikstekken',
     reach: {
@@ -199,7 +199,7 @@ export const gearConsole = {
     phone: 'Telefoon',
     status: 'Status',
     handover: 'Overdracht',
-    meet: 'Verzamelen',
+    meet: 'Ontmoetingsplek',
     goesBack: 'Inleveren',
     returnBy: {
       shop: 'In de winkel',
@@ -273,7 +273,7 @@ export const gearConsole = {
     packing: 'In te pakken',
     deliveries: 'Bezorgingen',
     pickups: 'Afhalen',
-    dueBack: 'Inleveren op',
+    dueBack: 'In te leveren',
     nothing: 'Op deze dag gaat er geen uitrusting uit en komt er niets terug.',
     truncated:
       'Lange lijsten zijn hier ingekort. Onder Bestellingen staat alles.',

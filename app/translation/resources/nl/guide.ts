@@ -89,7 +89,7 @@ export const guide = {
     hazards: 'Gevaren',
     marineLife: 'Onderwaterleven',
     typicalConditions: 'Gebruikelijke omstandigheden',
-    delivery: 'Uitrusting hier bezorgd',
+    delivery: 'Bezorging van uitrusting',
     noDelivery: 'Geen centrum bezorgt uitrusting bij deze duikstek.',
     freeDelivery: 'Gratis bezorging',
     deliveryFee: 'Bezorging {{fee}}',
@@ -97,7 +97,7 @@ export const guide = {
     closeBy: 'Vlakbij',
   },
   siteFit: {
-    title: 'Kan iedereen dit duiken?',
+    title: 'Geschikt voor iedereen?',
     titleAlone: 'Kan ik hier duiken?',
     companions: 'Buddy’s',
     you: 'Jij',

@@ -15,7 +15,7 @@ export const payments = {
     termsAccepted: 'je accepteert ze door te betalen',
     readTerms: 'Voorwaarden van het centrum lezen',
     card: 'Kaart',
-    testPayment: 'testbetaling: er wordt geen kaart belast',
+    testPayment: 'testbetaling: er wordt niets afgeschreven',
     testCard:
       'Gebruik 4242 4242 4242 4242, een vervaldatum in de toekomst en een willekeurige code.',
     cardNumber: 'Kaartnummer',
@@ -88,7 +88,7 @@ export const payments = {
     CARD_REQUIRED: 'Vul een kaart in om mee te betalen.',
   },
   validation: {
-    cardNumber: 'Vul het lange nummer op de kaart in.',
+    cardNumber: 'Vul het kaartnummer in.',
     cardExpiry: 'Vul maand en jaar in, zoals 08/29.',
     cardCvc: 'Vul de 3 of 4 cijfers in.',
   },

@@ -90,7 +90,7 @@ export const wallet = {
       fitToDiveUntil: 'Goedgekeurd t/m',
       fitHint: 'De laatste dag van je duikkeuring.',
       emergencyName: 'Noodcontact',
-      emergencyPhone: 'Telefoon bij nood',
+      emergencyPhone: 'Telefoon noodcontact',
       phoneHint: 'Met landcode.',
       blank: 'Niet opgegeven',
       expired: 'De duikkeuring is verlopen.',
