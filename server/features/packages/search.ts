@@ -17,6 +17,7 @@ import {instantKey, NO_ID} from '../../database/cursorKeys';
 import {readCursor, toPage} from '../../database/paging';
 import {presentTimes} from './presentSession';
 import {
+  PLACES,
   type SearchParams,
   type SearchRow,
   searchStatement,
@@ -47,10 +48,9 @@ function paramsOf(
   const {destination, site, operator, limit} = search;
   const {from = '1900-01-01', to = '2200-01-01'} = search;
   const words = search.q ? wordPatterns(search.q) : [];
-  const ahead =
-    (destination ?? site ?? operator)
-      ? COUNT_AHEAD_IN_PLACE[search.sort]
-      : COUNT_AHEAD;
+  const ahead = PLACES.some(place => search[place])
+    ? COUNT_AHEAD_IN_PLACE[search.sort]
+    : COUNT_AHEAD;
   const earliest = new Date(
     Math.max(now.getTime(), Date.parse(from) - WIDEST_OFFSET_MS - 1),
   );

@@ -5,14 +5,10 @@ import {type Statement, statement} from '../../database/statements';
 import {operators} from '../centres/tables';
 import {seatsLeftOf} from './seats';
 
+export const PLACES = ['destination', 'site', 'operator'] as const;
+
 /** Filters that have an index, and so change the plan. Null when unused. */
-const INDEXED = [
-  'word',
-  'destination',
-  'site',
-  'operator',
-  'currency',
-] as const;
+const INDEXED = ['word', ...PLACES, 'currency'] as const;
 type Indexed = (typeof INDEXED)[number];
 
 export interface SearchParams extends Record<Indexed, string | null> {
@@ -61,7 +57,7 @@ const opaque = (value: Placeholder, type: string): SQL =>
   sql`(select ${value}::${sql.raw(type)})`;
 
 /** A walk in price order must not be lured away by the index of words. */
-function packageFilters(p: Params, used: Indexed[], walking: boolean): SQL {
+function candidates(p: Params, used: Indexed[], walking = false): SQL {
   const hasWords = sql`p.search_text like ${opaque(p.word, 'text')}
     and p.search_text like all (${opaque(p.words, 'text[]')}::text[])`;
   const site = opaque(p.site, 'uuid');
@@ -79,7 +75,10 @@ function packageFilters(p: Params, used: Indexed[], walking: boolean): SQL {
       and p.required_cert_level = any(${p.levels}::text[])
     then p.operator_id not in (select id from closed)
     end`;
-  return sql.join([others, ...used.map(name => indexed[name])], sql` and `);
+  return sql`
+    select id, currency, price_per_diver, cutoff_min, ctid as package_row
+    from packages p
+    where ${sql.join([others, ...used.map(name => indexed[name])], sql` and `)}`;
 }
 
 function inDates(p: Params, after: SQL): SQL {
@@ -95,22 +94,21 @@ const anySession = (p: Params): SQL => sql`(
   order by start_at limit 1)`;
 
 /**
- * Each matching package `p` with the `first` of its sessions that matches.
+ * Each of these packages with the first of its sessions that matches.
  * Within one statement, a row is found again soonest by its `ctid`.
  */
-function matches(p: Params, used: Indexed[], walking = false): SQL {
+function matches(p: Params, packages: SQL): SQL {
   const onSaleAfter = sql`greatest(${p.earliest}::timestamptz,
     ${p.now}::timestamptz + make_interval(mins => p.cutoff_min))`;
   return sql`
-    select p.id, p.currency, p.price_per_diver, p.ctid as package_row, first.*
-    from packages p cross join lateral (
+    select p.id, p.currency, p.price_per_diver, p.package_row, first.*
+    from (${packages}) p cross join lateral (
       select start_at, ctid as session_row from sessions
       where package_id = p.id and ${inDates(p, onSaleAfter)}
         and case when capacity - seats_taken >= ${p.seats}::int then true
           else ${seatsLeftOf(p.now)} >= ${p.seats}::int end
       order by start_at, id limit 1
-    ) first
-    where ${packageFilters(p, used, walking)}`;
+    ) first`;
 }
 
 interface Order {
@@ -125,10 +123,17 @@ const BY_PRICE: Order = {
   key: sql`m.currency, m.price_per_diver, m.id`,
   last: p => sql`${opaque(p.afterCurrency, 'text')},
     ${opaque(p.afterPrice, 'bigint')}, ${opaque(p.afterId, 'uuid')}`,
-  walk: (p, used, when) => sql`
-    select * from (${matches(p, used, true)}) m
-    where ${when} and (${BY_PRICE.key}) > (${BY_PRICE.last(p)})
-    order by ${BY_PRICE.key}`,
+  walk(p, used, when) {
+    const found = candidates(p, used, true);
+    // A place has few packages: `offset 0` has them found first, and then sorted.
+    const inOrder = PLACES.some(place => used.includes(place))
+      ? sql`select * from (${found} offset 0) m order by ${BY_PRICE.key}`
+      : found;
+    return sql`
+      select * from (${matches(p, inOrder)}) m
+      where ${when} and (${BY_PRICE.key}) > (${BY_PRICE.last(p)})
+      order by ${BY_PRICE.key}`;
+  },
 };
 
 const BY_DATE: Order = {
@@ -144,7 +149,7 @@ const BY_DATE: Order = {
         and cancelled_at is null and day >= ${opaque(p.from, 'date')}
       order by start_at, package_id limit (select null::int)
     ) walked cross join lateral (
-      ${matches(p, used)} and p.id = walked.package_id limit 1
+      ${matches(p, candidates(p, used))} where p.id = walked.package_id limit 1
     ) m
     where ${when} and m.start_at = walked.start_at
     order by walked.start_at, walked.package_id`,
@@ -160,7 +165,8 @@ function sampleThenPage(p: Params, used: Indexed[], order: Order): SQL {
   const isPartial = sql`(select total from counted) = ${p.sample}::int`;
   return sql`
     sample as materialized (
-      ${matches(p, used)} and ${anySession(p)} limit ${opaque(p.sample, 'int')}
+      ${matches(p, candidates(p, used))}
+      where ${anySession(p)} limit ${opaque(p.sample, 'int')}
     ), counted as materialized (
       select count(*)::int as total from sample
     ), page as (
