@@ -25,13 +25,9 @@ import {Page} from '../generic/Page';
 import {QueryPending} from '../generic/QueryView';
 import {useTitleOnFailure} from '../generic/screenTitle';
 import type {ScreenProps} from '../navigation';
+import {FieldList} from './FieldList';
 import {type Edition, PlaceForm} from './PlaceForm';
-import {
-  ClosingFields,
-  FieldList,
-  NameAndStatus,
-  PositionFields,
-} from './SharedFields';
+import {ClosingFields, NameAndStatus, PositionFields} from './SharedFields';
 import {valuesOf} from './valuesOf';
 
 function editionOf(destination: Destination): Edition<NewDestination> {

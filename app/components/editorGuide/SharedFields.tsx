@@ -10,13 +10,12 @@ import {useTranslation} from 'react-i18next';
 import {today} from '../../services/format/dates';
 import {useFormat} from '../../services/format/useFormat';
 import {TideFields} from '../conditions';
-import {Button} from '../generic/Button';
 import {ChipsField} from '../generic/form/ChipsField';
 import {DateField} from '../generic/form/DateField';
 import {NumberField} from '../generic/form/NumberField';
 import {TextField} from '../generic/form/TextField';
 import {useField} from '../generic/form/useField';
-import {Columns, Panel} from '../generic/Layout';
+import {Columns} from '../generic/Layout';
 import type {Option} from '../generic/option';
 import {Section} from '../generic/Section';
 import {Segmented} from '../generic/Segmented';
@@ -125,40 +124,5 @@ export function ClosingFields({
         hint={t('guideEditor.checkedHint')}
       />
     </>
-  );
-}
-
-interface ListProps {
-  title: string;
-  addLabel: string;
-  items: readonly {id: string}[];
-  onAdd: () => void;
-  onRemove: (at: number) => void;
-  children: (at: number) => ReactNode;
-}
-
-export function FieldList({
-  title,
-  addLabel,
-  items,
-  onAdd,
-  onRemove,
-  children,
-}: ListProps): ReactElement {
-  const {t} = useTranslation();
-  return (
-    <Section title={title}>
-      {items.map(({id}, at) => (
-        <Panel key={id}>
-          {children(at)}
-          <Button
-            kind="link"
-            label={t('common.remove')}
-            onPress={() => onRemove(at)}
-          />
-        </Panel>
-      ))}
-      <Button kind="secondary" icon="plus" label={addLabel} onPress={onAdd} />
-    </Section>
   );
 }

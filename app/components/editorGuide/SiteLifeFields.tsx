@@ -7,7 +7,8 @@ import {SelectField} from '../generic/form/SelectField';
 import {TextField} from '../generic/form/TextField';
 import {useField} from '../generic/form/useField';
 import {AnimalsInput} from '../guide';
-import {FieldList, useMonthOptions} from './SharedFields';
+import {FieldList} from './FieldList';
+import {useMonthOptions} from './SharedFields';
 
 type Lists = Pick<NewSite, 'marineLife'> & {
   hazards: Hazard[];
