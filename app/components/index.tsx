@@ -1,6 +1,6 @@
 import {type ReactElement, useRef} from 'react';
 import {useAppSelector} from '../store/hooks';
-import {useMeQuery} from '../store/me';
+import '../store/me';
 import {allScreens} from './allScreens';
 import {AccountNavigation} from './frame/AccountNavigation';
 import {notFoundScreen} from './frame/DeadEnd';
@@ -34,8 +34,6 @@ export function Screens({startAt}: {startAt?: string}): ReactElement {
   const status = useAppSelector(state => state.session.status);
   const user = useAppSelector(state => state.session.user);
   const address = useRef(startAt);
-  // Keeps the saved user fresh, and notices a revoked token at launch.
-  useMeQuery(undefined, {skip: !user});
   if (status === 'starting' || status === 'failed') {
     return <Starting failed={status === 'failed'} />;
   }

@@ -2,6 +2,7 @@ import type {ProfileChange, User} from '@dive/domain/models/account';
 import {api} from './api';
 import {updateUser} from './session';
 import type {AppDispatch} from './slices';
+import {keepWatching} from './watching';
 
 interface Lifecycle {
   dispatch: AppDispatch;
@@ -17,7 +18,7 @@ export async function adoptUser(_arg: unknown, call: Lifecycle): Promise<void> {
   }
 }
 
-export const {useMeQuery, useChangeProfileMutation} = api.injectEndpoints({
+const meApi = api.injectEndpoints({
   endpoints: build => ({
     me: build.query<User, void>({
       query: () => '/me',
@@ -30,3 +31,8 @@ export const {useMeQuery, useChangeProfileMutation} = api.injectEndpoints({
     }),
   }),
 });
+
+// Keeps the saved user fresh, and notices a revoked token at launch.
+keepWatching(dispatch => [dispatch(meApi.endpoints.me.initiate())]);
+
+export const {useMeQuery, useChangeProfileMutation} = meApi;

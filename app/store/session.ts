@@ -1,4 +1,5 @@
 import type {SignedIn, SignInRequest, User} from '@dive/domain/models/account';
+import {afterNextFrame} from '../services/afterNextFrame';
 import {request, setBearer} from '../services/apiClient';
 import {deviceFiles} from '../services/files/deviceFiles';
 import {restoreLanguage} from '../services/language';
@@ -73,7 +74,6 @@ function showAccount(signedIn: SignedIn): AsyncThunk {
     dispatch(api.util.resetApiState());
     dispatch(adoptSavedReplies(replies));
     dispatch(accountSwitched({status: 'signedIn', user, stored}));
-    dispatch(syncAreas);
   };
 }
 
@@ -91,9 +91,13 @@ export const startApp: AsyncThunk = async dispatch => {
     } else {
       dispatch(accountSwitched({status: 'anonymous', user: null}));
     }
-    sendRevocations();
     // A run that was killed may have left some.
     deviceFiles.discardCopies().catch(console.warn);
+    // What is stored shows first.
+    afterNextFrame(() => {
+      dispatch(syncAreas);
+      sendRevocations();
+    });
   } catch (error) {
     console.error('The app could not start', error);
     dispatch(accountSwitched({status: 'failed', user: null}));
@@ -109,6 +113,7 @@ export function openAccount(signedIn: SignedIn): AsyncThunk {
     } else {
       await savedSignIn.write(signedIn);
       await dispatch(showAccount(signedIn));
+      dispatch(syncAreas);
     }
   };
 }

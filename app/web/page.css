@@ -45,6 +45,14 @@ body {
   }
 }
 
+/* A tap would leave a caret in a control, which each later layout hunts for. */
+[role='button'],
+[role='tab'],
+[role='radio'],
+[role='checkbox'] {
+  user-select: none;
+}
+
 /* Two rings, so that one shows on the page, on sky and in the dark. */
 :focus-visible:not(input, textarea, main) {
   outline: 2px solid #04283b;

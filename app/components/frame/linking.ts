@@ -86,6 +86,10 @@ export function buildLinking(
       return parse(address, outside) ?? {routes: [{name: 'SignIn', params}]};
     }),
     signedIn: linking(inside, address => {
+      if (address === HOME) {
+        // Nearly every launch, which need not compile every screen's pattern.
+        return {routes: [{name: 'Tabs', state: {routes: [{name: 'Home'}]}}]};
+      }
       const signInStep = parse(address, outside);
       if (!signInStep) {
         return parse(address, inside);

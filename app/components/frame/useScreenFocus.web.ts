@@ -1,7 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useRef} from 'react';
 import type {View} from 'react-native';
-import {afterNextFrame} from '../generic/afterNextFrame';
+import {afterNextFrame} from '../../services/afterNextFrame';
 import type * as Native from './useScreenFocus';
 
 /** A screen that is shown takes the focus, where it was last if it can. */

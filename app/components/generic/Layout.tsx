@@ -39,11 +39,7 @@ export function Stack({
   return (
     <View
       {...rest}
-      style={[
-        GAPS[gap], ALIGNMENTS[align],
-        grow && styles.grow,
-        style,
-      ]}
+      style={[GAPS[gap], ALIGNMENTS[align], grow && styles.grow, style]}
     />
   );
 }

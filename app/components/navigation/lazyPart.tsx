@@ -4,6 +4,7 @@ import {
   useEffect,
   useState,
 } from 'react';
+import {afterNextFrame} from '../../services/afterNextFrame';
 
 const loaders: (() => Promise<void>)[] = [];
 
@@ -25,12 +26,15 @@ export function lazyPart<Props extends object>(
     const [outcome, setOutcome] = useState<{error?: unknown}>();
     const isWaiting = !Loaded;
     useEffect(() => {
-      if (isWaiting) {
+      if (!isWaiting) {
+        return undefined;
+      }
+      return afterNextFrame(() =>
         loadOnce().then(
           () => setOutcome({}),
           error => setOutcome({error}),
-        );
-      }
+        ),
+      );
     }, [isWaiting]);
     if (outcome?.error) {
       throw outcome.error;

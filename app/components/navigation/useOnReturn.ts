@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
+import {afterNextFrame} from '../../services/afterNextFrame';
 
 /**
  * Tabs and covered screens stay mounted; pass `refetch` to freshen them.
@@ -10,14 +11,16 @@ export function useOnReturn(action: () => unknown): void {
   const onReturn = useEffectEvent(action);
   useEffect(() => {
     let hasLeft = !navigation.isFocused();
+    let cancel: (() => void) | undefined;
     const stops = [
+      () => cancel?.(),
       navigation.addListener('blur', () => {
         hasLeft = true;
       }),
       navigation.addListener('focus', () => {
         if (hasLeft) {
           hasLeft = false;
-          onReturn();
+          cancel = afterNextFrame(() => onReturn());
         }
       }),
     ];
