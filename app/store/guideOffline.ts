@@ -67,16 +67,13 @@ function newerOf<Data>(
     : {...query, data, currentData: data, fulfilledTimeStamp: savedAt};
 }
 
-export function useDestinationPage(
-  id: string,
-  options?: {refetchOnMountOrArgChange: number},
-): Answer<DestinationPage> {
+export function useDestinationPage(id: string): Answer<DestinationPage> {
   const saved = useAppSelector(state => selectGuideDownloads(state).saved[id]);
   const page = useMemo(
     () => saved && downloadedDestinationPage(saved),
     [saved],
   );
-  return newerOf(useDestinationQuery(id, options), page, saved?.savedAt);
+  return newerOf(useDestinationQuery(id), page, saved?.savedAt);
 }
 
 export function useSitePage(id: string): Answer<SitePage> {

@@ -140,5 +140,17 @@ export type Site = z.infer<typeof site>;
 
 const nearbySite = siteSummary.extend({distanceKm: z.number()});
 
-export const sitePage = site.extend({nearby: z.array(nearbySite)});
+export const sitePage = site.extend({
+  nearby: z.array(nearbySite),
+  /** Its turn among the sites on its destination's page, if it is one of them. */
+  turn: z
+    .object({
+      number: z.int(),
+      total: z.int(),
+      previousId: id.nullable(),
+      nextId: id.nullable(),
+    })
+    .nullable()
+    .default(null),
+});
 export type SitePage = z.infer<typeof sitePage>;

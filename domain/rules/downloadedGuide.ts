@@ -5,7 +5,7 @@ import type {
   GuideResults,
 } from '../models/guideSearch';
 import type {Animal, Site, SitePage} from '../models/site';
-import {nearest} from './nearby';
+import {nearest, turnAmong} from './nearby';
 import {
   animalWords,
   entryWords,
@@ -123,11 +123,17 @@ export function downloadedDestinationPage({
 }
 
 export function downloadedSitePage(
-  {sites}: DownloadedDestination,
+  download: DownloadedDestination,
   id: string,
 ): SitePage | undefined {
-  const site = sites.find(each => each.id === id);
-  return site && {...site, nearby: nearest(site, sites)};
+  const site = download.sites.find(each => each.id === id);
+  return (
+    site && {
+      ...site,
+      nearby: nearest(site, download.sites),
+      turn: turnAmong(downloadedDestinationPage(download).sites, id),
+    }
+  );
 }
 
 /** Divers' reports are not downloaded. */

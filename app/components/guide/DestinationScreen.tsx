@@ -1,17 +1,15 @@
 import type {DestinationPage} from '@dive/domain/models/destination';
 import {suitFor} from '@dive/domain/rules/wetsuit';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCountryName} from '../../services/format/useCountries';
 import {useDestinationPage} from '../../store/guideOffline';
-import {AfterFirstFrame} from '../generic/AfterFirstFrame';
 import {Button} from '../generic/Button';
 import {CountPill} from '../generic/CountPill';
 import {Facts} from '../generic/Facts';
 import {Row, Stack} from '../generic/Layout';
 import {MenuRow} from '../generic/MenuRow';
 import {Section} from '../generic/Section';
-import {Skeleton} from '../generic/Skeleton';
 import {Text} from '../generic/Text';
 import {heading} from '../generic/aria';
 import {type ScreenProps, useGo} from '../navigation';
@@ -23,6 +21,9 @@ import {LocalRules} from './LocalRules';
 import {PlacePage} from './PlacePage';
 import {BestMonths} from './PlaceParts';
 import {SiteRow, useWaterRange} from './PlaceRows';
+
+/** More would push the rules, the emergency number and the dives out of reach. */
+const FIRST_SITES = 10;
 
 interface Props {
   destination: DestinationPage;
@@ -65,14 +66,16 @@ function SitesByArea({
   const {t} = useTranslation();
   const go = useGo();
   const {id, sites, siteCount} = destination;
-  const areas = [...new Set(sites.map(site => site.area))];
+  const [isFolded, setFolded] = useState(true);
+  const shown = isFolded ? sites.slice(0, FIRST_SITES) : sites;
+  const areas = [...new Set(shown.map(site => site.area))];
   return (
     <Section title={t('destination.sites')} count={siteCount || undefined}>
       {sites.length === 0 && (
         <Text tone="muted">{t('destination.noSites')}</Text>
       )}
       {areas.map(area => {
-        const inArea = sites.filter(site => site.area === area);
+        const isInArea = (site: {area: string}): boolean => site.area === area;
         return (
           <Stack key={area} gap="none">
             {area ? (
@@ -80,20 +83,24 @@ function SitesByArea({
                 <Text variant="label" tone="muted" {...heading(3)}>
                   {area}
                 </Text>
-                <CountPill count={inArea.length} />
+                <CountPill count={sites.filter(isInArea).length} />
               </Row>
             ) : null}
-            {inArea.map(site => (
+            {shown.filter(isInArea).map(site => (
               <SiteRow key={site.id} site={site} place="" month={month} />
             ))}
           </Stack>
         );
       })}
-      {siteCount > sites.length && (
+      {siteCount > shown.length && (
         <Button
           kind="secondary"
           label={t('common.seeAll')}
-          onPress={() => go.to('Guide', {destination: id})}
+          onPress={() =>
+            siteCount > sites.length
+              ? go.to('Guide', {destination: id})
+              : setFolded(false)
+          }
         />
       )}
     </Section>
@@ -134,9 +141,7 @@ export function DestinationScreen({
               ) : null}
               <DownloadOffer id={destination.id} />
               <BestMonths place={destination} />
-              <AfterFirstFrame placeholder={<Skeleton />}>
-                <SitesByArea destination={destination} month={month} />
-              </AfterFirstFrame>
+              <SitesByArea destination={destination} month={month} />
               <LocalRules destination={destination} />
               <Emergency destination={destination} />
             </>

@@ -3,7 +3,6 @@ import {type ReactElement, type ReactNode, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Animated, PanResponder, StyleSheet} from 'react-native';
 import {space} from '../../stylesheets/metrics';
-import {useDestinationPage} from '../../store/guideOffline';
 import {IconButton} from '../generic/IconButton';
 import {Row, Stack} from '../generic/Layout';
 import {Text} from '../generic/Text';
@@ -12,8 +11,6 @@ import {useGo} from '../navigation';
 const STARTS_AFTER = 12;
 const TURNS_AFTER = 60;
 const RESISTANCE_AT_AN_END = 4;
-/** Fresh for half an hour, so that each swipe need not fetch the destination. */
-const ORDER_OF_SITES = {refetchOnMountOrArgChange: 30 * 60};
 
 /** Swiping its children, or the arrows below them, turns to a neighbouring site. */
 export function SiteSwipe({
@@ -26,11 +23,9 @@ export function SiteSwipe({
   const {t} = useTranslation();
   const go = useGo();
   const [shift] = useState(() => new Animated.Value(0));
-  const sites =
-    useDestinationPage(site.destinationId, ORDER_OF_SITES).data?.sites ?? [];
-  const at = sites.findIndex(other => other.id === site.id);
-  const previous = sites[at - 1]?.id;
-  const next = at < 0 ? undefined : sites[at + 1]?.id;
+  const {turn} = site;
+  const previous = turn?.previousId ?? undefined;
+  const next = turn?.nextId ?? undefined;
 
   const responder = useMemo(() => {
     const towards = (dx: number): string | undefined =>
@@ -66,13 +61,13 @@ export function SiteSwipe({
         />
         <Stack grow>
           <Text variant="small" tone="muted" center>
-            {at < 0
-              ? site.destinationName
-              : t('site.position', {
-                  number: at + 1,
-                  total: sites.length,
+            {turn
+              ? t('site.position', {
+                  number: turn.number,
+                  total: turn.total,
                   destination: site.destinationName,
-                })}
+                })
+              : site.destinationName}
           </Text>
         </Stack>
         <IconButton

@@ -6,8 +6,8 @@ import {
   SITES_ON_DESTINATION_PAGE,
 } from '@dive/domain/models/destination';
 import type {SitePage} from '@dive/domain/models/site';
-import {nearest} from '@dive/domain/rules/nearby';
-import {and, eq, sql} from 'drizzle-orm';
+import {nearest, turnAmong} from '@dive/domain/rules/nearby';
+import {and, eq, type SQL, sql} from 'drizzle-orm';
 import type {Context} from '../../context';
 import {prepared} from '../../database/statements';
 import {found} from '../../refusal';
@@ -59,15 +59,30 @@ const destinationById = prepared<{id: string}>()('guide_destination', (db, p) =>
   db.select().from(destinations).where(eq(destinations.id, p.id)),
 );
 
+const publishedIn = (destinationId: string): SQL | undefined =>
+  and(
+    eq(sites.destinationId, destinationId),
+    sql`${sites.status} = 'published'`,
+  );
+
+const BY_AREA = [sites.area, sites.sortName, sites.id];
+
+const idsByArea = prepared<{id: string}>()('guide_site_ids_by_area', (db, p) =>
+  db
+    .select({id: sites.id})
+    .from(sites)
+    .where(publishedIn(p.id))
+    .orderBy(...BY_AREA)
+    .limit(SITES_ON_DESTINATION_PAGE),
+);
+
 const sitesByArea = prepared<{id: string}>()('guide_sites_by_area', (db, p) =>
   db
     .select(siteSummaryColumns)
     .from(sites)
     .innerJoin(destinations, ofItsDestination)
-    .where(
-      and(eq(sites.destinationId, p.id), sql`${sites.status} = 'published'`),
-    )
-    .orderBy(sites.area, sites.sortName, sites.id)
+    .where(publishedIn(p.id))
+    .orderBy(...BY_AREA)
     .limit(SITES_ON_DESTINATION_PAGE),
 );
 
@@ -76,7 +91,7 @@ export async function siteFor(
   {db}: Context,
   user: User,
   id: string,
-): Promise<Omit<SitePage, 'nearby'>> {
+): Promise<Omit<SitePage, 'nearby' | 'turn'>> {
   const [row] = await siteById(db, {id});
   const site = found(row?.published || isEditor(user) ? row : null, 'site');
   return {...site, tide: isEditor(user) ? site.tide : undefined};
@@ -88,7 +103,15 @@ export async function sitePageFor(
   id: string,
 ): Promise<SitePage> {
   const site = await siteFor(context, user, id);
-  return {...site, nearby: nearest(site, await sitesAround(context.db, site))};
+  const [around, siblings] = await Promise.all([
+    sitesAround(context.db, site),
+    idsByArea(context.db, {id: site.destinationId}),
+  ]);
+  return {
+    ...site,
+    nearby: nearest(site, around),
+    turn: turnAmong(siblings, site.id),
+  };
 }
 
 export async function destinationFor(

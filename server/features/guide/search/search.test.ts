@@ -205,6 +205,14 @@ describe('the starter guide', () => {
       'Tulamben Drop-Off',
       'Seraya Secrets',
     ]);
+    const {sites} = await ok(diver.get(`/destinations/${site.destinationId}`));
+    const at = sites.findIndex(({id}) => id === site.id);
+    expect(site.turn).toEqual({
+      number: at + 1,
+      total: sites.length,
+      previousId: sites[at - 1]?.id ?? null,
+      nextId: sites[at + 1]?.id ?? null,
+    });
   });
 
   it("gives an animal's page under any spelling", async () => {
