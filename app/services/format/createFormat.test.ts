@@ -1,12 +1,14 @@
 import {localTime} from '@dive/domain/models/common';
 import {i18n} from '../../translation';
+import {de} from '../../translation/resources/de';
 import {createFormat} from './createFormat';
 import {toShown, toStored} from './measures';
 
 const t = i18n.getFixedT('en');
 const metric = createFormat('en', 'metric', t);
 const imperial = createFormat('en', 'imperial', t);
-const german = createFormat('de', 'metric', t);
+i18n.addResourceBundle('de', 'translation', de);
+const german = createFormat('de', 'metric', i18n.getFixedT('de'));
 
 test.each([
   [36000, 'JPY', '¥36,000'],
@@ -91,7 +93,7 @@ test.each([
   ['en-US', 'Mon, May 3', 'May 3, 2027', 'May 3–5', '$1,234.50'],
   ['de-DE', 'Mo 3. Mai', '3. Mai 2027', '3.–5. Mai', '1.234,50\u00a0$'],
 ])('%s has its own dates and money', (locale, ...texts) => {
-  const format = createFormat(locale, 'metric', t);
+  const format = createFormat(locale, 'metric', i18n.getFixedT(locale));
   expect([
     format.day('2027-05-03'),
     format.fullDay('2027-05-03'),

@@ -60,7 +60,7 @@ export function createFormat(
   t: TFunction,
   twelveHours = false,
 ): Format {
-  const dates = dateFormat(locale, twelveHours);
+  const dates = dateFormat(locale, t, twelveHours);
   const unit = (measure: Measure): string => scaleOf(measure, units).symbol;
   const reading = (stored: number, measure: Measure): string =>
     formatNumber(

@@ -1,3 +1,4 @@
+import type {TFunction} from 'i18next';
 import moment from 'moment';
 import {clockOf, weekdayOf} from '@dive/domain/rules/days';
 
@@ -5,8 +6,6 @@ export type NameWidth = 'long' | 'short' | 'narrow';
 
 /** Every other locale of the six languages puts the day first. */
 const MONTH_FIRST = ['en-US', 'en-CA', 'en-PH'];
-
-const names = new Map<string, string>();
 
 function halfOfDay(hour: number, locale: string): string {
   const letter = hour < 12 ? 'a' : 'p';
@@ -23,21 +22,17 @@ function onTwelveHours(time: string, locale: string): string {
   return `${hour % 12 || 12}${time.slice(2)}\u00a0${halfOfDay(hour, locale)}`;
 }
 
-/** 2024 began on a Monday, so its first days name the weekdays. */
-function nameIn2024(
-  locale: string,
-  options: Intl.DateTimeFormatOptions,
-  month: number,
-  day: number,
-): string {
-  const key = JSON.stringify([locale, options, month, day]);
-  const name =
-    names.get(key) ??
-    new Intl.DateTimeFormat(locale, {...options, timeZone: 'UTC'}).format(
-      Date.UTC(2024, month - 1, day),
-    );
-  names.set(key, name);
-  return name;
+function nameIn(
+  lists: 'months' | 'weekdays',
+  t: TFunction,
+): (number: number, width?: NameWidth) => string {
+  const long = t(`dateNames.${lists}.long`).split(' ');
+  const names = {
+    long,
+    short: t(`dateNames.${lists}.short`).split(' '),
+    narrow: long.map(name => name.charAt(0).toUpperCase()),
+  };
+  return (number, width = 'long') => names[width][number - 1] ?? '';
 }
 
 /** The moment in the phone's own zone, shaped like an API timestamp. */
@@ -74,14 +69,16 @@ export interface DateFormat {
  * Dates are read from the text of a day or timestamp and never pass through
  * the phone's zone, so a dive shows the wall time of the place it happens.
  */
-export function dateFormat(locale: string, twelveHours: boolean): DateFormat {
+export function dateFormat(
+  locale: string,
+  t: TFunction,
+  twelveHours: boolean,
+): DateFormat {
   const ordinalMark = locale.startsWith('de') ? '.' : '';
   const monthFirst = MONTH_FIRST.includes(locale);
   const comma = monthFirst ? ',' : '';
-  const month = (number: number, width: NameWidth = 'long'): string =>
-    nameIn2024(locale, {month: width}, number, 1);
-  const weekday = (number: number, width: NameWidth = 'long'): string =>
-    nameIn2024(locale, {weekday: width}, 1, number);
+  const month = nameIn('months', t);
+  const weekday = nameIn('weekdays', t);
   const yearOf: DateText = date => date.slice(0, 4);
   const monthNumber = (date: string): number => Number(date.slice(5, 7));
   const dayOfMonth: DateText = date => String(Number(date.slice(8, 10)));

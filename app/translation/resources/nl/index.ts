@@ -5,6 +5,7 @@ import {bookingConsole} from './bookingConsole';
 import {centres} from './centres';
 import {common} from './common';
 import {conditions} from './conditions';
+import {dateNames} from './dateNames';
 import {gear} from './gear';
 import {gearConsole} from './gearConsole';
 import {guide} from './guide';
@@ -17,6 +18,7 @@ import {wallet} from './wallet';
 export const nl = mergeTexts(
   common,
   shell,
+  dateNames,
   booking,
   bookingConsole,
   payments,
