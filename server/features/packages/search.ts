@@ -15,13 +15,9 @@ import {z} from 'zod';
 import type {Context} from '../../context';
 import {instantKey, NO_ID} from '../../database/cursorKeys';
 import {readCursor, toPage} from '../../database/paging';
+import {PLACES, type SearchParams} from './matchQueries';
 import {presentTimes} from './presentSession';
-import {
-  PLACES,
-  type SearchParams,
-  type SearchRow,
-  searchStatement,
-} from './searchQueries';
+import {findPackages, type SearchRow} from './searchQueries';
 import {wordPatterns} from './searchText';
 
 /** The count reaches this far past the page; further where a place narrows it. */
@@ -106,9 +102,11 @@ async function filtersToRelax(
     const unset = Object.fromEntries(names.map(name => [name, undefined]));
     const params = {
       ...paramsOf({...search, ...unset}, START, clock.now()),
-      limit: 1,
+      // One match is proof enough.
+      sample: 1,
+      limit: 0,
     };
-    if ((await searchStatement(params, 'date')(db, params)).length > 0) {
+    if ((await findPackages(db, params, 'date')).total > 0) {
       helpful.push(filter as PackageFilter);
     }
   }
@@ -122,8 +120,7 @@ export async function searchPackages(
   const after = readCursor(search.cursor, position) ?? START;
   const [seen] = after;
   const params = paramsOf(search, after, context.clock.now());
-  const rows = await searchStatement(params, search.sort)(context.db, params);
-  const total = rows[0]?.total ?? seen;
+  const {rows, total} = await findPackages(context.db, params, search.sort);
   const totalCapped = total === params.sample;
   return {
     ...toPage(

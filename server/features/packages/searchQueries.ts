@@ -1,114 +1,32 @@
 import type {PackageCard, PackageSearch} from '@dive/domain/models/package';
 import type {Span} from '@dive/domain/rules/suitability';
-import {type Placeholder, type SQL, sql} from 'drizzle-orm';
-import {type Statement, statement} from '../../database/statements';
-import {operators} from '../centres/tables';
+import {type SQL, sql} from 'drizzle-orm';
+import type {Db} from '../../database/database';
+import {only, type Statement, statement} from '../../database/statements';
+import {
+  anySession,
+  candidates,
+  CLOSED,
+  INDEXED,
+  type Indexed,
+  matches,
+  opaque,
+  type Params,
+  PLACES,
+  type SearchParams,
+} from './matchQueries';
 import {seatsLeftOf} from './seats';
-
-export const PLACES = ['destination', 'site', 'operator'] as const;
-
-/** Filters that have an index, and so change the plan. Null when unused. */
-const INDEXED = ['word', ...PLACES, 'currency'] as const;
-type Indexed = (typeof INDEXED)[number];
-
-export interface SearchParams extends Record<Indexed, string | null> {
-  words: string[];
-  types: string[];
-  levels: string[];
-  maxPrice: number;
-  seats: number;
-  from: string;
-  to: string;
-  /** Instants just outside `from` and `to` in every zone. */
-  earliest: Date;
-  latest: Date;
-  now: Date;
-  afterStart: Date;
-  afterCurrency: string;
-  afterPrice: number;
-  afterId: string;
-  /** Matches on earlier pages. */
-  seen: number;
-  /** Matches are counted up to here. */
-  sample: number;
-  limit: number;
-}
 
 export type SearchRow = Omit<PackageCard, 'startAt' | 'endAt' | 'days'> & {
   startMs: number;
   endMs: number;
   meetings: Span[] | null;
   timeZone: string;
-  total: number;
 };
 
-type Params = Record<keyof SearchParams, Placeholder>;
-
-// Listed, because "not approved" cannot use the index of statuses.
-const NOT_SELLING = sql.raw(
-  operators.status.enumValues
-    .filter(status => status !== 'approved')
-    .map(status => `'${status}'`)
-    .join(),
-);
-
-// Hidden from the planner, which otherwise plans every call afresh.
-const opaque = (value: Placeholder, type: string): SQL =>
-  sql`(select ${value}::${sql.raw(type)})`;
-
-/** A walk in price order must not be lured away by the index of words. */
-function candidates(p: Params, used: Indexed[], walking = false): SQL {
-  const hasWords = sql`p.search_text like ${opaque(p.word, 'text')}
-    and p.search_text like all (${opaque(p.words, 'text[]')}::text[])`;
-  const site = opaque(p.site, 'uuid');
-  const indexed: Record<Indexed, SQL> = {
-    word: walking ? sql`case when ${hasWords} then true end` : hasWords,
-    destination: sql`p.destination_id = ${opaque(p.destination, 'uuid')}`,
-    site: sql`(p.site_id = ${site} or p.other_site_ids @> array[${site}])`,
-    operator: sql`p.operator_id = ${opaque(p.operator, 'uuid')}`,
-    currency: sql`p.currency = ${opaque(p.currency, 'text')}`,
-  };
-  // As one condition, these leave the planner's choice of index alone.
-  const others = sql`case when p.active
-      and p.price_per_diver <= ${p.maxPrice}::bigint
-      and p.type = any(${p.types}::text[])
-      and p.required_cert_level = any(${p.levels}::text[])
-    then p.operator_id not in (select id from closed)
-    end`;
-  return sql`
-    select id, currency, price_per_diver, cutoff_min, ctid as package_row
-    from packages p
-    where ${sql.join([others, ...used.map(name => indexed[name])], sql` and `)}`;
-}
-
-function inDates(p: Params, after: SQL): SQL {
-  return sql`sessions.cancelled_at is null and sessions.start_at > ${after}
-    and sessions.start_at < ${opaque(p.latest, 'timestamptz')}
-    and (sessions.day between ${p.from}::date and ${p.to}::date) is true`;
-}
-
-/** Saves a look at every package when nothing at all runs on those dates. */
-const anySession = (p: Params): SQL => sql`(
-  select true from sessions
-  where ${inDates(p, opaque(p.earliest, 'timestamptz'))}
-  order by start_at limit 1)`;
-
-/**
- * Each of these packages with the first of its sessions that matches.
- * Within one statement, a row is found again soonest by its `ctid`.
- */
-function matches(p: Params, packages: SQL): SQL {
-  const onSaleAfter = sql`greatest(${p.earliest}::timestamptz,
-    ${p.now}::timestamptz + make_interval(mins => p.cutoff_min))`;
-  return sql`
-    select p.id, p.currency, p.price_per_diver, p.package_row, first.*
-    from (${packages}) p cross join lateral (
-      select start_at, ctid as session_row from sessions
-      where package_id = p.id and ${inDates(p, onSaleAfter)}
-        and case when capacity - seats_taken >= ${p.seats}::int then true
-          else ${seatsLeftOf(p.now)} >= ${p.seats}::int end
-      order by start_at, id limit 1
-    ) first`;
+interface Found {
+  rows: SearchRow[];
+  total: number;
 }
 
 interface Order {
@@ -194,49 +112,52 @@ function cheapestPage(p: Params, used: Indexed[]): SQL {
 const inMs = (instant: string): SQL =>
   sql.raw(`round(date_part('epoch', ${instant}) * 1000)`);
 
+const cardOf = (p: Params): SQL => sql`
+  select p.id, p.operator_id as "operatorId", p.site_id as "siteId",
+    p.destination_id as "destinationId", p.type, p.title, p.currency,
+    p.price_per_diver as "pricePerDiver", p.active, p.photo_id as "photoId",
+    p.required_cert_level as "requiredCertLevel",
+    p.planned_depth_m as "plannedDepthM", p.description,
+    (select name from operators where id = p.operator_id) as "operatorName",
+    d.name as "destinationName", d.time_zone as "timeZone",
+    sessions.id as "sessionId", ${inMs('sessions.start_at')} as "startMs",
+    ${inMs('sessions.end_at')} as "endMs", sessions.meetings,
+    ${seatsLeftOf(p.now)} as "seatsLeft"
+  from sessions, packages p cross join lateral (
+    select name, time_zone from destinations where id = p.destination_id limit 1
+  ) d
+  where p.ctid = m.package_row and sessions.ctid = m.session_row limit 1`;
+
+/** The page comes as one JSON value, which spares the API's one thread 400 fields. */
 function searchSql(p: Params, used: Indexed[], order: Order): SQL {
   const paging =
     order === BY_PRICE && !used.includes('word')
       ? cheapestPage(p, used)
       : sampleThenPage(p, used, order);
   return sql`
-    with closed as materialized (
-      select id from operators where status in (${NOT_SELLING})
-    ), ${paging}
-    select card.*, (select total from counted)
-    from page m cross join lateral (
-      select p.id, p.operator_id as "operatorId", p.site_id as "siteId",
-        p.destination_id as "destinationId", p.type, p.title, p.currency,
-        p.price_per_diver as "pricePerDiver", p.active, p.photo_id as "photoId",
-        p.required_cert_level as "requiredCertLevel",
-        p.planned_depth_m as "plannedDepthM", p.description,
-        (select name from operators where id = p.operator_id) as "operatorName",
-        d.name as "destinationName", d.time_zone as "timeZone",
-        sessions.id as "sessionId", ${inMs('sessions.start_at')} as "startMs",
-        ${inMs('sessions.end_at')} as "endMs", sessions.meetings,
-        ${seatsLeftOf(p.now)} as "seatsLeft"
-      from sessions, packages p cross join lateral (
-        select name, time_zone from destinations where id = p.destination_id limit 1
-      ) d
-      where p.ctid = m.package_row and sessions.ctid = m.session_row limit 1
-    ) card
-    order by ${order.key}`;
+    with ${CLOSED}, ${paging}
+    select total, to_json(array(
+      select card from page m cross join lateral (${cardOf(p)}) card
+      order by ${order.key}
+    )) as rows
+    from counted`;
 }
 
-const statements = new Map<string, Statement<SearchParams, SearchRow[]>>();
+const statements = new Map<string, Statement<SearchParams, Found[]>>();
 
-/** One prepared statement for each sort and set of indexed filters. */
-export function searchStatement(
+/** There is one prepared statement for each sort and set of indexed filters. */
+export async function findPackages(
+  db: Db,
   params: SearchParams,
   sort: PackageSearch['sort'],
-): Statement<SearchParams, SearchRow[]> {
+): Promise<Found> {
   const used = INDEXED.filter(filter => params[filter] !== null);
   const name = ['packages', sort, ...used].join('_');
   const search =
     statements.get(name) ??
-    statement<SearchParams, SearchRow>(name, p =>
+    statement<SearchParams, Found>(name, p =>
       searchSql(p, used, sort === 'price' ? BY_PRICE : BY_DATE),
     );
   statements.set(name, search);
-  return search;
+  return only(await search(db, params));
 }
