@@ -19,7 +19,8 @@ export function TideChart({tide}: {tide: Tide}): ReactElement {
     .filter(({time}) => /^(00|12):[01]/.test(clockOf(time)))
     .map(({x, time}) => ({
       x,
-      label: `${format.weekdayOf(time)} ${format.clock(time)}`,
+      label:
+        clockOf(time) < '12:00' ? format.weekdayOf(time) : format.clock(time),
     }));
   const turns = tide.extremes.map(({kind, time, heightM}) =>
     t(`tide.turnAt.${kind}`, {

@@ -83,7 +83,7 @@ export function Button({
           bold={kind !== 'link'}
           center={kind !== 'link'}
           tone={tone}
-          style={onSky && kind === 'link' && styles.underlined}>
+          style={kind === 'link' ? onSky && styles.underlined : styles.label}>
           {label}
         </Text>
       </Touchable>
@@ -100,8 +100,8 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.s,
-    paddingHorizontal: space.l,
-    paddingVertical: space.xs,
+    paddingHorizontal: space.m,
+    paddingVertical: 3,
     borderRadius: RADIUS,
   },
   primary: {backgroundColor: colors.sky},
@@ -114,5 +114,7 @@ const useStyles = themedStyles(colors => ({
     paddingHorizontal: 0,
     gap: space.xs,
   },
+  // Two lines fit the least height, so that neighbours stay level.
+  label: {lineHeight: 20},
   underlined: {textDecorationLine: 'underline'},
 }));

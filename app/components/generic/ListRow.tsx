@@ -1,12 +1,12 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {space, TOUCH_SIZE} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
 import {Row, Stack} from './Layout';
 import {Text} from './Text';
 import type {Tone} from './tone';
 import {Touchable} from './Touchable';
-import {useTextRoom} from './useTextRoom';
+import {textRoom} from './useTextRoom';
 
 interface Props {
   title: string;
@@ -39,7 +39,9 @@ export function ListRow({
   testID,
 }: Props): ReactElement {
   const styles = useStyles();
-  const room = useTextRoom(140);
+  const {width, fontScale} = useWindowDimensions();
+  const isCramped = width / fontScale < 340 && Boolean(thumb ?? trailing);
+  const room = isCramped ? styles.wholeLine : textRoom(140 * fontScale);
   const hasFigure = Boolean(figure) || figure === 0;
   const content = (
     <>
@@ -56,14 +58,17 @@ export function ListRow({
           {children}
         </View>
         {hasFigure || note ? (
-          <View style={styles.figures}>
+          <View style={isCramped ? styles.figuresBelow : styles.figures}>
             {hasFigure && (
               <Text variant="row" style={styles.right}>
                 {figure}
               </Text>
             )}
             {note ? (
-              <Text variant="small" tone={noteTone} style={styles.note}>
+              <Text
+                variant="small"
+                tone={noteTone}
+                style={!isCramped && styles.note}>
                 {note}
               </Text>
             ) : null}
@@ -114,6 +119,14 @@ const useStyles = themedStyles(colors => ({
   },
   words: {gap: 1},
   figures: {alignItems: 'flex-end', maxWidth: '100%'},
+  wholeLine: {width: '100%'},
+  figuresBelow: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.s,
+  },
   right: {textAlign: 'right'},
   note: {textAlign: 'right', maxWidth: 120},
   footer: {paddingBottom: 10},

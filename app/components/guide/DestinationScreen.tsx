@@ -117,7 +117,7 @@ function Emergency({destination}: Props): ReactElement | null {
         <MenuRow
           icon="phone"
           tone="danger"
-          label={t('destination.call', {name: phone})}
+          label={t('destination.callNumber', {phone})}
           onPress={() => call(phone)}
         />
       )}

@@ -21,12 +21,25 @@ const FILES: Record<string, () => Promise<CountryFile>> = {
 const NOT_LOADED: CountryNames = {};
 const loaded = new Map<string, CountryNames>();
 
+/** Where a file lists a formal name first, the everyday one comes second. */
+const FORMAL_FIRST = ['CN', 'GM', 'IR', 'MK', 'PS', 'RU', 'TW', 'TZ', 'US'];
+
+function everydayName(
+  code: string,
+  [first = code, second = first]: string[],
+  language: string,
+): string {
+  const isFormalFirst =
+    language === 'nl' || (language !== 'es' && FORMAL_FIRST.includes(code));
+  return isFormalFirst ? second : first;
+}
+
 async function loadNames(language: string): Promise<CountryNames> {
   const file = await (FILES[language] ?? english)();
   const names = Object.fromEntries(
     Object.entries(file.default.countries).map(([code, name]) => [
       code,
-      [name].flat()[0] ?? code,
+      everydayName(code, [name].flat(), language),
     ]),
   );
   loaded.set(language, names);

@@ -87,7 +87,7 @@ export function OpeningHoursFields({form}: InSettings): ReactElement {
           <Stack key={weekday} gap="none" role="group" aria-label={day}>
             <Row spread>
               <Text variant="row">
-                {day}{' '}
+                {day.charAt(0).toUpperCase() + day.slice(1)}{' '}
                 {spans.length === 0 && (
                   <Text tone="muted">{t('gearSettings.closed')}</Text>
                 )}

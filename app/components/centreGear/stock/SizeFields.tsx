@@ -51,7 +51,7 @@ export function SizeFields({form, currency, stocked}: Props): ReactElement {
             aria-label={t('gearEditor.sizeNumber', {number})}>
             <Row gap="none">
               <Stack grow>
-                <Columns min={120}>
+                <Columns>
                   <TextField
                     control={control}
                     name={`sizes.${index}.size`}

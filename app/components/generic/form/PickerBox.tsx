@@ -48,7 +48,9 @@ export function PickerBox({
             <Text tone={chosen ? 'text' : 'muted'} style={input.chosen}>
               {value}
             </Text>
-            <Icon name={icon} tone="muted" size={20} />
+            {chosen && onClear ? null : (
+              <Icon name={icon} tone="muted" size={20} />
+            )}
           </Touchable>
           {chosen && onClear ? (
             <IconButton

@@ -65,6 +65,7 @@ export const guide = {
       'Es sind keine eingetragen. Frag vor dem Tauchen eine Basis vor Ort.',
     emergency: 'Im Notfall',
     call: '{{name}} anrufen',
+    callNumber: '{{phone}} anrufen',
     centres: 'Tauchbasen',
     noCentres: 'Hier nimmt noch keine Basis Buchungen in der App an.',
   },

@@ -51,6 +51,7 @@ export const guide = {
     noRules: 'None are listed. Ask a local centre before you dive.',
     emergency: 'In an emergency',
     call: 'Call {{name}}',
+    callNumber: 'Call {{phone}}',
     centres: 'Dive centres',
     noCentres: 'No centre here takes bookings in the app yet.',
   },

@@ -149,8 +149,8 @@ export const booking = {
       'El plan llega a {{depth}}, más que los {{limit}} habituales de esta titulación.',
     JUNIOR_DEPTH:
       'Con {{age}} años, los buceadores júnior no pasan de {{limit}}. El plan llega a {{depth}}.',
-    AGE: 'Tendrá {{age}} años ese día y la edad mínima es {{minAge}}.',
-    OVERLAP: 'También tiene reserva en {{title}}, {{start}}.',
+    AGE: 'Ese día la edad será de {{age}} años, y la mínima es {{minAge}}.',
+    OVERLAP: 'Ya hay otra reserva en {{title}}, {{start}}.',
     FLIGHT:
       'El vuelo sale {{hours}} h después de bucear. La espera habitual es de {{wait}} h.',
     consequence:

@@ -37,7 +37,7 @@ export const bookingConsole = {
     otherSites: 'Otros puntos',
     level: 'Nivel exigido',
     minAge: 'Edad mínima',
-    dives: 'Número de inmersiones',
+    dives: 'N.º de inmersiones',
     depth: 'Profundidad prevista',
     included: 'Incluido',
     includedHint: 'Por ejemplo: guía, plomos, comida',

@@ -9,7 +9,7 @@ export const conditions = {
       waveHeightM: 'Olas',
       swellHeightM: 'Mar de fondo',
       seaTempC: 'Agua',
-      airVisibilityKm: 'Visibilidad en superficie',
+      airVisibilityKm: 'Visib. en superficie',
     },
     visibility: 'Visibilidad',
     median_one:

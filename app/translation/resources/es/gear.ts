@@ -223,7 +223,7 @@ export const gear = {
       pickup: 'Recogida',
       showReference: 'Muestra el localizador {{reference}} en la entrega.',
       due: 'previsto el {{when}}',
-      dueBack: 'A devolver',
+      dueBack: 'Devolución',
       overdue: 'Con retraso',
       overdueSince:
         'Este equipo debía devolverse el {{day}}. Devuélvelo o llama al centro.',

@@ -195,7 +195,7 @@ export const gearConsole = {
     customer: 'Cliente',
     phone: 'Teléfono',
     status: 'Estado',
-    handover: 'Entrega',
+    handover: 'Modalidad',
     meet: 'Encuentro',
     goesBack: 'Devolución',
     returnBy: {

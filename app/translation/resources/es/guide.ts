@@ -65,6 +65,7 @@ export const guide = {
       'No consta ninguna norma. Pregunta en un centro local antes de bucear.',
     emergency: 'En caso de emergencia',
     call: 'Llamar a {{name}}',
+    callNumber: 'Llamar al {{phone}}',
     centres: 'Centros de buceo',
     noCentres: 'Ningún centro de aquí acepta aún reservas en la app.',
   },
@@ -79,8 +80,8 @@ export const guide = {
     drawing:
       'Corte del punto de buceo, de {{range}} de profundidad. Los buceadores Open Water no suelen pasar de {{openWater}}, ni los Advanced de {{advanced}}.',
     limits: {
-      open_water: 'Open Water hasta {{depth}}',
-      advanced: 'Advanced hasta {{depth}}',
+      open_water: 'Open Water: {{depth}}',
+      advanced: 'Advanced: {{depth}}',
       pro: 'Límite recreativo {{depth}}',
     },
     previous: 'Punto anterior',

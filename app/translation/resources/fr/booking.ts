@@ -151,7 +151,8 @@ export const booking = {
     JUNIOR_DEPTH:
       'À {{age}} ans, les juniors ne dépassent pas {{limit}}. La plongée descend à {{depth}}.',
     AGE: '{{age}} ans ce jour-là, alors que l’âge minimum est de {{minAge}} ans.',
-    OVERLAP: 'Autre réservation : {{title}}, {{start}}.',
+    OVERLAP:
+      'Une autre réservation a lieu en même temps ({{title}}, {{start}}).',
     FLIGHT:
       'Le vol part {{hours}} h après la fin des plongées. Le délai habituel est de {{wait}} h.',
     consequence:

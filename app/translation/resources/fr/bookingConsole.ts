@@ -90,7 +90,7 @@ export const bookingConsole = {
     dates: 'Dates',
     weekdays: 'Ces jours-là',
     skip: 'Sauter une date',
-    startTime: 'Début',
+    startTime: 'Heure de début',
     localTime: 'Heure locale',
     length: 'Durée',
     seats: 'Places',

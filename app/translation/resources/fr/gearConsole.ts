@@ -171,7 +171,7 @@ export const gearConsole = {
     call: 'Appeler {{name}}',
     pickup: 'Retrait',
     counter: 'Comptoir',
-    deliveryTo: 'Livraison : {{site}}',
+    deliveryTo: 'Livraison à {{site}}',
     due: 'À rendre le {{date}}',
     overdue: 'En retard depuis le {{date}}',
     trip: {

@@ -30,7 +30,7 @@ export const guide = {
   },
   difficulties: {
     easy: 'Facile',
-    moderate: 'Moyen',
+    moderate: 'Moyenne',
     advanced: 'Difficile',
   },
   siteKinds: {
@@ -65,6 +65,7 @@ export const guide = {
       'Aucune règle répertoriée. Renseignez-vous auprès d’un centre local avant de plonger.',
     emergency: 'En cas d’urgence',
     call: 'Appeler {{name}}',
+    callNumber: 'Appeler le {{phone}}',
     centres: 'Centres de plongée',
     noCentres: 'Aucun centre d’ici ne prend encore de réservations dans l’app.',
   },
@@ -79,8 +80,8 @@ export const guide = {
     drawing:
       'Coupe du site, profondeur {{range}}. Les plongeurs Open Water ne dépassent en général pas {{openWater}}, et les Advanced {{advanced}}.',
     limits: {
-      open_water: 'Open Water jusqu’à {{depth}}',
-      advanced: 'Advanced jusqu’à {{depth}}',
+      open_water: 'Open Water : {{depth}}',
+      advanced: 'Advanced : {{depth}}',
       pro: 'Limite loisir {{depth}}',
     },
     previous: 'Site précédent',

@@ -54,7 +54,7 @@ export const wallet = {
       title: 'Photos et PDF',
       limits:
         'Ajoutez jusqu’à {{limit}} fichiers, comme le recto et le verso. Un PDF peut peser jusqu’à {{megabytes}} Mo.',
-      camera: 'Photographier',
+      camera: 'Prendre une photo',
       library: 'Galerie',
       pdf: 'PDF',
       numbered: 'Fichier {{position}}',

@@ -76,8 +76,8 @@ export const booking = {
     title: 'Sessioni',
     zone: 'Ora locale: {{place}}',
     day: 'Giorno',
-    left_one: 'Ancora {{count}}',
-    left_other: 'Ancora {{count}}',
+    left_one: '{{count}} posto',
+    left_other: '{{count}} posti',
     full: 'Completo',
     earlier: 'Date precedenti',
     later: 'Date successive',
@@ -148,8 +148,8 @@ export const booking = {
       'Il piano arriva a {{depth}}, oltre i {{limit}} abituali per questo brevetto.',
     JUNIOR_DEPTH:
       'A {{age}} anni, i sub junior non superano {{limit}}. Il piano arriva a {{depth}}.',
-    AGE: 'Quel giorno avrà {{age}} anni e l’età minima è {{minAge}}.',
-    OVERLAP: 'Ha anche una prenotazione per {{title}}, {{start}}.',
+    AGE: 'Quel giorno l’età sarà di {{age}} anni, e il minimo è {{minAge}}.',
+    OVERLAP: 'C’è già una prenotazione per {{title}}, {{start}}.',
     FLIGHT:
       'Il volo parte {{hours}} h dopo la fine delle immersioni. Di norma si attendono {{wait}} h.',
     consequence:

@@ -224,7 +224,7 @@ export const gear = {
       pickup: 'Ritiro',
       showReference: 'Mostra il codice {{reference}} alla consegna.',
       due: 'previsto {{when}}',
-      dueBack: 'Da restituire',
+      dueBack: 'Restituzione',
       overdue: 'In ritardo',
       overdueSince:
         'Questa attrezzatura andava restituita {{day}}. Restituiscila o chiama il centro.',

@@ -196,7 +196,7 @@ export const gearConsole = {
     customer: 'Cliente',
     phone: 'Telefono',
     status: 'Stato',
-    handover: 'Consegna',
+    handover: 'Modalità',
     meet: 'Ritrovo',
     goesBack: 'Restituzione',
     returnBy: {

@@ -64,6 +64,7 @@ export const guide = {
     noRules: 'Non ne risultano. Chiedi a un centro locale prima di immergerti.',
     emergency: 'In caso di emergenza',
     call: 'Chiama {{name}}',
+    callNumber: 'Chiama il numero {{phone}}',
     centres: 'Centri diving',
     noCentres: 'Nessun centro qui accetta ancora prenotazioni nell’app.',
   },
@@ -78,8 +79,8 @@ export const guide = {
     drawing:
       'Sezione del sito, profondità {{range}}. I sub Open Water di solito non superano {{openWater}} e gli Advanced {{advanced}}.',
     limits: {
-      open_water: 'Open Water fino a {{depth}}',
-      advanced: 'Advanced fino a {{depth}}',
+      open_water: 'Open Water: {{depth}}',
+      advanced: 'Advanced: {{depth}}',
       pro: 'Limite ricreativo {{depth}}',
     },
     previous: 'Sito precedente',

@@ -24,7 +24,7 @@ export const payments = {
     cvc: 'Codice CVC',
     pay: 'Paga',
     confirmFree: 'Conferma',
-    cancelBefore: 'Cancellazione gratuita prima di {{day}}, {{time}}',
+    cancelBefore: 'Cancellazione gratuita fino al {{day}}, {{time}}',
     cancelPassed: 'La cancellazione gratuita è scaduta: mancano meno di 48 ore',
     cancelUntilDispatch: 'Cancellazione gratuita finché l’ordine è in negozio',
     checking: 'Verifica in corso',

@@ -110,7 +110,7 @@ export const gearConsole = {
     title: 'Winkel en bezorging',
     menuDetail: 'Tijden, bezorgplekken, kosten en besteltermijn',
     defaults:
-      'Duikers zien deze standaardtijden en -voorwaarden tot je die van jezelf opslaat.',
+      'Duikers zien deze standaardinstellingen tot je die van jezelf opslaat.',
     hours: 'Openingstijden',
     hoursHint:
       'Voor afhalen en inleveren. Bezorgd wordt op de dagen dat je open bent.',

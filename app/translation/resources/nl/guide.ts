@@ -65,6 +65,7 @@ export const guide = {
       'Er zijn er geen vermeld. Vraag het een lokaal centrum voordat je duikt.',
     emergency: 'In noodgevallen',
     call: '{{name}} bellen',
+    callNumber: 'Bel {{phone}}',
     centres: 'Duikcentra',
     noCentres: 'Nog geen centrum hier neemt boekingen aan in de app.',
   },
