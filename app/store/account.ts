@@ -8,6 +8,7 @@ import type {
 } from '@dive/domain/models/account';
 import type {Done} from '@dive/domain/models/common';
 import type {DeletionSummary} from '@dive/domain/models/privacy';
+import {syncAreas} from './accountWork';
 import {api} from './api';
 import {adoptUser} from './me';
 
@@ -26,7 +27,11 @@ export const {
     }),
     changePassword: build.mutation<User, PasswordChange>({
       query: body => ({url: '/me/password', method: 'POST', body}),
-      onQueryStarted: adoptUser,
+      async onQueryStarted(change, call) {
+        await adoptUser(change, call);
+        // Nothing has synced yet, if this replaced a one-time password.
+        call.dispatch(syncAreas);
+      },
     }),
     makeRecoveryCode: build.mutation<RecoveryCode, PasswordCheck>({
       query: body => ({url: '/me/recovery-code', method: 'POST', body}),

@@ -20,7 +20,9 @@ export function addAccountWork(work: AccountWork): void {
 }
 
 export const syncAreas: AppThunk = (dispatch, getState) => {
-  if (getState().session.user) {
+  const {user} = getState().session;
+  // Under a one-time password, the server would refuse it all.
+  if (user && !user.mustChangePassword) {
     areas.forEach(({sync}) => sync && dispatch(sync));
   }
 };

@@ -12,6 +12,8 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Defaults to `account`: any signed-in user. */
     access?: Access;
+    /** Whether it serves an account that has yet to replace a one-time password. */
+    underOneTimePassword?: boolean;
   }
   interface FastifyRequest {
     /** Not set on public routes. */
@@ -22,6 +24,7 @@ declare module 'fastify' {
 export const PUBLIC = {access: 'public'} as const;
 export const OPERATORS = {access: 'operator'} as const;
 export const EDITORS = {access: 'editor'} as const;
+export const EVEN_UNDER_ONE_TIME_PASSWORD = {underOneTimePassword: true};
 
 export function bearerToken(request: FastifyRequest): string {
   return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
@@ -37,7 +40,8 @@ export function staffOf({user}: {user: User}): Staff {
 export function guardRoutes(api: Api, context: Context): void {
   api.decorateRequest('user');
   api.addHook('onRequest', async request => {
-    const {access = 'account'} = request.routeOptions.config;
+    const {access = 'account', underOneTimePassword} =
+      request.routeOptions.config;
     if (access === 'public' || request.is404) {
       return;
     }
@@ -48,6 +52,12 @@ export function guardRoutes(api: Api, context: Context): void {
         ? {accountDeleted: true}
         : {};
       throw new Refusal('UNAUTHENTICATED', 'Sign in first.', details);
+    }
+    if (user.mustChangePassword && !underOneTimePassword) {
+      throw new Refusal(
+        'PASSWORD_ONE_TIME',
+        'Replace the one-time password first: POST /me/password with password and newPassword.',
+      );
     }
     if (access !== 'account' && user.role !== access) {
       throw new Refusal('FORBIDDEN', `This is for ${access}s.`);

@@ -11,6 +11,8 @@ const nothingOpen = {
 };
 
 test('a one-time password must be replaced before any screen opens', async () => {
+  const sync = jest.fn();
+  addAccountWork({sync});
   standIn.reply('POST /me/password', sampleUser);
   await renderApp('/profile', {mustChangePassword: true});
   fireEvent.changeText(
@@ -23,8 +25,10 @@ test('a one-time password must be replaced before any screen opens', async () =>
     'my-own-password',
   );
   standIn.reply('GET /me', sampleUser);
+  expect(sync).not.toHaveBeenCalled();
   await press('Change password');
   expect(await screen.findByText('Settings')).toBeVisible();
+  expect(sync).toHaveBeenCalled();
 });
 
 test('deletion names what is open, and clears the phone only once the server has the request', async () => {

@@ -3,6 +3,8 @@ export const accountsRefusals = {
   WRONG_PASSWORD: 401,
   PASSWORD_EXPIRED: 401,
   WRONG_RECOVERY_CODE: 401,
+  /** Nothing else is served until it has been replaced. */
+  PASSWORD_ONE_TIME: 403,
   EMAIL_TAKEN: 409,
   ALREADY_APPLIED: 409,
   ALREADY_STAFF: 409,

@@ -16,6 +16,10 @@ export const generalRefusals = {
   IMAGE_TOO_LARGE: 413,
   /** With `megabytes`. */
   PHOTOS_FULL: 413,
+  /** The host's limit on all files together. */
+  STORAGE_FULL: 413,
+  /** With `max`. */
+  LISTINGS_FULL: 413,
   SHEET_ENCODING: 422,
   /** With `columns`, the headings that were not found. */
   SHEET_HEADER: 422,

@@ -124,6 +124,12 @@ test('the host adds an editor under a new address only, with a password to be ch
   const {body} = await signIn({email: 'editor@example.com', password: once});
   expect(body.user).toMatchObject({role: 'editor', mustChangePassword: true});
   const editor = server.client(body.token);
+  const refused = {status: 403, body: {code: 'PASSWORD_ONE_TIME'}};
+  expect(await editor.get('/editor/operators')).toMatchObject(refused);
+  expect(
+    await editor.post('/me/recovery-code', {password: once}),
+  ).toMatchObject(refused);
+  expect((await editor.get('/me')).status).toBe(200);
   expect(
     (await editor.post('/me/password', {password: once, newPassword: once}))
       .status,
@@ -132,6 +138,7 @@ test('the host adds an editor under a new address only, with a password to be ch
     (await editor.post('/me/password', {password: once, newPassword})).body
       .mustChangePassword,
   ).toBe(false);
+  expect((await editor.get('/editor/operators')).status).toBe(200);
 });
 
 test("the host's reset signs out every device", async () => {
@@ -143,10 +150,17 @@ test("the host's reset signs out every device", async () => {
   const once = await resetAccount(server.context, email);
   expect((await phone.get('/me')).status).toBe(401);
   expect((await signIn({email, password})).status).toBe(401);
-  expect(
-    (await signIn({email, password: once})).body.user.mustChangePassword,
-  ).toBe(true);
+  const {user, token} = (await signIn({email, password: once})).body;
+  expect(user.mustChangePassword).toBe(true);
+  expect((await server.client(token).get('/me/medical')).status).toBe(403);
   server.clock.advance(7 * DAY);
+  expect(
+    (
+      await server
+        .client(token)
+        .post('/me/password', {password: once, newPassword})
+    ).status,
+  ).toBe(401);
   expect((await signIn({email, password: once})).body.code).toBe(
     'PASSWORD_EXPIRED',
   );

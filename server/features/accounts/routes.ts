@@ -8,7 +8,11 @@ import {
 import {done} from '@dive/domain/models/common';
 import {digest} from '../../adapters/secrets';
 import type {Context} from '../../context';
-import {bearerToken, PUBLIC} from '../../http/access';
+import {
+  bearerToken,
+  EVEN_UNDER_ONE_TIME_PASSWORD,
+  PUBLIC,
+} from '../../http/access';
 import type {Api} from '../../http/api';
 import {networkAddress} from '../../http/networkAddress';
 import {DONE} from '../../http/replies';
@@ -32,7 +36,10 @@ export function accountRoutes(api: Api, context: Context): void {
 
   api.delete(
     '/auth/session',
-    {schema: {summary: 'Sign out', response: {200: done}}},
+    {
+      config: EVEN_UNDER_ONE_TIME_PASSWORD,
+      schema: {summary: 'Sign out', response: {200: done}},
+    },
     async request => {
       await revokeToken(context, digest(bearerToken(request)));
       return DONE;
@@ -57,7 +64,10 @@ export function accountRoutes(api: Api, context: Context): void {
 
   api.get(
     '/me',
-    {schema: {summary: 'The signed-in account', response: {200: user}}},
+    {
+      config: EVEN_UNDER_ONE_TIME_PASSWORD,
+      schema: {summary: 'The signed-in account', response: {200: user}},
+    },
     async request => request.user,
   );
 

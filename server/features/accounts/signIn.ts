@@ -11,7 +11,7 @@ import {accountWithEmail, lockAccount} from './account';
 import {allowance, guess} from './guesses';
 import {presentUser} from './present';
 import {type UserRow, users} from './tables';
-import {hasSignedInFrom, issueToken} from './tokens';
+import {hasLapsedPassword, hasSignedInFrom, issueToken} from './tokens';
 
 /** Gives nothing if another request took the address first. */
 async function register(
@@ -90,7 +90,7 @@ export async function signIn(
     if (row.passwordHash !== checked.passwordHash) {
       throw wrongPassword();
     }
-    if (row.passwordExpiresAt && row.passwordExpiresAt <= context.clock.now()) {
+    if (hasLapsedPassword(row, context.clock.now())) {
       throw new Refusal(
         'PASSWORD_EXPIRED',
         'This one-time password has expired. Ask the host for a new one.',

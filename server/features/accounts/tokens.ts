@@ -6,7 +6,7 @@ import type {Context} from '../../context';
 import {batched} from '../../database/batched';
 import {prepared} from '../../database/statements';
 import {presentUser} from './present';
-import {retiredTokens, tokens, users} from './tables';
+import {retiredTokens, tokens, type UserRow, users} from './tables';
 
 const UNUSED_LIFETIME_MS = 90 * DAY_MS;
 
@@ -26,6 +26,14 @@ const userByToken = batched(
   (db, digests) => usersByTokens(db, {digests}),
   row => row.digest,
 );
+
+/** A one-time password that was never replaced ends, and its tokens with it. */
+export function hasLapsedPassword(
+  {passwordExpiresAt}: UserRow,
+  now: Date,
+): boolean {
+  return passwordExpiresAt !== null && passwordExpiresAt <= now;
+}
 
 const placeOf = (userId: string, address: string): string =>
   digest(`${userId} ${address}`);
@@ -62,7 +70,11 @@ export async function userOfToken(
   const row = await userByToken(db, key);
   const now = clock.now();
   const unusedMs = row ? now.getTime() - row.usedAt.getTime() : Infinity;
-  if (!row || unusedMs > UNUSED_LIFETIME_MS) {
+  if (
+    !row ||
+    unusedMs > UNUSED_LIFETIME_MS ||
+    hasLapsedPassword(row.user, now)
+  ) {
     return undefined;
   }
   // Once a day is enough, and keeps a write off every request.

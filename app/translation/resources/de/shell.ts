@@ -85,6 +85,10 @@ export const shell = {
       'Dieses Bild ist zu groß. Wähle eines mit höchstens {{megapixels}} Megapixeln.',
     PHOTOS_FULL:
       'Die {{megabytes}} MB für Fotos sind voll. Entferne einige Fotos und versuche es morgen erneut.',
+    STORAGE_FULL:
+      'Dieser Server hat keinen Platz für weitere Dateien. Bitte sag der Person Bescheid, die ihn betreibt.',
+    LISTINGS_FULL:
+      'Eine Basis kann höchstens {{max}} davon anlegen, entfernte mitgezählt. Es wurde nichts gespeichert.',
     SHEET_ENCODING:
       'Diese Datei ist nicht lesbar. Speichere sie als „CSV UTF-8“ und versuche es erneut.',
     SHEET_HEADER: 'Diese Spaltenüberschriften fehlen: {{columns}}.',
@@ -98,6 +102,7 @@ export const shell = {
     RATE_LIMIT: 'Zu viele Versuche. Warte eine Minute und versuche es erneut.',
     INTERNAL: 'Auf dem Server ist etwas schiefgelaufen. Versuche es erneut.',
     UNAVAILABLE: 'Der Server ist ausgelastet. Versuche es gleich noch einmal.',
+    PASSWORD_ONE_TIME: 'Ersetze zuerst dein Einmalpasswort.',
     PASSWORD_EXPIRED:
       'Dieses Einmalpasswort ist abgelaufen. Bitte die Person, von der du es hast, um ein neues.',
     WRONG_PASSWORD: 'Das Passwort stimmt nicht.',

@@ -81,6 +81,10 @@ export const shell = {
       'This picture is too large. Choose one of at most {{megapixels}} megapixels.',
     PHOTOS_FULL:
       'The {{megabytes}} MB for photos are full. Remove some photos, and try again tomorrow.',
+    STORAGE_FULL:
+      'This server has no room for more files. Please tell whoever runs it.',
+    LISTINGS_FULL:
+      'A centre can list up to {{max}} of these, counting removed ones. Nothing was saved.',
     SHEET_ENCODING:
       'This file cannot be read. Save it as “CSV UTF-8” and try again.',
     SHEET_HEADER: 'These column headings are missing: {{columns}}.',
@@ -93,6 +97,7 @@ export const shell = {
     RATE_LIMIT: 'Too many attempts. Wait a minute and try again.',
     INTERNAL: 'Something went wrong on the server. Try again.',
     UNAVAILABLE: 'The server is busy. Try again in a moment.',
+    PASSWORD_ONE_TIME: 'Replace your one-time password first.',
     PASSWORD_EXPIRED:
       'This one-time password has expired. Ask whoever gave it to you for a new one.',
     WRONG_PASSWORD: 'That password is not right.',

@@ -84,6 +84,10 @@ export const shell = {
       'Esta imagen es demasiado grande. Elige una de {{megapixels}} megapíxeles como máximo.',
     PHOTOS_FULL:
       'Los {{megabytes}} MB para fotos están llenos. Quita algunas fotos e inténtalo mañana.',
+    STORAGE_FULL:
+      'Este servidor no tiene espacio para más archivos. Avisa a quien lo administra.',
+    LISTINGS_FULL:
+      'Un centro puede crear como máximo {{max}}, contando los eliminados. No se ha guardado nada.',
     SHEET_ENCODING:
       'No se puede leer este archivo. Guárdalo como «CSV UTF-8» e inténtalo de nuevo.',
     SHEET_HEADER: 'Faltan estos encabezados de columna: {{columns}}.',
@@ -96,6 +100,7 @@ export const shell = {
     RATE_LIMIT: 'Demasiados intentos. Espera un minuto e inténtalo de nuevo.',
     INTERNAL: 'Algo ha fallado en el servidor. Inténtalo de nuevo.',
     UNAVAILABLE: 'El servidor está ocupado. Inténtalo en un momento.',
+    PASSWORD_ONE_TIME: 'Cambia primero tu contraseña provisional.',
     PASSWORD_EXPIRED:
       'Esta contraseña provisional ha caducado. Pide otra a quien te la dio.',
     WRONG_PASSWORD: 'Esa contraseña no es correcta.',

@@ -85,6 +85,10 @@ export const shell = {
       'Cette image est trop grande. Choisissez-en une de {{megapixels}} mégapixels au plus.',
     PHOTOS_FULL:
       'Les {{megabytes}} Mo réservés aux photos sont pleins. Retirez des photos et réessayez demain.',
+    STORAGE_FULL:
+      'Ce serveur n’a plus de place pour d’autres fichiers. Prévenez la personne qui le gère.',
+    LISTINGS_FULL:
+      'Un centre peut en créer {{max}} au plus, suppressions comprises. Rien n’a été enregistré.',
     SHEET_ENCODING:
       'Ce fichier est illisible. Enregistrez-le en « CSV UTF-8 » et réessayez.',
     SHEET_HEADER: 'Il manque ces en-têtes de colonne : {{columns}}.',
@@ -98,6 +102,7 @@ export const shell = {
     RATE_LIMIT: 'Trop de tentatives. Patientez une minute et réessayez.',
     INTERNAL: 'Une erreur s’est produite sur le serveur. Réessayez.',
     UNAVAILABLE: 'Le serveur est occupé. Réessayez dans un instant.',
+    PASSWORD_ONE_TIME: 'Remplacez d’abord votre mot de passe provisoire.',
     PASSWORD_EXPIRED:
       'Ce mot de passe provisoire a expiré. Demandez-en un autre à la personne qui vous l’a donné.',
     WRONG_PASSWORD: 'Ce mot de passe est incorrect.',

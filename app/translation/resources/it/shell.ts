@@ -82,6 +82,10 @@ export const shell = {
       'Questa immagine è troppo grande. Scegline una di {{megapixels}} megapixel al massimo.',
     PHOTOS_FULL:
       'Lo spazio di {{megabytes}} MB per le foto è pieno. Rimuovi qualche foto e riprova domani.',
+    STORAGE_FULL:
+      'Questo server non ha spazio per altri file. Avvisa chi lo gestisce.',
+    LISTINGS_FULL:
+      'Un centro può inserirne al massimo {{max}}, contando quelli rimossi. Non è stato salvato nulla.',
     SHEET_ENCODING:
       'Impossibile leggere questo file. Salvalo come “CSV UTF-8” e riprova.',
     SHEET_HEADER: 'Mancano queste intestazioni di colonna: {{columns}}.',
@@ -94,6 +98,7 @@ export const shell = {
     RATE_LIMIT: 'Troppi tentativi. Attendi un minuto e riprova.',
     INTERNAL: 'Qualcosa è andato storto sul server. Riprova.',
     UNAVAILABLE: 'Il server è occupato. Riprova tra poco.',
+    PASSWORD_ONE_TIME: 'Prima sostituisci la password provvisoria.',
     PASSWORD_EXPIRED:
       'Questa password provvisoria è scaduta. Chiedine una nuova a chi te l’ha data.',
     WRONG_PASSWORD: 'La password non è corretta.',

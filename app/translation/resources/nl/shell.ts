@@ -84,6 +84,10 @@ export const shell = {
       'Deze afbeelding is te groot. Kies er een van hooguit {{megapixels}} megapixel.',
     PHOTOS_FULL:
       'De {{megabytes}} MB voor foto’s is vol. Verwijder wat foto’s en probeer het morgen opnieuw.',
+    STORAGE_FULL:
+      'Deze server heeft geen ruimte voor meer bestanden. Laat het de beheerder weten.',
+    LISTINGS_FULL:
+      'Een centrum kan er hoogstens {{max}} aanmaken, verwijderde meegeteld. Er is niets opgeslagen.',
     SHEET_ENCODING:
       'Dit bestand is onleesbaar. Sla het op als ‘CSV UTF-8’ en probeer het opnieuw.',
     SHEET_HEADER: 'Deze kolomkoppen ontbreken: {{columns}}.',
@@ -97,6 +101,7 @@ export const shell = {
     RATE_LIMIT: 'Te veel pogingen. Wacht een minuut en probeer het opnieuw.',
     INTERNAL: 'Er ging iets mis op de server. Probeer het opnieuw.',
     UNAVAILABLE: 'De server heeft het druk. Probeer het zo opnieuw.',
+    PASSWORD_ONE_TIME: 'Vervang eerst je eenmalige wachtwoord.',
     PASSWORD_EXPIRED:
       'Dit eenmalige wachtwoord is verlopen. Vraag een nieuw aan wie het je gaf.',
     WRONG_PASSWORD: 'Dat wachtwoord klopt niet.',
