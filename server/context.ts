@@ -15,6 +15,8 @@ export interface Context extends Database {
   log: Logger;
   /** False only for benchmarks on loopback. */
   rateLimits: boolean;
+  /** For all photos and wallet files together. */
+  maxStoredBytes: number;
   features: Feature[];
 }
 

@@ -42,6 +42,10 @@ const environment = z.object({
       "must be true, a number of proxies, or the proxies' addresses",
     )
     .optional(),
+  MAX_FILES_GB: z.coerce
+    .number('must be a number of gigabytes, such as 20')
+    .min(0, 'must be 0 or more')
+    .default(20),
   RATE_LIMITS: z.enum(['on', 'off'], 'must be on or off').default('on'),
   LOG_LEVEL: z
     .enum(

@@ -1,4 +1,5 @@
 import {resolve} from 'node:path';
+import {MEGABYTE} from '@dive/domain/rules/units';
 import {systemClock} from '../adapters/clock';
 import type {PaymentGateway} from '../adapters/paymentGateway';
 import {createTestGateway} from '../adapters/testGateway';
@@ -61,6 +62,7 @@ export async function openInstallation(
       cipher: cipherOf(key),
       log: createLog(settings.LOG_LEVEL ?? (kind === 'real' ? 'info' : 'warn')),
       rateLimits: settings.RATE_LIMITS === 'on',
+      maxStoredBytes: settings.MAX_FILES_GB * 1024 * MEGABYTE,
       features: FEATURES,
     };
     return {context, database, location, key};

@@ -17,6 +17,7 @@ test.each([
   [{...gateway, TLS_CERT: 'package.json'}, /both TLS_CERT and TLS_KEY/],
   [{...gateway, TLS_CERT: 'package.json', TLS_KEY: 'none'}, /^TLS_KEY: /],
   [{...gateway, PORT: 'eighty'}, /^PORT: /],
+  [{...gateway, MAX_FILES_GB: 'plenty'}, /^MAX_FILES_GB: /],
   [{...gateway, DATA_KEY: 'short'}, /^DATA_KEY: /],
   [{...gateway, DATABASE_URL: 'mysql://x'}, /^DATABASE_URL: /],
 ])('serve stops with one line for %j', async (env, line) => {

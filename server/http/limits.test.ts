@@ -1,7 +1,10 @@
-import {expect, test} from 'vitest';
+import {expect, onTestFinished, test} from 'vitest';
 import {buildApi} from '../app';
-import {serverForTests} from '../testing/server';
-import {newUser} from '../testing/world';
+import {MAX_LISTINGS} from '../features/centres/listingLimits';
+import {newBoat, ok} from '../testing/bookings';
+import {fileForm, locatedJpeg} from '../testing/files';
+import {DAY, serverForTests} from '../testing/server';
+import {newCentre, newUser} from '../testing/world';
 
 const server = serverForTests();
 const json = {'content-type': 'application/json'};
@@ -68,4 +71,67 @@ test("a client's own spelling of ids and times is understood", async () => {
     '/dive-logs/Local:17?updatedAt=2020-05-03T17:00:00+02:00',
   );
   expect(deletion.body.updatedAt).toBe('2020-05-03T15:00:00.000Z');
+});
+
+test("photos and wallet files together stop at the host's limit", async () => {
+  const {staff} = await newCentre(server);
+  const form = fileForm.bind(null, await locatedJpeg());
+  const sizeOf = async (path: string) => (await staff.get(path)).bytes.length;
+  const photo = await ok(staff.post('/photos', form()));
+  const file = await ok(staff.post('/files', form()));
+  const fileSize = await sizeOf(`/files/${file.id}`);
+  server.context.maxStoredBytes =
+    (await sizeOf(`/photos/${photo.id}?size=full`)) +
+    (await sizeOf(`/photos/${photo.id}?size=thumb`)) +
+    2 * fileSize;
+  await ok(staff.post('/files', form()));
+  const full = {status: 413, body: {code: 'STORAGE_FULL'}};
+  expect(await (await newUser(server)).post('/files', form())).toMatchObject(
+    full,
+  );
+  expect(await staff.post('/photos', form())).toMatchObject(full);
+});
+
+test("a centre's packages, sessions and gear each stop at a limit", async () => {
+  const {staff, offer} = await newBoat(server);
+  const item = {name: 'Hood', category: 'other', rentPerDay: 100, stock: 1};
+  const {id: itemId} = await ok(staff.post('/gear-items', item));
+  const start = server.clock.in(9 * DAY);
+  const day = start.slice(0, 10);
+  const usual = {...MAX_LISTINGS};
+  onTestFinished(() => void Object.assign(MAX_LISTINGS, usual));
+  Object.assign(MAX_LISTINGS, {packages: 2, sessions: 2, 'gear items': 2});
+  const addPackage = () =>
+    staff.post('/packages', {
+      type: 'course',
+      title: 'Sample',
+      pricePerDiver: 1,
+    });
+  const addSession = () =>
+    staff.post(`/packages/${offer.id}/sessions`, {
+      startAt: start,
+      endAt: server.clock.in(10 * DAY),
+      capacity: 1,
+    });
+  const addItem = () => staff.post('/gear-items', item);
+  const full = {status: 413, body: {code: 'LISTINGS_FULL', max: 2}};
+  for (const add of [addPackage, addSession, addItem]) {
+    await ok(add());
+    expect(await add()).toMatchObject(full);
+  }
+  const schedule = {
+    from: day,
+    to: day,
+    weekdays: [1, 2, 3, 4, 5, 6, 7],
+    startTime: '23:00',
+    durationMin: 30,
+    capacity: 1,
+  };
+  expect(
+    await staff.post(`/packages/${offer.id}/schedules`, schedule),
+  ).toMatchObject(full);
+  const sheet = fileForm('name,category,rent per day,stock\nBoots,other,2,1');
+  expect(await staff.post('/centre/gear-import', sheet)).toMatchObject(full);
+  expect((await ok(staff.get('/centre/packages'))).items).toHaveLength(2);
+  await ok(staff.patch(`/gear-items/${itemId}`, {stock: 5}));
 });

@@ -46,6 +46,7 @@ export async function startServer(
       },
     }),
     rateLimits: false,
+    maxStoredBytes: Infinity,
     features: FEATURES,
   };
   const api = await buildApi(context);

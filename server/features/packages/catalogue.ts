@@ -14,6 +14,7 @@ import {only} from '../../database/statements';
 import type {Staff} from '../../http/access';
 import {found, invalidField} from '../../refusal';
 import {centreOf, lockCentre} from '../centres/centre';
+import {limitListings} from '../centres/listingLimits';
 import {publishedSites} from '../guide/publishedSites';
 import {sites} from '../guide/tables';
 import {requirePhoto} from '../photos/photos';
@@ -106,6 +107,7 @@ export function addPackage(
         .values({...fields, operatorId, destinationId, currency})
         .returning(),
     );
+    await limitListings(context, operatorId, 'packages');
     await reindexPackages(context, {packageIds: [row.id]});
     return row;
   });

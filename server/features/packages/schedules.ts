@@ -13,6 +13,7 @@ import {only} from '../../database/statements';
 import type {Staff} from '../../http/access';
 import {invalidField} from '../../refusal';
 import {centreOf} from '../centres/centre';
+import {limitListings} from '../centres/listingLimits';
 import {ownPackage} from './catalogue';
 import {presentSession} from './presentSession';
 import {timesOn} from './sessionTimes';
@@ -41,6 +42,7 @@ export function addSession(
         })
         .returning(),
     );
+    await limitListings(context, operatorId, 'sessions');
     return presentSession({session}, timeZone);
   });
 }
@@ -89,6 +91,7 @@ export function addSchedule(
       missing.length > 0
         ? await db.insert(sessions).values(missing).returning()
         : [];
+    await limitListings(context, operatorId, 'sessions');
     return {
       id: scheduleId,
       sessions: added.map(session => presentSession({session}, timeZone)),

@@ -6,6 +6,7 @@ import {cleanImage} from '../../adapters/images';
 import type {Context} from '../../context';
 import {only} from '../../database/statements';
 import {found, invalidField, Refusal} from '../../refusal';
+import {requireStorage} from '../housekeeping/storage';
 import {photos} from './tables';
 
 const LONGEST_SIDE: Record<PhotoSize, number> = {thumb: 320, full: 1280};
@@ -56,6 +57,7 @@ export async function addPhoto(
   await requireRoom(context, operatorId);
   const full = await resized(bytes, 'full');
   const thumb = await resized(full, 'thumb');
+  await requireStorage(context, full.length + thumb.length);
   return only(
     await db
       .insert(photos)

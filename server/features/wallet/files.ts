@@ -6,6 +6,7 @@ import {and, count, eq, inArray, lt, not, notInArray, sum} from 'drizzle-orm';
 import type {Context} from '../../context';
 import {only} from '../../database/statements';
 import {found, invalidField, Refusal} from '../../refusal';
+import {requireStorage} from '../housekeeping/storage';
 import {acceptContent, type FileContent} from './fileContent';
 import {changingWallet} from './lock';
 import {walletFiles} from './tables';
@@ -22,6 +23,7 @@ export async function addFile(
 ): Promise<WalletFile> {
   const {db, cipher, clock} = context;
   const {type, bytes} = await acceptContent(upload);
+  await requireStorage(context, bytes.length);
   const id = randomUUID();
   await changingWallet(context, userId, async () => {
     const held = only(

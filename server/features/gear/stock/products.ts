@@ -6,6 +6,7 @@ import {foldText} from '@dive/domain/rules/text';
 import {and, eq} from 'drizzle-orm';
 import type {Context} from '../../../context';
 import {lockCentre} from '../../centres/centre';
+import {limitListings} from '../../centres/listingLimits';
 import {type Shop, shopOf} from '../shop/shop';
 import {gearProducts} from '../tables';
 import {activeSizes} from './offers';
@@ -80,6 +81,8 @@ export function editingStock<Result>(
 ): Promise<Result> {
   return context.transaction(async () => {
     await lockCentre(context, operatorId);
-    return work(await shopOf(context, operatorId));
+    const result = await work(await shopOf(context, operatorId));
+    await limitListings(context, operatorId, 'gear items');
+    return result;
   });
 }
