@@ -1,5 +1,5 @@
 import {defineConfig} from '@playwright/test';
-import {findChromium} from './e2e/support/chromium';
+import {findChromium, LEAN_CHROMIUM} from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -24,6 +24,6 @@ export default defineConfig({
     serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     actionTimeout: 15_000,
-    launchOptions: {executablePath: findChromium()},
+    launchOptions: {executablePath: findChromium(), args: [LEAN_CHROMIUM]},
   },
 });

@@ -1,6 +1,7 @@
 // Runs every check that needs no PostgreSQL server, and reports all that fail.
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
+import {availableParallelism} from 'node:os';
 import {installBrowserIfNeeded} from './steps/browser';
 import {root} from './steps/commands.js';
 
@@ -28,11 +29,23 @@ async function check(
   summary.push(`${code === 0 ? 'passed' : 'FAILED'}  ${script} (${seconds} s)`);
 }
 
-installBrowserIfNeeded();
-console.log('Linting and checking types…');
-// These use one core each. The test runners spread over the cores by themselves.
-await Promise.all([check('lint', 'pipe'), check('typecheck', 'pipe')]);
-for (const script of ['test:server', 'test:app', 'test:browser']) {
-  await check(script, 'inherit');
+// Each takes half the cores at most, so two run at a time.
+const workers = Math.min(4, Math.ceil(availableParallelism() / 2));
+const waiting = [
+  'typecheck',
+  'lint',
+  `test:app -- --maxWorkers=${workers}`,
+  `test:server -- --maxWorkers=${workers}`,
+];
+
+async function checkWaiting(): Promise<void> {
+  for (let script; (script = waiting.shift());) {
+    console.log(`Running ${script}…`);
+    await check(script, 'pipe');
+  }
 }
+
+installBrowserIfNeeded();
+await Promise.all([checkWaiting(), checkWaiting()]);
+await check('test:browser', 'inherit');
 console.log(`\n${summary.join('\n')}`);

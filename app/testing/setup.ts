@@ -31,6 +31,9 @@ jest.mock('../services/secureStore', () => require('./device'));
 // Lazy screens are compiled when first opened, which is slow on a cold cache.
 configure({asyncUtilTimeout: 30_000});
 
+// React records a stack for every element that it makes, and Jest asks for 100 frames.
+Error.stackTraceLimit = 10;
+
 beforeAll(startStandIn);
 afterAll(stopStandIn);
 

@@ -13,3 +13,30 @@ export function findChromium(): string | undefined {
     )
   );
 }
+
+/** Headless Chromium builds these for each window, at a second of CPU for every test. */
+const UNSEEN_PARTS = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'InitialWebUI',
+  'SpareRendererForSitePerProcess',
+];
+
+/** Our switch replaces Playwright's, which keeps the browser steady and off the internet. */
+const OFF_IN_PLAYWRIGHT = [
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+];
+
+export const LEAN_CHROMIUM = `--disable-features=${[...UNSEEN_PARTS, ...OFF_IN_PLAYWRIGHT].join()}`;

@@ -2,22 +2,14 @@
 import {spawn, type ChildProcess} from 'node:child_process';
 import {once} from 'node:events';
 import {existsSync, writeFileSync} from 'node:fs';
-import {createServer, type AddressInfo} from 'node:net';
 import path from 'node:path';
 import {afterAll, beforeAll, expect, test, vi} from 'vitest';
+import {freePort} from '../../e2e/support/server';
 import {outputOf, plainEnvironment, root, scratchFolder} from './tools';
 
 const host = scratchFolder();
 let address: string;
 let demo: ChildProcess | undefined;
-
-async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const {port} = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
 
 async function call(route: string, token?: string, body?: object) {
   const reply = await fetch(address + route, {

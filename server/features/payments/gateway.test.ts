@@ -1,5 +1,5 @@
 import {eq} from 'drizzle-orm';
-import {afterEach, expect, test, vi} from 'vitest';
+import {afterEach, expect, onTestFinished, test, vi} from 'vitest';
 import {gatewayContract} from '../../adapters/gatewayContract';
 import {driverError} from '../../database/errors';
 import {DAY, HOUR, MINUTE, serverForTests} from '../../testing/server';
@@ -96,7 +96,13 @@ test('a slow gateway gives "pending" before the app gives up, and then the truth
     await new Promise<void>(resolve => (answer = resolve));
     return charge(request);
   });
-  expect((await seat.pay()).body.code).toBe('PAYMENT_PENDING');
+  vi.useFakeTimers({toFake: ['setTimeout', 'clearTimeout']});
+  onTestFinished(() => void vi.useRealTimers());
+  const first = seat.pay();
+  await vi.waitFor(() => expect(slow).toHaveBeenCalled(), 60_000);
+  vi.advanceTimersByTime(14_000);
+  vi.useRealTimers();
+  expect((await first).body.code).toBe('PAYMENT_PENDING');
   const again = seat.pay();
   answer();
   expect((await again).status).toBe(200);
