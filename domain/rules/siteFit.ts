@@ -1,6 +1,11 @@
 import type {CertLevel} from '../models/common';
 import type {SiteSummary} from '../models/site';
-import {concernsFor, DEPTH_LIMITS_M, type Diver} from './suitability';
+import {
+  concernsFor,
+  DEPTH_LIMITS_M,
+  type Diver,
+  isBeyondLimit,
+} from './suitability';
 
 export type DivedSite = Pick<
   SiteSummary,
@@ -43,13 +48,14 @@ export function fitOf(
   if (limitM === 0) {
     return {fit: 'noCard', limitM};
   }
-  if (limitM < depthM && limitM - site.minDepthM < LEAST_USEFUL_RANGE_M) {
+  const goesDeeper = isBeyondLimit(depthM, limitM);
+  if (goesDeeper && limitM - site.minDepthM < LEAST_USEFUL_RANGE_M) {
     return {fit: 'tooDeep', limitM};
   }
   if (concerns.some(concern => concern.code === 'CERT_LEVEL')) {
     return {fit: 'harder', limitM};
   }
-  return {fit: limitM < depthM ? 'topOnly' : 'within', limitM};
+  return {fit: goesDeeper ? 'topOnly' : 'within', limitM};
 }
 
 /** A party is held to its worst fit and its shallowest limit. */

@@ -20,6 +20,8 @@ test.each<[string[], Diver, Partial<PlannedDive>]>([
   ],
   [[], {}, {requiredCertLevel: 'pro', minAge: 18, depthM: 40}],
   [[], {certLevel: 'open_water'}, {depthM: 18}],
+  // A plan to 60 ft.
+  [[], {certLevel: 'open_water'}, {depthM: 18.288}],
   [['DEPTH'], {certLevel: 'open_water'}, {depthM: 18.5}],
   [['DEPTH'], {certLevel: 'rescue'}, {depthM: 35}],
   [[], {certLevel: 'open_water'}, {depthM: 30, training: true}],

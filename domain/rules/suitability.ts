@@ -2,6 +2,7 @@ import {CERT_LEVELS, type CertLevel} from '../models/common';
 import type {Concern} from '../models/warning';
 import {dayOf} from './days';
 import {HOUR_MS} from './time';
+import {METRES_PER_FOOT} from './units';
 
 /** The usual limit of each card. Rescue training adds no depth. */
 export const DEPTH_LIMITS_M = {
@@ -15,6 +16,18 @@ export const DEPTH_LIMITS_M = {
 export const JUNIOR_DEPTH_LIMIT_M = 12;
 const OLDEST_JUNIOR_AGE = 11;
 export const NO_FLY_HOURS = 24;
+
+/** The same limit as it is taught in feet (40, 60, 100 or 130), given in metres. */
+export function imperialLimitM(limitM: number): number {
+  const tenFeet = 10 * METRES_PER_FOOT;
+  return Math.round(limitM / tenFeet) * tenFeet;
+}
+
+/** A plan to 60 ft is within an 18 m card, though it is 29 cm deeper. */
+export function isBeyondLimit(depthM: number, limitM: number): boolean {
+  // The millimetre absorbs the rounding of a depth typed in feet.
+  return depthM > Math.max(limitM, imperialLimitM(limitM) + 0.001);
+}
 
 export interface Span {
   startAt: string;
@@ -63,7 +76,7 @@ function cardConcern({certLevel}: Diver, dive: PlannedDive): Concern | null {
     return {code: 'CERT_LEVEL', level: certLevel, required};
   }
   const limitM = DEPTH_LIMITS_M[certLevel];
-  return !training && limitM && depthM && depthM > limitM
+  return !training && limitM && depthM && isBeyondLimit(depthM, limitM)
     ? {code: 'DEPTH', limitM, depthM}
     : null;
 }
@@ -77,7 +90,9 @@ function ageConcern({birthDate}: Diver, dive: PlannedDive): Concern | null {
   if (minAge && age < minAge) {
     return {code: 'AGE', age, minAge};
   }
-  return age <= OLDEST_JUNIOR_AGE && depthM && depthM > JUNIOR_DEPTH_LIMIT_M
+  return age <= OLDEST_JUNIOR_AGE &&
+    depthM &&
+    isBeyondLimit(depthM, JUNIOR_DEPTH_LIMIT_M)
     ? {code: 'JUNIOR_DEPTH', age, limitM: JUNIOR_DEPTH_LIMIT_M, depthM}
     : null;
 }

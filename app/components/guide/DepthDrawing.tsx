@@ -62,7 +62,7 @@ function Drawing({
               fontSize={12}
               fill={colors.text}>
               {t(`site.limits.${level}`, {
-                depth: format.depth(DEPTH_LIMITS_M[level]),
+                depth: format.depthLimit(DEPTH_LIMITS_M[level]),
               })}
             </SvgText>
           </Fragment>
@@ -98,8 +98,8 @@ export function DepthDrawing({site}: {site: SiteSummary}): ReactElement {
       role="img"
       aria-label={t('site.drawing', {
         range: format.depthRange(site.minDepthM, site.maxDepthM),
-        openWater: format.depth(DEPTH_LIMITS_M.open_water),
-        advanced: format.depth(DEPTH_LIMITS_M.advanced),
+        openWater: format.depthLimit(DEPTH_LIMITS_M.open_water),
+        advanced: format.depthLimit(DEPTH_LIMITS_M.advanced),
       })}
       onLayout={({nativeEvent: {layout}}) =>
         // A covered screen measures nothing, and keeps its drawing.

@@ -45,7 +45,7 @@ export function PartyCheck({
   const figures = (
     limitM: number,
   ): Record<'limit' | 'top' | 'route', string> => ({
-    limit: format.depth(limitM),
+    limit: format.depthLimit(limitM),
     top: format.depth(site.minDepthM),
     route: format.depth(routeM ?? site.maxDepthM),
   });

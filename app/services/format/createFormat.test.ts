@@ -62,6 +62,10 @@ test('freezing water is a value, and only a missing one is missing', () => {
 test('measures follow the units and the language', () => {
   expect(german.depth(18.5)).toBe('18,5 m');
   expect(imperial.depthRange(5, 30)).toBe('16–98 ft');
+  expect([12, 18, 30, 40].map(imperial.depthLimit).join()).toBe(
+    '40 ft,60 ft,100 ft,130 ft',
+  );
+  expect(german.depthLimit(18)).toBe('18 m');
   expect(imperial.height(0.4)).toBe('1.3 ft');
   expect(imperial.speed(100)).toBe('62 mph');
   expect(imperial.distance(10)).toBe('6.2 mi');

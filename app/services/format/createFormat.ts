@@ -1,5 +1,6 @@
 import type {TFunction} from 'i18next';
 import type {Units} from '@dive/domain/models/account';
+import {imperialLimitM} from '@dive/domain/rules/suitability';
 import {
   type DateFormat,
   dateFormat,
@@ -45,6 +46,8 @@ export interface Format
   money: Formatter<number, [currency: string]>;
   number: Formatter<number, [maxDecimals?: number]>;
   percent: Formatter<number>;
+  /** A card's limit as it is taught: 18 m is 60 ft, not 59. */
+  depthLimit: (limitM: number) => string;
   depthRange: (fromM: number, toM: number) => string;
   duration: Formatter<number>;
   weekdayOf: Formatter<string, [width?: NameWidth]>;
@@ -109,6 +112,8 @@ export function createFormat(
     speed: measured('speed'),
     distance: measured('distance'),
     weight: measured('weight'),
+    depthLimit: limitM =>
+      measured('depth')(units === 'imperial' ? imperialLimitM(limitM) : limitM),
     depthRange: (fromM, toM) =>
       `${reading(fromM, 'depth')}–${reading(toM, 'depth')} ${unit('depth')}`,
     duration: optional(duration),
