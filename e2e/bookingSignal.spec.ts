@@ -1,3 +1,4 @@
+import {readFile} from 'node:fs/promises';
 import type {Booking} from '@dive/domain/models/booking';
 import type {Route} from '@playwright/test';
 import {expect, openAs, test} from './support';
@@ -95,5 +96,10 @@ test.describe('with the service worker', () => {
     await shows(page, /Offline – data from \d\d:\d\d/);
     await shows(page, /North jetty/);
     await shows(page, reference);
+    const download = page.waitForEvent('download');
+    await press(page, 'Add to calendar');
+    expect(await readFile(await (await download).path(), 'utf8')).toContain(
+      'LOCATION:North jetty',
+    );
   });
 });

@@ -45,6 +45,8 @@ export interface EndpointRequest extends ApiRequest {
 export interface EndpointOptions {
   /** Keeps the latest replies on the device: true, or how many. */
   offline?: true | number;
+  /** Which of its replies are kept however long they are. */
+  keepWhole?: (arg: unknown) => boolean;
 }
 
 const baseQuery: BaseQueryFn<

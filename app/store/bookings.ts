@@ -14,7 +14,7 @@ import type {AppDispatch, AppThunk} from './slices';
 export const TRIP_LISTS = ['upcoming', 'past'] as const;
 export type TripList = (typeof TRIP_LISTS)[number];
 
-/** A full page is what stays readable offline without scrolling first. */
+/** Of past trips, a full page stays readable offline without scrolling first. */
 const TRIPS_PER_PAGE = 50;
 
 /** Seats, gear and waitlists all follow a booking. */
@@ -51,7 +51,13 @@ export const bookingsApi = api.injectEndpoints({
         params: {when, limit: TRIPS_PER_PAGE},
       })),
       providesTags: ['Booking'],
-      extraOptions: {offline: true},
+      extraOptions: {offline: true, keepWhole: when => when === 'upcoming'},
+      async onQueryStarted(when, {dispatch, queryFulfilled}): Promise<void> {
+        const reply = await queryFulfilled.catch(() => null);
+        if (when === 'upcoming' && reply?.data.pages.at(-1)?.next) {
+          dispatch(fetchLaterTrips);
+        }
+      },
     }),
     booking: build.query<Booking, string>({
       query: id => `/bookings/${encodeURIComponent(id)}`,
@@ -116,6 +122,16 @@ export const bookingsApi = api.injectEndpoints({
     }),
   }),
 });
+
+/** Every trip to come must read offline, so each page asks for the next. */
+const fetchLaterTrips: AppThunk = dispatch => {
+  dispatch(
+    bookingsApi.endpoints.trips.initiate('upcoming', {
+      direction: 'forward',
+      subscribe: false,
+    }),
+  );
+};
 
 /** Stores a reply at once, in case the signal is gone before the refresh. */
 export function rememberBooking(booking: Booking): AppThunk {

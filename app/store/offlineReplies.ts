@@ -55,7 +55,7 @@ export const setAsideSavedReplies: AppThunk = (dispatch, getState) => {
   }
 };
 
-function repliesToKeep(endpointName: string): number {
+function optionsOf(endpointName: string): EndpointOptions {
   let options: EndpointOptions | undefined;
   // This is RTK Query's one public way to an endpoint's definition.
   api.enhanceEndpoints({
@@ -65,8 +65,7 @@ function repliesToKeep(endpointName: string): number {
       },
     },
   });
-  const offline = options?.offline ?? 0;
-  return offline === true ? REPLIES_PER_ENDPOINT : offline;
+  return options ?? {};
 }
 
 function firstPages(data: unknown): unknown {
@@ -91,18 +90,22 @@ function forget(accountId: string, key: string): void {
 
 function keep(accountId: string, key: string, cache: RootState['api']): void {
   const entry = cache.queries[key];
-  const limit = entry?.endpointName ? repliesToKeep(entry.endpointName) : 0;
+  const {offline = 0, keepWhole} = entry?.endpointName
+    ? optionsOf(entry.endpointName)
+    : {};
+  const limit = offline === true ? REPLIES_PER_ENDPOINT : offline;
   if (limit === 0 || !entry?.fulfilledTimeStamp) {
     return;
   }
+  const isWhole = keepWhole?.(entry.originalArgs);
   const reply: SavedReply = {
     endpointName: entry.endpointName,
     originalArgs: entry.originalArgs,
-    data: firstPages(entry.data),
+    data: isWhole ? entry.data : firstPages(entry.data),
     fulfilledTimeStamp: entry.fulfilledTimeStamp,
     tags: Reflect.get(cache.provided.keys, key) ?? [],
   };
-  if (JSON.stringify(reply).length > MAX_REPLY_LENGTH) {
+  if (!isWhole && JSON.stringify(reply).length > MAX_REPLY_LENGTH) {
     forget(accountId, key);
     return;
   }

@@ -7,7 +7,7 @@ import {ErrorNotice} from '../generic/ErrorNotice';
 import {Notice} from '../generic/Notice';
 import {useToast} from '../generic/useToast';
 
-/** Fetches a file from the server and offers it to the device. */
+/** Offers a file to the device, after fetching it if it is the server's. */
 export function DownloadButton({
   label,
   ...download

@@ -84,7 +84,7 @@ export function NextTrip(): ReactElement {
   const now = useServerNow();
   const query = useUpcomingTrips();
   useOnReturn(query.refetch);
-  const trips = dataToShow(query)?.pages[0]?.items;
+  const trips = dataToShow(query)?.pages.flatMap(page => page.items);
   if (!trips) {
     return (
       <Stack>

@@ -1,4 +1,5 @@
 import '../../store/trips';
+import './calendarPart';
 import {declareScreens, lazyPart} from '../navigation';
 
 declare global {

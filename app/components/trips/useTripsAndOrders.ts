@@ -23,7 +23,7 @@ export function useTripsAndOrders(when: TripList): ListQuery<Entry> {
   const orders = useGearOrdersInfiniteQuery(
     when === 'upcoming' ? UPCOMING_ORDERS : {when},
   );
-  // These are on the device even if this list has never been opened.
+  // These are on the device even if this list was never read to its end.
   const kept = useUpcomingOrders();
   const both = [trips, orders];
   const booked = trips.currentData?.pages.flatMap(page => page.items);
@@ -35,7 +35,11 @@ export function useTripsAndOrders(when: TripList): ListQuery<Entry> {
       ? interleave<Entry>(
           {items: booked, hasMore: trips.hasNextPage && !trips.error},
           {
-            items: ordered ?? (when === 'upcoming' ? kept : []),
+            items:
+              when === 'upcoming' &&
+              (!ordered || (orders.error && orders.hasNextPage))
+                ? kept
+                : (ordered ?? []),
             hasMore: orders.hasNextPage && !orders.error,
           },
           (trip, order) =>

@@ -1,3 +1,4 @@
+import {utf8ToBytes} from '@noble/hashes/utils.js';
 import {type ApiRequest, type ApiResult, request} from '../apiClient';
 import {deviceFiles} from './deviceFiles';
 import type {LocalFile, SaveOutcome} from './types';
@@ -15,10 +16,10 @@ export function uploadRequest(url: string, file: LocalFile): ApiRequest {
   };
 }
 
-export interface Download extends Pick<ApiRequest, 'url' | 'params'> {
-  fileName: string;
-  type: string;
-}
+/** A file of the server's, or a text that is at hand. */
+export type Download = {fileName: string; type: string} & (
+  Pick<ApiRequest, 'url' | 'params'> | {text: string}
+);
 
 export function fetchBytes(
   source: Pick<ApiRequest, 'url' | 'params'>,
@@ -31,6 +32,9 @@ export async function saveDownload({
   type,
   ...source
 }: Download): Promise<ApiResult<SaveOutcome>> {
-  const {data, error} = await fetchBytes(source);
+  const {data, error} =
+    'text' in source
+      ? {data: utf8ToBytes(source.text).buffer, error: undefined}
+      : await fetchBytes(source);
   return error ? {error} : {data: await deviceFiles.save(fileName, type, data)};
 }

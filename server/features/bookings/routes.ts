@@ -9,11 +9,12 @@ import {
   tripsQuery,
 } from '@dive/domain/models/booking';
 import {idParams} from '@dive/domain/models/common';
+import {calendarFileName, calendarOf} from '@dive/domain/rules/calendar';
+import ICAL from 'ical.js';
 import type {Context} from '../../context';
 import type {Api} from '../../http/api';
 import {fileReply, sendDownload} from '../../http/download';
 import {idempotencyHeaders, idempotencyKey} from '../../http/idempotency';
-import {calendarOf} from './calendar';
 import {dropDiver, nameSeats} from './changeParty';
 import {holdSeats} from './hold';
 import {moveBooking} from './move';
@@ -71,9 +72,9 @@ export function bookingRoutes(api: Api, context: Context): void {
     async (request, reply) => {
       const trip = await bookingFor(context, request.user, request.params.id);
       return sendDownload(reply, {
-        name: `dive-${trip.reference}.ics`,
+        name: calendarFileName(trip),
         type: 'text/calendar; charset=utf-8',
-        body: calendarOf(trip),
+        body: ICAL.stringify(calendarOf(trip)),
       });
     },
   );
