@@ -1,7 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import type {PackageDetail} from '@dive/domain/models/package';
 import {expect, expectAccessible, openAs, test} from './support';
-import {paidBooking} from './support/outings';
+import {inHours, newOuting, paidBooking} from './support/outings';
 import {press, visibleText} from './support/steps';
 
 test('a centre schedules a month, takes a walk-in and cancels a boat for weather', async ({
@@ -139,6 +139,38 @@ test('a centre confirms a booking, moves the boats around it, and checks divers 
   expect(await operator.get(`/bookings/${trip.id}`)).toMatchObject({
     seats: [{attendance: 'checked_in'}],
   });
+});
+
+test('a centre moves a boat in a storm, and its diver can still cancel', async ({
+  page,
+  diver,
+  operator,
+}) => {
+  const {sessions} = await newOuting(operator, [inHours(5), inHours(29)]);
+  const trip = await paidBooking(diver, sessions[0], 2);
+  await diver.put(`/bookings/${trip.id}/party`, {flightAt: inHours(40)});
+  await openAs(page, operator, `/centre/sessions/${sessions[0].id}`);
+  await press(page, 'Move everyone');
+  await press(page, /^New session:/);
+  await page.getByRole('radio', {name: /8 free/}).click();
+  await page.getByLabel('Note to the divers').fill('Heavy swell');
+  await press(page, 'Move and tell the divers');
+  await expect(visibleText(page, /The flight leaves 8 h after/)).toBeVisible();
+  await press(page, 'Move despite the warnings');
+  await expect(page.getByRole('group', {name: 'Not read yet'})).toContainText(
+    trip.reference,
+  );
+
+  await openAs(page, diver, '/inbox');
+  await press(page, /The centre moved Reef morning/);
+  await expect(visibleText(page, /^The centre moved this trip/)).toBeVisible();
+  await expect(visibleText(page, 'Heavy swell')).toBeVisible();
+  await press(page, 'Cancel booking');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', {name: 'Cancel booking'})
+    .click();
+  await expect(visibleText(page, '$240 refunded')).toBeVisible();
 });
 
 test('a centre edits a package, then removes it', async ({page, operator}) => {

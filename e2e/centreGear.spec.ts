@@ -66,7 +66,7 @@ test('a centre lists an item, then imports its stock', async ({
   ).toBeVisible();
 });
 
-test('a counter rental takes from the same stock, and comes back damaged', async ({
+test('a counter rental takes from the same stock, is extended, and comes back damaged', async ({
   page,
   operator,
   diver,
@@ -90,6 +90,11 @@ test('a counter rental takes from the same stock, and comes back damaged', async
   await press(page, 'Paid at the counter');
   await expect(visibleText(page, 'Status: Collected')).toBeVisible();
   expect(await free()).toBe(1);
+
+  await press(page, 'Extend the rental');
+  await expect(visibleText(page, '1 more day for $24')).toBeVisible();
+  await press(page, 'Confirm');
+  await expect(visibleText(page, 'Total: $48')).toBeVisible();
 
   await press(page, 'Returned');
   await press(page, 'Report damage or loss');

@@ -163,7 +163,7 @@ test('a pickup of a rental and a purchase, from the catalogue to its return', as
   ]);
 });
 
-test('seats and kit for the party are paid together, and sizes are remembered', async ({
+test('seats and kit for the party are paid together, and sizes follow their divers', async ({
   page,
   diver,
   operator,
@@ -228,6 +228,19 @@ test('seats and kit for the party are paid together, and sizes are remembered', 
   expect(await diver.get('/party')).toMatchObject({
     self: {gearSizes: {wetsuit: 'M'}},
   });
+
+  await diver.post('/companions', {name: 'Sample Stand-in'});
+  await openAs(page, diver, `/trips/${booking.id}`);
+  await press(page, 'Change divers or flight');
+  await press(page, 'Sample Buddy');
+  await press(page, 'Sample Stand-in');
+  await press(page, 'Save');
+  const doubt = page.getByText('Wetsuit, L may not fit Sample Stand-in.');
+  await expect(doubt).toBeVisible();
+  await press(page, 'Change sizes');
+  await kitOf('Sample Stand-in').getByRole('button', {name: 'Size M'}).click();
+  await expect(doubt).toBeHidden();
+  expect((await onlyOrder(diver)).lines[2]).toMatchObject({size: 'M'});
 });
 
 test('gear follows a moved trip, and is refunded after a cancelled one', async ({

@@ -1,4 +1,5 @@
 import type {CancelReason} from '@dive/domain/models/booking';
+import type {GearSizes} from '@dive/domain/models/gearSizes';
 import type {PayableKind} from '@dive/domain/models/payment';
 import type {Logger} from 'pino';
 import type {Cipher} from './adapters/cipher';
@@ -28,8 +29,16 @@ export interface Feature {
   personalData?: PersonalData;
   /** Runs in the transaction that cancels the booking. */
   onBookingEnded?: (context: Context, ended: EndedBooking) => Promise<void>;
+  /** Takes in order the locks that following these bookings one by one will need. */
+  beforeCentreMove?: (context: Context, bookingIds: string[]) => Promise<void>;
   /** Runs in the transaction that takes seats off a booking that goes on. */
   onSeatsDropped?: (context: Context, drop: DroppedSeats) => Promise<void>;
+  /** Runs in the transaction that changes who has a seat, or their name or sizes. */
+  onWearersChanged?: (
+    context: Context,
+    bookingId: string,
+    wearers: Wearer[],
+  ) => Promise<void>;
   /** Runs in the transaction that sends a session to another site. */
   onSiteSwapped?: (context: Context, swap: SiteSwap) => Promise<void>;
 }
@@ -45,11 +54,20 @@ export interface EndedBooking {
   bookingId: string;
   reason: CancelReason;
   movedToId?: string;
+  movedByCentre?: boolean;
 }
 
 export interface DroppedSeats {
   bookingId: string;
   seats: number[];
+}
+
+export interface Wearer {
+  seat: number;
+  name: string | null;
+  sizes: GearSizes;
+  /** The sizes that the seat had, or null if they were someone else's. */
+  formerSizes: GearSizes | null;
 }
 
 export interface SiteSwap {

@@ -25,18 +25,19 @@ export interface Mark extends AttendanceRequest {
 
 const SEAT_GONE = ['STATUS', 'INVALID', 'NOT_FOUND'];
 
-export const markKey = (bookingId: string, seat: number): string =>
-  `${bookingId}.${seat}`;
+/** A first meeting's key has no number, like the marks stored before there were others. */
+export const markKey = ({bookingId, seat, meeting}: Mark): string =>
+  `${bookingId}.${seat}${meeting && meeting > 1 ? `.${meeting}` : ''}`;
 
 const marksSlice = createSlice({
   name: 'attendance',
   initialState: {} as Record<string, Mark>,
   reducers: {
     markKept(marks, {payload: mark}: PayloadAction<Mark>) {
-      marks[markKey(mark.bookingId, mark.seat)] = mark;
+      marks[markKey(mark)] = mark;
     },
     markForgotten(marks, {payload: mark}: PayloadAction<Mark>) {
-      delete marks[markKey(mark.bookingId, mark.seat)];
+      delete marks[markKey(mark)];
     },
   },
 });
@@ -78,12 +79,12 @@ export const sendMarks: AppThunk<Promise<void>> = async (
   if (!mark || selectSending(getState()).mark) {
     return;
   }
-  const {bookingId, seat, attendance} = mark;
+  const {bookingId, seat, meeting, attendance} = mark;
   dispatch(sendingChanged({mark}));
   const {data, error} = await request<Manifest>({
     url: `/bookings/${bookingId}/attendance`,
     method: 'PUT',
-    body: {seat, attendance},
+    body: {seat, meeting, attendance},
   });
   // Switching account disowns the request.
   if (selectSending(getState()).mark !== mark) {
@@ -99,7 +100,7 @@ export const sendMarks: AppThunk<Promise<void>> = async (
   } else {
     dispatch(manifestsApi.util.invalidateTags(['Booking']));
   }
-  const latest = selectMarks(getState())[markKey(bookingId, seat)];
+  const latest = selectMarks(getState())[markKey(mark)];
   if (latest?.attendance === attendance) {
     dispatch(data ? markForgotten(mark) : markKept({...mark, refused: true}));
   }

@@ -1,6 +1,7 @@
 import type {Booking, CancelRequest} from '@dive/domain/models/booking';
 import type {
   BookingQueue,
+  CentreMoveRequest,
   Manifest,
   QueueQuery,
   WalkInRequest,
@@ -150,6 +151,24 @@ export const centreBookingsApi = api.injectEndpoints({
       },
       invalidatesTags: ['Booking', 'Medical'],
     }),
+    moveBooking: build.mutation<Booking, About<CentreMoveRequest>>({
+      query: ({id, ...body}) => ({
+        url: `/centre/bookings/${id}/move`,
+        method: 'POST',
+        body,
+        idempotent: true,
+      }),
+      invalidatesTags: SALES,
+    }),
+    moveSession: build.mutation<Manifest, About<CentreMoveRequest>>({
+      query: ({id, ...body}) => ({
+        url: `/sessions/${id}/move`,
+        method: 'POST',
+        body,
+        idempotent: true,
+      }),
+      invalidatesTags: SALES,
+    }),
     refuseBooking: build.mutation<Booking, About<CancelRequest>>({
       query: ({id, ...body}) => ({
         url: `/bookings/${id}/cancel`,
@@ -177,4 +196,6 @@ export const {
   useBookingQueueInfiniteQuery,
   useConfirmBookingsMutation,
   useRefuseBookingMutation,
+  useMoveBookingMutation,
+  useMoveSessionMutation,
 } = centreBookingsApi;

@@ -23,6 +23,7 @@ import type {
 import type {GearQuote} from '@dive/domain/models/gearQuote';
 import type {GearShopDetail, ShopSettings} from '@dive/domain/models/gearShop';
 import {api, type Tag} from './api';
+import type {Extension} from './gearOrders';
 import {type Cursor, paged} from './paging';
 
 export type StockFilter = Partial<GearItemQuery>;
@@ -54,6 +55,7 @@ export const {
   useCounterGearQuery,
   useCounterQuoteQuery,
   useSellAtCounterMutation,
+  useExtendAtCounterMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
     gearStock: build.infiniteQuery<StockPage, StockFilter, Cursor>({
@@ -142,6 +144,16 @@ export const {
     counterQuote: build.query<GearQuote, CartLine[]>({
       query: lines => ({url: '/gear-quotes', method: 'POST', body: {lines}}),
       providesTags: ['GearItem'],
+    }),
+    extendAtCounter: build.mutation<CentreGearOrder, Extension>({
+      query: ({orderId, ...body}) => ({
+        url: `/centre/gear-orders/${orderId}/extensions`,
+        method: 'POST',
+        body,
+        idempotent: true,
+      }),
+      // A retry after a lost reply needs the form as it was.
+      invalidatesTags: done => (done ? [...STOCK_AND_ORDERS, 'Ledger'] : []),
     }),
     sellAtCounter: build.mutation<CentreGearOrder, CounterOrder>({
       query: body => ({

@@ -7,6 +7,8 @@ import type {
   GearOrderQuery,
   MoveRequest,
   NewGearOrder,
+  ResizeRequest,
+  SizeOption,
 } from '@dive/domain/models/gearOrder';
 import {api} from './api';
 import {type Cursor, paged} from './paging';
@@ -14,12 +16,13 @@ import type {AppDispatch, AppThunk} from './slices';
 import {keepWatching} from './watching';
 
 type OrderFilter = Partial<GearOrderQuery>;
-type Extension = {orderId: string} & ExtensionRequest;
+export type Extension = {orderId: string} & ExtensionRequest;
 
 /** `release` drops an unpaid hold, and leaves any other order as it is. */
 export type OrderChange =
   | {id: string; step: 'cancel' | 'keep' | 'release'; body?: undefined}
-  | {id: string; step: 'move'; body: MoveRequest};
+  | {id: string; step: 'move'; body: MoveRequest}
+  | {id: string; step: 'resize'; body: ResizeRequest};
 
 export const UPCOMING_ORDERS: OrderFilter = {when: 'upcoming', limit: 50};
 
@@ -63,7 +66,7 @@ export const gearOrdersApi = api.injectEndpoints({
     gearOrder: build.query<GearOrder, string>({
       query: orderUrl,
       providesTags: ['GearOrder'],
-      extraOptions: {offline: 200},
+      extraOptions: {offline: 1000},
     }),
     gearOrders: build.infiniteQuery<Page<GearOrder>, OrderFilter, Cursor>({
       ...paged((params: OrderFilter) => ({url: '/gear-orders', params})),
@@ -75,9 +78,24 @@ export const gearOrdersApi = api.injectEndpoints({
       ),
     }),
     gearOrderList: build.query<Page<GearOrder>, OrderFilter>({
-      query: params => ({url: '/gear-orders', params}),
+      // To the last page, so that every order to come reads offline.
+      async queryFn(filter, _api, _options, send) {
+        const items: GearOrder[] = [];
+        let cursor: Cursor = null;
+        do {
+          const params: OrderFilter = {...filter, cursor: cursor ?? undefined};
+          const {data, error} = await send({url: '/gear-orders', params});
+          if (error) {
+            return {error};
+          }
+          const page = data as Page<GearOrder>;
+          items.push(...page.items);
+          cursor = page.next;
+        } while (cursor);
+        return {data: {items, next: null}};
+      },
       providesTags: ['GearOrder'],
-      extraOptions: {offline: true},
+      extraOptions: {offline: true, keepWhole: () => true},
       onQueryStarted: filing<Page<GearOrder>>(page => page.items),
     }),
     holdGear: build.mutation<GearOrder, NewGearOrder>({
@@ -96,6 +114,11 @@ export const gearOrdersApi = api.injectEndpoints({
         body,
       }),
       invalidatesTags: ['GearOrder', 'GearItem', 'Inbox'],
+    }),
+    gearSizes: build.query<Page<SizeOption>, string>({
+      query: id => `${orderUrl(id)}/sizes`,
+      providesTags: ['GearItem'],
+      keepUnusedDataFor: 0,
     }),
     extensionQuote: build.query<ExtensionQuote, Extension>({
       query: ({orderId, ...body}) => ({
@@ -157,6 +180,7 @@ export const {
   useGearOrderListQuery,
   useHoldGearMutation,
   useChangeGearOrderMutation,
+  useGearSizesQuery,
   useExtensionQuoteQuery,
   useHoldExtensionMutation,
   useGearExtensionQuery,

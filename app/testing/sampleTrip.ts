@@ -71,6 +71,7 @@ export const samplePackage: PackageDetail = {
   sites: [],
   sessions: [sampleSession],
   nextSessions: null,
+  clockChanges: [],
   party: {
     self: {
       id: sampleUser.id,
@@ -103,6 +104,7 @@ export function sampleBooking(
     cancelNote: '',
     neverConfirmed: false,
     movedToId: null,
+    centreMove: null,
     walkIn: false,
     bookerName: sampleUser.displayName,
     bookerPhone: null,

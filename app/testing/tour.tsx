@@ -22,7 +22,10 @@ function parametersOf(ids: Ids): Record<string, Ids> {
     ...opening('booking', 'Trip TripMove TripSeats CentreBooking'),
     ...opening('companion', 'Companion'),
     ...opening('product', 'GearItem CentreGearItem'),
-    ...opening('order', 'GearOrder GearExtend CentreGearOrder'),
+    ...opening(
+      'order',
+      'GearOrder GearExtend CentreGearOrder CentreGearExtend',
+    ),
     ...opening('destination', 'Destination EditorDestination'),
     ...opening('reef', 'Site'),
     ...opening('site', 'EditorSite'),

@@ -16,7 +16,7 @@ import {
   packageType,
 } from './package';
 import {moneyMovement} from './payment';
-import {meeting, named, newsText, sessionNews} from './session';
+import {meeting, newsText, sessionNews, sessionSite} from './session';
 import {acknowledged, concern} from './warning';
 
 const BOOKING_STATUSES = [
@@ -59,7 +59,10 @@ export const seat = z.object({
   gearSizes,
   /** What was warned of, and confirmed. */
   warnings: z.array(concern),
+  /** At the first meeting. */
   attendance,
+  /** At a course's second meeting and onwards, as far as they are marked. */
+  laterAttendance: z.array(attendance).optional(),
 });
 export type Seat = z.infer<typeof seat>;
 
@@ -77,6 +80,10 @@ const timelineEntry = z.object({
 });
 export type TimelineEntry = z.infer<typeof timelineEntry>;
 
+/** The start that the diver had booked, and what the centre wrote on moving it. */
+const centreMove = z.object({from: timestamp, note: z.string()});
+export type CentreMove = z.infer<typeof centreMove>;
+
 /** Whole in itself, so that a stored list reads offline. */
 export const booking = z.object({
   id,
@@ -93,6 +100,8 @@ export const booking = z.object({
   /** Paid, but the session began without the centre's confirmation. */
   neverConfirmed: z.boolean(),
   movedToId: id.nullable(),
+  /** Set if the centre chose this date, which lifts the 48-hour rule. */
+  centreMove: centreMove.nullable().default(null),
   walkIn: z.boolean(),
   bookerName: z.string(),
   bookerPhone: z.string().nullable(),
@@ -111,7 +120,7 @@ export const booking = z.object({
   plannedDepthM: z.number().nullable(),
   included: z.string(),
   includedGear,
-  site: named.nullable(),
+  site: sessionSite.nullable(),
   operator: centreContact,
   /** The centre's terms as they stood when the seats were held. */
   terms: z.string(),

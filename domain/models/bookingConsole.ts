@@ -1,5 +1,11 @@
 import {z} from 'zod';
-import {attendance, booking, bookingStatus, seatNumber} from './booking';
+import {
+  attendance,
+  booking,
+  bookingStatus,
+  moveRequest,
+  seatNumber,
+} from './booking';
 import {
   certLevel,
   localDate,
@@ -10,7 +16,13 @@ import {
   text,
 } from './common';
 import {MAX_DIVERS} from './package';
-import {centreSession, named, sessionNews} from './session';
+import {
+  centreSession,
+  MAX_MEETINGS,
+  newsText,
+  sessionNews,
+  sessionSite,
+} from './session';
 import {acknowledged} from './warning';
 
 /** What needs the centre's attention comes first. */
@@ -70,7 +82,16 @@ export const walkInRequest = z.object({
 });
 export type WalkInRequest = z.infer<typeof walkInRequest>;
 
-export const attendanceRequest = z.object({seat: seatNumber, attendance});
+/** The note is for the divers. The centre confirms any new warnings. */
+export const centreMoveRequest = moveRequest.extend({note: newsText.nullish()});
+export type CentreMoveRequest = z.infer<typeof centreMoveRequest>;
+
+export const attendanceRequest = z.object({
+  seat: seatNumber,
+  attendance,
+  /** Which of a course's meetings, from 1. Without it, the first. */
+  meeting: z.int().min(1).max(MAX_MEETINGS).nullish(),
+});
 export type AttendanceRequest = z.infer<typeof attendanceRequest>;
 
 const manifestEntry = queueEntry.extend({
@@ -81,7 +102,7 @@ export type ManifestEntry = z.infer<typeof manifestEntry>;
 
 export const manifest = z.object({
   session: centreSession,
-  site: named.nullable(),
+  site: sessionSite.nullable(),
   requiredCertLevel: certLevel,
   pricePerDiver: z.int(),
   currency: z.string(),

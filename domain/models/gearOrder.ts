@@ -110,6 +110,8 @@ const gearOrderLine = z.object({
   lineTotal: z.int(),
   seat: z.int().nullable(),
   forName: z.string().nullable(),
+  /** Its wearer or their size changed, and the size could not follow. */
+  sizeInDoubt: z.boolean().default(false),
   /** Refunded with the trip that it was for, while the rest of the order stands. */
   cancelled: z.boolean(),
   returnedQty: z.int(),
@@ -167,6 +169,17 @@ export const moveRequest = z.object({
   time: handoverChoice.shape.time.optional(),
 });
 export type MoveRequest = z.infer<typeof moveRequest>;
+
+/** Another size of the same gear, or its present one to say that it fits. */
+export const resizeRequest = z.object({lineId: id, gearItemId: id});
+export type ResizeRequest = z.infer<typeof resizeRequest>;
+
+/** A size that a line can take at the price paid. */
+export const sizeOption = resizeRequest.extend({
+  size: z.string().nullable(),
+  free: z.boolean(),
+});
+export type SizeOption = z.infer<typeof sizeOption>;
 
 export const gearCancelRequest = z
   .object({note: text(500).optional()})

@@ -160,6 +160,8 @@ export const packageDetail = divePackage.extend({
   onSale: z.boolean(),
   operator: centreContact.extend({terms: z.string()}),
   destination: named.extend({timeZone: z.string(), regulations: z.string()}),
+  /** When the destination's clocks next change, each with its new offset. */
+  clockChanges: z.array(timestamp).default([]),
   /** The main site first. */
   sites: z.array(named.extend({minDepthM: z.number(), maxDepthM: z.number()})),
   sessions: z.array(offeredSession),

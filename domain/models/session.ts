@@ -26,6 +26,10 @@ const durationMin = z
 export const named = z.object({id, name: z.string()});
 export type Named = z.infer<typeof named>;
 
+/** Where a session dives. The site may have been archived since it was booked. */
+export const sessionSite = named.extend({archived: z.boolean().optional()});
+export type SessionSite = z.infer<typeof sessionSite>;
+
 export const meeting = z.object({startAt: timestamp, endAt: timestamp});
 
 export const session = z.object({

@@ -16,6 +16,7 @@ export const concern = z.discriminatedUnion('code', [
     limitM: z.number(),
     depthM: z.number(),
   }),
+  /** The title is empty where a centre, and not the diver, caused the clash. */
   z.object({code: z.literal('OVERLAP'), title: z.string(), startAt: timestamp}),
   /** `hours` from the end of the diving to the flight, rounded down. */
   z.object({code: z.literal('FLIGHT'), hours: z.int()}),
@@ -23,6 +24,11 @@ export const concern = z.discriminatedUnion('code', [
 export type Concern = z.infer<typeof concern>;
 
 /** One entry of a `CONFIRM` refusal. An unnamed seat has no name. */
-export type Warning = Concern & {seat: number; name: string | null};
+export type Warning = Concern & {
+  seat: number;
+  name: string | null;
+  /** Set if it is about another of the account's bookings. */
+  trip?: {title: string; startAt: string};
+};
 
 export const acknowledged = z.array(z.string().max(40)).max(100).nullish();

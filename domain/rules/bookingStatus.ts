@@ -1,5 +1,5 @@
-import type {BookingStatus, DiverAction} from '../models/booking';
-import {isBeforeCancellationDeadline} from './cancellation';
+import type {BookingStatus, CentreMove, DiverAction} from '../models/booking';
+import {cancellationDeadline} from './cancellation';
 import {HOUR_MS} from './time';
 
 export const COMPLETES_AFTER_MS = 24 * HOUR_MS;
@@ -52,8 +52,18 @@ export function isNeverConfirmed(booking: TimedBooking, now: Date): boolean {
   return booking.status === 'paid' && new Date(booking.startAt) <= now;
 }
 
+type Changeable = Pick<TimedBooking, 'startAt'> & {
+  centreMove?: CentreMove | null;
+};
+
+/** A diver is not held to a date that the centre chose. */
+export function changeDeadline({startAt, centreMove}: Changeable): Date {
+  const start = new Date(startAt);
+  return centreMove ? start : cancellationDeadline(start);
+}
+
 export function diverActions(
-  booking: TimedBooking & {divers: number},
+  booking: TimedBooking & Changeable & {divers: number},
   now: Date,
 ): DiverAction[] {
   const status = statusAt(booking, now);
@@ -64,12 +74,16 @@ export function diverActions(
   if (!nextStatuses(status, 'diver').includes('cancelled') || start <= now) {
     return [];
   }
-  if (!isBeforeCancellationDeadline(start, now)) {
+  if (changeDeadline(booking) <= now) {
     return ['name'];
   }
   return booking.divers > 1
     ? ['cancel', 'drop', 'move', 'name']
     : ['cancel', 'move', 'name'];
+}
+
+export function centreCanMove(status: BookingStatus): boolean {
+  return status === 'paid' || status === 'confirmed';
 }
 
 export function bookingTotal(pricePerDiver: number, divers: number): number {

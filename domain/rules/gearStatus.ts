@@ -54,6 +54,13 @@ export function isStillInShop(
   );
 }
 
+/** Once an order is packed, only its centre can take a unit out of the bag. */
+export function canResize(status: GearStatus, byCentre: boolean): boolean {
+  return status === 'ready'
+    ? byCentre
+    : status === 'pending_payment' || isInShop(status);
+}
+
 /** `start` is null for purchases with no handover time. */
 export function diverCanCancel(
   status: GearStatus,

@@ -95,6 +95,7 @@ export function visits(world: World): Record<string, Record<string, string>> {
     CentreGearSettings: {},
     CentreGearOrders: {},
     CentreGearOrder: order,
+    CentreGearExtend: {id: world.counterRental.id},
     CentreGearCounter: {},
     CentreGearDay: {},
     CentreConditions: {},

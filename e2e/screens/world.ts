@@ -76,7 +76,11 @@ async function addGear(diver: Account, operator: Centre, siteId: string) {
   for (const step of ['confirm', 'ready', 'dispatch']) {
     await operator.post(`/gear-orders/${order.id}/${step}`, {});
   }
-  return {item, order, days: {from: may(3), to: may(5)}};
+  const counterRental = await operator.post('/centre/gear-orders', {
+    customerName: PERSON,
+    lines: [{...line, startDate: may(20), endDate: may(21)}],
+  });
+  return {item, order, counterRental, days: {from: may(3), to: may(5)}};
 }
 
 async function addWallet(diver: Account) {

@@ -31,6 +31,17 @@ export function zonedTimestamp(instant: Date, zone: string): string {
   return `${day}T${time}${sign}${pad(Math.floor(size / 60))}:${pad(size % 60)}`;
 }
 
+/** Three years of summers and winters, which is beyond any schedule. */
+const CLOCK_CHANGES = 6;
+
+/** Each is written with the offset that it brings. */
+export function clockChangesAfter(instant: Date, zone: string): string[] {
+  return rulesOf(zone)
+    .untils.filter(until => until > instant.getTime() && until < Infinity)
+    .slice(0, CLOCK_CHANGES)
+    .map(until => zonedTimestamp(new Date(until), zone));
+}
+
 export function localDateAt(instant: Date, zone: string): string {
   return zonedTimestamp(instant, zone).slice(0, 10);
 }

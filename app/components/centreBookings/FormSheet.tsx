@@ -2,6 +2,7 @@ import type {Manifest} from '@dive/domain/models/bookingConsole';
 import type {ReactElement, ReactNode} from 'react';
 import {type FieldValues, useFormState} from 'react-hook-form';
 import {Button} from '../generic/Button';
+import {ErrorNotice} from '../generic/ErrorNotice';
 import {FormError} from '../generic/form/FormError';
 import type {ZodForm} from '../generic/form/useZodForm';
 import {Sheet} from '../generic/Sheet';
@@ -16,6 +17,8 @@ interface Props<Input extends FieldValues, Output> {
   form: ZodForm<Input, Output>;
   action: string;
   danger?: boolean;
+  /** A failure that `onSave` does not throw. */
+  error?: unknown;
   onSave: (values: Output) => Promise<void>;
   onClose: () => void;
   children: ReactNode;
@@ -26,6 +29,7 @@ export function FormSheet<Input extends FieldValues, Output>({
   form,
   action,
   danger,
+  error,
   onSave,
   onClose,
   children,
@@ -40,6 +44,7 @@ export function FormSheet<Input extends FieldValues, Output>({
       footer={
         <>
           <FormError form={form} />
+          <ErrorNotice error={error} />
           <Button
             kind={danger ? 'danger' : 'primary'}
             label={action}

@@ -1,4 +1,4 @@
-import type {Seat} from '@dive/domain/models/booking';
+import type {Attendance, Seat} from '@dive/domain/models/booking';
 import {SIZED_CATEGORIES} from '@dive/domain/models/gearSizes';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -15,15 +15,17 @@ export function useSeatName(): (seat: Seat) => string {
 /** One diver as the centre needs them: level, age, sizes and what they confirmed. */
 export function SeatRow({
   seat,
+  mark,
   footer,
 }: {
   seat: Seat;
+  mark: Attendance;
   footer?: ReactNode;
 }): ReactElement {
   const {t} = useTranslation();
   const concernText = useConcernText();
   const seatName = useSeatName();
-  const {certLevel, age, gearSizes, warnings, attendance} = seat;
+  const {certLevel, age, gearSizes, warnings} = seat;
   const sizes = SIZED_CATEGORIES.map(
     category =>
       gearSizes[category] &&
@@ -40,8 +42,8 @@ export function SeatRow({
         age !== null && t('centreBookings.age', {age}),
       ])}
       detail={joinFacts(sizes)}
-      note={attendance && t(`manifest.marked.${attendance}`)}
-      noteTone={attendance === 'no_show' ? 'danger' : 'success'}
+      note={mark && t(`manifest.marked.${mark}`)}
+      noteTone={mark === 'no_show' ? 'danger' : 'success'}
       footer={footer}>
       {warnings.map(warning => (
         <Notice key={warning.code} tone="warning">

@@ -1,6 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {press, relaunch, renderApp, standIn} from '../../testing';
-import {sampleBooking, sampleSession} from '../../testing/sampleTrip';
+import {
+  hoursAhead,
+  sampleBooking,
+  sampleSession,
+} from '../../testing/sampleTrip';
 
 const booking = sampleBooking({
   status: 'paid',
@@ -82,6 +86,28 @@ test('a check-in made with no signal outlives a restart, and says so if its seat
   expect(screen.getByText('0 checked in')).toBeOnTheScreen();
   expect(standIn.calls(route).at(-1)?.body).toEqual({
     seat: 1,
+    meeting: 1,
     attendance: 'checked_in',
   });
+});
+
+test("a course opens on the meeting at hand, and keeps each meeting's marks apart", async () => {
+  const meetings = [-24, 1].map(hours => ({
+    startAt: hoursAhead(hours),
+    endAt: hoursAhead(hours + 3),
+  }));
+  standIn.reply(`GET /sessions/${session.id}/manifest`, {
+    ...manifest,
+    session: {...session, meetings},
+  });
+  const route = `PUT /bookings/${booking.id}/attendance`;
+  standIn.force(route, 'drop');
+  await renderApp(`/centre/sessions/${session.id}`, {role: 'operator'});
+  await press('Check in: Sample Guest');
+  await screen.findByText('1 checked in');
+  fireEvent.press(screen.getByRole('button', {name: /^Meeting 1/}));
+  await screen.findByText('0 checked in');
+  await press('No-show: Sample Guest');
+  await screen.findByText(/^2 marks are saved on this device/);
+  expect(standIn.calls(route)[0]?.body).toMatchObject({meeting: 2});
 });

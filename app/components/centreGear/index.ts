@@ -9,6 +9,7 @@ declare global {
     CentreGearSettings: object;
     CentreGearOrders: object;
     CentreGearOrder: {id: string};
+    CentreGearExtend: {id: string};
     CentreGearCounter: object;
     CentreGearDay: object;
   }
@@ -38,6 +39,11 @@ export const centreGearScreens = declareScreens(() => import('./screens'), {
   CentreGearOrder: {
     path: 'centre/gear-orders/:id',
     title: 'gearHandling.title',
+    access,
+  },
+  CentreGearExtend: {
+    path: 'centre/gear-orders/:id/extend',
+    title: 'gearCounter.extend',
     access,
   },
   CentreGearCounter: {

@@ -1,4 +1,5 @@
 export {CentreGearCounterScreen} from './counter/CounterScreen';
+export {CentreGearExtendScreen} from './counter/ExtendScreen';
 export {CentreGearDayScreen} from './orders/DayScreen';
 export {CentreGearOrderScreen} from './orders/OrderScreen';
 export {CentreGearOrdersScreen} from './orders/QueueScreen';

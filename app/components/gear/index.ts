@@ -44,6 +44,8 @@ export const OrderHandover = lazyPart(
 );
 export const BilledGear = lazyPart(async () => (await parts()).BilledGear);
 export const OrderRow = lazyPart(async () => (await parts()).OrderRow);
+export const OrderSizes = lazyPart(async () => (await parts()).OrderSizes);
+export const ExtendForm = lazyPart(async () => (await parts()).ExtendForm);
 export const TripGear = lazyPart(async () => (await parts()).TripGear);
 
 export {CartButton};

@@ -21,13 +21,13 @@ export function useConcernText(): (concern: Concern) => string {
       case 'JUNIOR_DEPTH':
         return t(`concerns.${concern.code}`, {
           age: 'age' in concern ? concern.age : undefined,
-          limit: format.depth(concern.limitM),
+          limit: format.depthLimit(concern.limitM),
           depth: format.depth(concern.depthM),
         });
       case 'AGE':
         return t('concerns.AGE', {age: concern.age, minAge: concern.minAge});
       case 'OVERLAP':
-        return t('concerns.OVERLAP', {
+        return t(concern.title ? 'concerns.OVERLAP' : 'concerns.otherDive', {
           title: concern.title,
           start: format.dayAndClock(concern.startAt),
         });

@@ -40,7 +40,7 @@ export function TripDetails({booking}: {booking: Booking}): ReactElement {
           label={t('trips.aboutPackage')}
           onPress={() => go.push('Package', {id: booking.packageId})}
         />
-        {site && (
+        {site && !site.archived && (
           <MenuRow
             icon="pin"
             label={t('trips.aboutSite')}

@@ -1,4 +1,5 @@
 import type {Booking, DiverAction, Seat} from '@dive/domain/models/booking';
+import {marksOf} from '@dive/domain/rules/attendance';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
@@ -27,6 +28,8 @@ export function TripDivers({booking, actions, onDrop}: Props): ReactElement {
 
   function row(seat: Seat): ReactElement {
     const {number, certLevel, age, attendance} = seat;
+    const marks = marksOf(seat, booking.meetings);
+    const attended = marks.filter(mark => mark === 'checked_in').length;
     const name = seat.name ?? t('trips.unnamedSeat', {number});
     return (
       <ListRow
@@ -35,7 +38,10 @@ export function TripDivers({booking, actions, onDrop}: Props): ReactElement {
         detail={joinFacts([
           certLevel && t(`levels.${certLevel}`),
           age !== null && t('party.age', {age}),
-          attendance && t(`trips.attendance.${attendance}`),
+          marks.length > 1
+            ? marks.some(Boolean) &&
+              t('trips.attended', {attended, meetings: marks.length})
+            : attendance && t(`trips.attendance.${attendance}`),
         ])}
         trailing={
           actions.includes('drop') && (

@@ -10,9 +10,9 @@ import {Text} from '../generic/Text';
 export function TripNews({booking}: {booking: Booking}): ReactElement | null {
   const {t} = useTranslation();
   const format = useFormat();
-  const {cancelNote} = booking;
+  const ownNote = booking.cancelNote || booking.centreMove?.note;
   const news = booking.news.filter(({text, site}) => text || site).reverse();
-  const hasOwnNote = cancelNote && !news.some(({text}) => text === cancelNote);
+  const hasOwnNote = ownNote && !news.some(({text}) => text === ownNote);
   if (news.length === 0 && !hasOwnNote) {
     return null;
   }
@@ -20,7 +20,7 @@ export function TripNews({booking}: {booking: Booking}): ReactElement | null {
     <Section title={t('trips.news')}>
       {hasOwnNote ? (
         <Panel>
-          <Text>{cancelNote}</Text>
+          <Text>{ownNote}</Text>
         </Panel>
       ) : null}
       {news.map(({kind, site, text, at}, index) => (

@@ -47,14 +47,24 @@ function Outcome({booking}: {booking: Booking}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const go = useGo();
-  const standing = standingOf(booking, useServerNow());
-  const {movedToId, refunded, currency} = booking;
+  const now = useServerNow();
+  const standing = standingOf(booking, now);
+  const {movedToId, refunded, currency, centreMove} = booking;
   return (
     <>
       {standing === 'pending_payment' && <HoldReminder booking={booking} />}
       {standing === 'never_confirmed' && (
         <Notice boxed>{t('trips.neverConfirmed')}</Notice>
       )}
+      {centreMove &&
+        isPaidFor(booking) &&
+        now < Date.parse(booking.startAt) && (
+          <Notice tone="warning" boxed>
+            {t('trips.movedByCentre', {
+              from: format.dayAndClock(centreMove.from),
+            })}
+          </Notice>
+        )}
       {movedToId && (
         <Button
           label={t('trips.seeNewDate')}

@@ -1,6 +1,13 @@
 import type {Booking} from '@dive/domain/models/booking';
-import {fireEvent, screen} from '@testing-library/react-native';
-import {press, relaunch, renderApp, setOnline, standIn} from '../../testing';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {
+  deviceFiles,
+  press,
+  relaunch,
+  renderApp,
+  setOnline,
+  standIn,
+} from '../../testing';
 import {hoursAhead, sampleBooking} from '../../testing/sampleTrip';
 import {interleave} from './interleave';
 
@@ -42,6 +49,39 @@ test('a past trip that was never opened reads offline, and can be logged', async
   await screen.findByText(/Offline – data from/);
   await screen.findByRole('button', {name: 'Log this dive'});
   expect(standIn.calls('POST /inbox/read')).toEqual([]);
+});
+
+test('the last of many pages of trips and orders reads offline, and the trip saves as a calendar file', async () => {
+  const trip = sampleBooking({...PAID, title: 'Épave, by night'});
+  const pageOf = (cursor: unknown, items: object[]) => {
+    const number = Number(cursor ?? 1);
+    const body =
+      number < 7 ? {items: [], next: `${number + 1}`} : {items, next: null};
+    return {status: 200, body};
+  };
+  standIn.handle('GET /bookings', ({query}) =>
+    pageOf(
+      query.when === 'past' ? 7 : query.cursor,
+      query.when === 'past' ? [] : [trip],
+    ),
+  );
+  standIn.handle('GET /gear-orders', ({query}) => pageOf(query.cursor, []));
+  await renderApp();
+  await screen.findByText(trip.title);
+  await waitFor(() =>
+    expect(
+      standIn.calls('GET /gear-orders').map(({query}) => query.cursor),
+    ).toContain('7'),
+  );
+  setOnline(false);
+  await relaunch(`/trips/${trip.id}`);
+  await press('Add to calendar');
+  await waitFor(() => expect(deviceFiles.save).toHaveBeenCalled());
+  const [name, , bytes] = deviceFiles.save.mock.calls[0]!;
+  expect(name).toBe('dive-K7M-4QD.ics');
+  expect(
+    decodeURIComponent(escape(String.fromCharCode(...new Uint8Array(bytes)))),
+  ).toContain('SUMMARY:Épave\\, by night');
 });
 
 test('the bell counts unread messages, which are worded with their facts', async () => {

@@ -6,12 +6,14 @@ export const newsMessages = [
   'site_swapped',
   /** With `meetAt` and `meetingPoint`. */
   'meeting_changed',
+  /** By the centre, with `note` and the former start, `fromAt`. */
+  'booking_moved',
   /** These two with `note` and `nextDates`, up to three timestamps. */
   'weather_cancelled',
   'session_cancelled',
 ] as const;
 
-/** All have the facts `title` and `startAt`. */
+/** All but `site_archived` have the facts `title` and `startAt`. */
 export const bookingMessages = [
   'booking_confirmed',
   /** By the centre, with `note`. */
@@ -20,5 +22,7 @@ export const bookingMessages = [
   'seats_freed',
   /** The session that was waited for is off. Its subject is the package. */
   'waitlist_closed',
+  /** To a centre's staff, with `site`. */
+  'site_archived',
   ...newsMessages,
 ] as const;

@@ -13,6 +13,8 @@ export const gearMessages = [
   'gear_cancelled_with_trip',
   'gear_partly_cancelled',
   'gear_dropped_with_seat',
+  'gear_resized',
+  'gear_size_in_doubt',
   'gear_trip_cancelled',
   'gear_trip_moved',
   'gear_moved',

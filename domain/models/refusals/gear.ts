@@ -1,6 +1,8 @@
 export const gearRefusals = {
   /** With `gearItemId`, `available`, `name` and `size`. */
   STOCK: 409,
+  /** A stock sheet's `column` could be either of the two prices. */
+  GEAR_WHICH_PRICE: 422,
   /** With `gearItemId` and `name`: archived, or not offered in that mode. */
   GEAR_WITHDRAWN: 409,
   /** With `total` and `currency`. */

@@ -2,6 +2,8 @@ export const paymentsRefusals = {
   /** With `error`, one of `DECLINE_REASONS`. The hold is kept. */
   DECLINED: 402,
   HOLD_EXPIRED: 409,
+  /** The centre was suspended while the seats were held. */
+  CENTRE_CLOSED: 409,
   /** An earlier charge is still open: ask `GET /payments/status`. */
   PAYMENT_PENDING: 409,
   /** The charge went through after the hold was lost, and is being refunded. */

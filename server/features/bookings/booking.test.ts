@@ -1,3 +1,4 @@
+import {withLocalOffset} from '@dive/domain/rules/clockChanges';
 import {formatMoney} from '@dive/domain/rules/money';
 import {eq} from 'drizzle-orm';
 import {describe, expect, onTestFinished, test, vi} from 'vitest';
@@ -17,7 +18,8 @@ import {
   MINUTE,
   serverForTests,
 } from '../../testing/server';
-import {DECLINED_CARD, GOOD_CARD, newUser} from '../../testing/world';
+import {DECLINED_CARD, GOOD_CARD, newSite, newUser} from '../../testing/world';
+import {instantOf} from '../../adapters/zones';
 import {operators} from '../centres/tables';
 import {ledger} from '../payments/tables';
 import {bookingData} from './personalData';
@@ -186,10 +188,12 @@ describe('holding seats', () => {
     expect(await refusal(session.id)).toBe('NOT_ON_SALE');
     await ok(staff.patch(`/packages/${offer.id}`, {active: true}));
     const paid = await book(diver, session.id);
+    const held = await hold(diver, session.id);
     await server.db
       .update(operators)
       .set({status: 'suspended'})
       .where(eq(operators.id, centre.id));
+    expect((await pay(diver, held.id)).body.code).toBe('CENTRE_CLOSED');
     expect(await refusal(session.id)).toBe('NOT_ON_SALE');
     expect(
       (await ok(diver.get(`/packages?operator=${centre.id}`))).items,
@@ -197,6 +201,44 @@ describe('holding seats', () => {
     expect((await ok(diver.post(`/bookings/${paid.id}/cancel`))).refunded).toBe(
       12000,
     );
+  });
+
+  test('archiving a site takes its dives off sale, and leaves what is booked whole', async () => {
+    const {centre, staff, offer, session} = await newBoat(server);
+    const later = await newSession(server, centre, offer.id, {inMs: 5 * DAY});
+    const diver = await newUser(server);
+    const paid = await book(diver, session.id);
+    const editor = await newUser(server, {role: 'editor'});
+    await ok(editor.delete(`/sites/${centre.site.id}`));
+    const onSale = async () =>
+      (await ok(diver.get(`/packages/${offer.id}`))).sessions;
+    expect(await onSale()).toEqual([]);
+    expect(
+      (await ok(diver.get(`/packages?operator=${centre.id}`))).items,
+    ).toEqual([]);
+    expect(await read(diver, paid.id)).toMatchObject({
+      status: 'paid',
+      refunded: 0,
+      site: {archived: true},
+    });
+    expect(await inbox(staff)).toMatchObject([{kind: 'site_archived'}]);
+
+    const path = `/packages/${offer.id}`;
+    expect((await staff.patch(path, {active: true})).body.issues).toMatchObject(
+      [{path: 'siteId'}],
+    );
+    const {id: siteId} = await newSite(server, {
+      destinationId: centre.destinationId,
+    });
+    await ok(staff.patch(path, {active: true, siteId}));
+    // The booked session still goes to the old site.
+    expect(await onSale()).toMatchObject([{id: later.id}]);
+    expect(
+      (await diver.post('/bookings', {sessionId: session.id, divers: 1})).body
+        .code,
+    ).toBe('NOT_ON_SALE');
+    await ok(staff.put(`/sessions/${session.id}/site`, {siteId}));
+    expect(await onSale()).toHaveLength(2);
   });
 
   test.each([0, 7, 1.5, '2', null])('%j divers is bad input', async divers => {
@@ -464,7 +506,7 @@ describe('the party', () => {
   });
 
   test('a flight with no offset is in local time, across a clock change', async () => {
-    const {session} = await newBoat(server, {
+    const {staff, offer, session} = await newBoat(server, {
       centre: {timeZone: 'Europe/Malta'},
       session: {
         startAt: '2027-10-30T09:00:00+02:00',
@@ -476,6 +518,55 @@ describe('the party', () => {
       flightAt: '2027-10-31T11:30:00',
     });
     expect(held.flightAt).toBe('2027-10-31T11:30:00+01:00');
+
+    // The app's preview reads it alike, also in the hours skipped and repeated.
+    const {now, clockChanges} = await ok(staff.get(`/packages/${offer.id}`));
+    for (const day of ['2027-03-28', '2027-10-31']) {
+      for (const time of ['01:59', '02:00', '02:30', '03:00', '11:30']) {
+        const wallTime = `${day}T${time}:00`;
+        expect(new Date(withLocalOffset(wallTime, now, clockChanges))).toEqual(
+          instantOf(wallTime, 'Europe/Malta'),
+        );
+      }
+    }
+  });
+
+  test("a flight that is added or changed later reaches the same people's other dives", async () => {
+    const {centre, offer, session} = await newBoat(server);
+    const at = async (inMs: number) =>
+      (await newSession(server, centre, offer.id, {inMs})).id;
+    const diver = await newUser(server);
+    const friend = await ok(diver.post('/companions', {name: 'Ana'}));
+    const last = await book(diver, session.id);
+    const friends = await book(diver, session.id, 1, {
+      companionIds: [friend.id],
+    });
+    const first = await book(diver, await at(HOUR));
+    const fly = (hours: number | null, more = {}) =>
+      diver.put(`/bookings/${first.id}/party`, {
+        flightAt: hours && server.clock.in(hours * HOUR),
+        ...more,
+      });
+    const warnings = async ({id}: {id: string}) =>
+      (await read(diver, id)).seats[0].warnings;
+
+    expect((await fly(80)).body).toMatchObject({
+      code: 'CONFIRM',
+      warnings: [{code: 'FLIGHT', hours: 5, trip: {startAt: last.startAt}}],
+    });
+    expect((await read(diver, last.id)).flightAt).toBeNull();
+    await ok(fly(80, {acknowledged: ['FLIGHT']}));
+    expect(await warnings(last)).toEqual([{code: 'FLIGHT', hours: 5}]);
+    expect(await read(diver, friends.id)).toMatchObject({flightAt: null});
+    await ok(fly(120));
+    expect(await warnings(last)).toEqual([]);
+
+    await hold(diver, await at(DAY), 1, {
+      flightAt: server.clock.in(90 * HOUR),
+      acknowledged: ['FLIGHT'],
+    });
+    await ok(fly(null));
+    expect(await warnings(last)).toEqual([{code: 'FLIGHT', hours: 15}]);
   });
 
   test('an unpaid hold changes size in place, and a refusal keeps its seats', async () => {
@@ -535,6 +626,8 @@ describe('the party', () => {
       'Partner FLIGHT',
       'Child JUNIOR_DEPTH',
       'Child FLIGHT',
+      // The partner's dive elsewhere ends just as shortly before the flight.
+      'null FLIGHT',
     ]);
     const held = await ok(
       diver.post('/bookings', {
@@ -665,6 +758,94 @@ describe('the waitlist', () => {
       {kind: 'waitlist_closed'},
       {kind: 'seats_freed'},
     ]);
+  });
+});
+
+describe('a move by the centre', () => {
+  test('the diver is told, and can cancel for a full refund until the new start', async () => {
+    const {centre, staff, offer, session} = await newBoat(server, {
+      session: {inMs: 5 * HOUR},
+    });
+    const next = await newSession(server, centre, offer.id, {inMs: DAY});
+    const diver = await newUser(server);
+    const trip = await book(diver, session.id, 2);
+    await ok(staff.post(`/bookings/${trip.id}/confirm`));
+    const elsewhere = await newBoat(server, {
+      session: {inMs: DAY},
+      offer: {title: 'Private'},
+    });
+    await book(diver, elsewhere.session.id);
+    const move = (more = {}) =>
+      staff.post(`/centre/bookings/${trip.id}/move`, {
+        sessionId: next.id,
+        note: 'Swell',
+        ...more,
+      });
+
+    expect((await move({sessionId: elsewhere.session.id})).status).toBe(422);
+    expect((await move()).body.warnings).toMatchObject([
+      {code: 'OVERLAP', title: ''},
+    ]);
+    const {id} = await ok(move({acknowledged: ['OVERLAP']}));
+    expect((await move()).body.code).toBe('STATUS');
+    expect(await read(diver, id)).toMatchObject({
+      status: 'confirmed',
+      reference: trip.reference,
+      centreMove: {from: trip.startAt, note: 'Swell'},
+      cancelBy: next.startAt,
+      actions: ['cancel', 'drop', 'move', 'name'],
+    });
+    expect((await inbox(diver))[0]).toMatchObject({
+      kind: 'booking_moved',
+      subjectId: id,
+    });
+    const uid = async (bookingId: string) =>
+      /UID:.*/.exec(await ok(diver.get(`/bookings/${bookingId}/calendar`)))![0];
+    expect(await uid(id)).toBe(await uid(trip.id));
+    server.clock.advance(DAY - MINUTE);
+    expect((await ok(diver.post(`/bookings/${id}/cancel`))).refunded).toBe(
+      24000,
+    );
+  });
+
+  test('a whole boat moves or stays together, and its session is cancelled', async () => {
+    const {centre, staff, offer, session} = await newBoat(server);
+    const next = await newSession(server, centre, offer.id, {
+      inMs: 4 * DAY,
+      capacity: 3,
+    });
+    const diver = await newUser(server);
+    await book(diver, session.id, 3);
+    const held = await hold(diver, session.id);
+    await ok(
+      staff.post(`/sessions/${session.id}/walk-ins`, {
+        guests: [{name: 'Zoë'}],
+        phone: '+1 202 555 0100',
+      }),
+    );
+    const move = () =>
+      staff.post(`/sessions/${session.id}/move`, {sessionId: next.id});
+    expect((await move()).body).toMatchObject({code: 'SEATS', seatsLeft: 3});
+    expect(await seatsTaken(server, session.id)).toBe(5);
+
+    await ok(staff.patch(`/sessions/${next.id}`, {capacity: 4}));
+    const {bookings: aboard} = await ok(move());
+    expect(aboard).toHaveLength(2);
+    expect(aboard).toEqual(
+      expect.arrayContaining([
+        expect.objectContaining({status: 'paid', divers: 3, newsUnread: true}),
+        expect.objectContaining({
+          status: 'confirmed',
+          bookerPhone: '+1 202 555 0100',
+          newsUnread: true,
+        }),
+      ]),
+    );
+    expect((await read(diver, held.id)).status).toBe('cancelled');
+    expect((await move()).body.code).toBe('SESSION_CANCELLED');
+    expect(await entries(centre.id)).not.toContainEqual(
+      expect.stringContaining('refund'),
+    );
   });
 });
 

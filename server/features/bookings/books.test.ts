@@ -21,6 +21,8 @@ const WEIGHTS = {
   drop: 4,
   regroup: 2,
   move: 4,
+  postpone: 3,
+  storm: 1,
   cancel: 2,
   refuse: 1,
   walkIn: 1,
@@ -77,6 +79,21 @@ test('seats and money add up after any run of holds, payments, lapses, changes a
           regroup: () => diver.put(`${url}/party`, {divers: size}),
           move: () =>
             diver.post(`${url}/move`, {sessionId, acknowledged: ['OVERLAP']}),
+          postpone: () =>
+            staff.post(`/centre${url}/move`, {
+              sessionId,
+              acknowledged: ['OVERLAP'],
+            }),
+          async storm() {
+            const moved = await staff.post(`/sessions/${sessionId}/move`, {
+              sessionId: boats[(boat + 1) % 3].id,
+              acknowledged: ['OVERLAP'],
+            });
+            for (const {id} of moved.body.bookings ?? []) {
+              made.push(...(made.includes(id) ? [] : [id]));
+            }
+            return moved;
+          },
           cancel: () => diver.post(`${url}/cancel`),
           refuse: () => staff.post(`${url}/cancel`),
           walkIn: () => staff.post(`/sessions/${sessionId}/walk-ins`, {guests}),

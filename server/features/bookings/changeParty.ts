@@ -1,52 +1,20 @@
 import type {User} from '@dive/domain/models/account';
 import type {Booking, PartyChange} from '@dive/domain/models/booking';
-import {MAX_DIVERS} from '@dive/domain/models/package';
 import {eq} from 'drizzle-orm';
 import type {Context} from '../../context';
 import {invalidField, Refusal} from '../../refusal';
 import {once} from '../housekeeping/once';
 import {paymentOfTarget} from '../payments/queries';
 import {refund} from '../payments/refunds';
-import {freeSeats} from './ending';
+import {spreadOf} from './flights';
 import {ownBooking, withBooking} from './locking';
 import {type Outing, requireOnSale, requireSeats} from './outing';
 import {outingForChange} from './partyFacts';
 import {bookingFor} from './reading';
-import {
-  confirmWarnings,
-  flightOf,
-  isSamePerson,
-  seatColumns,
-  seatParty,
-} from './seating';
+import {reseat, settleSeats} from './reseat';
+import {confirmWarnings, flightOf, seatColumns, seatParty} from './seating';
 import {requireAction, wrongStatus} from './steps';
-import {type BookingRow, bookings, type StoredSeat} from './tables';
-
-const SEAT_NUMBERS = Array.from({length: MAX_DIVERS}, (_, index) => index + 1);
-
-/** Whoever stays keeps their seat's number, warnings and check-in. */
-function reseat(before: StoredSeat[], wanted: StoredSeat[]): StoredSeat[] {
-  const vacated = before.filter(old => !wanted.some(s => isSamePerson(s, old)));
-  const numbers = [
-    ...vacated.map(({number}) => number),
-    ...SEAT_NUMBERS.filter(number =>
-      before.every(old => old.number !== number),
-    ),
-  ];
-  return wanted
-    .map(seat => {
-      const old = before.find(other => isSamePerson(other, seat));
-      return old
-        ? {
-            ...seat,
-            number: old.number,
-            warnings: old.warnings,
-            attendance: old.attendance,
-          }
-        : {...seat, number: numbers.shift() ?? seat.number};
-    })
-    .sort((one, other) => one.number - other.number);
-}
+import {type BookingRow, bookings} from './tables';
 
 async function requireResizable(
   context: Context,
@@ -67,30 +35,14 @@ async function requireResizable(
   }
 }
 
-/** Follows a change of a locked booking's seats through to its session and its gear. */
-async function settleSeats(
-  context: Context,
-  {id: bookingId, sessionId, seats: before}: BookingRow,
-  seats: StoredSeat[],
-): Promise<void> {
-  if (seats.length !== before.length) {
-    await freeSeats(context, sessionId, before.length - seats.length);
-  }
-  const dropped = before
-    .map(({number}) => number)
-    .filter(number => seats.every(seat => seat.number !== number));
-  for (const feature of dropped.length > 0 ? context.features : []) {
-    await feature.onSeatsDropped?.(context, {bookingId, seats: dropped});
-  }
-}
-
 export async function nameSeats(
   context: Context,
   user: User,
   bookingId: string,
   choice: PartyChange,
 ): Promise<Booking> {
-  await withBooking(context, ownBooking(user, bookingId), async booking => {
+  const own = ownBooking(user, bookingId);
+  const otherTrips = await withBooking(context, own, async booking => {
     requireAction(booking, 'name', context.clock.now());
     const {extra: facts, ...outing} = await outingForChange(
       context,
@@ -101,21 +53,30 @@ export async function nameSeats(
     if (divers !== booking.divers) {
       await requireResizable(context, booking, outing, divers);
     }
+    const party = reseat(booking.seats, seatParty(user, choice, divers, facts));
+    const flightAt = flightOf(choice, outing);
+    const spread = await spreadOf(context, {
+      userId: user.id,
+      flightAt,
+      outing,
+      seats: party,
+      before: booking,
+    });
     const seats = await confirmWarnings(
       context,
       outing,
-      reseat(booking.seats, seatParty(user, choice, divers, facts)),
+      party,
       {...choice, overlapping: facts.overlapping},
+      spread.warnings,
     );
     await context.db
       .update(bookings)
-      .set({
-        ...seatColumns(booking, seats, user.displayName),
-        flightAt: flightOf(choice, outing),
-      })
+      .set({...seatColumns(booking, seats, user.displayName), flightAt})
       .where(eq(bookings.id, bookingId));
     await settleSeats(context, booking, seats);
+    return spread;
   });
+  await otherTrips.save();
   return bookingFor(context, user, bookingId);
 }
 

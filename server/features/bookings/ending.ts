@@ -31,7 +31,8 @@ export async function endBookings(
   which: SQL | undefined,
   ending: Ending,
 ): Promise<BookingRow[]> {
-  const {reason, movedToId, note, at = context.clock.now()} = ending;
+  const {note, at = context.clock.now(), forfeit, ...cause} = ending;
+  const {reason, movedToId} = cause;
   const ended = await context.db
     .update(bookings)
     .set({
@@ -46,11 +47,11 @@ export async function endBookings(
   for (const {id: bookingId, sessionId, divers} of ended) {
     await freeSeats(context, sessionId, divers);
     for (const feature of context.features) {
-      await feature.onBookingEnded?.(context, {bookingId, reason, movedToId});
+      await feature.onBookingEnded?.(context, {bookingId, ...cause});
     }
   }
   for (const {id, paymentRef} of ended) {
-    if (paymentRef && reason !== 'moved' && !ending.forfeit) {
+    if (paymentRef && reason !== 'moved' && !forfeit) {
       await refund(context, id);
     }
   }

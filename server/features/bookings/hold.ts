@@ -7,6 +7,7 @@ import type {Context} from '../../context';
 import {violates} from '../../database/errors';
 import {found, Refusal} from '../../refusal';
 import {keyReused} from '../housekeeping/once';
+import {spreadOf} from './flights';
 import {releaseLapsedHolds, withSessions} from './locking';
 import {requireOnSale, requireSeats} from './outing';
 import {outingForParty, type PartyFacts} from './partyFacts';
@@ -97,11 +98,15 @@ async function tryHold(
   requireOnSale(outing, now);
   requireSeats(outing, divers);
   const holdSlot = await freeSlot(context, facts);
+  const party = seatParty(user, request, divers, facts);
+  const flight = {userId: user.id, flightAt: flightOf(request, outing)};
+  const spread = await spreadOf(context, {...flight, outing, seats: party});
   const seats = await confirmWarnings(
     context,
     outing,
-    seatParty(user, request, divers, facts),
+    party,
     {...request, overlapping: facts.overlapping},
+    spread.warnings,
   );
   const {startAt} = outing.session;
   const expiry = holdExpiry(now);
@@ -111,8 +116,7 @@ async function tryHold(
     {
       status: 'pending_payment',
       createdAt: now,
-      userId: user.id,
-      flightAt: flightOf(request, outing),
+      ...flight,
       holdExpiresAt: expiry < startAt ? expiry : startAt,
       holdSlot,
       idempotencyKey: key,
@@ -120,10 +124,12 @@ async function tryHold(
     },
     user.displayName,
   );
+  if (!(await write(context, booking))) {
+    return undefined;
+  }
+  await spread.save();
   const phone = facts.self?.phone ?? null;
-  return (await write(context, booking))
-    ? presentBooking({booking, booker: user, phone}, outing, [], now)
-    : undefined;
+  return presentBooking({booking, booker: user, phone}, outing, [], now);
 }
 
 export async function holdSeats(

@@ -1,5 +1,9 @@
 import type {User} from '@dive/domain/models/account';
-import type {Booking, MoveRequest} from '@dive/domain/models/booking';
+import type {
+  Booking,
+  CentreMove,
+  MoveRequest,
+} from '@dive/domain/models/booking';
 import {eq} from 'drizzle-orm';
 import type {Context} from '../../context';
 import {invalidField} from '../../refusal';
@@ -7,14 +11,86 @@ import {once} from '../housekeeping/once';
 import {transferPayment} from '../payments/transfer';
 import {endBookings} from './ending';
 import {ownBooking, withBooking} from './locking';
-import {outingOf, requireOnSale, requireSeats} from './outing';
+import {type Outing, outingOf, requireOnSale, requireSeats} from './outing';
 import {outingForChange} from './partyFacts';
 import {bookingFor} from './reading';
 import {confirmWarnings} from './seating';
 import {requireAction} from './steps';
-import {type BookingRow, bookings} from './tables';
+import {type BookingRow, bookings, type StoredSeat} from './tables';
 import {newBooking, takeLockedSeats} from './takeSeats';
 import {leaveWaitlist} from './waitlist';
+
+export function requireSamePackage(from: Outing, to: Outing): void {
+  if (to.offer.id !== from.offer.id || to.session.id === from.session.id) {
+    throw invalidField(
+      'sessionId',
+      'otherSession',
+      'Choose another session of the same package.',
+    );
+  }
+}
+
+/** The seats as they board another session, with the booker's level of today. */
+export function partyToMove(
+  {seats}: BookingRow,
+  booker: Pick<User, 'certLevel'> | null,
+): StoredSeat[] {
+  return seats.map(seat => ({
+    ...seat,
+    ...(seat.who === 'booker' && booker && {certLevel: booker.certLevel}),
+    attendance: null,
+    laterAttendance: undefined,
+  }));
+}
+
+/** Ends a locked booking, and hands its payment to one on a locked session. */
+export async function moveSeats(
+  context: Context,
+  booking: BookingRow,
+  target: Outing,
+  seats: StoredSeat[],
+  centreMove: CentreMove | null = null,
+): Promise<BookingRow> {
+  const now = context.clock.now();
+  const {reference, userId, pricePerDiver, currency, terms} = booking;
+  const {paymentRef, paidAt, flightAt, walkIn, walkInPhone} = booking;
+  // A date that the diver chose is for the centre to confirm again.
+  const confirmed = centreMove && booking.status === 'confirmed';
+  const successor = newBooking(target, seats, {
+    status: confirmed ? 'confirmed' : 'paid',
+    confirmedAt: confirmed ? now : null,
+    createdAt: now,
+    movedFromId: booking.id,
+    searchText: booking.searchText,
+    reference,
+    userId,
+    pricePerDiver,
+    currency,
+    terms,
+    paymentRef,
+    paidAt,
+    flightAt,
+    walkIn,
+    walkInPhone,
+  });
+  await takeLockedSeats(context, successor);
+  if (centreMove) {
+    await context.db
+      .update(bookings)
+      .set({centreMove})
+      .where(eq(bookings.id, successor.id));
+  }
+  await endBookings(context, eq(bookings.id, booking.id), {
+    reason: 'moved',
+    movedToId: successor.id,
+    movedByCentre: centreMove !== null,
+  });
+  await transferPayment(context, booking.id, successor.id);
+  if (userId) {
+    await leaveWaitlist(context, userId, successor.sessionId);
+  }
+  return successor;
+}
 
 async function move(
   context: Context,
@@ -24,59 +100,21 @@ async function move(
 ): Promise<string> {
   const now = context.clock.now();
   requireAction(booking, 'move', now);
-  const {offer} = await outingOf(context, booking.sessionId);
   const {extra: facts, ...target} = await outingForChange(context, {
     userId: user.id,
     bookingId: booking.id,
     sessionId,
   });
-  if (target.offer.id !== offer.id || sessionId === booking.sessionId) {
-    throw invalidField(
-      'sessionId',
-      'otherSession',
-      'Choose another session of the same package.',
-    );
-  }
+  requireSamePackage(await outingOf(context, booking.sessionId), target);
   requireOnSale(target, now);
   requireSeats(target, booking.divers);
-  const party = booking.seats.map(seat => ({
-    ...seat,
-    certLevel: seat.who === 'booker' ? user.certLevel : seat.certLevel,
-    attendance: null,
-  }));
+  const party = partyToMove(booking, user);
   const seats = await confirmWarnings(context, target, party, {
     acknowledged,
     flightAt: booking.flightAt?.toISOString(),
     overlapping: facts.overlapping,
   });
-  const {reference, pricePerDiver, currency, terms, flightAt} = booking;
-  const successor = newBooking(
-    target,
-    seats,
-    {
-      // The centre has yet to confirm the new date.
-      status: 'paid',
-      createdAt: now,
-      userId: user.id,
-      movedFromId: booking.id,
-      paymentRef: booking.paymentRef,
-      paidAt: booking.paidAt,
-      reference,
-      pricePerDiver,
-      currency,
-      terms,
-      flightAt,
-    },
-    user.displayName,
-  );
-  await takeLockedSeats(context, successor);
-  await endBookings(context, eq(bookings.id, booking.id), {
-    reason: 'moved',
-    movedToId: successor.id,
-  });
-  await transferPayment(context, booking.id, successor.id);
-  await leaveWaitlist(context, user.id, sessionId);
-  return successor.id;
+  return (await moveSeats(context, booking, target, seats)).id;
 }
 
 /** Gives the new booking, which keeps the reference and the price paid. */

@@ -1,4 +1,4 @@
-import type {Named} from '@dive/domain/models/session';
+import type {SessionSite} from '@dive/domain/models/session';
 import {eq, type SQL, sql, type SQLWrapper} from 'drizzle-orm';
 import type {Context} from '../../context';
 import type {Db} from '../../database/database';
@@ -52,8 +52,9 @@ export function selectOutings<Extra>(
         shopAddressText: operators.shopAddressText,
         terms: operators.terms,
       },
-      site: sql<Named | null>`(
-        select json_build_object('id', id, 'name', name) from ${sites}
+      site: sql<SessionSite | null>`(
+        select json_strip_nulls(json_build_object('id', id, 'name', name,
+          'archived', nullif(status = 'archived', false))) from ${sites}
         where id = coalesce(${sessions.swappedSiteId}, ${packages.siteId}))`,
       timeZone: destinations.timeZone,
       extra,
@@ -103,13 +104,13 @@ export const notOnSale = (): Refusal =>
 
 /** Why a diver cannot book the session now, if there is a reason. */
 export function saleRefusal(
-  {session, offer, centre}: Outing,
+  {session, offer, centre, site}: Outing,
   now: Date,
 ): Refusal | undefined {
   if (session.cancelledAt) {
     return sessionCancelled();
   }
-  if (!offer.active || centre.status !== 'approved') {
+  if (!offer.active || centre.status !== 'approved' || site?.archived) {
     return notOnSale();
   }
   if (session.startAt <= now) {

@@ -13,6 +13,7 @@ import {only, prepared} from '../../database/statements';
 import {found, invalidField, Refusal} from '../../refusal';
 import {withBooking} from './locking';
 import {isUpcoming} from './reading';
+import {settleSeats} from './reseat';
 import {seatColumns} from './seating';
 import {bookings, companions, diverDetails, type StoredSeat} from './tables';
 
@@ -71,6 +72,7 @@ async function updateSeats(
         .update(bookings)
         .set(seatColumns(booking, seats, user.displayName))
         .where(eq(bookings.id, id));
+      await settleSeats(context, booking, seats);
     });
   }
 }

@@ -1,17 +1,18 @@
 import {sql} from 'drizzle-orm';
 import type {Claim, Payable} from '../../context';
 import {statement} from '../../database/statements';
+import {Refusal} from '../../refusal';
 
 const readHold = statement<
   {id: string; userId: string; now: Date; graceEnd: Date},
-  Claim
+  Claim & {trading: boolean}
 >(
   'claim_booking',
   p => sql`
     select b.operator_id as "operatorId", b.currency, b.total,
-      b.status = 'pending_payment' and b.hold_expires_at > ${p.now}
-        and (select status = 'approved' from operators where id = b.operator_id)
-        as live,
+      b.status = 'pending_payment' and b.hold_expires_at > ${p.now} as live,
+      (select status = 'approved' from operators where id = b.operator_id)
+        as trading,
       not hold_extended and hold_expires_at < ${p.graceEnd} as "needsGrace"
     from bookings b
     where b.id = ${p.id} and (b.user_id = ${p.userId}) is true`,
@@ -53,7 +54,13 @@ const payHold = statement<
 
 export const bookingPayable: Payable = {
   kind: 'booking',
-  claim: async ({db}, target) => (await readHold(db, target))[0],
+  async claim({db}, target) {
+    const [row] = await readHold(db, target);
+    if (row?.live && !row.trading) {
+      throw new Refusal('CENTRE_CLOSED', 'This centre is taking no bookings.');
+    }
+    return row;
+  },
   giveGrace: async ({db}, target) => (await extendHold(db, target)).length > 0,
   markPaid: async ({db}, target) => (await payHold(db, target)).length > 0,
 };

@@ -66,6 +66,7 @@ async function erase(context: Context, userId: string): Promise<void> {
       searchText: sql`lower(replace(${bookings.reference}, '-', ''))`,
       bookerDives: false,
       flightAt: null,
+      centreMove: null,
       cancelNote: '',
       idempotencyKey: null,
       requestDigest: null,

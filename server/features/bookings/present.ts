@@ -4,12 +4,12 @@ import type {QueueEntry} from '@dive/domain/models/bookingConsole';
 import type {MoneyMovement} from '@dive/domain/models/payment';
 import type {SessionNews} from '@dive/domain/models/session';
 import {
+  changeDeadline,
   completionOf,
   diverActions,
   isNeverConfirmed,
   statusAt,
 } from '@dive/domain/rules/bookingStatus';
-import {cancellationDeadline} from '@dive/domain/rules/cancellation';
 import {ageOn} from '@dive/domain/rules/suitability';
 import {MINUTE_MS} from '@dive/domain/rules/time';
 import {zonedTimestamp} from '../../adapters/zones';
@@ -109,7 +109,8 @@ export function presentBooking(
 ): Booking {
   const {booking} = record;
   const {offer, centre, session, timeZone} = outing;
-  const {startAt, endAt, flightAt, holdExpiresAt, cancelledAt} = booking;
+  const {startAt, endAt, flightAt, holdExpiresAt, cancelledAt, centreMove} =
+    booking;
   const entry = presentEntry(record, outing, now);
   const local = (instant: Date): string => zonedTimestamp(instant, timeZone);
   return {
@@ -121,6 +122,10 @@ export function presentBooking(
     destinationId: offer.destinationId,
     cancelNote: booking.cancelNote,
     movedToId: booking.movedToId,
+    centreMove: centreMove && {
+      ...centreMove,
+      from: local(new Date(centreMove.from)),
+    },
     flightAt: flightAt && local(flightAt),
     pricePerDiver: booking.pricePerDiver,
     paymentRef: booking.paymentRef,
@@ -135,7 +140,7 @@ export function presentBooking(
     operator: centre,
     terms: booking.terms,
     ...meetingOf(outing, startAt),
-    cancelBy: local(cancellationDeadline(startAt)),
+    cancelBy: local(changeDeadline(booking)),
     holdExpiresAt:
       entry.status === 'pending_payment' && holdExpiresAt
         ? local(holdExpiresAt)

@@ -87,6 +87,9 @@ test('crossing moves, payments, drops and cancellations neither deadlock nor los
         other.post(`${url}/move`, {sessionId: boat(2)}),
         other.post('/payments', {bookingId: unpaidId, card: GOOD_CARD}),
         one.post('/bookings', {sessionId: boat(1), divers: 1}),
+        index === round * 4 + 1
+          ? desk.post(`/sessions/${boat(0)}/move`, {sessionId: boat(1)})
+          : desk.post(`/centre${url}/move`, {sessionId: boat(2)}),
         index % 2
           ? one.post(`${url}/drop`, {seat: 2})
           : other.post(`${url}/cancel`),

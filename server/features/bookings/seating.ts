@@ -126,25 +126,22 @@ async function alternativesTo(
     .map(card => packageCard.parse(card));
 }
 
-/**
- * Gives the seats with their warnings, or refuses until those are confirmed.
- * A warning that a seat already carries is not asked about again.
- */
-export async function confirmWarnings(
-  context: Context,
+type Known = Pick<PartyChoice, 'flightAt'> & {
+  overlapping?: OtherBooking[] | null;
+};
+
+/** Gives the seats with their warnings, and those that a seat did not yet carry. */
+export function checkSeats(
   outing: Outing,
   seats: StoredSeat[],
-  known: Pick<PartyChoice, 'flightAt' | 'acknowledged'> & {
-    overlapping?: OtherBooking[] | null;
-  },
-): Promise<StoredSeat[]> {
-  const {acknowledged, overlapping} = known;
+  known: Known,
+): {checked: StoredSeat[]; fresh: Warning[]} {
   const flightAt = flightOf(known, outing)?.toISOString();
   const times = presentTimes(outing.session, outing.timeZone);
   const dive = plannedDive(outing.offer, times);
   const fresh: Warning[] = [];
   const checked = seats.map(seat => {
-    const busy = busyTimes(seat, overlapping ?? []);
+    const busy = busyTimes(seat, known.overlapping ?? []);
     const warnings = concernsFor({...seat, flightAt, busy}, dive);
     for (const concern of warnings) {
       if (!seat.warnings.some(old => isDeepStrictEqual(old, concern))) {
@@ -153,11 +150,44 @@ export async function confirmWarnings(
     }
     return {...seat, warnings};
   });
-  if (fresh.some(({code}) => !acknowledged?.includes(code))) {
-    throw new Refusal('CONFIRM', 'Confirm the warnings to continue.', {
-      warnings: fresh,
-      alternatives: await alternativesTo(context, outing, seats, fresh),
-    });
+  return {checked, fresh};
+}
+
+export function areConfirmed(
+  warnings: Warning[],
+  {acknowledged}: Pick<PartyChoice, 'acknowledged'>,
+): boolean {
+  return warnings.every(({code}) => acknowledged?.includes(code));
+}
+
+export function askToConfirm(
+  warnings: Warning[],
+  alternatives: PackageCard[] = [],
+): Refusal {
+  return new Refusal('CONFIRM', 'Confirm the warnings to continue.', {
+    warnings,
+    alternatives,
+  });
+}
+
+/**
+ * Gives the seats with their warnings, or refuses until the new ones are
+ * confirmed, together with those that arise `elsewhere`.
+ */
+export async function confirmWarnings(
+  context: Context,
+  outing: Outing,
+  seats: StoredSeat[],
+  known: Known & Pick<PartyChoice, 'acknowledged'>,
+  elsewhere: Warning[] = [],
+): Promise<StoredSeat[]> {
+  const {checked, fresh} = checkSeats(outing, seats, known);
+  const warnings = [...fresh, ...elsewhere];
+  if (!areConfirmed(warnings, known)) {
+    throw askToConfirm(
+      warnings,
+      await alternativesTo(context, outing, seats, fresh),
+    );
   }
   return checked;
 }

@@ -5,11 +5,11 @@ import type {
   DiverAction,
 } from '@dive/domain/models/booking';
 import {
+  changeDeadline,
   diverActions,
   nextStatuses,
   statusAt,
 } from '@dive/domain/rules/bookingStatus';
-import {isBeforeCancellationDeadline} from '@dive/domain/rules/cancellation';
 import {and, eq, type SQL} from 'drizzle-orm';
 import type {Context} from '../../context';
 import type {Staff} from '../../http/access';
@@ -45,7 +45,7 @@ export function requireAction(
   if (status !== 'paid' && status !== 'confirmed') {
     throw wrongStatus(status);
   }
-  throw isBeforeCancellationDeadline(booking.startAt, now)
+  throw now < changeDeadline(booking)
     ? new Refusal('LAST_DIVER', 'Cancel the booking to drop its only diver.')
     : new Refusal(
         'CANCELLATION_CLOSED',

@@ -1,4 +1,8 @@
-import {CANCEL_REASONS, type Seat} from '@dive/domain/models/booking';
+import {
+  CANCEL_REASONS,
+  type CentreMove,
+  type Seat,
+} from '@dive/domain/models/booking';
 import {CERT_LEVELS} from '@dive/domain/models/common';
 import {isNotNull, type SQL, sql} from 'drizzle-orm';
 import {
@@ -72,6 +76,7 @@ export const bookings = pgTable(
     cancelNote: text().notNull().default(''),
     movedFromId: uuid(),
     movedToId: uuid(),
+    centreMove: jsonb().$type<CentreMove>(),
   },
   table => [
     uniqueIndex('bookings_key')

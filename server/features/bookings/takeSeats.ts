@@ -46,6 +46,7 @@ export function newBooking(
     cancelNote: '',
     movedFromId: null,
     movedToId: null,
+    centreMove: null,
     ...values,
   };
 }

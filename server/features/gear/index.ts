@@ -13,8 +13,10 @@ import {catalogueRoutes} from './stock/catalogueRoutes';
 import {itemRoutes} from './stock/itemRoutes';
 import {productRoutes} from './stock/productRoutes';
 import {onBookingEnded} from './trips/bookingEnded';
+import {beforeCentreMove} from './trips/centreMove';
 import {onSeatsDropped} from './trips/seatsDropped';
 import {onSiteSwapped} from './trips/siteSwapped';
+import {onWearersChanged} from './trips/wearersChanged';
 
 export const gearFeature: Feature = {
   routes(api, context) {
@@ -38,7 +40,9 @@ export const gearFeature: Feature = {
   ],
   payables: [orderPayable, extensionPayable],
   personalData: gearPersonalData,
+  beforeCentreMove,
   onBookingEnded,
   onSeatsDropped,
   onSiteSwapped,
+  onWearersChanged,
 };

@@ -102,6 +102,8 @@ export const gearOrders = pgTable(
     tripChange: text({enum: ['cancelled', 'moved']}),
     /** The day that would match a moved trip. */
     suggestedDay: date(),
+    /** The centre moved its trip, so it can be cancelled until it leaves the shop. */
+    movedByCentre: boolean().notNull().default(false),
     status: text({enum: GEAR_STATUSES}).notNull(),
     cancelReason: text({enum: GEAR_CANCEL_REASONS}),
     cancelNote: text().notNull().default(''),
@@ -174,6 +176,7 @@ export const gearOrderLines = pgTable(
     lineTotal: money().notNull(),
     seat: integer(),
     forName: text(),
+    sizeInDoubt: boolean().notNull().default(false),
     cancelled: boolean().notNull().default(false),
     /** Whether it has left the shop. */
     dispatched: boolean().notNull().default(false),

@@ -1,8 +1,17 @@
-import {eq, getTableColumns, inArray, type SQL, sql} from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  inArray,
+  ne,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import {toSnakeCase} from 'drizzle-orm/casing';
 import type {Context} from '../../context';
 import {batches} from '../../database/statements';
 import {invalidField} from '../../refusal';
+import {stopSellingAt} from '../packages/archivedSites';
 import {indexSites, learnWords, splitWords} from './indexing';
 import {
   type DestinationEntry,
@@ -71,6 +80,24 @@ export async function addDestinations(
   return rows.map(row => row.id);
 }
 
+/** Call it before the rows are saved, to find those that become archived. */
+async function closeSites(
+  context: Context,
+  rows: {id: string; status: string}[],
+): Promise<void> {
+  const ids = rows.flatMap(({id, status}) => (status === 'archived' ? id : []));
+  if (ids.length === 0) {
+    return;
+  }
+  const closing = await context.db
+    .select({id: sites.id, name: sites.name})
+    .from(sites)
+    .where(and(inArray(sites.id, ids), ne(sites.status, 'archived')));
+  for (const site of closing) {
+    await stopSellingAt(context, site);
+  }
+}
+
 /** Makes them searchable too. An entry with a known id replaces that row. */
 export async function addSites(
   context: Context,
@@ -90,6 +117,7 @@ export async function addSites(
     const rows = batch.map(entry =>
       siteRow(entry, wordsOf.get(entry.destinationId) ?? ''),
     );
+    await closeSites(context, rows);
     await context.db.execute(upsert(sites, rows));
     await indexSites(context, rows);
     ids.push(...rows.map(row => row.id));

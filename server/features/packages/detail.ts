@@ -3,7 +3,11 @@ import {MAX_PAGE_SIZE, type Page} from '@dive/domain/models/common';
 import type {PackageDetail} from '@dive/domain/models/package';
 import type {OfferedSession, SessionsQuery} from '@dive/domain/models/session';
 import {and, eq, gt, gte, isNull, sql} from 'drizzle-orm';
-import {instantAt, zonedTimestamp} from '../../adapters/zones';
+import {
+  clockChangesAfter,
+  instantAt,
+  zonedTimestamp,
+} from '../../adapters/zones';
 import type {Context} from '../../context';
 import {NO_ID, timeKey} from '../../database/cursorKeys';
 import {readCursor, toPage} from '../../database/paging';
@@ -34,9 +38,10 @@ const packageById = prepared<{id: string}>()('package_by_id', (db, p) =>
         timeZone: destinations.timeZone,
         regulations: destinations.regulations,
       },
-      sites: sql<PackageDetail['sites']>`(
+      sites: sql<(PackageDetail['sites'][number] & {archived: boolean})[]>`(
         select coalesce(json_agg(json_build_object('id', id, 'name', name,
-          'minDepthM', min_depth_m, 'maxDepthM', max_depth_m) order by place), '[]')
+          'minDepthM', min_depth_m, 'maxDepthM', max_depth_m,
+          'archived', sites.status = 'archived') order by place), '[]')
         from unnest(${packages.siteId} || ${packages.otherSiteIds})
           with ordinality as listed (id, place)
         join sites using (id) where sites.status <> 'draft')`,
@@ -76,6 +81,8 @@ const sessionsOnSale = prepared<{
       and(
         eq(sessions.packageId, p.packageId),
         isNull(sessions.cancelledAt),
+        sql`(select status from sites where id = ${sessions.swappedSiteId})
+          is distinct from 'archived'`,
         gt(sessions.startAt, p.closedUntil),
         gte(sessions.startAt, p.afterStart),
         sql`(${sessions.startAt}, ${sessions.id}) > (${p.afterStart}, ${p.afterId})`,
@@ -146,16 +153,23 @@ export async function packageDetailOf(
 ): Promise<PackageDetail> {
   const listing = await listingOf(context, id);
   const {offer, ...places} = listing;
+  const {timeZone} = places.destination;
+  const now = context.clock.now();
   const {items, next} = await pageOfSessions(context, user, listing, {
     limit: MAX_PAGE_SIZE,
   });
   return {
     ...offer,
     ...places,
+    // Its centre has to see an archived site to replace it.
+    sites: places.sites.filter(
+      ({archived}) => !archived || user.operatorId === offer.operatorId,
+    ),
     onSale: isOnSale(listing),
     sessions: items,
     nextSessions: next,
     party: await partyOf(context, user),
-    now: zonedTimestamp(context.clock.now(), places.destination.timeZone),
+    clockChanges: clockChangesAfter(now, timeZone),
+    now: zonedTimestamp(now, timeZone),
   };
 }

@@ -5,6 +5,7 @@ import {only} from '../../database/statements';
 import type {Staff} from '../../http/access';
 import {announceMeeting} from '../bookings/console/news';
 import {withSessions} from '../bookings/locking';
+import {requireOpenSite} from './archivedSites';
 import {checked, ownPackage, type PackageRow} from './catalogue';
 import {reindexPackages} from './searchText';
 import {packages, sessions} from './tables';
@@ -62,6 +63,7 @@ export function changePackage(
         .where(eq(packages.id, packageId))
         .returning(),
     );
+    await requireOpenSite(context, after);
     await protectBookedSessions(context, before, after);
     await reindexPackages(context, {packageIds: [packageId]});
     return after;

@@ -386,7 +386,21 @@ describe('schedules', () => {
     ]);
     expect((await add({durationMin: 1500})).status).toBe(422);
     const diver = await newUser(server);
-    await book(diver, made[0].id);
+    const student = await book(diver, made[0].id);
+    const mark = (meeting: number | null, attendance: string) =>
+      centre.staff.put(`/bookings/${student.id}/attendance`, {
+        seat: 1,
+        meeting,
+        attendance,
+      });
+    await ok(mark(3, 'no_show'));
+    await ok(mark(null, 'checked_in'));
+    expect((await mark(4, 'no_show')).status).toBe(422);
+    expect(
+      await ok(centre.staff.get(`/sessions/${made[0].id}/manifest.csv`)),
+    ).toMatch(
+      /Attendance,Attendance 2,Attendance 3\s.*,checked_in,,no_show\s*$/s,
+    );
     const other = await newPackage(centre);
     const bookAt = async (hour: string) => {
       const {id} = await newSession(server, centre, other.id, {

@@ -190,7 +190,8 @@ function conflictOf(error: unknown): Refusal | undefined {
   if (violates(error, 'allocations_pkey')) {
     return paymentFailed();
   }
-  return error instanceof Refusal && error.code === 'HOLD_EXPIRED'
+  return error instanceof Refusal &&
+    ['HOLD_EXPIRED', 'CENTRE_CLOSED'].includes(error.code)
     ? error
     : undefined;
 }

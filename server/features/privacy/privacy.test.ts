@@ -159,7 +159,7 @@ test('the queue counts down the days, and the server completes a request on day 
   const {owner, editor} = world.cast;
   const summary = await ok(owner.get('/me/deletion-summary'));
   expect(summary).toEqual({
-    openBookings: 3,
+    openBookings: 4,
     openOrders: 3,
     unreturnedOrders: 2,
     lastStaffOf: null,

@@ -65,6 +65,13 @@ export async function newTrips({
       sessionId: (await nextSession()).id,
     }),
   );
+  const postponed = await trip(await nextSession());
+  await ok(
+    centre.post(`/centre/bookings/${postponed.id}/move`, {
+      sessionId: (await nextSession()).id,
+      note: detail('Quillfeather prefers calm water', 'centre'),
+    }),
+  );
   const cancelled = await trip(await nextSession());
   await ok(
     centre.post(`/bookings/${cancelled.id}/cancel`, {
@@ -177,6 +184,16 @@ export async function bookingSamples(
       params: paid,
       body: {sessionId: empty.id},
     },
+    'POST /centre/bookings/:id/move': {
+      allow: CENTRE,
+      params: paid,
+      body: {sessionId: empty.id, note: 'Sample note'},
+    },
+    'POST /sessions/:id/move': {
+      allow: CENTRE,
+      params: session,
+      body: {sessionId: empty.id, note: 'Sample note'},
+    },
     'GET /party': {allow: SIGNED_IN},
     'PUT /party/self': {
       allow: SIGNED_IN,
@@ -197,7 +214,7 @@ export async function bookingSamples(
     'PUT /bookings/:id/attendance': {
       allow: CENTRE,
       params: confirmed,
-      body: {seat: 1, attendance: 'checked_in'},
+      body: {seat: 1, meeting: 1, attendance: 'checked_in'},
     },
     'POST /sessions/:id/walk-ins': {
       allow: CENTRE,

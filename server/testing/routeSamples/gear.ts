@@ -95,6 +95,13 @@ export async function gearSamples(
   const extension = await ok(
     cast.owner.post(`/gear-orders/${extended.id}/extensions`, longer),
   );
+  const atCounter = await ok(
+    centre.post('/centre/gear-orders', {
+      customerName: 'Sample Walk-in',
+      lines: [rent(item, 3, 5)],
+    }),
+  );
+  const [line] = (await ok(cast.owner.get(`/gear-orders/${paid.id}`))).lines;
   const sizes = [{size: 'L', rentPerDay: 1000, salePrice: 9000, stock: 2}];
   const newProduct = {name: 'Shorty', category: 'wetsuit', sizes};
   const spareProduct = {id: spare.productId};
@@ -154,6 +161,12 @@ export async function gearSamples(
       params: paid,
       body: {startDate: may(10)},
     },
+    'GET /gear-orders/:id/sizes': {allow: OWNER_OR_CENTRE, params: paid},
+    'POST /gear-orders/:id/resize': {
+      allow: OWNER_OR_CENTRE,
+      params: paid,
+      body: {lineId: line.id, gearItemId: item.id},
+    },
     'POST /gear-orders/:id/keep': {allow: OWNER, params: paid},
     'POST /gear-orders/:id/release': {allow: OWNER, params: held},
     'GET /gear-extensions/:id': {allow: OWNER, params: {id: extension.id}},
@@ -206,6 +219,11 @@ export async function gearSamples(
       allow: CENTRE,
       refusals: {otherCentre: 422},
       body: {customerName: 'Sample Walk-in', lines: [buy(item)]},
+    },
+    'POST /centre/gear-orders/:id/extensions': {
+      allow: CENTRE,
+      params: {id: atCounter.id},
+      body: longer,
     },
     'GET /centre/gear-day': {allow: ANY_CENTRE, query: {date: may(3)}},
   };

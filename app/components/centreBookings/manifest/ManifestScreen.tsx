@@ -1,10 +1,10 @@
 import type {Manifest} from '@dive/domain/models/bookingConsole';
+import {centreCanMove} from '@dive/domain/rules/bookingStatus';
 import {dayOf} from '@dive/domain/rules/days';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {useManifestQuery} from '../../../store/manifests';
-import {DownloadButton} from '../../downloads';
 import {Button} from '../../generic/Button';
 import {WithPlaque} from '../../generic/DatePlaque';
 import {Facts} from '../../generic/Facts';
@@ -13,20 +13,18 @@ import {Columns} from '../../generic/Layout';
 import {MeetingTimes} from '../../generic/MeetingTimes';
 import {Notice} from '../../generic/Notice';
 import {QueryPage} from '../../generic/QueryPage';
-import {Section} from '../../generic/Section';
-import {Text} from '../../generic/Text';
 import {type ScreenProps, useGo, useOnReturn} from '../../navigation';
-import {ConfirmAll} from './ConfirmAll';
+import {Divers} from './Divers';
+import {MoveSessionSheet} from './MoveSessionSheet';
 import {News} from './News';
 import {CancelSessionSheet, NoticeSheet, SwapSheet} from './NewsSheets';
-import {Party} from './Party';
 import {UnsentMarks} from './UnsentMarks';
-import {useMarkedBookings} from './useMarkedBookings';
 import {useSessionEditing} from './useSessionEditing';
 
 const SHEETS = {
   notice: NoticeSheet,
   swap: SwapSheet,
+  move: MoveSessionSheet,
   cancel: CancelSessionSheet,
 };
 
@@ -79,6 +77,11 @@ function Actions({manifest}: {manifest: Manifest}): ReactElement {
         </Notice>
       ) : (
         <>
+          {manifest.site?.archived && (
+            <Notice tone="warning" boxed>
+              {t('manifest.siteArchived')}
+            </Notice>
+          )}
           <Columns>
             <Button
               label={t('walkIn.title')}
@@ -97,6 +100,13 @@ function Actions({manifest}: {manifest: Manifest}): ReactElement {
               label={t('sessionNews.swap')}
               onPress={() => setOpen('swap')}
             />
+            {manifest.bookings.some(({status}) => centreCanMove(status)) && (
+              <Button
+                kind="secondary"
+                label={t('centreMove.everyone')}
+                onPress={() => setOpen('move')}
+              />
+            )}
             <Button
               kind="secondary"
               label={t('sessionNews.cancel')}
@@ -109,38 +119,6 @@ function Actions({manifest}: {manifest: Manifest}): ReactElement {
         <OpenSheet manifest={manifest} onClose={() => setOpen(undefined)} />
       )}
     </>
-  );
-}
-
-function Divers({manifest}: {manifest: Manifest}): ReactElement {
-  const {t} = useTranslation();
-  const {session} = manifest;
-  const bookings = useMarkedBookings(manifest);
-  const seats = bookings.flatMap(entry => entry.seats);
-  const aboard = seats.filter(({attendance}) => attendance === 'checked_in');
-  if (seats.length === 0) {
-    return <Text tone="muted">{t('manifest.nobody')}</Text>;
-  }
-  return (
-    <Section
-      title={t('manifest.divers')}
-      count={seats.length}
-      hint={
-        session.cancelled
-          ? undefined
-          : t('manifest.checkedIn', {count: aboard.length})
-      }>
-      <ConfirmAll manifest={manifest} />
-      {bookings.map(entry => (
-        <Party key={entry.id} entry={entry} />
-      ))}
-      <DownloadButton
-        label={t('manifest.export')}
-        url={`/sessions/${session.id}/manifest.csv`}
-        fileName={`manifest-${dayOf(session.startAt)}.csv`}
-        type="text/csv"
-      />
-    </Section>
   );
 }
 
@@ -170,8 +148,8 @@ export function CentreSessionScreen({
           <>
             <SessionFacts manifest={manifest} />
             <Actions manifest={manifest} />
-            {manifest.news.length > 0 && <News manifest={manifest} />}
-            <Divers manifest={manifest} />
+            <News manifest={manifest} />
+            <Divers key={manifest.session.id} manifest={manifest} />
           </>
         )}
       </QueryPage>

@@ -20,21 +20,23 @@ export function News({
   const unread = bookings.filter(({newsUnread}) => newsUnread);
   return (
     <>
-      <Section title={t('sessionNews.title')}>
-        <Stack gap="none">
-          {news.map(({kind, text, site, at}, index) => (
-            <ListRow
-              key={index}
-              title={t(`sessionNews.kinds.${kind}`, {site})}
-              subtitle={text}
-              detail={format.dayAndClock(at)}
-            />
-          ))}
-        </Stack>
-        {unread.length === 0 && bookings.length > 0 && (
-          <Notice tone="success">{t('sessionNews.allRead')}</Notice>
-        )}
-      </Section>
+      {news.length > 0 && (
+        <Section title={t('sessionNews.title')}>
+          <Stack gap="none">
+            {news.map(({kind, text, site, at}, index) => (
+              <ListRow
+                key={index}
+                title={t(`sessionNews.kinds.${kind}`, {site})}
+                subtitle={text}
+                detail={format.dayAndClock(at)}
+              />
+            ))}
+          </Stack>
+          {unread.length === 0 && bookings.length > 0 && (
+            <Notice tone="success">{t('sessionNews.allRead')}</Notice>
+          )}
+        </Section>
+      )}
       {unread.length > 0 && (
         <Section title={t('sessionNews.unread')} count={unread.length}>
           <Stack gap="none" role="group" aria-label={t('sessionNews.unread')}>

@@ -1,5 +1,6 @@
 import type {Attendance, Seat} from '@dive/domain/models/booking';
 import type {ManifestEntry} from '@dive/domain/models/bookingConsole';
+import {attendanceAt} from '@dive/domain/rules/attendance';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {markAttendance} from '../../../store/attendance';
@@ -18,13 +19,16 @@ const MARKS = ['checked_in', 'no_show'] as const;
 function AttendanceChips({
   entry: {id: bookingId, sessionId},
   seat,
+  meeting,
 }: {
   entry: ManifestEntry;
   seat: Seat;
+  meeting: number;
 }): ReactElement {
   const {t} = useTranslation();
   const name = useSeatName()(seat);
   const dispatch = useAppDispatch();
+  const marked = attendanceAt(seat, meeting);
   const toggle = (chosen: Attendance): void =>
     dispatch(
       markAttendance({
@@ -32,7 +36,8 @@ function AttendanceChips({
         sessionId,
         name,
         seat: seat.number,
-        attendance: seat.attendance === chosen ? null : chosen,
+        meeting,
+        attendance: marked === chosen ? null : chosen,
       }),
     );
   return (
@@ -45,7 +50,7 @@ function AttendanceChips({
             label: t(`manifest.mark.${value}`),
             value: name,
           })}
-          selected={seat.attendance === value}
+          selected={marked === value}
           onPress={() => toggle(value)}
         />
       ))}
@@ -71,7 +76,13 @@ export function CallButton({
 }
 
 /** One booking on the manifest, with each of its divers. */
-export function Party({entry}: {entry: ManifestEntry}): ReactElement {
+export function Party({
+  entry,
+  meeting,
+}: {
+  entry: ManifestEntry;
+  meeting: number;
+}): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const {id, reference, status} = entry;
@@ -104,7 +115,12 @@ export function Party({entry}: {entry: ManifestEntry}): ReactElement {
         <SeatRow
           key={seat.number}
           seat={seat}
-          footer={aboard && <AttendanceChips entry={entry} seat={seat} />}
+          mark={attendanceAt(seat, meeting)}
+          footer={
+            aboard && (
+              <AttendanceChips entry={entry} seat={seat} meeting={meeting} />
+            )
+          }
         />
       ))}
     </Stack>

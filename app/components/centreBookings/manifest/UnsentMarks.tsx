@@ -46,7 +46,7 @@ export function UnsentMarks({
         )}
         {refused.map(mark => (
           <Notice
-            key={markKey(mark.bookingId, mark.seat)}
+            key={markKey(mark)}
             tone="danger"
             action={{
               label: t('common.close'),

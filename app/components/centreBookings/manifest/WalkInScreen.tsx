@@ -24,16 +24,15 @@ import {TextField} from '../../generic/form/TextField';
 import {useLeaveGuard} from '../../generic/form/useLeaveGuard';
 import {useZodForm} from '../../generic/form/useZodForm';
 import {Columns, Stack} from '../../generic/Layout';
-import {Notice} from '../../generic/Notice';
 import {Page} from '../../generic/Page';
 import {QueryPending} from '../../generic/QueryView';
 import {Section} from '../../generic/Section';
 import {Sheet} from '../../generic/Sheet';
 import {Text} from '../../generic/Text';
-import {useConcernText} from '../../generic/useConcernText';
 import {useToast} from '../../generic/useToast';
 import {type Question, useWarnedRequest} from '../../generic/useWarnedRequest';
 import {type ScreenProps, useGo} from '../../navigation';
+import {WarningList} from '../WarningList';
 
 const NEW_GUEST = {name: '', certLevel: null, birthDate: null};
 
@@ -45,7 +44,6 @@ function WarningsSheet({
   onConfirm: () => Promise<void>;
 }): ReactElement {
   const {t} = useTranslation();
-  const concernText = useConcernText();
   return (
     <Sheet
       visible
@@ -57,14 +55,7 @@ function WarningsSheet({
           <Button label={t('walkIn.sellAnyway')} onPress={onConfirm} />
         </>
       }>
-      {question.warnings.map(warning => (
-        <Notice key={`${warning.seat} ${warning.code}`} tone="warning">
-          {t('common.labelled', {
-            label: warning.name,
-            value: concernText(warning),
-          })}
-        </Notice>
-      ))}
+      <WarningList warnings={question.warnings} />
     </Sheet>
   );
 }

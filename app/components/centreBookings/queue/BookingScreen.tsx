@@ -19,6 +19,7 @@ import {type ScreenProps, useGo, useOnReturn} from '../../navigation';
 import {TripTimeline} from '../../trips';
 import {SharedMedicalRecord} from '../../wallet';
 import {SeatRow} from '../SeatRow';
+import {MoveBooking} from './MoveBooking';
 import {Steps} from './Steps';
 
 function BookingDetails({booking}: {booking: Booking}): ReactElement {
@@ -65,6 +66,10 @@ function BookingDetails({booking}: {booking: Booking}): ReactElement {
             label: t('bookingDesk.flight'),
             value: format.dayAndClock(booking.flightAt),
           },
+          {
+            label: t('centreMove.from'),
+            value: format.dayAndClock(booking.centreMove?.from),
+          },
           cancelReason && {
             label: t('sessionNews.reason'),
             value: joinFacts([
@@ -95,10 +100,15 @@ function BookingDetails({booking}: {booking: Booking}): ReactElement {
         action={{label: t('manifest.title'), onPress: openManifest}}>
         <Stack gap="none">
           {booking.seats.map(seat => (
-            <SeatRow key={seat.number} seat={seat} />
+            <SeatRow
+              key={seat.number}
+              seat={seat}
+              mark={booking.meetings.length > 1 ? null : seat.attendance}
+            />
           ))}
         </Stack>
       </Section>
+      <MoveBooking booking={booking} />
       {booking.userId ? (
         <SharedMedicalRecord key={status} bookingId={id} />
       ) : null}

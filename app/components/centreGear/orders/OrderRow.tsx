@@ -30,6 +30,10 @@ export function OrderFlags({order}: {order: CentreGearOrder}): ReactElement {
       {tripChange && (
         <Notice tone="warning">{t(`gearQueue.trip.${tripChange}`)}</Notice>
       )}
+      {order.upcoming &&
+        lines.some(line => line.sizeInDoubt && !line.cancelled) && (
+          <Notice tone="warning">{t('gearQueue.sizeInDoubt')}</Notice>
+        )}
       {shortages.map(short => (
         <Notice key={short.lineId} tone="warning">
           {t('gearShort.lacks', {

@@ -5,8 +5,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {useCentreGearOrderQuery} from '../../../store/centreGear';
-import {GearPicture} from '../../gear';
+import {GearPicture, OrderSizes} from '../../gear';
 import {ActionBar} from '../../generic/ActionBar';
+import {Button} from '../../generic/Button';
 import {WithPlaque} from '../../generic/DatePlaque';
 import {Facts} from '../../generic/Facts';
 import {joinFacts} from '../../generic/joinFacts';
@@ -118,6 +119,7 @@ function OrderDetails({order}: {order: CentreGearOrder}): ReactElement {
             <Line key={line.id} line={line} order={order} />
           ))}
         </Stack>
+        <OrderSizes atCentre order={order} />
         <Facts
           items={[
             order.deliveryFee && {
@@ -131,6 +133,13 @@ function OrderDetails({order}: {order: CentreGearOrder}): ReactElement {
           ]}
         />
       </Section>
+      {order.counter && order.canExtend && (
+        <Button
+          kind="secondary"
+          label={t('gearCounter.extend')}
+          onPress={() => go.to('CentreGearExtend', {id: order.id})}
+        />
+      )}
       <Section title={t('gearHandling.progress')}>
         <Timeline
           steps={order.timeline.map(({status, at}) => ({

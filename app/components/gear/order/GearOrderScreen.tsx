@@ -21,6 +21,7 @@ import {ShopFacts} from '../ShopFacts';
 import {useGearWords} from '../useGearWords';
 import {OrderActions} from './OrderActions';
 import {OrderLines} from './OrderLines';
+import {OrderSizes} from './OrderSizes';
 import {TripChangeOffer} from './TripChangeOffer';
 
 interface Props {
@@ -108,6 +109,7 @@ function Details({order}: Props): ReactElement {
       <TripChangeOffer order={order} />
       <Timeline steps={steps} />
       <OrderLines pictured order={order} />
+      <OrderSizes order={order} />
       <Facts
         items={[
           {

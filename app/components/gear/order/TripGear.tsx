@@ -9,6 +9,7 @@ import {Notice} from '../../generic/Notice';
 import {Section} from '../../generic/Section';
 import {AddKit} from '../kit/AddKit';
 import {OrderRow} from './OrderRow';
+import {OrderSizes} from './OrderSizes';
 import {TripChangeOffer} from './TripChangeOffer';
 
 export function TripGear({booking}: {booking: Booking}): ReactElement {
@@ -27,6 +28,7 @@ export function TripGear({booking}: {booking: Booking}): ReactElement {
           {orders.map(order => (
             <Fragment key={order.id}>
               <OrderRow order={order} />
+              <OrderSizes onlyDoubts order={order} />
               <TripChangeOffer order={order} />
             </Fragment>
           ))}

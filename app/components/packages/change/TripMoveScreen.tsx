@@ -85,6 +85,7 @@ function MoveForm({booking, pack}: TripAndPackage): ReactElement {
           draft={draftOf(booking, pack.party)}
           divers={booking.divers}
           dive={plannedDive(pack, session)}
+          clockChanges={pack.clockChanges}
           own={booking}
         />
       )}

@@ -53,6 +53,7 @@ function SeatsForm({booking, pack}: TripAndPackage): ReactElement {
         draft={draft}
         divers={booking.divers}
         dive={plannedDive(pack, booking)}
+        clockChanges={pack.clockChanges}
         own={booking}
       />
       <FlightPicker

@@ -124,6 +124,7 @@ function Offer({pack, query, params}: Props): ReactElement {
             draft={draft}
             divers={divers}
             dive={plannedDive(pack, session)}
+            clockChanges={pack.clockChanges}
             own={hold}
           />
           <FlightPicker flight={draft.flight} onChange={choice.chooseFlight} />

@@ -21,6 +21,7 @@ interface Props {
   draft: PartyDraft;
   divers: number;
   dive: PlannedDive;
+  clockChanges: string[];
   /** The booking being changed or replaced, which cannot clash with itself. */
   own?: Booking;
 }
@@ -31,6 +32,7 @@ export function PartyCheck({
   draft,
   divers,
   dive,
+  clockChanges,
   own,
 }: Props): ReactElement {
   const {t} = useTranslation();
@@ -42,8 +44,8 @@ export function PartyCheck({
       statusAt(trip, new Date(serverNow())) !== 'cancelled',
   );
   const people = peopleIn(party, draft);
-  const end = dive.meetings?.[dive.meetings.length - 1]?.endAt ?? '';
-  const flightAt = flightInstant(draft, end);
+  const start = dive.meetings?.[0]?.startAt ?? '';
+  const flightAt = flightInstant(draft, start, clockChanges);
 
   const busyTimes = ({id}: Companion): Diver['busy'] =>
     others

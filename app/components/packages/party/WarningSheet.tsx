@@ -1,8 +1,10 @@
 import type {Warning} from '@dive/domain/models/warning';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../services/format/useFormat';
 import {Button} from '../../generic/Button';
 import {ErrorNotice} from '../../generic/ErrorNotice';
+import {joinFacts} from '../../generic/joinFacts';
 import {Columns, Stack} from '../../generic/Layout';
 import {Notice} from '../../generic/Notice';
 import {Section} from '../../generic/Section';
@@ -16,11 +18,16 @@ export function WarningSheet({question}: {question: Question}): ReactElement {
   const {t} = useTranslation();
   const concernText = useConcernText();
   const {warnings, alternatives, confirm, dismiss} = question;
-  // One flight is everyone's, so it is said once.
-  const line = (warning: Warning): string =>
-    warning.name && warning.code !== 'FLIGHT'
-      ? t('common.labelled', {label: warning.name, value: concernText(warning)})
-      : concernText(warning);
+  const format = useFormat();
+  function line(warning: Warning): string {
+    const {trip, code, name} = warning;
+    // One flight is everyone's, so it is said once for each trip.
+    const label = trip
+      ? joinFacts([trip.title, format.dayAndClock(trip.startAt)])
+      : code !== 'FLIGHT' && name;
+    const value = concernText(warning);
+    return label ? t('common.labelled', {label, value}) : value;
+  }
   return (
     <Sheet
       visible

@@ -1,5 +1,6 @@
 import type {Booking, PartyChoice} from '@dive/domain/models/booking';
 import type {Companion, Party} from '@dive/domain/models/party';
+import {withLocalOffset} from '@dive/domain/rules/clockChanges';
 import {clockOf, dayOf} from '@dive/domain/rules/days';
 
 /** A party as it is being put together. The booker's own id may be among it. */
@@ -23,13 +24,14 @@ function flightWallTime({flight}: PartyDraft): string | null {
   return flight && `${flight.day}T${flight.time}:00`;
 }
 
-/** For a preview: it borrows the offset of `nearby`, a timestamp of the trip. */
+/** For a preview, as the server will read it. `start` is the dive's. */
 export function flightInstant(
   draft: PartyDraft,
-  nearby: string,
+  start: string,
+  clockChanges: string[],
 ): string | null {
   const wallTime = flightWallTime(draft);
-  return wallTime && wallTime + (/[+-]\d\d:\d\d$/.exec(nearby)?.[0] ?? 'Z');
+  return wallTime && withLocalOffset(wallTime, start, clockChanges);
 }
 
 export function toChoice(party: Party, draft: PartyDraft): PartyChoice {

@@ -140,7 +140,8 @@ export const booking = {
     flight: 'Flug',
     flightDay: 'Flugdatum',
     flightTime: 'Abflug',
-    flightHint: 'In der Ortszeit des Reiseziels.',
+    flightHint:
+      'In der Ortszeit des Reiseziels. Deine anderen Tauchgänge davor werden auch geprüft.',
   },
   concerns: {
     title: 'Vor dem Buchen prüfen',
@@ -159,6 +160,7 @@ export const booking = {
     alternatives: 'In der Nähe und machbar',
     goBack: 'Zurück',
     confirm: 'Bestätigen und weiter',
+    otherDive: 'Auch für einen anderen Tauchgang gebucht, {{start}}.',
   },
   move: {
     title: 'Umbuchen',
@@ -266,6 +268,9 @@ export const booking = {
     aboutPackage: 'Über das Paket',
     aboutSite: 'Über den Tauchplatz',
     aboutDestination: 'Örtliche Regeln und Notrufnummer',
+    movedByCentre:
+      'Die Basis hat diesen Trip vom {{from}} umgebucht. Passt dir der neue Termin nicht, kannst du bis zum Beginn umbuchen oder mit voller Erstattung stornieren.',
+    attended: 'Besuchte Einheiten: {{attended}} von {{meetings}}',
   },
   bookingStatus: {
     pending_payment: 'Zahlung offen',
@@ -304,6 +309,8 @@ export const booking = {
       '{{title}} ({{startAt}}) führt jetzt zum Tauchplatz {{site}}.',
     weather_cancelled: '{{title}} ({{startAt}}) fällt wetterbedingt aus.',
     session_cancelled: 'Die Basis hat {{title}} ({{startAt}}) abgesagt.',
+    booking_moved:
+      'Die Basis hat {{title}} von {{fromAt}} auf {{startAt}} umgebucht. Bis zum Beginn kannst du mit voller Erstattung stornieren.',
   },
   refusals: {
     SEATS_zero: 'Keine Plätze mehr frei',

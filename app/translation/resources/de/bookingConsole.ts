@@ -138,7 +138,8 @@ export const bookingConsole = {
     level: 'Level',
     ends: 'Ende',
     waitlist: 'Warteliste',
-    cancelled: 'Dieser Termin ist abgesagt, die Buchungen werden erstattet.',
+    cancelled:
+      'Dieser Termin ist abgesagt, und seine Buchungen sind erstattet oder umgebucht.',
     divers: 'Taucher',
     nobody: 'Für diesen Termin ist niemand eingetragen.',
     checkedIn_one: '{{count}} eingecheckt',
@@ -164,6 +165,8 @@ export const bookingConsole = {
     warned: 'Trotz Warnung gebucht',
     call: '{{name}} anrufen',
     export: 'Als CSV exportieren',
+    siteArchived:
+      'Die Redaktion hat diesen Tauchplatz archiviert, daher wird der Termin nicht online verkauft. Die Buchungen bleiben, bis du den Platz tauschst, umbuchst oder absagst.',
   },
   sessionNews: {
     title: 'Neuigkeiten',
@@ -197,6 +200,21 @@ export const bookingConsole = {
       'Alle erhalten den vollen Betrag zurück und bekommen die nächsten Termine angeboten. Das ist endgültig.',
     cancelAndRefund: 'Absagen und erstatten',
     cancelled: 'Termin abgesagt',
+  },
+  centreMove: {
+    booking: 'Auf anderen Termin umbuchen',
+    everyone: 'Alle umbuchen',
+    session: 'Neuer Termin',
+    needs_one: '{{count}} freier Platz ist nötig.',
+    needs_other: '{{count}} freie Plätze sind nötig.',
+    none: 'Das Paket hat ab diesem Tag keinen anderen Termin. Wähle einen früheren Tag oder lege unter Pakete einen an.',
+    effect:
+      'Der Preis bleibt. Die Taucher erfahren es im Postfach und können bis zum neuen Beginn mit voller Erstattung stornieren. Ausrüstung, die noch im Shop ist, folgt, wenn sie frei ist. Laufkunden rufst du selbst an.',
+    cancels:
+      'Alle bezahlten Buchungen werden umgebucht, und dieser Termin wird abgesagt. Das lässt sich nicht rückgängig machen.',
+    action: 'Umbuchen und Bescheid geben',
+    anyway: 'Trotz Warnungen umbuchen',
+    from: 'Von euch umgebucht vom',
   },
   walkIn: {
     title: 'Laufkunde eintragen',
@@ -247,7 +265,7 @@ export const bookingConsole = {
     flight: 'Flug',
     neverConfirmed:
       'Der Termin hat ohne deine Bestätigung begonnen. Bestätige, falls getaucht wurde, oder storniere, um zu erstatten.',
-    moved: 'Der Taucher hat auf einen anderen Termin umgebucht.',
+    moved: 'Diese Buchung wurde auf einen anderen Termin umgebucht.',
     openMoved: 'Neue Buchung öffnen',
     reasons: {
       diver: 'Vom Taucher storniert',
@@ -272,6 +290,8 @@ export const bookingConsole = {
   messages: {
     meeting_changed:
       'Neuer Treffpunkt für {{title}}: {{meetAt}}, {{meetingPoint}}',
+    site_archived:
+      'Die Redaktion hat {{site}} archiviert. Tauchgänge dort werden erst wieder verkauft, wenn du einen anderen Platz wählst und das Paket wieder einschaltest. Bezahlte Buchungen bleiben.',
   },
   refusals: {
     TOO_MANY_NOTICES:
@@ -289,5 +309,8 @@ export const bookingConsole = {
     startPassed: 'Diese Uhrzeit ist schon vorbei.',
     meetingsOverlap: 'Jede Einheit muss nach dem Ende der vorigen beginnen.',
     centreSite: 'Wähle einen Tauchplatz in deinem Reiseziel.',
+    siteArchived:
+      'Dieser Tauchplatz ist archiviert. Wähle einen anderen, um das Paket zu verkaufen.',
+    meeting: 'Der Termin hat keine solche Einheit.',
   },
 };

@@ -270,6 +270,18 @@ export const gear = {
       cancel: 'Stornieren und erstatten',
       keep: 'So lassen',
     },
+    resize: {
+      action: 'Größen ändern',
+      samePrice:
+        'Eine Änderung wird sofort gespeichert, der Preis bleibt. Teurere Größen stehen nicht zur Wahl.',
+      packed:
+        'Diese Bestellung ist schon gepackt. Eine andere Größe muss mit der Basis abgesprochen werden.',
+      doubt:
+        '{{item}} wurde für jemand anderen gewählt und passt vielleicht nicht.',
+      doubtNamed: '{{item}} passt {{name}} vielleicht nicht.',
+      check: 'Prüfe diese Größe.',
+      fits: 'Passt',
+    },
     extend: {
       action: 'Verlängern',
       until: 'Behalten bis',
@@ -298,6 +310,8 @@ export const gear = {
     gearTotal: 'Die Summe ist zu hoch für eine Bestellung.',
     gearExtension:
       'Wähle einen späteren Tag, mit dem die Ausleihe höchstens 30 Tage dauert.',
+    gearResize:
+      'Diese Ausrüstung lässt sich nicht mehr auf diese Größe ändern.',
   },
   refusals: {
     STOCK_zero: '„{{name}}“ ist nicht mehr frei.',

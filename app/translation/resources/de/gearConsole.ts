@@ -192,6 +192,8 @@ export const gearConsole = {
     },
     stepFor: '{{step}}: {{reference}}',
     stepDone: '{{reference}}: {{status}}',
+    sizeInDoubt:
+      'Ein Taucher oder seine Größe hat sich geändert. Prüfe die Größen.',
   },
   gearHandling: {
     title: 'Bestellung',
@@ -262,6 +264,8 @@ export const gearConsole = {
     },
     takePayment: 'Vor Ort bezahlt',
     done: 'Bestellung {{reference}} ist erfasst',
+    extend: 'Miete verlängern',
+    extended: 'Miete verlängert',
   },
   gearToday: {
     title: 'Ausrüstung heute',
@@ -302,6 +306,8 @@ export const gearConsole = {
   },
   refusals: {
     GEAR_ROWS: 'Einige Zeilen sind fehlerhaft, daher wurde nichts importiert.',
+    GEAR_WHICH_PRICE:
+      'Die Spalte „{{column}}“ kann Miete oder Verkaufspreis sein. Nenne sie „Miete pro Tag“ oder „Verkaufspreis“.',
   },
   messages: {
     gear_paid:
@@ -340,5 +346,9 @@ export const gearConsole = {
       'Die Ausrüstung aus Bestellung {{reference}} muss heute zurück zu {{centre}}.',
     gear_overdue:
       'Die Ausrüstung aus Bestellung {{reference}} ist überfällig. Bitte gib sie zurück, verlängere oder ruf {{centre}} an.',
+    gear_resized:
+      'Die Größen in Bestellung {{reference}} wurden an die Taucher angepasst.',
+    gear_size_in_doubt:
+      'Ein Teil der Bestellung {{reference}} passt vielleicht nicht mehr. Prüfe die Größen.',
   },
 };

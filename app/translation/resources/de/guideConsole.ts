@@ -10,7 +10,7 @@ export const guideConsole = {
       title: 'Tauchplätze',
       add: 'Tauchplatz hinzufügen',
       hidden:
-        'Taucher sehen diesen Tauchplatz nicht, und Ausrüstung lässt sich nicht dorthin bestellen. Pakete, die schon dorthin führen, bleiben buchbar, bis ihre Basis sie ändert.',
+        'Taucher sehen diesen Platz nicht, und Ausrüstung lässt sich nicht dorthin bestellen. Archivieren pausiert außerdem die Pakete, deren Hauptplatz er ist, und benachrichtigt ihre Basen. Bezahlte Buchungen bleiben.',
     },
     statuses: {
       draft: 'Entwurf',

@@ -89,6 +89,8 @@ export const payments = {
     MIXED_CENTRES:
       'Eine Zahlung geht an eine Basis. Bezahle diese Posten getrennt.',
     CARD_REQUIRED: 'Gib eine Karte zum Bezahlen ein.',
+    CENTRE_CLOSED:
+      'Diese Basis nimmt zurzeit keine Buchungen an. Es wurde nichts abgebucht.',
   },
   validation: {
     cardNumber: 'Gib die lange Nummer auf der Karte ein.',

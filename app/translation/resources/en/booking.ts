@@ -133,7 +133,8 @@ export const booking = {
     flight: 'Flight',
     flightDay: 'Flight date',
     flightTime: 'Departure',
-    flightHint: 'In the destination’s local time.',
+    flightHint:
+      'In the destination’s local time. Your other dives before it are checked too.',
   },
   concerns: {
     title: 'Check before you book',
@@ -151,6 +152,7 @@ export const booking = {
     alternatives: 'Nearby, and within reach',
     goBack: 'Go back',
     confirm: 'Confirm and continue',
+    otherDive: 'Also booked on another dive, {{start}}.',
   },
   move: {
     title: 'Move to another date',
@@ -248,6 +250,9 @@ export const booking = {
     aboutPackage: 'About the package',
     aboutSite: 'About the site',
     aboutDestination: 'Local rules and emergency number',
+    movedByCentre:
+      'The centre moved this trip from {{from}}. If the new time does not suit you, change it or cancel for a full refund, until it starts.',
+    attended: 'Meetings attended: {{attended}} of {{meetings}}',
   },
   bookingStatus: {
     pending_payment: 'Awaiting payment',
@@ -284,6 +289,8 @@ export const booking = {
     site_swapped: '{{title}} on {{startAt}} now goes to {{site}}.',
     weather_cancelled: '{{title}} on {{startAt}} is cancelled for weather.',
     session_cancelled: 'The centre cancelled {{title}} on {{startAt}}.',
+    booking_moved:
+      'The centre moved {{title}} from {{fromAt}} to {{startAt}}. You can cancel for a full refund until it starts.',
   },
   refusals: {
     SEATS_zero: 'No seats are left',

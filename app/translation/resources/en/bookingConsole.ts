@@ -132,7 +132,8 @@ export const bookingConsole = {
     level: 'Level',
     ends: 'Ends',
     waitlist: 'Waitlist',
-    cancelled: 'This session is cancelled, and its bookings are refunded.',
+    cancelled:
+      'This session is cancelled, and its bookings are refunded or moved.',
     divers: 'Divers',
     nobody: 'Nobody is on this session.',
     checkedIn_one: '{{count}} checked in',
@@ -152,6 +153,8 @@ export const bookingConsole = {
     warned: 'Booked despite a warning',
     call: 'Call {{name}}',
     export: 'Export as CSV',
+    siteArchived:
+      'The editors have archived this site, so the session is not sold online. Its bookings stand until you swap the site, move them or cancel.',
   },
   sessionNews: {
     title: 'News',
@@ -182,6 +185,21 @@ export const bookingConsole = {
       'Everyone is refunded in full and offered the next dates. This cannot be undone.',
     cancelAndRefund: 'Cancel and refund everyone',
     cancelled: 'Session cancelled',
+  },
+  centreMove: {
+    booking: 'Move to another session',
+    everyone: 'Move everyone',
+    session: 'New session',
+    needs_one: '{{count}} free seat is needed.',
+    needs_other: '{{count}} free seats are needed.',
+    none: 'The package has no other session from this day on. Choose an earlier day, or add one under Packages.',
+    effect:
+      'The price stays. Divers are told in their inbox, and can cancel for a full refund until the new start. Gear still in the shop follows if it is free. Call walk-ins yourself.',
+    cancels:
+      'All paid bookings move, and this session is cancelled. This cannot be undone.',
+    action: 'Move and tell the divers',
+    anyway: 'Move despite the warnings',
+    from: 'Moved by you from',
   },
   walkIn: {
     title: 'Add a walk-in',
@@ -232,7 +250,7 @@ export const bookingConsole = {
     flight: 'Flight',
     neverConfirmed:
       'The session began without your confirmation. Confirm this if they dived, or cancel it to refund them.',
-    moved: 'The diver moved this booking to another session.',
+    moved: 'This booking was moved to another session.',
     openMoved: 'Open the new booking',
     reasons: {
       diver: 'Cancelled by the diver',
@@ -257,6 +275,8 @@ export const bookingConsole = {
   messages: {
     meeting_changed:
       'For {{title}}, now meet on {{meetAt}} at: {{meetingPoint}}',
+    site_archived:
+      'The editors archived {{site}}. Dives there are off sale until you choose another site and switch their package on again. Paid bookings stand.',
   },
   refusals: {
     TOO_MANY_NOTICES:
@@ -274,5 +294,8 @@ export const bookingConsole = {
     startPassed: 'That time has already passed.',
     meetingsOverlap: 'Each meeting must start after the one before it ends.',
     centreSite: 'Choose a site in your destination.',
+    siteArchived:
+      'This site is archived. Choose another to put the package on sale.',
+    meeting: 'The session has no such meeting.',
   },
 };

@@ -259,6 +259,17 @@ export const gear = {
       cancel: 'Cancel gear and refund',
       keep: 'Keep it as it is',
     },
+    resize: {
+      action: 'Change sizes',
+      samePrice:
+        'A change is saved at once, and the price stays. Dearer sizes are not listed.',
+      packed:
+        'This order is already packed, so another size has to be arranged with the centre.',
+      doubt: '{{item}} was chosen for someone else, and may not fit.',
+      doubtNamed: '{{item}} may not fit {{name}}.',
+      check: 'Check this size.',
+      fits: 'It fits',
+    },
     extend: {
       action: 'Keep it longer',
       until: 'Keep until',
@@ -284,6 +295,7 @@ export const gear = {
     gearSeat: 'That diver is no longer on the booking.',
     gearTotal: 'The total is too large for one order.',
     gearExtension: 'Choose a later day that keeps the rental within 30 days.',
+    gearResize: 'This gear can no longer be changed to that size.',
   },
   refusals: {
     STOCK_zero: 'None of “{{name}}” is free any more.',

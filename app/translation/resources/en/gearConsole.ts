@@ -181,6 +181,7 @@ export const gearConsole = {
     },
     stepFor: '{{step}}: {{reference}}',
     stepDone: '{{reference}}: {{status}}',
+    sizeInDoubt: 'A diver or their size has changed. Check the sizes.',
   },
   gearHandling: {
     title: 'Gear order',
@@ -247,6 +248,8 @@ export const gearConsole = {
     },
     takePayment: 'Paid at the counter',
     done: 'Order {{reference}} is recorded',
+    extend: 'Extend the rental',
+    extended: 'Rental extended',
   },
   gearToday: {
     title: 'Today’s gear',
@@ -283,6 +286,8 @@ export const gearConsole = {
   },
   refusals: {
     GEAR_ROWS: 'Some rows have problems, so nothing was imported.',
+    GEAR_WHICH_PRICE:
+      'The column “{{column}}” could be a rent or a sale price. Rename it “Rent per day” or “Sale price”.',
   },
   messages: {
     gear_paid: 'Gear order {{reference}} is paid. {{centre}} will confirm it.',
@@ -317,5 +322,9 @@ export const gearConsole = {
       'The gear of order {{reference}} is due back with {{centre}} today.',
     gear_overdue:
       'The gear of order {{reference}} is overdue. Please return it, extend it or call {{centre}}.',
+    gear_resized:
+      'The sizes in order {{reference}} were changed to fit its divers.',
+    gear_size_in_doubt:
+      'Some gear in order {{reference}} may no longer fit its diver. Check the sizes.',
   },
 };

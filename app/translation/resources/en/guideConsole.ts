@@ -10,7 +10,7 @@ export const guideConsole = {
       title: 'Dive sites',
       add: 'Add a dive site',
       hidden:
-        'Divers do not see this site, and gear cannot be ordered to it. Packages that already visit it stay on sale until their centre changes them.',
+        'Divers do not see this site, and gear cannot be ordered to it. Archiving also pauses the packages whose main site it is, and tells their centres. Paid bookings stand.',
     },
     statuses: {draft: 'Draft', published: 'Published', archived: 'Archived'},
     merged:

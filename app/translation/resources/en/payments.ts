@@ -84,6 +84,8 @@ export const payments = {
     ALREADY_PAID: 'Part of this is already paid.',
     MIXED_CENTRES: 'One payment goes to one centre. Pay for these separately.',
     CARD_REQUIRED: 'Enter a card to pay with.',
+    CENTRE_CLOSED:
+      'This centre is not taking bookings at the moment. Nothing was charged.',
   },
   validation: {
     cardNumber: 'Enter the long number on the card.',

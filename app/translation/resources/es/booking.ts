@@ -138,7 +138,8 @@ export const booking = {
     flight: 'Vuelo',
     flightDay: 'Fecha del vuelo',
     flightTime: 'Hora de salida',
-    flightHint: 'En la hora local del destino.',
+    flightHint:
+      'En la hora local del destino. También se comprueban tus otras inmersiones anteriores al vuelo.',
   },
   concerns: {
     title: 'Revisa antes de reservar',
@@ -158,6 +159,7 @@ export const booking = {
     alternatives: 'Cerca y a tu alcance',
     goBack: 'Volver',
     confirm: 'Confirmar y continuar',
+    otherDive: 'También tiene otra inmersión reservada, {{start}}.',
   },
   move: {
     title: 'Cambiar de fecha',
@@ -261,6 +263,9 @@ export const booking = {
     aboutPackage: 'Sobre el paquete',
     aboutSite: 'Sobre el punto de buceo',
     aboutDestination: 'Normas locales y número de emergencias',
+    movedByCentre:
+      'El centro cambió de fecha esta salida, prevista para el {{from}}. Si la nueva hora no te va bien, hasta el inicio puedes cambiarla o cancelar con reembolso completo.',
+    attended: 'Clases asistidas: {{attended}} de {{meetings}}',
   },
   bookingStatus: {
     pending_payment: 'Pendiente de pago',
@@ -301,6 +306,8 @@ export const booking = {
     weather_cancelled:
       'La sesión de {{title}} del {{startAt}} se cancela por mal tiempo.',
     session_cancelled: 'El centro ha cancelado {{title}} del {{startAt}}.',
+    booking_moved:
+      'El centro cambió {{title}} del {{fromAt}} al {{startAt}}. Puedes cancelar con reembolso completo hasta el inicio.',
   },
   refusals: {
     SEATS_zero: 'No quedan plazas',

@@ -137,7 +137,8 @@ export const bookingConsole = {
     level: 'Nivel',
     ends: 'Fin',
     waitlist: 'Lista de espera',
-    cancelled: 'Esta sesión está cancelada y sus reservas, reembolsadas.',
+    cancelled:
+      'Esta sesión está cancelada, y sus reservas se han reembolsado o cambiado de fecha.',
     divers: 'Buceadores',
     nobody: 'No hay nadie en esta sesión.',
     checkedIn_one: '{{count}} presente',
@@ -163,6 +164,8 @@ export const bookingConsole = {
     warned: 'Reservado pese a una advertencia',
     call: 'Llamar a {{name}}',
     export: 'Exportar como CSV',
+    siteArchived:
+      'Los editores archivaron este punto, así que la sesión no se vende en línea. Sus reservas siguen en pie hasta que cambies el punto o la fecha, o canceles.',
   },
   sessionNews: {
     title: 'Novedades',
@@ -196,6 +199,21 @@ export const bookingConsole = {
       'Todos reciben el reembolso completo y se les ofrecen las próximas fechas. No se puede deshacer.',
     cancelAndRefund: 'Cancelar y reembolsar',
     cancelled: 'Sesión cancelada',
+  },
+  centreMove: {
+    booking: 'Cambiar a otra sesión',
+    everyone: 'Cambiar a todos',
+    session: 'Nueva sesión',
+    needs_one: 'Hace falta {{count}} plaza libre.',
+    needs_other: 'Hacen falta {{count}} plazas libres.',
+    none: 'El paquete no tiene otra sesión desde este día. Elige un día anterior o añade una en Paquetes.',
+    effect:
+      'El precio no cambia. Los buceadores reciben un aviso en su buzón y pueden cancelar con reembolso completo hasta el nuevo inicio. El equipo que sigue en la tienda cambia también si está libre. Llama tú a los clientes de paso.',
+    cancels:
+      'Todas las reservas pagadas cambian de fecha y esta sesión se cancela. No se puede deshacer.',
+    action: 'Cambiar y avisar',
+    anyway: 'Cambiar pese a las advertencias',
+    from: 'Cambiada por el centro desde',
   },
   walkIn: {
     title: 'Añadir cliente de paso',
@@ -247,7 +265,7 @@ export const bookingConsole = {
     flight: 'Vuelo',
     neverConfirmed:
       'La sesión empezó sin tu confirmación. Confirma si bucearon, o cancela para reembolsar.',
-    moved: 'El buceador cambió esta reserva a otra sesión.',
+    moved: 'Esta reserva se cambió a otra sesión.',
     openMoved: 'Abrir la nueva reserva',
     reasons: {
       diver: 'Cancelada por el buceador',
@@ -272,6 +290,8 @@ export const bookingConsole = {
   messages: {
     meeting_changed:
       'Para {{title}}, el encuentro es ahora el {{meetAt}} en: {{meetingPoint}}',
+    site_archived:
+      'Los editores archivaron {{site}}. Sus inmersiones no se venden hasta que elijas otro punto y reactives el paquete. Las reservas pagadas siguen en pie.',
   },
   refusals: {
     TOO_MANY_NOTICES:
@@ -291,5 +311,8 @@ export const bookingConsole = {
     meetingsOverlap:
       'Cada clase debe empezar cuando haya terminado la anterior.',
     centreSite: 'Elige un punto de tu destino.',
+    siteArchived:
+      'Este punto está archivado. Elige otro para poner el paquete a la venta.',
+    meeting: 'La sesión no tiene esa clase.',
   },
 };

@@ -267,6 +267,18 @@ export const gear = {
       cancel: 'Cancelar y reembolsar',
       keep: 'Dejarlo como está',
     },
+    resize: {
+      action: 'Cambiar tallas',
+      samePrice:
+        'El cambio se guarda al momento y el precio no varía. Las tallas más caras no aparecen.',
+      packed:
+        'Este pedido ya está preparado, así que otra talla hay que acordarla con el centro.',
+      doubt:
+        '{{item}}: la talla se eligió para otra persona y puede que no sirva.',
+      doubtNamed: 'Puede que {{item}} no le sirva a {{name}}.',
+      check: 'Revisa esta talla.',
+      fits: 'Le sirve',
+    },
     extend: {
       action: 'Ampliar alquiler',
       until: 'Ampliar hasta',
@@ -294,6 +306,7 @@ export const gear = {
     gearTotal: 'El total es demasiado alto para un solo pedido.',
     gearExtension:
       'Elige un día posterior sin que el alquiler pase de 30 días.',
+    gearResize: 'Este equipo ya no se puede cambiar a esa talla.',
   },
   refusals: {
     STOCK_zero: '«{{name}}» ya no está disponible.',

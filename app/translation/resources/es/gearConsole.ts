@@ -188,6 +188,7 @@ export const gearConsole = {
     },
     stepFor: '{{step}}: {{reference}}',
     stepDone: '{{reference}}: {{status}}',
+    sizeInDoubt: 'Ha cambiado un buceador o su talla. Revisa las tallas.',
   },
   gearHandling: {
     title: 'Pedido',
@@ -258,6 +259,8 @@ export const gearConsole = {
     },
     takePayment: 'Pagado en mostrador',
     done: 'Pedido {{reference}} registrado',
+    extend: 'Ampliar el alquiler',
+    extended: 'Alquiler ampliado',
   },
   gearToday: {
     title: 'Pedidos de hoy',
@@ -295,6 +298,8 @@ export const gearConsole = {
   refusals: {
     GEAR_ROWS:
       'Algunas filas tienen problemas, así que no se ha importado nada.',
+    GEAR_WHICH_PRICE:
+      'La columna «{{column}}» puede ser un precio de alquiler o de venta. Llámala «Alquiler por día» o «Precio de venta».',
   },
   messages: {
     gear_paid: 'El pedido {{reference}} está pagado. {{centre}} lo confirmará.',
@@ -330,5 +335,9 @@ export const gearConsole = {
       'Hoy debes devolver el equipo del pedido {{reference}} a {{centre}}.',
     gear_overdue:
       'El equipo del pedido {{reference}} lleva retraso. Devuélvelo, amplía el alquiler o llama a {{centre}}.',
+    gear_resized:
+      'Las tallas del pedido {{reference}} se han ajustado a sus buceadores.',
+    gear_size_in_doubt:
+      'Puede que parte del pedido {{reference}} ya no sirva. Revisa las tallas.',
   },
 };

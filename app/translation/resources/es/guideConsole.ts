@@ -10,7 +10,7 @@ export const guideConsole = {
       title: 'Puntos de buceo',
       add: 'Añadir punto de buceo',
       hidden:
-        'Los buceadores no ven este punto y no se puede pedir equipo para él. Los paquetes que ya lo visitan siguen a la venta hasta que su centro los cambie.',
+        'Los buceadores no ven este punto, y no se puede pedir equipo a él. Archivarlo también pausa los paquetes de los que es el punto principal y avisa a sus centros. Las reservas pagadas siguen en pie.',
     },
     statuses: {
       draft: 'Borrador',

@@ -87,6 +87,8 @@ export const payments = {
     ALREADY_PAID: 'Una parte ya está pagada.',
     MIXED_CENTRES: 'Cada pago va a un solo centro. Págalos por separado.',
     CARD_REQUIRED: 'Introduce una tarjeta para pagar.',
+    CENTRE_CLOSED:
+      'Este centro no acepta reservas por ahora. No se ha cobrado nada.',
   },
   validation: {
     cardNumber: 'Introduce el número de la tarjeta.',

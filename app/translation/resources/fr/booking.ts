@@ -139,7 +139,8 @@ export const booking = {
     flight: 'Vol',
     flightDay: 'Date du vol',
     flightTime: 'Départ',
-    flightHint: 'À l’heure locale de la destination.',
+    flightHint:
+      'À l’heure locale de la destination. Vos autres plongées avant ce vol sont aussi vérifiées.',
   },
   concerns: {
     title: 'À vérifier avant de réserver',
@@ -160,6 +161,7 @@ export const booking = {
     alternatives: 'À proximité et à votre portée',
     goBack: 'Retour',
     confirm: 'Confirmer et continuer',
+    otherDive: 'A aussi réservé une autre plongée, {{start}}.',
   },
   move: {
     title: 'Changer de date',
@@ -268,6 +270,9 @@ export const booking = {
     aboutPackage: 'À propos de la formule',
     aboutSite: 'À propos du site',
     aboutDestination: 'Règles locales et numéro d’urgence',
+    movedByCentre:
+      'Le centre a reporté cette sortie, prévue le {{from}}. Si le nouvel horaire ne vous convient pas, changez-le ou annulez avec remboursement intégral, jusqu’au départ.',
+    attended: 'Modules suivis : {{attended}} sur {{meetings}}',
   },
   bookingStatus: {
     pending_payment: 'À payer',
@@ -309,6 +314,8 @@ export const booking = {
     weather_cancelled:
       'La séance {{title}} du {{startAt}} est annulée en raison de la météo.',
     session_cancelled: 'Le centre a annulé {{title}} du {{startAt}}.',
+    booking_moved:
+      'Le centre a reporté {{title}} du {{fromAt}} au {{startAt}}. Vous pouvez annuler avec remboursement intégral jusqu’au départ.',
   },
   refusals: {
     SEATS_zero: 'Il ne reste aucune place',

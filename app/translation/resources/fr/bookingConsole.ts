@@ -137,7 +137,8 @@ export const bookingConsole = {
     level: 'Niveau',
     ends: 'Fin',
     waitlist: 'Liste d’attente',
-    cancelled: 'Cette séance est annulée et ses réservations sont remboursées.',
+    cancelled:
+      'Cette séance est annulée, et ses réservations sont remboursées ou reportées.',
     divers: 'Plongeurs',
     nobody: 'Personne n’est inscrit à cette séance.',
     checkedIn_one: '{{count}} présent',
@@ -163,6 +164,8 @@ export const bookingConsole = {
     warned: 'Réservé malgré un avertissement',
     call: 'Appeler {{name}}',
     export: 'Exporter en CSV',
+    siteArchived:
+      'La rédaction a archivé ce site : la séance n’est plus vendue en ligne. Ses réservations restent valables jusqu’à un changement de site, un report ou une annulation.',
   },
   sessionNews: {
     title: 'Nouvelles',
@@ -197,6 +200,21 @@ export const bookingConsole = {
       'Chacun est remboursé intégralement et se voit proposer les prochaines dates. C’est définitif.',
     cancelAndRefund: 'Annuler et tout rembourser',
     cancelled: 'Séance annulée',
+  },
+  centreMove: {
+    booking: 'Reporter à une autre séance',
+    everyone: 'Tout reporter',
+    session: 'Nouvelle séance',
+    needs_one: 'Il faut {{count}} place libre.',
+    needs_other: 'Il faut {{count}} places libres.',
+    none: 'La formule n’a pas d’autre séance à partir de ce jour. Choisissez un jour antérieur, ou ajoutez-en une dans Formules.',
+    effect:
+      'Le prix ne change pas. Les plongeurs sont prévenus dans leur messagerie et peuvent annuler avec remboursement intégral jusqu’au nouveau départ. Le matériel encore en boutique suit s’il est libre. Appelez vous-même les clients de passage.',
+    cancels:
+      'Toutes les réservations payées sont reportées et cette séance est annulée. C’est définitif.',
+    action: 'Reporter et prévenir',
+    anyway: 'Reporter malgré les avertissements',
+    from: 'Reportée par vos soins du',
   },
   walkIn: {
     title: 'Client de passage',
@@ -248,7 +266,7 @@ export const bookingConsole = {
     flight: 'Vol',
     neverConfirmed:
       'La séance a commencé sans votre confirmation. Confirmez si la plongée a eu lieu, ou annulez pour rembourser.',
-    moved: 'Le plongeur a reporté cette réservation sur une autre séance.',
+    moved: 'Cette réservation a été reportée à une autre séance.',
     openMoved: 'Ouvrir la nouvelle réservation',
     reasons: {
       diver: 'Annulée par le plongeur',
@@ -273,6 +291,8 @@ export const bookingConsole = {
   messages: {
     meeting_changed:
       'Pour {{title}}, le rendez-vous est désormais le {{meetAt}}, ici : {{meetingPoint}}',
+    site_archived:
+      'La rédaction a archivé {{site}}. Les plongées n’y sont plus en vente : choisissez un autre site et réactivez leur formule. Les réservations payées restent valables.',
   },
   refusals: {
     TOO_MANY_NOTICES:
@@ -292,5 +312,8 @@ export const bookingConsole = {
     startPassed: 'Cette heure est déjà passée.',
     meetingsOverlap: 'Chaque module doit commencer après la fin du précédent.',
     centreSite: 'Choisissez un site de votre destination.',
+    siteArchived:
+      'Ce site est archivé. Choisissez-en un autre pour mettre la formule en vente.',
+    meeting: 'La séance n’a pas ce module.',
   },
 };

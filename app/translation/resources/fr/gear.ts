@@ -269,6 +269,18 @@ export const gear = {
       cancel: 'Annuler et rembourser',
       keep: 'Ne rien changer',
     },
+    resize: {
+      action: 'Changer les tailles',
+      samePrice:
+        'Un changement est enregistré aussitôt, au même prix. Les tailles plus chères ne sont pas proposées.',
+      packed:
+        'Cette commande est déjà préparée : une autre taille est à convenir avec le centre.',
+      doubt:
+        '{{item}} : cette taille était pour quelqu’un d’autre et pourrait ne pas convenir.',
+      doubtNamed: '{{item}} pourrait ne pas aller à {{name}}.',
+      check: 'Vérifiez cette taille.',
+      fits: 'Elle convient',
+    },
     extend: {
       action: 'Prolonger',
       until: 'Garder jusqu’au',
@@ -296,6 +308,7 @@ export const gear = {
     gearTotal: 'Le total est trop élevé pour une seule commande.',
     gearExtension:
       'Choisissez un jour ultérieur, sans dépasser 30 jours de location.',
+    gearResize: 'Ce matériel ne peut plus passer à cette taille.',
   },
   refusals: {
     STOCK_zero: '« {{name}} » n’est plus disponible.',

@@ -190,6 +190,7 @@ export const gearConsole = {
     },
     stepFor: '{{step}} : {{reference}}',
     stepDone: '{{reference}} : {{status}}',
+    sizeInDoubt: 'Un plongeur ou sa taille a changé. Vérifiez les tailles.',
   },
   gearHandling: {
     title: 'Commande',
@@ -260,6 +261,8 @@ export const gearConsole = {
     },
     takePayment: 'Payé au comptoir',
     done: 'La commande {{reference}} est enregistrée',
+    extend: 'Prolonger la location',
+    extended: 'Location prolongée',
   },
   gearToday: {
     title: 'Matériel du jour',
@@ -297,6 +300,8 @@ export const gearConsole = {
   },
   refusals: {
     GEAR_ROWS: 'Certaines lignes posent problème : rien n’a été importé.',
+    GEAR_WHICH_PRICE:
+      'La colonne « {{column}} » peut être un prix de location ou de vente. Renommez-la « Location par jour » ou « Prix de vente ».',
   },
   messages: {
     gear_paid:
@@ -335,5 +340,9 @@ export const gearConsole = {
       'Le matériel de la commande {{reference}} est à rendre aujourd’hui à {{centre}}.',
     gear_overdue:
       'Le matériel de la commande {{reference}} est en retard. Merci de le rendre, de prolonger ou d’appeler {{centre}}.',
+    gear_resized:
+      'Les tailles de la commande {{reference}} ont été adaptées à ses plongeurs.',
+    gear_size_in_doubt:
+      'Du matériel de la commande {{reference}} pourrait ne plus convenir. Vérifiez les tailles.',
   },
 };

@@ -10,7 +10,7 @@ export const guideConsole = {
       title: 'Sites de plongée',
       add: 'Ajouter un site',
       hidden:
-        'Les plongeurs ne voient pas ce site, et aucun matériel ne peut y être livré. Les formules qui le visitent déjà restent en vente tant que leur centre ne les modifie pas.',
+        'Les plongeurs ne voient pas ce site, et on ne peut pas y faire livrer de matériel. L’archiver suspend aussi les formules dont c’est le site principal et prévient leurs centres. Les réservations payées restent valables.',
     },
     statuses: {
       draft: 'Brouillon',

@@ -87,6 +87,8 @@ export const payments = {
     ALREADY_PAID: 'Une partie est déjà payée.',
     MIXED_CENTRES: 'Un paiement va à un seul centre. Payez-les séparément.',
     CARD_REQUIRED: 'Saisissez une carte pour payer.',
+    CENTRE_CLOSED:
+      'Ce centre ne prend pas de réservations pour le moment. Rien n’a été débité.',
   },
   validation: {
     cardNumber: 'Saisissez le numéro de la carte.',

@@ -138,7 +138,8 @@ export const booking = {
     flight: 'Volo',
     flightDay: 'Data del volo',
     flightTime: 'Partenza',
-    flightHint: 'Nell’ora locale della destinazione.',
+    flightHint:
+      'Nell’ora locale della destinazione. Si controllano anche le tue altre immersioni prima del volo.',
   },
   concerns: {
     title: 'Controlla prima di prenotare',
@@ -157,6 +158,7 @@ export const booking = {
     alternatives: 'Vicino e alla tua portata',
     goBack: 'Indietro',
     confirm: 'Conferma e continua',
+    otherDive: 'Ha prenotato anche un’altra immersione, {{start}}.',
   },
   move: {
     title: 'Sposta a un’altra data',
@@ -262,6 +264,9 @@ export const booking = {
     aboutPackage: 'Info sul pacchetto',
     aboutSite: 'Info sul sito',
     aboutDestination: 'Regole locali e numero di emergenza',
+    movedByCentre:
+      'Il centro ha spostato questa uscita, prevista per {{from}}. Se il nuovo orario non ti va bene, fino all’inizio puoi cambiarlo o annullare con rimborso completo.',
+    attended: 'Lezioni frequentate: {{attended}} su {{meetings}}',
   },
   bookingStatus: {
     pending_payment: 'Da pagare',
@@ -301,6 +306,8 @@ export const booking = {
     weather_cancelled:
       'La sessione {{title}} di {{startAt}} è annullata per maltempo.',
     session_cancelled: 'Il centro ha annullato {{title}} di {{startAt}}.',
+    booking_moved:
+      'Il centro ha spostato {{title}} da {{fromAt}} a {{startAt}}. Fino all’inizio puoi annullare con rimborso completo.',
   },
   refusals: {
     SEATS_zero: 'Non ci sono più posti',

@@ -136,7 +136,8 @@ export const bookingConsole = {
     level: 'Livello',
     ends: 'Fine',
     waitlist: 'Lista d’attesa',
-    cancelled: 'Questa sessione è annullata e le prenotazioni sono rimborsate.',
+    cancelled:
+      'Questa sessione è annullata e le sue prenotazioni sono state rimborsate o spostate.',
     divers: 'Subacquei',
     nobody: 'Nessuno è iscritto a questa sessione.',
     checkedIn_one: '{{count}} presente',
@@ -162,6 +163,8 @@ export const bookingConsole = {
     warned: 'Prenotato nonostante un’avvertenza',
     call: 'Chiama {{name}}',
     export: 'Esporta in CSV',
+    siteArchived:
+      'La redazione ha archiviato questo sito, quindi la sessione non è in vendita online. Le prenotazioni restano finché non cambi sito, le sposti o annulli.',
   },
   sessionNews: {
     title: 'Novità',
@@ -195,6 +198,21 @@ export const bookingConsole = {
       'Tutti ricevono il rimborso totale e la proposta delle prossime date. L’operazione è definitiva.',
     cancelAndRefund: 'Annulla e rimborsa tutti',
     cancelled: 'Sessione annullata',
+  },
+  centreMove: {
+    booking: 'Sposta in un’altra sessione',
+    everyone: 'Sposta tutti',
+    session: 'Nuova sessione',
+    needs_one: 'Serve {{count}} posto libero.',
+    needs_other: 'Servono {{count}} posti liberi.',
+    none: 'Il pacchetto non ha altre sessioni da questo giorno. Scegli un giorno precedente o aggiungine una in Pacchetti.',
+    effect:
+      'Il prezzo non cambia. I sub ricevono un messaggio e possono annullare con rimborso completo fino al nuovo inizio. L’attrezzatura ancora in negozio segue, se è libera. Chiama tu i clienti al banco.',
+    cancels:
+      'Tutte le prenotazioni pagate vengono spostate e questa sessione viene annullata. Non si può tornare indietro.',
+    action: 'Sposta e avvisa i sub',
+    anyway: 'Sposta nonostante gli avvisi',
+    from: 'Spostata dal centro da',
   },
   walkIn: {
     title: 'Nuovo cliente al banco',
@@ -244,7 +262,7 @@ export const bookingConsole = {
     flight: 'Volo',
     neverConfirmed:
       'La sessione è iniziata senza la tua conferma. Conferma se si sono immersi, oppure annulla per rimborsarli.',
-    moved: 'Il sub ha spostato questa prenotazione a un’altra sessione.',
+    moved: 'Questa prenotazione è stata spostata in un’altra sessione.',
     openMoved: 'Apri la nuova prenotazione',
     reasons: {
       diver: 'Annullata dal sub',
@@ -269,6 +287,8 @@ export const bookingConsole = {
   messages: {
     meeting_changed:
       'Per {{title}}, il ritrovo ora è {{meetAt}} presso: {{meetingPoint}}',
+    site_archived:
+      'La redazione ha archiviato {{site}}. Le immersioni lì non sono in vendita finché non scegli un altro sito e riattivi il pacchetto. Le prenotazioni pagate restano valide.',
   },
   refusals: {
     TOO_MANY_NOTICES: 'Una sessione può avere {{limit}} avvisi. Chiama i sub.',
@@ -288,5 +308,8 @@ export const bookingConsole = {
     meetingsOverlap:
       'Ogni lezione deve iniziare dopo la fine della precedente.',
     centreSite: 'Scegli un sito della tua destinazione.',
+    siteArchived:
+      'Questo sito è archiviato. Scegline un altro per mettere in vendita il pacchetto.',
+    meeting: 'La sessione non ha questa lezione.',
   },
 };

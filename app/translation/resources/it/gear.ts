@@ -268,6 +268,18 @@ export const gear = {
       cancel: 'Annulla e rimborsa',
       keep: 'Lascia com’è',
     },
+    resize: {
+      action: 'Cambia taglie',
+      samePrice:
+        'La modifica si salva subito e il prezzo non cambia. Le taglie più care non sono elencate.',
+      packed:
+        'Quest’ordine è già pronto: un’altra taglia va concordata con il centro.',
+      doubt:
+        '{{item}}: la taglia era per un’altra persona e potrebbe non andare bene.',
+      doubtNamed: '{{item}} potrebbe non andare bene a {{name}}.',
+      check: 'Controlla questa taglia.',
+      fits: 'Va bene',
+    },
     extend: {
       action: 'Prolunga',
       until: 'Tieni fino a',
@@ -295,6 +307,8 @@ export const gear = {
     gearTotal: 'Il totale è troppo alto per un solo ordine.',
     gearExtension:
       'Scegli un giorno successivo, restando entro 30 giorni di noleggio.',
+    gearResize:
+      'Questa attrezzatura non si può più cambiare con quella taglia.',
   },
   refusals: {
     STOCK_zero: '“{{name}}” non è più disponibile.',

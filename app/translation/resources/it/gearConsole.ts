@@ -189,6 +189,7 @@ export const gearConsole = {
     },
     stepFor: '{{step}}: {{reference}}',
     stepDone: '{{reference}}: {{status}}',
+    sizeInDoubt: 'È cambiato un sub o la sua taglia. Controlla le taglie.',
   },
   gearHandling: {
     title: 'Ordine',
@@ -258,6 +259,8 @@ export const gearConsole = {
     },
     takePayment: 'Pagato al banco',
     done: 'Ordine {{reference}} registrato',
+    extend: 'Prolunga il noleggio',
+    extended: 'Noleggio prolungato',
   },
   gearToday: {
     title: 'Attrezzatura di oggi',
@@ -298,6 +301,8 @@ export const gearConsole = {
   refusals: {
     GEAR_ROWS:
       'Alcune righe hanno problemi, quindi non è stato importato nulla.',
+    GEAR_WHICH_PRICE:
+      'La colonna “{{column}}” può essere un prezzo di noleggio o di vendita. Rinominala “Noleggio al giorno” o “Prezzo di vendita”.',
   },
   messages: {
     gear_paid: 'L’ordine {{reference}} è pagato. {{centre}} lo confermerà.',
@@ -333,5 +338,9 @@ export const gearConsole = {
       'L’attrezzatura dell’ordine {{reference}} va restituita oggi a {{centre}}.',
     gear_overdue:
       'L’attrezzatura dell’ordine {{reference}} è in ritardo. Restituiscila, prolunga il noleggio o chiama {{centre}}.',
+    gear_resized:
+      'Le taglie dell’ordine {{reference}} sono state adattate ai suoi sub.',
+    gear_size_in_doubt:
+      'Parte dell’ordine {{reference}} potrebbe non andare più bene. Controlla le taglie.',
   },
 };

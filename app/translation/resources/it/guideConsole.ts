@@ -10,7 +10,7 @@ export const guideConsole = {
       title: 'Siti d’immersione',
       add: 'Aggiungi sito',
       hidden:
-        'I sub non vedono questo sito e non vi si può far consegnare attrezzatura. I pacchetti che già lo visitano restano in vendita finché il loro centro non li modifica.',
+        'I sub non vedono questo sito e non vi si può far consegnare attrezzatura. Archiviarlo sospende anche i pacchetti di cui è il sito principale e avvisa i loro centri. Le prenotazioni pagate restano valide.',
     },
     statuses: {
       draft: 'Bozza',

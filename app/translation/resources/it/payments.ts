@@ -88,6 +88,8 @@ export const payments = {
     ALREADY_PAID: 'Una parte è già pagata.',
     MIXED_CENTRES: 'Un pagamento va a un solo centro. Pagali separatamente.',
     CARD_REQUIRED: 'Inserisci una carta per pagare.',
+    CENTRE_CLOSED:
+      'Al momento questo centro non accetta prenotazioni. Non è stato addebitato nulla.',
   },
   validation: {
     cardNumber: 'Inserisci il numero della carta.',

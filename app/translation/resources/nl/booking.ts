@@ -139,7 +139,8 @@ export const booking = {
     flight: 'Vlucht',
     flightDay: 'Vluchtdatum',
     flightTime: 'Vertrek',
-    flightHint: 'In de lokale tijd van de bestemming.',
+    flightHint:
+      'In de lokale tijd van de bestemming. Je andere duiken ervoor worden ook gecontroleerd.',
   },
   concerns: {
     title: 'Controleer voor je boekt',
@@ -158,6 +159,7 @@ export const booking = {
     alternatives: 'Dichtbij en haalbaar',
     goBack: 'Terug',
     confirm: 'Bevestigen en doorgaan',
+    otherDive: 'Ook geboekt voor een andere duik, {{start}}.',
   },
   move: {
     title: 'Omboeken',
@@ -261,6 +263,9 @@ export const booking = {
     aboutPackage: 'Over het pakket',
     aboutSite: 'Over de duikstek',
     aboutDestination: 'Lokale regels en noodnummer',
+    movedByCentre:
+      'Het centrum heeft deze trip van {{from}} omgeboekt. Past de nieuwe tijd niet, dan kun je tot de start omboeken of annuleren met volledige terugbetaling.',
+    attended: 'Gevolgde lessen: {{attended}} van {{meetings}}',
   },
   bookingStatus: {
     pending_payment: 'Wacht op betaling',
@@ -300,6 +305,8 @@ export const booking = {
     weather_cancelled: '{{title}} op {{startAt}} is afgelast vanwege het weer.',
     session_cancelled:
       'Het centrum heeft {{title}} op {{startAt}} geannuleerd.',
+    booking_moved:
+      'Het centrum heeft {{title}} omgeboekt van {{fromAt}} naar {{startAt}}. Tot de start kun je annuleren met volledige terugbetaling.',
   },
   refusals: {
     SEATS_zero: 'Er zijn geen plaatsen meer',

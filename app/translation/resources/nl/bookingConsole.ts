@@ -138,7 +138,7 @@ export const bookingConsole = {
     ends: 'Einde',
     waitlist: 'Wachtlijst',
     cancelled:
-      'Deze sessie is geannuleerd en de boekingen worden terugbetaald.',
+      'Deze sessie is geannuleerd en de boekingen zijn terugbetaald of omgeboekt.',
     divers: 'Duikers',
     nobody: 'Niemand staat op deze sessie.',
     checkedIn_one: '{{count}} ingecheckt',
@@ -164,6 +164,8 @@ export const bookingConsole = {
     warned: 'Geboekt ondanks een waarschuwing',
     call: '{{name}} bellen',
     export: 'Exporteren als CSV',
+    siteArchived:
+      'De redactie heeft deze duikstek gearchiveerd, dus de sessie is niet online te koop. De boekingen blijven staan tot je van stek wisselt, omboekt of annuleert.',
   },
   sessionNews: {
     title: 'Nieuws',
@@ -197,6 +199,21 @@ export const bookingConsole = {
       'Iedereen krijgt alles terug en de volgende datums aangeboden. Dit is definitief.',
     cancelAndRefund: 'Annuleren en terugbetalen',
     cancelled: 'Sessie geannuleerd',
+  },
+  centreMove: {
+    booking: 'Omboeken naar andere sessie',
+    everyone: 'Iedereen omboeken',
+    session: 'Nieuwe sessie',
+    needs_one: 'Er is {{count}} vrije plaats nodig.',
+    needs_other: 'Er zijn {{count}} vrije plaatsen nodig.',
+    none: 'Het pakket heeft vanaf deze dag geen andere sessie. Kies een eerdere dag of voeg er een toe bij Pakketten.',
+    effect:
+      'De prijs blijft gelijk. Duikers krijgen bericht in hun inbox en kunnen tot de nieuwe start annuleren met volledige terugbetaling. Uitrusting die nog in de winkel is, gaat mee als die vrij is. Bel inloopklanten zelf.',
+    cancels:
+      'Alle betaalde boekingen worden omgeboekt en deze sessie wordt geannuleerd. Dit is definitief.',
+    action: 'Omboeken en laten weten',
+    anyway: 'Toch omboeken',
+    from: 'Door jullie omgeboekt van',
   },
   walkIn: {
     title: 'Inloopklant toevoegen',
@@ -247,7 +264,7 @@ export const bookingConsole = {
     flight: 'Vlucht',
     neverConfirmed:
       'De sessie is zonder je bevestiging begonnen. Bevestig als er gedoken is, of annuleer om terug te betalen.',
-    moved: 'De duiker heeft omgeboekt naar een andere sessie.',
+    moved: 'Deze boeking is omgeboekt naar een andere sessie.',
     openMoved: 'Nieuwe boeking openen',
     reasons: {
       diver: 'Geannuleerd door de duiker',
@@ -272,6 +289,8 @@ export const bookingConsole = {
   messages: {
     meeting_changed:
       'Voor {{title}} verzamel je nu op {{meetAt}} bij: {{meetingPoint}}',
+    site_archived:
+      'De redactie heeft {{site}} gearchiveerd. Duiken daar zijn pas weer te koop als je een andere stek kiest en het pakket weer aanzet. Betaalde boekingen blijven staan.',
   },
   refusals: {
     TOO_MANY_NOTICES:
@@ -289,5 +308,8 @@ export const bookingConsole = {
     startPassed: 'Die tijd is al voorbij.',
     meetingsOverlap: 'Elke les moet beginnen nadat de vorige is afgelopen.',
     centreSite: 'Kies een duikstek in je bestemming.',
+    siteArchived:
+      'Deze duikstek is gearchiveerd. Kies een andere om het pakket te verkopen.',
+    meeting: 'De sessie heeft deze les niet.',
   },
 };

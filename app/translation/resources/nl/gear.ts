@@ -267,6 +267,17 @@ export const gear = {
       cancel: 'Annuleren, geld terug',
       keep: 'Zo laten',
     },
+    resize: {
+      action: 'Maten wijzigen',
+      samePrice:
+        'Een wijziging wordt meteen opgeslagen en de prijs blijft gelijk. Duurdere maten staan er niet bij.',
+      packed:
+        'Deze bestelling is al ingepakt. Een andere maat moet met het centrum worden geregeld.',
+      doubt: '{{item}} is voor iemand anders gekozen en past misschien niet.',
+      doubtNamed: '{{item}} past {{name}} misschien niet.',
+      check: 'Controleer deze maat.',
+      fits: 'Hij past',
+    },
     extend: {
       action: 'Verlengen',
       until: 'Houden t/m',
@@ -294,6 +305,7 @@ export const gear = {
     gearTotal: 'Het totaal is te hoog voor één bestelling.',
     gearExtension:
       'Kies een latere dag waarmee de huur binnen 30 dagen blijft.',
+    gearResize: 'Deze uitrusting kan niet meer naar die maat worden gewijzigd.',
   },
   refusals: {
     STOCK_zero: '‘{{name}}’ is niet meer vrij.',

@@ -191,6 +191,7 @@ export const gearConsole = {
     },
     stepFor: '{{step}}: {{reference}}',
     stepDone: '{{reference}}: {{status}}',
+    sizeInDoubt: 'Een duiker of diens maat is gewijzigd. Controleer de maten.',
   },
   gearHandling: {
     title: 'Bestelling',
@@ -261,6 +262,8 @@ export const gearConsole = {
     },
     takePayment: 'Betaald aan de balie',
     done: 'Bestelling {{reference}} is vastgelegd',
+    extend: 'Huur verlengen',
+    extended: 'Huur verlengd',
   },
   gearToday: {
     title: 'Uitrusting vandaag',
@@ -299,6 +302,8 @@ export const gearConsole = {
   },
   refusals: {
     GEAR_ROWS: 'Sommige rijen hebben problemen, dus er is niets geïmporteerd.',
+    GEAR_WHICH_PRICE:
+      'De kolom ‘{{column}}’ kan een huur- of een verkoopprijs zijn. Noem hem ‘Huur per dag’ of ‘Verkoopprijs’.',
   },
   messages: {
     gear_paid:
@@ -336,5 +341,9 @@ export const gearConsole = {
       'De uitrusting van bestelling {{reference}} moet vandaag terug naar {{centre}}.',
     gear_overdue:
       'De uitrusting van bestelling {{reference}} is te laat. Lever die in, verleng of bel {{centre}}.',
+    gear_resized:
+      'De maten in bestelling {{reference}} zijn aangepast aan de duikers.',
+    gear_size_in_doubt:
+      'Een deel van bestelling {{reference}} past misschien niet meer. Controleer de maten.',
   },
 };

@@ -10,7 +10,7 @@ export const guideConsole = {
       title: 'Duikstekken',
       add: 'Duikstek toevoegen',
       hidden:
-        'Duikers zien deze duikstek niet en er kan geen uitrusting heen worden besteld. Pakketten die er al heen gaan, blijven te koop tot hun centrum ze wijzigt.',
+        'Duikers zien deze stek niet en er kan geen uitrusting heen besteld worden. Archiveren pauzeert ook de pakketten waarvan het de hoofdstek is en meldt dat aan hun centra. Betaalde boekingen blijven staan.',
     },
     statuses: {
       draft: 'Concept',

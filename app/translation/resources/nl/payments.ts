@@ -86,6 +86,8 @@ export const payments = {
     ALREADY_PAID: 'Een deel is al betaald.',
     MIXED_CENTRES: 'Eén betaling gaat naar één centrum. Betaal deze apart.',
     CARD_REQUIRED: 'Vul een kaart in om mee te betalen.',
+    CENTRE_CLOSED:
+      'Dit centrum neemt op dit moment geen boekingen aan. Er is niets afgeschreven.',
   },
   validation: {
     cardNumber: 'Vul het kaartnummer in.',

@@ -3,6 +3,7 @@ import type {
   Manifest,
 } from '@dive/domain/models/bookingConsole';
 import {newsMessages} from '@dive/domain/models/messages/booking';
+import {withAttendance} from '@dive/domain/rules/attendance';
 import {and, eq, inArray, isNull} from 'drizzle-orm';
 import type {Context} from '../../../context';
 import type {Staff} from '../../../http/access';
@@ -57,7 +58,8 @@ export async function manifestOf(
     {order: [bookings.createdAt.getSQL(), bookings.id.getSQL()]},
   );
   const latest = news.at(-1);
-  const unread = latest && (await withUnreadNews(context, sessionId));
+  const hasNews = latest ?? records.some(({booking}) => booking.centreMove);
+  const unread = hasNews ? await withUnreadNews(context, sessionId) : undefined;
   return {
     session,
     site: outing.site,
@@ -66,8 +68,9 @@ export async function manifestOf(
     currency: outing.offer.currency,
     news: presentNews(outing),
     bookings: records.map(record => {
-      const {id, walkIn, createdAt} = record.booking;
-      const missed = walkIn && latest && createdAt <= new Date(latest.at);
+      const {id, walkIn, createdAt, centreMove} = record.booking;
+      const missed =
+        walkIn && (centreMove ?? (latest && createdAt <= new Date(latest.at)));
       return {
         ...presentEntry(record, outing, now),
         newsUnread: Boolean(missed || unread?.has(id)),
@@ -81,8 +84,9 @@ export async function markAttendance(
   context: Context,
   staff: Staff,
   bookingId: string,
-  {seat: number, attendance}: AttendanceRequest,
+  {seat: number, attendance, ...request}: AttendanceRequest,
 ): Promise<Manifest> {
+  const meeting = request.meeting ?? 1;
   const sessionId = await withBooking(
     context,
     atCentre(staff, bookingId),
@@ -93,8 +97,14 @@ export async function markAttendance(
       if (booking.seats.every(seat => seat.number !== number)) {
         throw invalidField('seat', 'seat', 'The booking has no such seat.');
       }
+      const {session} = await outingOf(context, booking.sessionId);
+      if (meeting > (session.meetings?.length ?? 1)) {
+        throw invalidField('meeting', 'meeting', 'There is no such meeting.');
+      }
       const seats = booking.seats.map(seat =>
-        seat.number === number ? {...seat, attendance} : seat,
+        seat.number === number
+          ? withAttendance(seat, meeting, attendance)
+          : seat,
       );
       await context.db
         .update(bookings)

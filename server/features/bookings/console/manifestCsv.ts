@@ -1,4 +1,5 @@
 import type {Manifest} from '@dive/domain/models/bookingConsole';
+import {marksOf} from '@dive/domain/rules/attendance';
 import {writeCsv} from '../../../adapters/csv/write';
 
 const CSV_HEADER = [
@@ -18,10 +19,13 @@ const CSV_HEADER = [
   'Attendance',
 ];
 
-/** One row for each seat. */
-export function manifestCsv({bookings: entries}: Manifest): string {
+/** One row for each seat, and a column for each further meeting of a course. */
+export function manifestCsv({session, bookings: entries}: Manifest): string {
+  const later = session.meetings
+    .slice(1)
+    .map((_, at) => `Attendance ${at + 2}`);
   return writeCsv(
-    CSV_HEADER,
+    [...CSV_HEADER, ...later],
     entries.flatMap(entry =>
       entry.seats.map(seat => [
         entry.title,
@@ -37,7 +41,7 @@ export function manifestCsv({bookings: entries}: Manifest): string {
         seat.gearSizes.wetsuit,
         seat.gearSizes.bcd,
         seat.gearSizes.mask_fins,
-        seat.attendance,
+        ...marksOf(seat, session.meetings),
       ]),
     ),
   );

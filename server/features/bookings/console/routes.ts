@@ -2,6 +2,7 @@ import {booking} from '@dive/domain/models/booking';
 import {
   attendanceRequest,
   bookingQueue,
+  centreMoveRequest,
   manifest,
   queueQuery,
   walkInRequest,
@@ -20,6 +21,7 @@ import {idempotencyHeaders, idempotencyKey} from '../../../http/idempotency';
 import {confirmBooking} from '../steps';
 import {manifestOf, markAttendance} from './manifest';
 import {manifestCsv} from './manifestCsv';
+import {moveForCentre, moveSession} from './moves';
 import {cancelSession, sendNotice, swapSite} from './news';
 import {listQueue} from './queue';
 import {addWalkIn} from './walkIns';
@@ -49,6 +51,50 @@ export function bookingConsoleRoutes(api: Api, context: Context): void {
       },
     },
     request => confirmBooking(context, staffOf(request), request.params.id),
+  );
+
+  api.post(
+    '/centre/bookings/:id/move',
+    {
+      config: OPERATORS,
+      schema: {
+        summary: 'Move a booking to another session, and tell its diver',
+        params: idParams,
+        headers: idempotencyHeaders,
+        body: centreMoveRequest,
+        response: {200: booking},
+      },
+    },
+    request =>
+      moveForCentre(
+        context,
+        staffOf(request),
+        idempotencyKey(request),
+        request.params.id,
+        request.body,
+      ),
+  );
+
+  api.post(
+    '/sessions/:id/move',
+    {
+      config: OPERATORS,
+      schema: {
+        summary: 'Move everyone to another session, and cancel this one',
+        params: idParams,
+        headers: idempotencyHeaders,
+        body: centreMoveRequest,
+        response: {200: manifest},
+      },
+    },
+    request =>
+      moveSession(
+        context,
+        staffOf(request),
+        idempotencyKey(request),
+        request.params.id,
+        request.body,
+      ),
   );
 
   api.put(

@@ -86,6 +86,39 @@ describe('orders', () => {
     });
   });
 
+  test('a late counter rental is extended at the counter, once, and refunded with its order', async () => {
+    const suit = await shop.list();
+    const walkIn = await ok(
+      shop.staff.post('/centre/gear-orders', {
+        customerName: 'Zoë',
+        lines: [rent(suit, 1, 2)],
+      }),
+    );
+    const next = await shop.order([rent(suit, 6, 6)]);
+    const extend = ({id}: {id: string}, day: number) =>
+      shop.staff.post(
+        `/centre/gear-orders/${id}/extensions`,
+        {endDate: may(day)},
+        {'Idempotency-Key': `until-day-${day}`},
+      );
+    shop.at(3);
+    expect(
+      await ok(step(walkIn, 'extension-quote', {endDate: may(6)})),
+    ).toMatchObject({possible: false, latestEndDate: may(5)});
+    expect((await extend(walkIn, 6)).body.code).toBe('STOCK');
+    expect((await extend(next, 7)).body.code).toBe('STATUS');
+    await ok(extend(walkIn, 4));
+    expect(await ok(extend(walkIn, 4))).toMatchObject({
+      total: 6000,
+      dueBack: {date: may(4), overdue: false},
+      movements: [{amount: 3000}, {amount: 3000, method: 'counter'}],
+    });
+    expect([await shop.free(suit, 4), await shop.free(suit, 5)]).toEqual([
+      0, 1,
+    ]);
+    expect((await ok(step(walkIn, 'cancel'))).refunded).toBe(6000);
+  });
+
   test('overdue units stay unavailable, and flag the orders that they threaten', async () => {
     const suit = await shop.list();
     const late = await shop.order([rent(suit, 1, 2)]);
@@ -342,6 +375,28 @@ describe('import', () => {
       added: 0,
       changed: 0,
       unchanged: 3,
+    });
+  });
+
+  test('a bare "Price" is the sale price beside a rent, and is not guessed without one', async () => {
+    const preview = (headings: string, cells: string) =>
+      send(
+        `Name,Category,Stock,${headings}\nFins,fins,2,${cells}`,
+        '?preview=true',
+      );
+    expect(await ok(preview('Price (EUR),Rent', '80,5'))).toMatchObject({
+      rows: [{salePrice: 8000, rentPerDay: 500}],
+      ignoredHeadings: [],
+    });
+    expect(await ok(preview('Price,Rent,Sale price', '80,5,70'))).toMatchObject(
+      {
+        rows: [{salePrice: 7000}],
+        ignoredHeadings: ['Price'],
+      },
+    );
+    expect((await preview('Preis', '80')).body).toMatchObject({
+      code: 'GEAR_WHICH_PRICE',
+      column: 'Preis',
     });
   });
 

@@ -1,14 +1,18 @@
 import type {CounterOrder} from '@dive/domain/models/gearConsole';
+import type {ExtensionRequest} from '@dive/domain/models/gearOrder';
 import {rentalPeriod} from '@dive/domain/rules/gearPrices';
 import type {Context} from '../../../context';
 import type {Staff} from '../../../http/access';
+import {Refusal} from '../../../refusal';
 import {once} from '../../housekeeping/once';
 import {takeAtCounter} from '../../payments/counter';
+import {holdExtraDays} from '../orders/extend';
+import {extensionPayable} from '../orders/extensionPayable';
 import {insertOrder} from '../orders/insert';
 import {orderPayable} from '../orders/payable';
 import {reserveLines} from '../orders/plan';
 import {requireTrading, shopOf} from '../shop/shop';
-import {takeStep} from './steps';
+import {lockCentreOrder, takeStep} from './steps';
 
 async function sell(
   context: Context,
@@ -73,4 +77,32 @@ export function sellAtCounter(
     {userId: staff.id, key, request: ['counter gear', request]},
     () => sell(context, staff.operatorId, request),
   );
+}
+
+/** Only for counter rentals: money taken by hand cannot be refunded from the app. */
+export async function extendAtCounter(
+  context: Context,
+  {id: userId, operatorId}: Staff,
+  key: string | null,
+  orderId: string,
+  extension: ExtensionRequest,
+): Promise<void> {
+  const request = ['counter extension', orderId, extension];
+  await once(context, {userId, key, request}, async () => {
+    const order = await lockCentreOrder(context, operatorId, orderId);
+    if (!order.counter) {
+      throw new Refusal('STATUS', 'Its diver extends this order in the app.');
+    }
+    const {id, total} = await holdExtraDays(context, order, extension);
+    const paymentRef = await takeAtCounter(context, {
+      kind: 'gear_extension',
+      id,
+      total,
+      operatorId,
+      currency: order.currency,
+    });
+    const {now} = order.shop;
+    await extensionPayable.markPaid(context, {id, total, paymentRef, now});
+    return id;
+  });
 }

@@ -10,11 +10,12 @@ import {
   returnRequest,
   stepRequest,
 } from '@dive/domain/models/gearConsole';
+import {extensionRequest} from '@dive/domain/models/gearOrder';
 import type {Context} from '../../../context';
 import {OPERATORS, staffOf} from '../../../http/access';
 import type {Api} from '../../../http/api';
 import {idempotencyHeaders, idempotencyKey} from '../../../http/idempotency';
-import {sellAtCounter} from './counter';
+import {extendAtCounter, sellAtCounter} from './counter';
 import {workOfDay} from './day';
 import {countOrders, listQueue, showToCentre} from './queue';
 import {recordReturn} from './returns';
@@ -86,6 +87,27 @@ export function centreRoutes(api: Api, context: Context): void {
         idempotencyKey(request),
         request.body,
       );
+      return showToCentre(context, staff.operatorId, id);
+    },
+  );
+
+  api.post(
+    '/centre/gear-orders/:id/extensions',
+    {
+      config: OPERATORS,
+      schema: {
+        summary: 'Extend a counter rental, paid at the counter',
+        headers: idempotencyHeaders,
+        params: idParams,
+        body: extensionRequest,
+        response: {200: centreGearOrder},
+      },
+    },
+    async request => {
+      const staff = staffOf(request);
+      const {id} = request.params;
+      const key = idempotencyKey(request);
+      await extendAtCounter(context, staff, key, id, request.body);
       return showToCentre(context, staff.operatorId, id);
     },
   );

@@ -2,11 +2,14 @@ import type {User} from '@dive/domain/models/account';
 import type {GearCancelReason, GearOrder} from '@dive/domain/models/gearOrder';
 import type {MessageKind} from '@dive/domain/models/inbox';
 import {isInShop, nextGearSteps} from '@dive/domain/rules/gearStatus';
+import {inArray} from 'drizzle-orm';
 import type {Context} from '../../../context';
 import {Refusal} from '../../../refusal';
 import {paymentOfTarget} from '../../payments/queries';
 import {refund} from '../../payments/refunds';
+import {gearClaims, gearOrderLines} from '../tables';
 import {
+  claimsOfLines,
   dropExtension,
   renewClaims,
   tellDiver,
@@ -59,6 +62,9 @@ export async function endOrder(
   }
 }
 
+const priceOf = (lines: Line[]): number =>
+  lines.reduce((sum, line) => sum + line.lineTotal, 0);
+
 /** Cancels and refunds some lines of a locked order, and lets the rest stand. */
 export async function endLines(
   context: Context,
@@ -70,10 +76,23 @@ export async function endLines(
   await dropExtension(context, order);
   await renewClaims(context, order.id);
   await tellDiver(context, order, message);
-  let owed = lines.reduce((sum, line) => sum + line.lineTotal, 0);
+  let owed = priceOf(lines);
   for (const paidFor of [order.id, ...order.extensionIds]) {
     owed -= await refund(context, paidFor, owed);
   }
+}
+
+/** Takes lines off a locked hold. A charge in flight for the old total is refunded. */
+export async function shrinkHold(
+  context: Context,
+  order: Order,
+  lines: Line[],
+): Promise<void> {
+  const {db} = context;
+  const ids = lines.map(({id}) => id);
+  await db.delete(gearClaims).where(claimsOfLines(order, lines));
+  await db.delete(gearOrderLines).where(inArray(gearOrderLines.id, ids));
+  await updateOrder(context, order.id, {total: order.total - priceOf(lines)});
 }
 
 /** Ends the diver's hold, or says why it stays. */

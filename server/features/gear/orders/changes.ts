@@ -1,6 +1,6 @@
 import type {MessageFacts, MessageKind} from '@dive/domain/models/inbox';
 import {claimFor, type Use} from '@dive/domain/rules/gearAvailability';
-import {and, eq, inArray} from 'drizzle-orm';
+import {and, eq, inArray, type SQL} from 'drizzle-orm';
 import type {PgUpdateSetSource} from 'drizzle-orm/pg-core';
 import {localDateAt} from '../../../adapters/zones';
 import type {Context} from '../../../context';
@@ -37,6 +37,16 @@ export async function updateLines(
         lines.map(line => line.id),
       ),
     );
+}
+
+export function claimsOfLines(order: Order, lines: Line[]): SQL | undefined {
+  return and(
+    eq(gearClaims.holderId, order.id),
+    inArray(
+      gearClaims.lineId,
+      lines.map(line => line.id),
+    ),
+  );
 }
 
 /** What a line of a paid order keeps from others, if anything. */

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import type {User} from '@dive/domain/models/account';
 import {MAX_RENTAL_DAYS} from '@dive/domain/models/gearItem';
 import type {
   ExtensionQuote,
@@ -30,16 +31,19 @@ import {
 } from './extraDays';
 import {itemIdsOf, outOfStock} from './plan';
 import {secondsUntil} from './present';
-import {lockOwnOrder, onlyIf, readOrder} from './read';
+import {isStaffOf, lockOwnOrder, onlyIf, type Order, readOrder} from './read';
 
 export async function quoteExtension(
   context: Context,
-  userId: string,
+  user: User,
   orderId: string,
   request: ExtensionRequest,
 ): Promise<ExtensionQuote> {
   const order = await readOrder(context, orderId);
-  onlyIf(order.userId === userId, order);
+  onlyIf(
+    order.counter ? isStaffOf(user, order) : order.userId === user.id,
+    order,
+  );
   const rentals = chosenRentals(order, request);
   requireUsableEnd(order, rentals, request.endDate);
   const items = await readItems(context, itemIdsOf(rentals));
@@ -66,14 +70,13 @@ export async function quoteExtension(
   };
 }
 
-async function holdExtraDays(
+/** Holds the extra days of a locked order. */
+export async function holdExtraDays(
   context: Context,
-  userId: string,
-  orderId: string,
+  order: Order,
   request: ExtensionRequest,
-): Promise<string> {
+): Promise<{id: string; total: number}> {
   const {endDate} = request;
-  const order = await lockOwnOrder(context, userId, orderId);
   const rentals = chosenRentals(order, request);
   requireUsableEnd(order, rentals, endDate);
   await dropExtension(context, order);
@@ -91,7 +94,7 @@ async function holdExtraDays(
   const heldUntil = holdExpiry(order.shop.now);
   await context.db.insert(gearExtensions).values({
     id,
-    orderId,
+    orderId: order.id,
     status: 'pending_payment',
     endDate,
     lines: lines.map(({lineId, days, amount}) => ({lineId, days, amount})),
@@ -112,7 +115,7 @@ async function holdExtraDays(
       heldUntil,
     })),
   );
-  return id;
+  return {id, total: totalOf(lines)};
 }
 
 export async function showExtension(
@@ -152,7 +155,10 @@ export async function holdExtension(
   const id = await once(
     context,
     {userId, key, request: ['gear extension', orderId, request]},
-    () => holdExtraDays(context, userId, orderId, request),
+    async () => {
+      const order = await lockOwnOrder(context, userId, orderId);
+      return (await holdExtraDays(context, order, request)).id;
+    },
   );
   return showExtension(context, userId, id);
 }

@@ -20,7 +20,7 @@ export function extensionRoutes(api: Api, context: Context): void {
         response: {200: extensionQuote},
       },
     },
-    ({user, params, body}) => quoteExtension(context, user.id, params.id, body),
+    ({user, params, body}) => quoteExtension(context, user, params.id, body),
   );
 
   api.post(

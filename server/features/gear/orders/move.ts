@@ -145,6 +145,28 @@ async function move(
   await tellDiver(context, order, 'gear_moved');
 }
 
+/** For a trip that the centre moved, which needs no notice. False if it cannot follow. */
+export async function tryToFollow(
+  context: Context,
+  order: Order,
+  startDate: string,
+): Promise<boolean> {
+  const settings = {...order.shop.settings, noticeHours: 0};
+  try {
+    await move(
+      context,
+      {...order, shop: {...order.shop, settings}},
+      {startDate},
+    );
+    return true;
+  } catch (error) {
+    if (error instanceof Refusal) {
+      return false;
+    }
+    throw error;
+  }
+}
+
 export async function moveOrder(
   context: Context,
   user: User,

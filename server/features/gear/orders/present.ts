@@ -46,7 +46,8 @@ function startOf(order: Order): Date | null {
 }
 
 export function canCancel(order: Order, start = startOf(order)): boolean {
-  return diverCanCancel(order.status, start, order.shop.now);
+  const {status, movedByCentre, shop} = order;
+  return diverCanCancel(status, movedByCentre ? null : start, shop.now);
 }
 
 /** Gear may always follow its trip, which had the 48-hour rule to meet itself. */
@@ -141,7 +142,8 @@ function presentOrder(order: Order, movements: MoneyMovement[]): GearOrder {
       : null,
     dueBack: dueBackOf(order),
     timeline: timelineFor(order),
-    cancelBefore: start && local(cancellationDeadline(start)),
+    cancelBefore:
+      start && !order.movedByCentre ? local(cancellationDeadline(start)) : null,
     canCancel: canCancel(order, start),
     canMove: canMove(order, start),
     canExtend:

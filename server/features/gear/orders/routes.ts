@@ -5,6 +5,8 @@ import {
   gearOrderQuery,
   moveRequest,
   newGearOrder,
+  resizeRequest,
+  sizeOption,
 } from '@dive/domain/models/gearOrder';
 import {
   gearQuote,
@@ -22,6 +24,7 @@ import {listOrders} from './list';
 import {keepOrder, moveOrder} from './move';
 import {showOrder} from './present';
 import {quoteCart} from './quote';
+import {listSizes, resizeLine} from './resize';
 
 export function orderRoutes(api: Api, context: Context): void {
   api.post(
@@ -123,6 +126,34 @@ export function orderRoutes(api: Api, context: Context): void {
       },
     },
     ({user, params, body}) => moveOrder(context, user, params.id, body),
+  );
+
+  api.get(
+    '/gear-orders/:id/sizes',
+    {
+      schema: {
+        summary: "The sizes that an order's lines can take at the price paid",
+        params: idParams,
+        response: {200: page(sizeOption)},
+      },
+    },
+    async ({user, params}) => ({
+      items: await listSizes(context, user, params.id),
+      next: null,
+    }),
+  );
+
+  api.post(
+    '/gear-orders/:id/resize',
+    {
+      schema: {
+        summary: "Change or confirm a line's size, as its diver or its centre",
+        params: idParams,
+        body: resizeRequest,
+        response: {200: gearOrder},
+      },
+    },
+    ({user, params, body}) => resizeLine(context, user, params.id, body),
   );
 
   api.post(

@@ -4,7 +4,6 @@ import {compareSizes} from '@dive/domain/rules/gearSizeLabels';
 import {groupBy} from '@dive/domain/rules/groupBy';
 import {amountAsDecimal} from '@dive/domain/rules/money';
 import {and, eq, sql} from 'drizzle-orm';
-import {readSheet} from '../../../adapters/csv/read';
 import {writeCsv} from '../../../adapters/csv/write';
 import type {Context} from '../../../context';
 import {batches} from '../../../database/statements';
@@ -15,7 +14,8 @@ import {type Item, itemColumns, ITS_PRODUCT, lockItems} from '../stock/shelves';
 import {shortagesOf, worsened} from '../stock/shortages';
 import {gearItems, gearProducts} from '../tables';
 import {type ImportPlan, planImport} from './plan';
-import {isTotalRow, stockColumns, USUAL_HEADINGS} from './vocabulary';
+import {readStockSheet} from './read';
+import {USUAL_HEADINGS} from './vocabulary';
 
 async function listedBy(
   {db}: Context,
@@ -75,11 +75,7 @@ export function importStock(
   preview: boolean,
 ): Promise<StockImport> {
   return editingStock(context, operatorId, async shop => {
-    const read = readSheet(bytes, stockColumns(shop.currency));
-    const sheet = {
-      ...read,
-      rows: read.rows.filter(row => !isTotalRow(row.cells)),
-    };
+    const sheet = readStockSheet(bytes, shop.currency);
     const listed = await listedBy(context, shop);
     const plan = planImport(shop, sheet, listed);
     const {rows, problems} = plan;

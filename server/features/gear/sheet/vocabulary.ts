@@ -26,6 +26,10 @@ const HEADINGS = {
     Descrizione, Omschrijving`),
 };
 
+const BARE_PRICE = list(
+  `Price, Unit price, Preis, Prix, Precio, Prezzo, Prijs`,
+);
+
 export type StockColumn = keyof typeof HEADINGS;
 
 export const USUAL_HEADINGS = Object.values(HEADINGS).flatMap(names =>
@@ -33,7 +37,9 @@ export const USUAL_HEADINGS = Object.values(HEADINGS).flatMap(names =>
 );
 
 /** A price's heading may name the centre's currency: "Sale price (EUR)". */
-export function stockColumns(currency: string): Record<StockColumn, Column> {
+export function stockColumns(
+  currency: string,
+): Record<StockColumn | 'price', Column> {
   const priced = (names: string[]): Column => ({
     names: names.flatMap(name => [name, `${name} ${currency}`]),
   });
@@ -43,6 +49,7 @@ export function stockColumns(currency: string): Record<StockColumn, Column> {
     size: {names: HEADINGS.size},
     rentPerDay: priced(HEADINGS.rentPerDay),
     salePrice: priced(HEADINGS.salePrice),
+    price: priced(BARE_PRICE),
     stock: {names: HEADINGS.stock, required: true},
     currency: {names: HEADINGS.currency},
     description: {names: HEADINGS.description},

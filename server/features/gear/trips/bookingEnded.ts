@@ -6,7 +6,8 @@ import type {Context, EndedBooking} from '../../../context';
 import {bookings} from '../../bookings/tables';
 import {endLines, endOrder} from '../orders/cancel';
 import {tellDiver, updateLines, updateOrder} from '../orders/changes';
-import {lockOrder, type Order, standingLines} from '../orders/read';
+import {tryToFollow} from '../orders/move';
+import {lockOrder, type Order, readOrder, standingLines} from '../orders/read';
 import {gearOrderLines, gearOrders} from '../tables';
 import {comingTrips, ordersFor, type Trip, tripOf} from './trip';
 import {rentedOnlyFor} from './tripDays';
@@ -104,17 +105,29 @@ async function followTrip(
   order: Order,
   from: Trip,
   to: Trip,
+  movedByCentre = false,
 ): Promise<void> {
   const days = countDays(from.startDate, to.startDate) - 1;
   const timed = order.handoverFrom !== null;
   const affected =
     days === 0 ? timed : timed || rentalPeriod(standingLines(order)) !== null;
-  await updateOrder(context, order.id, {bookingId: to.bookingId});
-  if (affected && isInShop(order.status)) {
-    await updateOrder(context, order.id, {
-      tripChange: 'moved',
-      suggestedDay: addDays(order.suggestedDay ?? order.day, days),
-    });
+  await updateOrder(context, order.id, {
+    bookingId: to.bookingId,
+    movedByCentre,
+  });
+  if (!affected || !isInShop(order.status)) {
+    return;
+  }
+  const suggestedDay = addDays(order.suggestedDay ?? order.day, days);
+  await updateOrder(context, order.id, {tripChange: 'moved', suggestedDay});
+  const followed =
+    movedByCentre &&
+    (await tryToFollow(
+      context,
+      await readOrder(context, order.id),
+      suggestedDay,
+    ));
+  if (!followed) {
     await tellDiver(context, order, 'gear_trip_moved');
   }
 }
@@ -158,6 +171,7 @@ async function settle(
       order,
       trip,
       await tripOf(context, ended.movedToId),
+      ended.movedByCentre,
     );
   }
   if (other) {

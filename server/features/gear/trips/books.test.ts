@@ -20,7 +20,9 @@ const server = serverForTests();
 const CHANGES = [
   'drop',
   'move',
+  'postpone',
   'follow',
+  'swap',
   'extend',
   'dispatch',
   'cancelTrip',
@@ -65,7 +67,11 @@ test('the bank, the ledger and the shelf agree with a trip and its kit, whatever
       await newSession(server, centre, offer.id),
       await newSession(server, centre, offer.id, {inMs: 6 * DAY}),
     ];
-    const suit = await shop.list({stock: 4});
+    const suit = await shop.list({size: 'S', stock: 4});
+    await shop.list({size: 'L', stock: 1});
+    const friend = await ok(
+      diver.post('/companions', {name: 'Ben', gearSizes: {wetsuit: 'L'}}),
+    );
     const startDate = boats[0].startAt.slice(0, 10);
     let trip: Booking = await ok(
       diver.post('/bookings', {sessionId: boats[0].id, divers: 3}),
@@ -105,6 +111,8 @@ test('the bank, the ledger and the shelf agree with a trip and its kit, whatever
       const reply = await {
         drop: () => diver.post(`${seats}/drop`, {seat: 2}),
         move: () => diver.post(`${seats}/move`, {sessionId}),
+        postpone: () => staff.post(`/centre${seats}/move`, {sessionId}),
+        swap: () => diver.put(`${seats}/party`, {companionIds: [friend.id]}),
         follow: () =>
           diver.post(`${gear}/move`, {startDate: trip.startAt.slice(0, 10)}),
         extend,
@@ -125,7 +133,7 @@ test('the bank, the ledger and the shelf agree with a trip and its kit, whatever
       if (!reply || reply.status === 200) {
         succeeded.add(kind);
       }
-      trip = kind === 'move' && reply?.status === 200 ? reply.body : trip;
+      trip = reply?.body.sessionId ? reply.body : trip;
     }
 
     await pay({bookingId: trip.id, gearOrderId: order.id}, told.duringPayment);
@@ -140,7 +148,8 @@ test('the bank, the ledger and the shelf agree with a trip and its kit, whatever
         select ((select coalesce(sum(amount), 0) from test_charges where id in (table own))
           - (select coalesce(sum(amount), 0) from test_refunds where charge_id in (table own)))::int as bank,
           (select coalesce(sum(amount), 0)::int from ledger where operator_id = ${centre.id}) as ledger,
-          (select count(*)::int from gear_claims where item_id = ${suit.id}
+          (select count(*)::int from gear_claims
+            where item_id = (select gear_item_id from gear_order_lines where id = line_id)
             and (held_until is null or held_until > ${server.clock.now()})
             and holder_id = ${order.id}) as claims`);
       const claims = order.lines.filter(({mode, outQty, cancelled}) =>

@@ -1,5 +1,5 @@
 import type {Context, DroppedSeats} from '../../../context';
-import {BY_DIVER, endLines, endOrder} from '../orders/cancel';
+import {BY_DIVER, endLines, endOrder, shrinkHold} from '../orders/cancel';
 import {canCancel} from '../orders/present';
 import {lockOrder, standingLines} from '../orders/read';
 import {ordersFor} from './trip';
@@ -18,12 +18,10 @@ export async function onSeatsDropped(
     if (theirs.length === 0 || !canCancel(order)) {
       continue;
     }
-    // A hold's total is frozen, so unpaid kit is chosen again.
-    if (
-      theirs.length === standing.length ||
-      order.status === 'pending_payment'
-    ) {
+    if (theirs.length === standing.length) {
       await endOrder(context, order, BY_DIVER);
+    } else if (order.status === 'pending_payment') {
+      await shrinkHold(context, order, theirs);
     } else {
       await endLines(context, order, theirs, 'gear_dropped_with_seat');
     }

@@ -9,7 +9,7 @@ import {
   diverDetails,
   type StoredSeat,
 } from '../../bookings/tables';
-import type {PlannedLine} from '../orders/plan';
+import type {Item} from '../stock/shelves';
 import type {Trip} from './trip';
 
 export interface SeatSizes {
@@ -90,7 +90,10 @@ export async function rememberSizes(
 /** The sizes ordered for each seat, where they differ from those known. */
 export function sizesOrdered(
   seats: StoredSeat[],
-  lines: PlannedLine[],
+  lines: {
+    wanted: {seat?: number | null};
+    item: Pick<Item, 'category' | 'size'>;
+  }[],
 ): SeatSizes[] {
   return seats.map(({number, gearSizes}) => {
     const sizes: GearSizes = {};

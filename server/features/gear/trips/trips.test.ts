@@ -227,6 +227,127 @@ describe('when the trip changes', () => {
     expect(await shop.free(suit, 3)).toBe(4);
   });
 
+  test("shrinking an unpaid hold releases only the removed seat's kit", async () => {
+    const suit = await shop.list({stock: 5});
+    const {id: bookingId} = await hold(shop.diver, session.id, 3);
+    const lines = [1, 2, 3].map(seat => ({...rent(suit, 3, 3), seat}));
+    const {id} = await ok(shop.hold(lines, {bookingId}));
+    await ok(shop.diver.put(`/bookings/${bookingId}/party`, {divers: 2}));
+    expect(await shop.free(suit, 3)).toBe(3);
+    await ok(shop.pay({bookingId, gearOrderId: id}));
+    expect(await shop.read({id})).toMatchObject({
+      status: 'paid',
+      lines: [{seat: 1}, {seat: 2}],
+      movements: [{amount: 3000}],
+    });
+  });
+
+  test("kit takes a new diver's name and size, or is flagged until someone decides", async () => {
+    const {diver, staff} = shop;
+    const small = await shop.list({size: 'S'});
+    const large = await shop.list({size: 'L'});
+    const dearer = await shop.list({size: 'XL', rentPerDay: 2000});
+    const person = (name: string, wetsuit?: string) =>
+      ok(diver.post('/companions', {name, gearSizes: {wetsuit}}));
+    const ana = await person('Ana', 'S');
+    const booking = await book(diver, session.id, 2, {companionIds: [ana.id]});
+    const order = await shop.order([{...rent(small, 3, 3), seat: 2}], {
+      bookingId: booking.id,
+    });
+    const lineNow = async () => (await shop.read(order)).lines[0];
+    async function seat({id}: {id: string}) {
+      await ok(
+        diver.put(`/bookings/${booking.id}/party`, {companionIds: [id]}),
+      );
+      return lineNow();
+    }
+    const resize = (as: typeof diver, {id: gearItemId}: {id: string}) =>
+      as.post(`/gear-orders/${order.id}/resize`, {
+        lineId: order.lines[0].id,
+        gearItemId,
+      });
+
+    const ben = await person('Ben', 'large');
+    expect(await seat(ben)).toMatchObject({
+      forName: 'Ben',
+      size: 'L',
+      sizeInDoubt: false,
+    });
+    expect([await shop.free(small, 3), await shop.free(large, 3)]).toEqual([
+      1, 0,
+    ]);
+    await ok(
+      diver.put(`/companions/${ben.id}`, {
+        name: 'Benno',
+        gearSizes: {wetsuit: 'S'},
+      }),
+    );
+    expect(await lineNow()).toMatchObject({forName: 'Benno', size: 'S'});
+
+    const rival = await shop.order([rent(large, 3, 3)]);
+    expect(await seat(await person('Cy', 'L'))).toMatchObject({
+      forName: 'Cy',
+      size: 'S',
+      sizeInDoubt: true,
+    });
+    expect(await shop.inbox()).toEqual(
+      expect.arrayContaining(['gear_resized', 'gear_size_in_doubt']),
+    );
+    expect(
+      (await ok(diver.get(`/gear-orders/${order.id}/sizes`))).items,
+    ).toMatchObject([
+      {size: 'S', free: true},
+      {size: 'L', free: false},
+    ]);
+    expect((await resize(diver, large)).body.code).toBe('STOCK');
+    expect((await resize(diver, dearer)).status).toBe(422);
+    await ok(resize(diver, small));
+    expect((await lineNow()).sizeInDoubt).toBe(false);
+    expect((await seat(await person('Di'))).sizeInDoubt).toBe(true);
+
+    await ok(diver.post(`/gear-orders/${rival.id}/cancel`));
+    await ok(staff.post(`/gear-orders/${order.id}/confirm`));
+    await ok(staff.post(`/gear-orders/${order.id}/ready`));
+    expect((await resize(diver, large)).status).toBe(422);
+    expect(await ok(resize(staff, large))).toMatchObject({
+      total: 1500,
+      lines: [{size: 'L', sizeInDoubt: false}],
+    });
+    expect(
+      (await ok(diver.get(`/bookings/${booking.id}`))).seats[1].gearSizes,
+    ).toEqual({wetsuit: 'L'});
+  });
+
+  test('gear follows a trip that the centre moves, if it is free, and stays refundable', async () => {
+    const {suit, booking, order} = await bookWithKit();
+    const scarce = await shop.list({name: 'Drysuit'});
+    const stuck = await shop.order([rent(scarce, 3, 3)], {
+      bookingId: booking.id,
+    });
+    await shop.order([rent(scarce, 4, 4)]);
+    await shop.configure({noticeHours: 48});
+    const sessionId = (await sessionOn(4, '09:00')).id;
+    shop.at(3, '05:00');
+    await ok(shop.staff.post(`/sessions/${session.id}/move`, {sessionId}));
+    expect(await shop.read(order)).toMatchObject({
+      tripChange: null,
+      handover: {date: may(4), from: '08:30'},
+      cancelBefore: null,
+    });
+    expect([await shop.free(suit, 3), await shop.free(suit, 4)]).toEqual([
+      5, 4,
+    ]);
+    expect(await shop.read(stuck)).toMatchObject({
+      tripChange: 'moved',
+      day: may(3),
+    });
+    for (const {id} of [order, stuck]) {
+      expect(
+        (await ok(shop.diver.post(`/gear-orders/${id}/cancel`))).refunded,
+      ).toBe(1500);
+    }
+  });
+
   test('gear paid for with a booking belongs to it, without being told', async () => {
     const booking = await hold(shop.diver, session.id);
     const order = await ok(shop.hold([rent(await shop.list(), 3, 3)]));

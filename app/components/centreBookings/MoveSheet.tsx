@@ -1,0 +1,105 @@
+import {
+  type CentreMoveRequest,
+  centreMoveRequest,
+} from '@dive/domain/models/bookingConsole';
+import {localDate} from '@dive/domain/models/common';
+import {dayOf} from '@dive/domain/rules/days';
+import {type ReactElement, useState} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../services/format/useFormat';
+import {useCentreSessionsInfiniteQuery} from '../../store/centreBookings';
+import {DateInput} from '../generic/form/DateField';
+import {SelectField} from '../generic/form/SelectField';
+import {TextField} from '../generic/form/TextField';
+import {useZodForm} from '../generic/form/useZodForm';
+import {Notice} from '../generic/Notice';
+import {Text} from '../generic/Text';
+import {useServerNow} from '../generic/useServerNow';
+import {useWarnedRequest} from '../generic/useWarnedRequest';
+import {FormSheet} from './FormSheet';
+import {WarningList} from './WarningList';
+
+interface Props {
+  title: string;
+  /** What else the move does. */
+  effect?: string;
+  from: {id: string; packageId: string; startAt: string};
+  divers: number;
+  onMove: (request: CentreMoveRequest) => Promise<void>;
+  onClose: () => void;
+}
+
+/** Chooses another session of the package, for one booking or a whole boat. */
+export function MoveSheet({
+  title,
+  effect,
+  from,
+  divers,
+  onMove,
+  onClose,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const now = useServerNow();
+  const [day, setDay] = useState<string | null>(dayOf(from.startAt));
+  const sessions = useCentreSessionsInfiniteQuery({
+    package: from.packageId,
+    from: localDate.safeParse(day).data,
+  });
+  const others = (sessions.currentData?.pages[0]?.items ?? []).filter(
+    ({id, cancelled, startAt}) =>
+      id !== from.id && !cancelled && Date.parse(startAt) > now,
+  );
+  const form = useZodForm(centreMoveRequest, {note: ''});
+  const move = useWarnedRequest(onMove);
+  // Warnings answer the form as it was when they were asked for.
+  const values = JSON.stringify(useWatch({control: form.control}));
+  const [sent, setSent] = useState<string>();
+  const question = sent === values ? move.question : undefined;
+  return (
+    <FormSheet
+      title={title}
+      form={form}
+      action={t(question ? 'centreMove.anyway' : 'centreMove.action')}
+      onClose={onClose}
+      onSave={request => {
+        setSent(values);
+        return question ? question.confirm() : move.start(request);
+      }}
+      error={move.error ?? question?.error}>
+      {question && <WarningList warnings={question.warnings} />}
+      <DateInput
+        clearable
+        label={t('ownSessions.from')}
+        value={day}
+        onChange={setDay}
+      />
+      <SelectField
+        control={form.control}
+        name="sessionId"
+        label={t('centreMove.session')}
+        hint={t('centreMove.needs', {count: divers})}
+        options={others.map(({id, startAt, seatsLeft: count}) => ({
+          value: id,
+          label: format.dayAndClock(startAt),
+          detail:
+            count > 0 ? t('ownSessions.free', {count}) : t('ownSessions.full'),
+        }))}
+        loading={sessions.isFetching}
+        loadError={sessions.error}
+      />
+      {sessions.currentData && others.length === 0 && (
+        <Notice tone="warning">{t('centreMove.none')}</Notice>
+      )}
+      <TextField
+        control={form.control}
+        name="note"
+        kind="multiline"
+        label={t('sessionNews.note')}
+      />
+      {effect ? <Text>{effect}</Text> : null}
+      <Text tone="muted">{t('centreMove.effect')}</Text>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,149 @@
+import type {
+  GearOrder,
+  GearOrderLine,
+  SizeOption,
+} from '@dive/domain/models/gearOrder';
+import {canResize} from '@dive/domain/rules/gearStatus';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  useChangeGearOrderMutation,
+  useGearSizesQuery,
+} from '../../../store/gearOrders';
+import {Button} from '../../generic/Button';
+import {Chip, ChipRow} from '../../generic/Chip';
+import {ErrorNotice} from '../../generic/ErrorNotice';
+import {joinFacts} from '../../generic/joinFacts';
+import {Stack} from '../../generic/Layout';
+import {Notice} from '../../generic/Notice';
+import {QueryView} from '../../generic/QueryView';
+import {Sheet} from '../../generic/Sheet';
+import {Text} from '../../generic/Text';
+import {useGearWords} from '../useGearWords';
+
+interface Props {
+  order: GearOrder;
+  atCentre?: boolean;
+  /** Shows nothing unless a size needs a look. */
+  onlyDoubts?: boolean;
+}
+
+const sizedLines = ({lines}: GearOrder): GearOrderLine[] =>
+  lines.filter(({size, cancelled}) => size && !cancelled);
+
+function LineSizes({
+  line,
+  options,
+}: {
+  line: GearOrderLine;
+  options: SizeOption[];
+}): ReactElement {
+  const {t} = useTranslation();
+  const [change, {error, isLoading}] = useChangeGearOrderMutation();
+  const label = joinFacts([line.forName, line.name]);
+  const choose = (gearItemId: string): unknown =>
+    change({
+      id: line.orderId,
+      step: 'resize',
+      body: {lineId: line.id, gearItemId},
+    });
+  return (
+    <Stack gap="xs" role="group" aria-label={label}>
+      <Text variant="label">{label}</Text>
+      <ChipRow>
+        {options.map(({gearItemId, free, ...option}) => {
+          const size = option.size ?? t('gear.oneSize');
+          return (
+            <Chip
+              key={gearItemId}
+              label={size}
+              aria-label={t(
+                free ? 'gear.stock.sizeLabel' : 'gear.stock.sizeGone',
+                {size},
+              )}
+              selected={gearItemId === line.gearItemId}
+              struck={!free}
+              disabled={!free || isLoading}
+              onPress={() => choose(gearItemId)}
+            />
+          );
+        })}
+      </ChipRow>
+      {line.sizeInDoubt && (
+        <Notice
+          tone="warning"
+          action={{
+            label: t('gear.resize.fits'),
+            onPress: () => choose(line.gearItemId),
+          }}>
+          {t('gear.resize.check')}
+        </Notice>
+      )}
+      <ErrorNotice error={error} />
+    </Stack>
+  );
+}
+
+function SizeChoices({order, atCentre = false}: Props): ReactElement {
+  const {t} = useTranslation();
+  const isOpen = canResize(order.status, atCentre);
+  return (
+    <QueryView query={useGearSizesQuery(order.id)}>
+      {({items}) => (
+        <Stack gap="l">
+          <Text tone="muted">
+            {t(isOpen ? 'gear.resize.samePrice' : 'gear.resize.packed')}
+          </Text>
+          {sizedLines(order).map(line => (
+            <LineSizes
+              key={line.id}
+              line={line}
+              options={items.filter(({lineId}) => lineId === line.id)}
+            />
+          ))}
+        </Stack>
+      )}
+    </QueryView>
+  );
+}
+
+/** Names the sizes that may not fit their wearer, and lets sizes be changed. */
+export function OrderSizes(props: Props): ReactElement {
+  const {order, atCentre = false, onlyDoubts} = props;
+  const {t} = useTranslation();
+  const words = useGearWords();
+  const [isOpen, setOpen] = useState(false);
+  const lines = order.upcoming ? sizedLines(order) : [];
+  const doubts = lines.filter(({sizeInDoubt}) => sizeInDoubt);
+  const isOffered =
+    !onlyDoubts && lines.length > 0 && canResize(order.status, atCentre);
+  const close = (): void => setOpen(false);
+  return (
+    <>
+      {doubts.map(line => (
+        <Notice key={line.id} tone="warning">
+          {t(line.forName ? 'gear.resize.doubtNamed' : 'gear.resize.doubt', {
+            item: words.itemName(line),
+            name: line.forName,
+          })}
+        </Notice>
+      ))}
+      {(isOffered || doubts.length > 0) && (
+        <Button
+          kind={doubts.length > 0 ? 'secondary' : 'link'}
+          label={t('gear.resize.action')}
+          onPress={() => setOpen(true)}
+        />
+      )}
+      {isOpen && (
+        <Sheet
+          visible
+          title={t('gear.resize.action')}
+          onClose={close}
+          footer={<Button label={t('common.done')} onPress={close} />}>
+          <SizeChoices {...props} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,160 @@
+import type {Booking} from '@dive/domain/models/booking';
+import type {
+  CentreMoveRequest,
+  Manifest,
+} from '@dive/domain/models/bookingConsole';
+import {centreCanMove, statusAt} from '@dive/domain/rules/bookingStatus';
+import {and, eq, inArray} from 'drizzle-orm';
+import {zonedTimestamp} from '../../../adapters/zones';
+import type {Context} from '../../../context';
+import {only} from '../../../database/statements';
+import type {Staff} from '../../../http/access';
+import {Refusal} from '../../../refusal';
+import {once} from '../../housekeeping/once';
+import {ownSession} from '../../packages/centreSessions';
+import {withBooking, withSessions} from '../locking';
+import {tellBookers} from '../messages';
+import {moveSeats, partyToMove, requireSamePackage} from '../move';
+import {type Outing, outingOf, requireSeats, sessionCancelled} from '../outing';
+import {outingForChange} from '../partyFacts';
+import type {BookingRecord} from '../present';
+import {bookingFor, recordsWhere} from '../reading';
+import {areConfirmed, askToConfirm, checkSeats} from '../seating';
+import {atCentre, wrongStatus} from '../steps';
+import {type BookingRow, bookings} from '../tables';
+import {manifestOf} from './manifest';
+import {cancelSession} from './news';
+
+async function checkParty(
+  context: Context,
+  {booking, booker}: BookingRecord,
+  target: Outing,
+): Promise<ReturnType<typeof checkSeats> & {booking: BookingRow}> {
+  const {id: bookingId, userId, flightAt} = booking;
+  const sessionId = target.session.id;
+  const known = userId
+    ? await outingForChange(context, {userId, bookingId, sessionId})
+    : undefined;
+  const {checked, fresh} = checkSeats(target, partyToMove(booking, booker), {
+    flightAt: flightAt?.toISOString(),
+    // What the diver has booked elsewhere is not the centre's to read.
+    overlapping: known?.extra.overlapping?.map(trip => ({...trip, title: ''})),
+  });
+  const bookerName = booker?.displayName ?? null;
+  return {
+    booking,
+    checked,
+    fresh: fresh.map(each => ({...each, name: each.name ?? bookerName})),
+  };
+}
+
+/** Moves locked bookings of one session, all or none. The cut-off does not apply. */
+async function moveAll(
+  context: Context,
+  fromId: string,
+  bookingIds: string[],
+  request: CentreMoveRequest,
+): Promise<string[]> {
+  const from = await outingOf(context, fromId);
+  const target = await outingOf(context, request.sessionId);
+  requireSamePackage(from, target);
+  if (from.session.cancelledAt || target.session.cancelledAt) {
+    throw sessionCancelled();
+  }
+  if (target.session.startAt <= context.clock.now()) {
+    throw new Refusal('SESSION_STARTED', 'This session has already started.');
+  }
+  const records = await recordsWhere(
+    context,
+    inArray(bookings.id, bookingIds),
+    {
+      order: [bookings.createdAt.getSQL(), bookings.id.getSQL()],
+    },
+  );
+  requireSeats(
+    target,
+    records.reduce((sum, {booking}) => sum + booking.divers, 0),
+  );
+  const parties = [];
+  for (const record of records) {
+    parties.push(await checkParty(context, record, target));
+  }
+  const warnings = parties.flatMap(({fresh}) => fresh);
+  if (!areConfirmed(warnings, request)) {
+    throw askToConfirm(warnings);
+  }
+  for (const feature of context.features) {
+    await feature.beforeCentreMove?.(context, bookingIds);
+  }
+  const note = request.note ?? '';
+  const fromAt = zonedTimestamp(from.session.startAt, from.timeZone);
+  const centreMove = {from: fromAt, note};
+  const moved = [];
+  for (const {booking, checked} of parties) {
+    moved.push(await moveSeats(context, booking, target, checked, centreMove));
+  }
+  await tellBookers(context, target, moved, 'booking_moved', {note, fromAt});
+  return moved.map(({id}) => id);
+}
+
+/** Gives the new booking. Its diver can cancel it until it starts. */
+export async function moveForCentre(
+  context: Context,
+  staff: Staff,
+  key: string | null,
+  bookingId: string,
+  to: CentreMoveRequest,
+): Promise<Booking> {
+  const request = ['centre move', bookingId, to.sessionId];
+  const movedToId = await once(context, {userId: staff.id, key, request}, () =>
+    withBooking(
+      context,
+      atCentre(staff, bookingId),
+      async booking => {
+        const status = statusAt(booking, context.clock.now());
+        if (!centreCanMove(status)) {
+          throw wrongStatus(status);
+        }
+        return only(await moveAll(context, booking.sessionId, [bookingId], to));
+      },
+      [to.sessionId],
+    ),
+  );
+  return bookingFor(context, staff, movedToId);
+}
+
+/** Moves everyone who has paid and cancels the session. Gives the new manifest. */
+export async function moveSession(
+  context: Context,
+  staff: Staff,
+  key: string | null,
+  sessionId: string,
+  to: CentreMoveRequest,
+): Promise<Manifest> {
+  await ownSession(context, staff, sessionId);
+  const request = ['move session', sessionId, to.sessionId];
+  await once(context, {userId: staff.id, key, request}, () =>
+    withSessions(context, [sessionId, to.sessionId], async () => {
+      const paid = await context.db
+        .select({id: bookings.id})
+        .from(bookings)
+        .where(
+          and(
+            eq(bookings.sessionId, sessionId),
+            inArray(bookings.status, ['paid', 'confirmed']),
+          ),
+        )
+        .orderBy(bookings.id)
+        .for('no key update');
+      await moveAll(
+        context,
+        sessionId,
+        paid.map(({id}) => id),
+        to,
+      );
+      await cancelSession(context, staff, sessionId, {note: to.note});
+      return to.sessionId;
+    }),
+  );
+  return manifestOf(context, staff, to.sessionId);
+}

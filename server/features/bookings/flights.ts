@@ -1,0 +1,150 @@
+import type {Concern, Warning} from '@dive/domain/models/warning';
+import {
+  concernsFor,
+  NO_FLY_HOURS,
+  plannedDive,
+} from '@dive/domain/rules/suitability';
+import {DAY_MS, HOUR_MS} from '@dive/domain/rules/time';
+import {and, eq, gt, ne} from 'drizzle-orm';
+import {zonedTimestamp} from '../../adapters/zones';
+import type {Context} from '../../context';
+import {presentTimes} from '../packages/presentSession';
+import {withBooking} from './locking';
+import {type Outing, outingsOf} from './outing';
+import {isLive} from './reading';
+import {isSamePerson} from './seating';
+import {type BookingRow, bookings, type StoredSeat} from './tables';
+
+/** A flight further off than this is taken to end another stay. */
+const LONGEST_STAY_MS = 30 * DAY_MS;
+const MAX_TRIPS = 200;
+
+interface Flight {
+  userId: string;
+  flightAt: Date | null;
+  outing: Outing;
+  seats: StoredSeat[];
+  /** The booking that it is given with, as it was, unless that is new. */
+  before?: BookingRow;
+}
+
+/** What a flight means for the account's other bookings. */
+interface Spread {
+  warnings: Warning[];
+  /** Call it outside any transaction: it locks each booking by itself. */
+  save: () => Promise<void>;
+}
+
+function mayShareDiver(one: StoredSeat[], other: StoredSeat[]): boolean {
+  return (
+    [...one, ...other].some(({who}) => who === 'unnamed') ||
+    one.some(seat => other.some(taken => isSamePerson(seat, taken)))
+  );
+}
+
+function flightConcerns(outing: Outing, flightAt: Date): Concern[] {
+  const times = presentTimes(outing.session, outing.timeZone);
+  return concernsFor(
+    {flightAt: flightAt.toISOString()},
+    plannedDive(outing.offer, times),
+  );
+}
+
+function takesFlight(
+  trip: BookingRow,
+  outing: Outing,
+  flight: Flight & {flightAt: Date},
+): boolean {
+  const {flightAt} = flight;
+  const own = trip.flightAt?.getTime();
+  if (own === flightAt.getTime() || !mayShareDiver(trip.seats, flight.seats)) {
+    return false;
+  }
+  if (own && own === flight.before?.flightAt?.getTime()) {
+    return true;
+  }
+  const start = trip.startAt.getTime();
+  const after = flightAt.getTime() - start;
+  if (after < 0 || (own && start <= own && own < flightAt.getTime())) {
+    return false;
+  }
+  const sameStay =
+    outing.offer.destinationId === flight.outing.offer.destinationId &&
+    after < LONGEST_STAY_MS;
+  return (!own && sameStay) || flightConcerns(outing, flightAt).length > 0;
+}
+
+function saveFlight(
+  context: Context,
+  bookingId: string,
+  flightAt: Date,
+  concerns: Concern[],
+): Promise<void> {
+  const itself = eq(bookings.id, bookingId);
+  return withBooking(context, itself, async booking => {
+    const seats = booking.seats.map(seat => ({
+      ...seat,
+      warnings: [
+        ...seat.warnings.filter(({code}) => code !== 'FLIGHT'),
+        ...concerns,
+      ],
+    }));
+    await context.db.update(bookings).set({seats, flightAt}).where(itself);
+  });
+}
+
+/**
+ * A flight that is added or changed reaches the same people's other dives, also
+ * those of the last day. Removing one removes no other booking's warning.
+ */
+export async function spreadOf(
+  context: Context,
+  flight: Flight,
+): Promise<Spread> {
+  const {userId, flightAt, before} = flight;
+  if (!flightAt || flightAt.getTime() === before?.flightAt?.getTime()) {
+    return {warnings: [], save: async () => {}};
+  }
+  const now = context.clock.now();
+  const trips = await context.db
+    .select()
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.userId, userId),
+        gt(bookings.endAt, new Date(now.getTime() - NO_FLY_HOURS * HOUR_MS)),
+        isLive(now),
+        before && ne(bookings.id, before.id),
+      ),
+    )
+    .orderBy(bookings.endAt)
+    .limit(MAX_TRIPS);
+  const outingOf = await outingsOf(
+    context,
+    trips.map(({sessionId}) => sessionId),
+  );
+  const reached = trips
+    .map(trip => ({trip, outing: outingOf(trip.sessionId)}))
+    .filter(({trip, outing}) =>
+      takesFlight(trip, outing, {...flight, flightAt}),
+    )
+    .map(each => ({...each, concerns: flightConcerns(each.outing, flightAt)}));
+  return {
+    warnings: reached.flatMap(({trip, outing, concerns}) =>
+      concerns.map(concern => ({
+        ...concern,
+        seat: trip.seats[0]?.number ?? 1,
+        name: null,
+        trip: {
+          title: outing.offer.title,
+          startAt: zonedTimestamp(trip.startAt, outing.timeZone),
+        },
+      })),
+    ),
+    async save() {
+      for (const {trip, concerns} of reached) {
+        await saveFlight(context, trip.id, flightAt, concerns);
+      }
+    },
+  };
+}

@@ -1,0 +1,108 @@
+import type {User} from '@dive/domain/models/account';
+import type {
+  GearOrder,
+  ResizeRequest,
+  SizeOption,
+} from '@dive/domain/models/gearOrder';
+import {canResize} from '@dive/domain/rules/gearStatus';
+import type {Context} from '../../../context';
+import {found, invalidField} from '../../../refusal';
+import {
+  type Item,
+  lockItems,
+  readItems,
+  readUses,
+  readUsesToClaim,
+  type Uses,
+} from '../stock/shelves';
+import {rememberSizes, sizesOrdered} from '../trips/sizes';
+import {lockBooking, tripOf} from '../trips/trip';
+import {outOfStock} from './plan';
+import {showOrder} from './present';
+import {
+  isStaffOf,
+  type Line,
+  lockOrder,
+  onlyIf,
+  type Order,
+  readOrder,
+  standingLines,
+} from './read';
+import {sizeIdsOf, sizesFor, takeSize} from './sizes';
+
+async function orderOf(
+  context: Context,
+  user: User,
+  id: string,
+): Promise<Order> {
+  const order = await readOrder(context, id);
+  return onlyIf(order.userId === user.id || isStaffOf(user, order), order);
+}
+
+function optionsFor(
+  user: User,
+  order: Order,
+  line: Line,
+  {items, uses}: {items: Item[]; uses: Uses},
+): SizeOption[] {
+  const isOpen = canResize(order.status, isStaffOf(user, order));
+  return sizesFor(order, line, items, uses).filter(
+    ({gearItemId}) => isOpen || gearItemId === line.gearItemId,
+  );
+}
+
+export async function listSizes(
+  context: Context,
+  user: User,
+  id: string,
+): Promise<SizeOption[]> {
+  const order = await orderOf(context, user, id);
+  const lines = standingLines(order).filter(({size}) => size);
+  const items = await readItems(context, await sizeIdsOf(context, lines));
+  const uses = await readUses(context, items);
+  return lines.flatMap(line => optionsFor(user, order, line, {items, uses}));
+}
+
+export async function resizeLine(
+  context: Context,
+  user: User,
+  id: string,
+  {lineId, gearItemId}: ResizeRequest,
+): Promise<GearOrder> {
+  await context.transaction(async () => {
+    const {userId, bookingId} = await orderOf(context, user, id);
+    if (userId && bookingId) {
+      await lockBooking(context, userId, bookingId);
+    }
+    const order = await lockOrder(context, id);
+    const line = found(
+      standingLines(order).find(each => each.id === lineId),
+      'line',
+    );
+    const ids = await sizeIdsOf(context, [line]);
+    const items = await lockItems(context, order.shop, ids);
+    const uses = await readUsesToClaim(context, items);
+    const option = optionsFor(user, order, line, {items, uses}).find(
+      each => each.gearItemId === gearItemId,
+    );
+    if (!option) {
+      throw invalidField(
+        'gearItemId',
+        'gearResize',
+        'It cannot take that size.',
+      );
+    }
+    const item = {...line, id: gearItemId, size: option.size};
+    if (!option.free) {
+      throw outOfStock(item, 0);
+    }
+    await takeSize(context, order, line, option);
+    // The manifest and the next kit go by the seat's sizes.
+    if (userId && bookingId && bookingId === order.bookingId) {
+      const trip = await tripOf(context, bookingId);
+      const sizes = sizesOrdered(trip.seats, [{wanted: line, item}]);
+      await rememberSizes(context, userId, trip, sizes);
+    }
+  });
+  return showOrder(context, user, id);
+}

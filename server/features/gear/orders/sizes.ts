@@ -1,0 +1,73 @@
+import type {SizeOption} from '@dive/domain/models/gearOrder';
+import {claimFor, freeFor} from '@dive/domain/rules/gearAvailability';
+import {unitPriceOf} from '@dive/domain/rules/gearPrices';
+import {compareSizes} from '@dive/domain/rules/gearSizeLabels';
+import {inArray} from 'drizzle-orm';
+import type {Context} from '../../../context';
+import {type Item, shelfOf, type Uses} from '../stock/shelves';
+import {gearClaims, gearItems} from '../tables';
+import {claimsOfLines, dropExtension, updateLines} from './changes';
+import {itemIdsOf} from './plan';
+import type {Line, Order} from './read';
+
+/** The ids of every size of these lines' gear. */
+export async function sizeIdsOf(
+  {db}: Context,
+  lines: Line[],
+): Promise<string[]> {
+  const products = db
+    .select({id: gearItems.productId})
+    .from(gearItems)
+    .where(inArray(gearItems.id, itemIdsOf(lines)));
+  const rows = await db
+    .select({id: gearItems.id})
+    .from(gearItems)
+    .where(inArray(gearItems.productId, products));
+  return rows.map(({id}) => id);
+}
+
+/** The line's own size, and those that cost no more than it does. */
+export function sizesFor(
+  {shop}: Order,
+  line: Line,
+  items: Item[],
+  uses: Uses,
+): SizeOption[] {
+  const own = items.find(({id}) => id === line.gearItemId);
+  if (!own) {
+    return [];
+  }
+  const limit = Math.max(line.unitPrice, unitPriceOf(own, line.mode) ?? 0);
+  const isOffered = (item: Item): boolean =>
+    item.productId === own.productId &&
+    item.active &&
+    (unitPriceOf(item, line.mode) ?? Infinity) <= limit;
+  const claim = claimFor(line, shop.today);
+  return items
+    .filter(item => item === own || isOffered(item))
+    .sort((one, other) => compareSizes(one.size, other.size))
+    .map(item => ({
+      lineId: line.id,
+      gearItemId: item.id,
+      size: item.size,
+      free:
+        item === own || freeFor(shelfOf(shop, item, uses), claim) >= line.qty,
+    }));
+}
+
+/** Gives a line of a locked order a free size of a locked item. The price stays. */
+export async function takeSize(
+  context: Context,
+  order: Order,
+  line: Line,
+  {gearItemId, size}: SizeOption,
+): Promise<void> {
+  await updateLines(context, [line], {gearItemId, size, sizeInDoubt: false});
+  if (gearItemId !== line.gearItemId) {
+    await dropExtension(context, order);
+    await context.db
+      .update(gearClaims)
+      .set({itemId: gearItemId})
+      .where(claimsOfLines(order, [line]));
+  }
+}
