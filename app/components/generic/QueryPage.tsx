@@ -1,4 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {Stack} from './Layout';
 import {Page} from './Page';
 import {dataToShow, type Query} from './query';
 import {QueryPending} from './QueryView';
@@ -14,6 +16,11 @@ interface Props<Data> {
   banner?: Slot<Data>;
   footer?: Slot<Data>;
   children: Slot<Data>;
+  /**
+   * Follows the children. It is mounted, unseen, before the data arrives, so
+   * that its own requests share that round trip.
+   */
+  alongside?: Slot<Data | undefined>;
 }
 
 export function QueryPage<Data>({
@@ -23,31 +30,38 @@ export function QueryPage<Data>({
   banner,
   footer,
   children,
+  alongside,
 }: Props<Data>): ReactElement {
   const data = dataToShow(query);
   const failedTitle = useTitleOnFailure(query);
-  if (data === undefined) {
-    return (
-      <Page
-        title={typeof title === 'string' ? title : failedTitle}
-        onRefresh={query.refetch}>
-        <QueryPending query={query} />
-      </Page>
-    );
-  }
+  const isLoaded = data !== undefined;
+  const titleOf = typeof title === 'function' ? title : () => title;
   return (
     <Page
-      title={typeof title === 'function' ? title(data) : title}
-      action={action?.(data)}
+      title={
+        isLoaded
+          ? titleOf(data)
+          : typeof title === 'string'
+            ? title
+            : failedTitle
+      }
+      action={isLoaded && action?.(data)}
       banner={
         <>
           <StaleBanner query={query} />
-          {banner?.(data)}
+          {isLoaded && banner?.(data)}
         </>
       }
-      footer={footer?.(data)}
+      footer={isLoaded && footer?.(data)}
       onRefresh={query.refetch}>
-      {children(data)}
+      {isLoaded ? children(data) : <QueryPending query={query} />}
+      {alongside && (
+        <Stack gap="m" style={!isLoaded && styles.unseen}>
+          {alongside(data)}
+        </Stack>
+      )}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({unseen: {display: 'none'}});

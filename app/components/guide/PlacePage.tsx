@@ -3,18 +3,13 @@ import type {WishList} from '@dive/domain/models/guideSearch';
 import type {Site} from '@dive/domain/models/site';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {photoUrl} from '../../services/photoUrl';
 import {useSetWishMutation, useWishListQuery} from '../../store/guide';
 import {IconButton} from '../generic/IconButton';
-import {Stack} from '../generic/Layout';
 import {Notice} from '../generic/Notice';
-import {Page} from '../generic/Page';
 import {Photo} from '../generic/Photo';
-import {dataToShow, type Query} from '../generic/query';
-import {QueryPending} from '../generic/QueryView';
-import {useTitleOnFailure} from '../generic/screenTitle';
-import {StaleBanner} from '../generic/StaleBanner';
+import type {Query} from '../generic/query';
+import {QueryPage} from '../generic/QueryPage';
 import {useErrorText} from '../generic/useErrorText';
 import {useToast} from '../generic/useToast';
 import {AboutEntry} from './PlaceParts';
@@ -53,10 +48,7 @@ function WishButton({
   );
 }
 
-/**
- * The page of a destination or a site. Its children are mounted, unseen, before
- * the place arrives, so that their requests share its round trip.
- */
+/** The page of a destination or a site. Its children are mounted before the place arrives. */
 export function PlacePage<Place extends Destination | Site>({
   query,
   children,
@@ -66,33 +58,33 @@ export function PlacePage<Place extends Destination | Site>({
 }): ReactElement {
   const {t} = useTranslation();
   const wishList = useWishListQuery();
-  const place = dataToShow(query);
-  const failedTitle = useTitleOnFailure(query);
   return (
-    <Page
-      title={place?.name ?? failedTitle}
-      action={place && <WishButton place={place} list={wishList} />}
-      banner={<StaleBanner query={query} />}
-      onRefresh={query.refetch}>
-      {!place && <QueryPending query={query} />}
-      {place && place.status !== 'published' && (
-        <Notice boxed icon="eyeOff">
-          {t(`guide.hidden.${place.status}`)}
-        </Notice>
+    <QueryPage
+      query={query}
+      title={place => place.name}
+      action={place => <WishButton place={place} list={wishList} />}
+      alongside={place => (
+        <>
+          {children(place)}
+          {place && <AboutEntry place={place} />}
+        </>
+      )}>
+      {place => (
+        <>
+          {place.status !== 'published' && (
+            <Notice boxed icon="eyeOff">
+              {t(`guide.hidden.${place.status}`)}
+            </Notice>
+          )}
+          {place.photoId && (
+            <Photo
+              url={photoUrl(place.photoId)}
+              label={place.name}
+              credit={place.photoCredit}
+            />
+          )}
+        </>
       )}
-      {place?.photoId && (
-        <Photo
-          url={photoUrl(place.photoId)}
-          label={place.name}
-          credit={place.photoCredit}
-        />
-      )}
-      <Stack gap="m" style={!place && styles.unseen}>
-        {children(place)}
-      </Stack>
-      {place && <AboutEntry place={place} />}
-    </Page>
+    </QueryPage>
   );
 }
-
-const styles = StyleSheet.create({unseen: {display: 'none'}});

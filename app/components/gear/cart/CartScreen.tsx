@@ -11,6 +11,7 @@ import {
   tripLinkChanged,
 } from '../../../store/cart';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {useOpenCheckout} from '../../checkout';
 import {Button} from '../../generic/Button';
 import {EmptyState} from '../../generic/EmptyState';
 import {ErrorNotice} from '../../generic/ErrorNotice';
@@ -34,6 +35,7 @@ function FilledCart({cart, shop}: {cart: Cart; shop: CartShop}): ReactElement {
   const confirm = useConfirm();
   const go = useGo();
   const {form, quote, quotedFor, coinciding} = useCartOrder(cart);
+  const openCheckout = useOpenCheckout();
   const {items} = cart;
   const hasProblem = items.some(item => quotedFor(item)?.problem);
   const repriced = form.lines.some(
@@ -53,13 +55,12 @@ function FilledCart({cart, shop}: {cart: Cart; shop: CartShop}): ReactElement {
     }
   }
 
-  async function checkOut(): Promise<void> {
-    dispatch(cartSent());
-    const order = await form.hold();
-    if (order) {
-      go.to('Checkout', {gearOrderId: order.id});
-    }
-  }
+  const checkOut = (): Promise<void> =>
+    openCheckout(async () => {
+      dispatch(cartSent());
+      const order = await form.hold();
+      return order && {gearOrderId: order.id};
+    }, form.isComplete);
 
   return (
     <Page
