@@ -50,6 +50,12 @@ test('a diver signs in, books, adds gear and pays by keyboard alone', async ({
   await expect(button(page, 'Type')).toBeFocused();
   await expect(button(page, 'Type')).toHaveCSS('outline-style', 'solid');
 
+  await activate(button(page, 'Dates'));
+  await field(page, 'From').fill(inHours(0).slice(0, 10));
+  await field(page, 'To').fill(inHours(240).slice(0, 10));
+  await keyboard.press('Enter');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
   const row = button(page, /Reef morning/);
   await activate(row);
   await expect(
@@ -86,10 +92,12 @@ test('a dive is logged by keyboard alone, and a refusal is announced', async ({
   await openAs(page, diver, '/logbook');
   await shows(page, 'No dives logged');
   await activate(button(page, 'Add dive'));
+  await typeIn(field(page, 'Entry time'), '2:30 pm');
   await typeIn(field(page, 'Or type the site'), 'House reef');
   await typeIn(field(page, 'Bottom time (min)'), '45\n');
   await expect(page.getByRole('alert')).toHaveText('Check the marked fields.');
   await expect(field(page, 'Max depth (m)')).toBeFocused();
   await page.keyboard.type('18\n');
   await shows(page, '1 dive · 45 min bottom time');
+  await shows(page, '14:30');
 });

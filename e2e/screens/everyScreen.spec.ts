@@ -4,6 +4,7 @@ import {de, inGerman} from './german';
 import {expect, expectAccessible, openAs, test} from '../support';
 import {addressOf, declaredScreens} from './declared';
 import {layoutFaults} from './layoutFaults';
+import {STATES} from './states';
 import {startTour, unlockWallet} from './tour';
 import {PRESSES, visits} from './visits';
 import {newWorld} from './world';
@@ -17,7 +18,6 @@ const UNWORDED = new RegExp(
 );
 
 async function inspect(page: Page): Promise<void> {
-  expect.soft(await page.getByRole('alert').allInnerTexts()).toEqual([]);
   expect.soft(await page.locator('body').ariaSnapshot()).not.toMatch(UNWORDED);
   expect.soft(await layoutFaults(page)).toEqual([]);
   await expectAccessible(page);
@@ -47,7 +47,10 @@ for (const role of ['diver', 'operator', 'editor', 'signedOut'] as const) {
     const tour = startTour(page);
     await tour.settle();
 
-    async function inspectBothThemes(): Promise<void> {
+    async function inspectBothThemes(mayAlert = false): Promise<void> {
+      if (!mayAlert) {
+        expect.soft(await page.getByRole('alert').allInnerTexts()).toEqual([]);
+      }
       await inspect(page);
       await tour.setScheme('dark');
       await inspectInTheDark(page);
@@ -76,6 +79,31 @@ for (const role of ['diver', 'operator', 'editor', 'signedOut'] as const) {
           await page.keyboard.press('Escape');
           await expect(page.getByRole('dialog')).toHaveCount(0);
         }
+      });
+    }
+
+    async function visit(
+      name: string,
+      params = paramsOf[name]!,
+    ): Promise<void> {
+      await tour.open(
+        addressOf(
+          screens.find(screen => screen.name === name)!,
+          params,
+        ),
+      );
+      if (name.startsWith('Wallet')) {
+        await unlockWallet(page, tour);
+      }
+    }
+
+    for (const [name, reach] of Object.entries(STATES[role]!)) {
+      await test.step(name, async () => {
+        await reach({page, world, visit});
+        await tour.settle();
+        await inspectBothThemes(true);
+        await page.keyboard.press('Escape');
+        await expect(page.getByRole('dialog')).toHaveCount(0);
       });
     }
   });

@@ -100,7 +100,7 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.s,
-    paddingHorizontal: space.m,
+    paddingHorizontal: space.l,
     paddingVertical: 3,
     borderRadius: RADIUS,
   },

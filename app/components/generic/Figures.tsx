@@ -10,7 +10,8 @@ export interface Figure {
 export function Figures({items}: {items: readonly Figure[]}): ReactElement {
   const {width, fontScale} = useWindowDimensions();
   // Equal columns, so that a second line stands under the first.
-  const minWidth = width / fontScale < 340 ? '50%' : '25%';
+  const narrow = items.length === 3 ? '33%' : '50%';
+  const minWidth = width / fontScale < 340 ? narrow : '25%';
   return (
     <View style={styles.figures}>
       {items.map(({label, value}) => (

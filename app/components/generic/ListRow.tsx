@@ -40,7 +40,7 @@ export function ListRow({
 }: Props): ReactElement {
   const styles = useStyles();
   const {width, fontScale} = useWindowDimensions();
-  const isCramped = width / fontScale < 340 && Boolean(thumb ?? trailing);
+  const isCramped = width / fontScale < (thumb || trailing ? 340 : 280);
   const room = isCramped ? styles.wholeLine : textRoom(140 * fontScale);
   const hasFigure = Boolean(figure) || figure === 0;
   const content = (
@@ -119,6 +119,7 @@ const useStyles = themedStyles(colors => ({
   },
   words: {gap: 1},
   figures: {alignItems: 'flex-end', maxWidth: '100%'},
+  // On a narrow screen, or with large text, they always do, and share a line.
   wholeLine: {width: '100%'},
   figuresBelow: {
     width: '100%',

@@ -46,8 +46,8 @@ function OpenSheet({
   }
   return (
     <ModalFrame label={title} tall={tall} onClose={close}>
-      <Row spread style={styles.title}>
-        <Text variant="section" {...heading(2)}>
+      <Row spread align="start" style={styles.title}>
+        <Text variant="section" {...heading(2)} style={styles.name}>
           {title}
         </Text>
         <IconButton
@@ -79,6 +79,7 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   title: {padding: space.xs, paddingLeft: space.l},
+  name: {paddingVertical: space.m},
   header: {paddingHorizontal: space.l, paddingBottom: space.xs},
   content: {padding: space.l, paddingTop: space.xs, gap: space.m},
   footer: {padding: space.l, paddingTop: space.xs},

@@ -33,7 +33,7 @@ export const accounts = {
       'Du hast dich mit einem Einmalpasswort angemeldet. Ersetze es durch eines, das nur du kennst.',
   },
   recovery: {
-    title: 'Wiederherstellungscode',
+    title: 'Wiederherstellungs\u00adcode',
     made: 'Erstellt',
     notMade: 'Noch keiner',
     reminder:

@@ -2,7 +2,7 @@ export const guide = {
   guide: {
     destination: 'Reiseziel',
     site: 'Tauchplatz',
-    search: 'Ort, Tauchplatz, Land oder Tier',
+    search: 'Ort, Land oder Tier',
     places: 'Orte',
     month: 'Monat',
     level: 'Level',

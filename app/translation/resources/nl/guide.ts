@@ -2,7 +2,7 @@ export const guide = {
   guide: {
     destination: 'Bestemming',
     site: 'Duikstek',
-    search: 'Plaats, duikstek, land of dier',
+    search: 'Plek, land of dier',
     places: 'Plekken',
     month: 'Maand',
     level: 'Niveau',
