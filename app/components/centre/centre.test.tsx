@@ -1,5 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native';
-import {press, renderApp, standIn} from '../../testing';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {press, renderApp, sampleUser, standIn} from '../../testing';
 
 const centre = {
   id: '00000000-0000-4000-8000-000000000001',
@@ -69,4 +69,45 @@ test('an editor must give a reason to suspend a centre', async () => {
   expect(standIn.calls(suspend)).toMatchObject([
     {body: {reason: 'No insurance'}},
   ]);
+});
+
+test('a service entry that was not gone ahead with is not lost without a question', async () => {
+  standIn.reply('GET /centre/gear-products/torch', {
+    id: 'torch',
+    name: 'Torch',
+    category: 'other',
+    description: '',
+    photoId: null,
+    currency: 'USD',
+    today: '2027-05-03',
+    sizes: [
+      {
+        id: sampleUser.id,
+        size: null,
+        rentPerDay: 600,
+        salePrice: null,
+        stock: 1,
+        out: 0,
+        sold: 0,
+        service: [],
+      },
+    ],
+  });
+  standIn.force(`POST /gear-items/${sampleUser.id}/service`, 409, {
+    code: 'GEAR_LEAVES_SHORT',
+    shortages: [
+      {orderId: 'order', name: 'Torch', missing: 1, date: '2027-05-04'},
+    ],
+  });
+  await renderApp('/centre/gear/torch', {role: 'operator'});
+  await press('Take out for service');
+  fireEvent.changeText(await screen.findByLabelText('Note'), 'Flooded');
+  fireEvent.press(screen.getAllByRole('button', {name: 'Save'})[0]);
+  await screen.findByText('This leaves 1 order short');
+  await press('Cancel');
+  await waitFor(() =>
+    expect(screen.getAllByRole('button', {name: 'Save'})[0]).not.toBeBusy(),
+  );
+  await press('Close');
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -48,9 +48,13 @@ function ServiceSheet({
   });
   const {control} = form;
   const save = form.submit(async values => {
-    if (await guard(acceptShort => start({...values, acceptShort}).unwrap())) {
+    const saved = await guard(acceptShort =>
+      start({...values, acceptShort}).unwrap(),
+    );
+    if (saved) {
       onClose();
     }
+    return saved !== undefined;
   });
   return (
     <Sheet
