@@ -151,11 +151,15 @@ describe('an editor', () => {
   });
 
   it('cannot move a site or a time zone from under a centre', async () => {
-    const {centre} = await newBoat(server);
+    const {centre, staff, session} = await newBoat(server);
     const {id: destinationId} = await postDestination(editor);
-    expect(
-      issueOf(await editor.patch(`/sites/${centre.site.id}`, {destinationId})),
-    ).toEqual([422, 'destinationId']);
+    const {id: siteId} = await postSite(editor, centre.destinationId);
+    await ok(staff.put(`/sessions/${session.id}/site`, {siteId}));
+    for (const id of [centre.site.id, siteId]) {
+      expect(
+        issueOf(await editor.patch(`/sites/${id}`, {destinationId})),
+      ).toEqual([422, 'destinationId']);
+    }
     expect(
       issueOf(
         await editor.patch(`/destinations/${centre.destinationId}`, {

@@ -10,7 +10,7 @@ import {
   type SiteChange,
 } from '@dive/domain/models/site';
 import {latestDateOnEarth} from '@dive/domain/rules/time';
-import {and, eq, or, sql} from 'drizzle-orm';
+import {and, eq, gt, isNull, or, sql} from 'drizzle-orm';
 import {zoneNamed} from '../../adapters/zones';
 import type {Context} from '../../context';
 import {only} from '../../database/statements';
@@ -127,12 +127,21 @@ async function hasSessions({db}: Context, id: string): Promise<boolean> {
   return rows.length > 0;
 }
 
-async function hasPackages({db}: Context, id: string): Promise<boolean> {
+/** A session may go to a site that its package does not name. */
+async function isVisited({db, clock}: Context, id: string): Promise<boolean> {
   const visits = or(
     eq(packages.siteId, id),
     sql`${packages.otherSiteIds} @> array[${id}::uuid]`,
   );
-  return (await db.$count(packages, visits)) > 0;
+  const sentThere = and(
+    eq(sessions.swappedSiteId, id),
+    gt(sessions.endAt, clock.now()),
+    isNull(sessions.cancelledAt),
+  );
+  return (
+    (await db.$count(packages, visits)) > 0 ||
+    (await db.$count(sessions, sentThere)) > 0
+  );
 }
 
 /** Hiding a destination would leave its centres selling trips to nowhere. */
@@ -203,7 +212,7 @@ export function changeSite(
     checkVersion(row.version, change.version);
     const entry = changedSite(row, change);
     const moves = entry.destinationId !== row.destinationId;
-    if (moves && (await hasPackages(context, id))) {
+    if (moves && (await isVisited(context, id))) {
       throw invalidField('destinationId', 'siteInUse', 'It has packages.');
     }
     await saveSite(context, user, entry);
