@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {WEEKDAYS} from '../rules/days';
 import {id, localDate, localTime, pageQuery, price, text} from './common';
 
 export const FULFILMENTS = ['delivery_site', 'pickup'] as const;
@@ -43,7 +44,7 @@ export const shopSettings = z.object({
 export type ShopSettings = z.infer<typeof shopSettings>;
 
 export const DEFAULT_SHOP_SETTINGS: ShopSettings = {
-  openingHours: [1, 2, 3, 4, 5, 6, 7].map(weekday => ({
+  openingHours: WEEKDAYS.map(weekday => ({
     weekday,
     from: '08:00',
     to: '17:00',

@@ -32,6 +32,8 @@ export function nextMonthSpan(
 }
 
 /** 1 is Monday. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
 export function weekdayOf(date: string): number {
   return inUtc(date).isoWeekday();
 }

@@ -29,7 +29,7 @@ export function partsOf({booking, order, extension}: Bill): Part[] {
       return [];
     }
     const {id, total, currency, holdExpiresAt} = record;
-    const unpaid = !('status' in record) || record.status === 'pending_payment';
+    const unpaid = record.status === 'pending_payment';
     const heldUntil = unpaid && holdExpiresAt ? Date.parse(holdExpiresAt) : 0;
     return {field, id, total, currency, heldUntil};
   });

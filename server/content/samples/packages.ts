@@ -1,4 +1,4 @@
-import {addDays} from '@dive/domain/rules/days';
+import {addDays, WEEKDAYS} from '@dive/domain/rules/days';
 import {scheduledDays} from '@dive/domain/rules/schedule';
 import {eq, max} from 'drizzle-orm';
 import {localDateAt} from '../../adapters/zones';
@@ -15,7 +15,6 @@ import type {SampleCentre, SampleWorld} from './world';
 /** Whichever month the guide suggests can be booked. */
 const DAYS_AHEAD = 365;
 const SOON = 30;
-const DAILY = [1, 2, 3, 4, 5, 6, 7];
 
 /** Gives the ids of its next sessions, soonest first. */
 async function installOffer(
@@ -45,7 +44,7 @@ async function installOffer(
     })
     .onConflictDoNothing();
   const from = localDateAt(clock.now(), timeZone);
-  const {weekdays = DAILY, capacity} = offer;
+  const {weekdays = WEEKDAYS, capacity} = offer;
   const rows = scheduledDays({from, to: addDays(from, DAYS_AHEAD), weekdays})
     .map(day => ({
       ...timesOn(day, offer, timeZone),

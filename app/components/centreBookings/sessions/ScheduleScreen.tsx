@@ -1,6 +1,6 @@
 import type {PackageDetail} from '@dive/domain/models/package';
 import {MAX_SCHEDULE_DAYS, scheduleRequest} from '@dive/domain/models/session';
-import {addDays, clockOf, dayOf} from '@dive/domain/rules/days';
+import {addDays, clockOf, dayOf, WEEKDAYS} from '@dive/domain/rules/days';
 import {type ReactElement, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -26,7 +26,6 @@ import {type ScreenProps, useGo} from '../../navigation';
 import {LaterMeetings, SkippedDates, usePlannedDays} from './ScheduleFields';
 import {TimeFields} from './TimeFields';
 
-const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
 const REPEATS = ['weekly', 'once'] as const;
 
 function ScheduleForm({offer}: {offer: PackageDetail}): ReactElement {
@@ -40,7 +39,7 @@ function ScheduleForm({offer}: {offer: PackageDetail}): ReactElement {
   const form = useZodForm(scheduleRequest, {
     from: addDays(today, 1),
     to: addDays(today, 30),
-    weekdays: EVERY_DAY,
+    weekdays: WEEKDAYS,
     startTime: '09:00',
     durationMin: 180,
     capacity: offer.sessions.at(-1)?.capacity ?? 8,
@@ -60,7 +59,7 @@ function ScheduleForm({offer}: {offer: PackageDetail}): ReactElement {
   function planOneDay(day: string | null): void {
     form.setValue('from', day ?? '');
     form.setValue('to', day ?? '');
-    form.setValue('weekdays', EVERY_DAY);
+    form.setValue('weekdays', WEEKDAYS);
     form.setValue('skipDates', []);
   }
 
@@ -122,7 +121,7 @@ function ScheduleForm({offer}: {offer: PackageDetail}): ReactElement {
             control={control}
             name="weekdays"
             label={t('schedule.weekdays')}
-            options={EVERY_DAY.map(value => ({
+            options={WEEKDAYS.map(value => ({
               value,
               label: format.weekday(value, 'short'),
             }))}

@@ -2,6 +2,7 @@ import {
   MAX_DELIVERY_WINDOWS,
   type ShopSettings,
 } from '@dive/domain/models/gearShop';
+import {WEEKDAYS} from '@dive/domain/rules/days';
 import type {ReactElement} from 'react';
 import {useFieldArray} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -14,7 +15,6 @@ import {Columns, Row, Stack} from '../../generic/Layout';
 import {Section} from '../../generic/Section';
 import {Text} from '../../generic/Text';
 
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const MONDAY = 1;
 const MAX_SPANS_A_DAY = 3;
 
