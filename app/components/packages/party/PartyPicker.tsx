@@ -23,8 +23,9 @@ export function PartyPicker({
   const {t} = useTranslation();
   const go = useGo();
   const chosen = peopleIn(party, draft).map(person => person.id);
+  // With one seat, it is clear whose place a newcomer takes.
   const toggle = (id: string): void =>
-    onChange({...draft, personIds: toggleValue(chosen, id)});
+    onChange({...draft, personIds: toggleValue(chosen, id).slice(-room)});
 
   // Whoever is added from here is meant to come along.
   const beforeAdding = useRef<Party>(undefined);
@@ -47,7 +48,7 @@ export function PartyPicker({
           key={id}
           label={id === party.self.id ? t('party.me') : name}
           selected={chosen.includes(id)}
-          disabled={!chosen.includes(id) && chosen.length >= room}
+          disabled={room > 1 && !chosen.includes(id) && chosen.length >= room}
           onPress={() => toggle(id)}
         />
       ))}
