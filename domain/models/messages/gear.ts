@@ -17,6 +17,7 @@ export const gearMessages = [
   'gear_size_in_doubt',
   'gear_trip_cancelled',
   'gear_trip_moved',
+  'gear_left_behind',
   'gear_moved',
   /** Also has `site`. */
   'gear_redirected',

@@ -209,7 +209,7 @@ export const bookingConsole = {
     needs_other: '{{count}} freie Plätze sind nötig.',
     none: 'Das Paket hat ab diesem Tag keinen anderen Termin. Wähle einen früheren Tag oder lege unter Pakete einen an.',
     effect:
-      'Der Preis bleibt. Die Taucher erfahren es im Postfach und können bis zum neuen Beginn mit voller Erstattung stornieren. Ausrüstung, die noch im Shop ist, folgt, wenn sie frei ist. Laufkunden rufst du selbst an.',
+      'Der Preis bleibt. Die Taucher erfahren es im Postfach und können bis zum neuen Beginn mit voller Erstattung stornieren. Ausrüstung, die noch im Shop ist, folgt, wenn sie frei ist; schon ausgegebene für diesen Tag wird erstattet. Laufkunden rufst du selbst an.',
     cancels:
       'Alle bezahlten Buchungen werden umgebucht, und dieser Termin wird abgesagt. Das lässt sich nicht rückgängig machen.',
     action: 'Umbuchen und Bescheid geben',

@@ -350,5 +350,7 @@ export const gearConsole = {
       'Die Größen in Bestellung {{reference}} wurden an die Taucher angepasst.',
     gear_size_in_doubt:
       'Ein Teil der Bestellung {{reference}} passt vielleicht nicht mehr. Prüfe die Größen.',
+    gear_left_behind:
+      'Die Ausrüstung der Bestellung {{reference}} war schon ausgegeben, als dein Trip umgebucht wurde, daher wird die Miete für diesen Tag erstattet. Gib zurück, was du hast, und füge für den neuen Termin ein Set hinzu.',
   },
 };

@@ -194,7 +194,7 @@ export const bookingConsole = {
     needs_other: '{{count}} free seats are needed.',
     none: 'The package has no other session from this day on. Choose an earlier day, or add one under Packages.',
     effect:
-      'The price stays. Divers are told in their inbox, and can cancel for a full refund until the new start. Gear still in the shop follows if it is free. Call walk-ins yourself.',
+      'The price stays. Divers are told in their inbox, and can cancel for a full refund until the new start. Gear still in the shop follows if it is free; gear already out for that day is refunded. Call walk-ins yourself.',
     cancels:
       'All paid bookings move, and this session is cancelled. This cannot be undone.',
     action: 'Move and tell the divers',

@@ -326,5 +326,7 @@ export const gearConsole = {
       'The sizes in order {{reference}} were changed to fit its divers.',
     gear_size_in_doubt:
       'Some gear in order {{reference}} may no longer fit its diver. Check the sizes.',
+    gear_left_behind:
+      'The gear of order {{reference}} had left the shop when your trip moved, so its rental for that day is refunded. Hand back any that you have, and add kit for the new date.',
   },
 };

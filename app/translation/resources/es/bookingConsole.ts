@@ -208,7 +208,7 @@ export const bookingConsole = {
     needs_other: 'Hacen falta {{count}} plazas libres.',
     none: 'El paquete no tiene otra sesión desde este día. Elige un día anterior o añade una en Paquetes.',
     effect:
-      'El precio no cambia. Los buceadores reciben un aviso en su buzón y pueden cancelar con reembolso completo hasta el nuevo inicio. El equipo que sigue en la tienda cambia también si está libre. Llama tú a los clientes de paso.',
+      'El precio no cambia. Los buceadores reciben un aviso en su buzón y pueden cancelar con reembolso completo hasta el nuevo inicio. El equipo que sigue en la tienda cambia también si está libre; el que ya salió para ese día se reembolsa. Llama tú a los clientes de paso.',
     cancels:
       'Todas las reservas pagadas cambian de fecha y esta sesión se cancela. No se puede deshacer.',
     action: 'Cambiar y avisar',

@@ -339,5 +339,7 @@ export const gearConsole = {
       'Las tallas del pedido {{reference}} se han ajustado a sus buceadores.',
     gear_size_in_doubt:
       'Puede que parte del pedido {{reference}} ya no sirva. Revisa las tallas.',
+    gear_left_behind:
+      'El equipo del pedido {{reference}} ya había salido de la tienda cuando tu salida cambió de fecha, así que se reembolsa su alquiler de ese día. Devuelve lo que tengas y añade un kit para la nueva fecha.',
   },
 };

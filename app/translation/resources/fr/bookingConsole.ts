@@ -209,7 +209,7 @@ export const bookingConsole = {
     needs_other: 'Il faut {{count}} places libres.',
     none: 'La formule n’a pas d’autre séance à partir de ce jour. Choisissez un jour antérieur, ou ajoutez-en une dans Formules.',
     effect:
-      'Le prix ne change pas. Les plongeurs sont prévenus dans leur messagerie et peuvent annuler avec remboursement intégral jusqu’au nouveau départ. Le matériel encore en boutique suit s’il est libre. Appelez vous-même les clients de passage.',
+      'Le prix ne change pas. Les plongeurs sont prévenus dans leur messagerie et peuvent annuler avec remboursement intégral jusqu’au nouveau départ. Le matériel encore en boutique suit s’il est libre ; celui déjà sorti pour ce jour est remboursé. Appelez vous-même les clients de passage.',
     cancels:
       'Toutes les réservations payées sont reportées et cette séance est annulée. C’est définitif.',
     action: 'Reporter et prévenir',

@@ -344,5 +344,7 @@ export const gearConsole = {
       'Les tailles de la commande {{reference}} ont été adaptées à ses plongeurs.',
     gear_size_in_doubt:
       'Du matériel de la commande {{reference}} pourrait ne plus convenir. Vérifiez les tailles.',
+    gear_left_behind:
+      'Le matériel de la commande {{reference}} était déjà sorti lors du report de votre sortie : sa location pour ce jour est remboursée. Rendez ce que vous avez, et ajoutez un kit pour la nouvelle date.',
   },
 };

@@ -207,7 +207,7 @@ export const bookingConsole = {
     needs_other: 'Servono {{count}} posti liberi.',
     none: 'Il pacchetto non ha altre sessioni da questo giorno. Scegli un giorno precedente o aggiungine una in Pacchetti.',
     effect:
-      'Il prezzo non cambia. I sub ricevono un messaggio e possono annullare con rimborso completo fino al nuovo inizio. L’attrezzatura ancora in negozio segue, se è libera. Chiama tu i clienti al banco.',
+      'Il prezzo non cambia. I sub ricevono un messaggio e possono annullare con rimborso completo fino al nuovo inizio. L’attrezzatura ancora in negozio segue, se è libera; quella già uscita per quel giorno viene rimborsata. Chiama tu i clienti al banco.',
     cancels:
       'Tutte le prenotazioni pagate vengono spostate e questa sessione viene annullata. Non si può tornare indietro.',
     action: 'Sposta e avvisa i sub',

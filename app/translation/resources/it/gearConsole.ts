@@ -342,5 +342,7 @@ export const gearConsole = {
       'Le taglie dell’ordine {{reference}} sono state adattate ai suoi sub.',
     gear_size_in_doubt:
       'Parte dell’ordine {{reference}} potrebbe non andare più bene. Controlla le taglie.',
+    gear_left_behind:
+      'L’attrezzatura dell’ordine {{reference}} era già uscita dal negozio quando l’uscita è stata spostata, quindi il noleggio di quel giorno è rimborsato. Restituisci ciò che hai e aggiungi un kit per la nuova data.',
   },
 };

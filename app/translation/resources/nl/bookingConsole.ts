@@ -208,7 +208,7 @@ export const bookingConsole = {
     needs_other: 'Er zijn {{count}} vrije plaatsen nodig.',
     none: 'Het pakket heeft vanaf deze dag geen andere sessie. Kies een eerdere dag of voeg er een toe bij Pakketten.',
     effect:
-      'De prijs blijft gelijk. Duikers krijgen bericht in hun inbox en kunnen tot de nieuwe start annuleren met volledige terugbetaling. Uitrusting die nog in de winkel is, gaat mee als die vrij is. Bel inloopklanten zelf.',
+      'De prijs blijft gelijk. Duikers krijgen bericht in hun inbox en kunnen tot de nieuwe start annuleren met volledige terugbetaling. Uitrusting die nog in de winkel is, gaat mee als die vrij is; wat voor die dag al is uitgegeven, wordt terugbetaald. Bel inloopklanten zelf.',
     cancels:
       'Alle betaalde boekingen worden omgeboekt en deze sessie wordt geannuleerd. Dit is definitief.',
     action: 'Omboeken en laten weten',

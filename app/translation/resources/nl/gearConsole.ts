@@ -345,5 +345,7 @@ export const gearConsole = {
       'De maten in bestelling {{reference}} zijn aangepast aan de duikers.',
     gear_size_in_doubt:
       'Een deel van bestelling {{reference}} past misschien niet meer. Controleer de maten.',
+    gear_left_behind:
+      'De uitrusting van bestelling {{reference}} was de winkel al uit toen je trip werd omgeboekt, dus de huur voor die dag wordt terugbetaald. Lever in wat je hebt en voeg een set toe voor de nieuwe datum.',
   },
 };

@@ -132,6 +132,21 @@ async function followTrip(
   }
 }
 
+/** Gear that is out cannot change its days, so what the move leaves unused is refunded. */
+async function refundLeftBehind(
+  context: Context,
+  order: Order,
+  from: Trip,
+): Promise<void> {
+  const unused = rentedOnlyFor(from, order);
+  const message = 'gear_left_behind';
+  if (unused.length === standingLines(order).length) {
+    await endOrder(context, order, {reason: 'operator', message});
+  } else if (unused.length > 0) {
+    await endLines(context, order, unused, message);
+  }
+}
+
 /** A delivery is offered the way to the other trip's site. */
 async function handOn(
   context: Context,
@@ -166,13 +181,13 @@ async function settle(
     return;
   }
   if (ended.movedToId) {
-    return followTrip(
-      context,
-      order,
-      trip,
-      await tripOf(context, ended.movedToId),
-      ended.movedByCentre,
-    );
+    const to = await tripOf(context, ended.movedToId);
+    await followTrip(context, order, trip, to, ended.movedByCentre);
+    // `other` is the moved trip itself, if that is still on the rental's days.
+    if (ended.movedByCentre && order.status === 'dispatched' && !other) {
+      await refundLeftBehind(context, order, trip);
+    }
+    return;
   }
   if (other) {
     return handOn(context, order, trip, other);

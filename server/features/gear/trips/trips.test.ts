@@ -325,6 +325,11 @@ describe('when the trip changes', () => {
       bookingId: booking.id,
     });
     await shop.order([rent(scarce, 4, 4)]);
+    const out = await shop.order(
+      [rent(await shop.list({name: 'Hood'}), 3, 3)],
+      {bookingId: booking.id},
+    );
+    await shop.handOver(out);
     await shop.configure({noticeHours: 48});
     const sessionId = (await sessionOn(4, '09:00')).id;
     shop.at(3, '05:00');
@@ -341,6 +346,11 @@ describe('when the trip changes', () => {
       tripChange: 'moved',
       day: may(3),
     });
+    expect(await shop.read(out)).toMatchObject({
+      refunded: 1500,
+      lines: [{outQty: 1}],
+    });
+    expect(await shop.inbox()).toContain('gear_left_behind');
     for (const {id} of [order, stuck]) {
       expect(
         (await ok(shop.diver.post(`/gear-orders/${id}/cancel`))).refunded,
