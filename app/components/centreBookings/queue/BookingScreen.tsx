@@ -27,7 +27,7 @@ function BookingDetails({booking}: {booking: Booking}): ReactElement {
   const call = useCall();
   const format = useFormat();
   const go = useGo();
-  const {id, status, startAt, bookerPhone, cancelReason, movedToId} = booking;
+  const {status, startAt, bookerPhone, cancelReason, movedToId} = booking;
   const openManifest = (): void =>
     go.to('CentreSession', {id: booking.sessionId});
   return (
@@ -109,12 +109,25 @@ function BookingDetails({booking}: {booking: Booking}): ReactElement {
         </Stack>
       </Section>
       <MoveBooking booking={booking} />
-      {booking.userId ? (
-        <SharedMedicalRecord key={status} bookingId={id} />
-      ) : null}
-      {!booking.walkIn && <BookingGear bookingId={id} />}
-      <TripTimeline booking={booking} />
-      <MoneyMovements movements={booking.movements} />
+    </>
+  );
+}
+
+function Records({id, booking}: {id: string; booking?: Booking}): ReactElement {
+  const hasEnded = booking?.status === 'cancelled';
+  return (
+    <>
+      {booking?.userId !== null && (
+        // Cancelling ends the sharing.
+        <SharedMedicalRecord key={String(hasEnded)} bookingId={id} />
+      )}
+      {!booking?.walkIn && <BookingGear bookingId={id} />}
+      {booking && (
+        <>
+          <TripTimeline booking={booking} />
+          <MoneyMovements movements={booking.movements} />
+        </>
+      )}
     </>
   );
 }
@@ -129,6 +142,7 @@ export function CentreBookingScreen({
     <QueryPage
       query={query}
       title={({reference}) => t('bookingDesk.heading', {reference})}
+      alongside={booking => <Records id={params.id} booking={booking} />}
       footer={booking =>
         nextStatuses(booking.status, 'centre').length > 0 && (
           <ActionBar>

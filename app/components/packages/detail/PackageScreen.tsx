@@ -2,9 +2,11 @@ import type {BookingRequest} from '@dive/domain/models/booking';
 import {MAX_DIVERS, type PackageDetail} from '@dive/domain/models/package';
 import type {OfferedSession} from '@dive/domain/models/session';
 import {plannedDive} from '@dive/domain/rules/suitability';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePackageQuery} from '../../../store/packages';
+import {useKnownTrips} from '../../../store/trips';
+import {useOpenCheckout} from '../../checkout';
 import {Notice} from '../../generic/Notice';
 import {Page} from '../../generic/Page';
 import {dataToShow, type Query} from '../../generic/query';
@@ -14,6 +16,7 @@ import {Stepper} from '../../generic/Stepper';
 import {type ScreenProps, useGo, useOnReturn} from '../../navigation';
 import {FlightPicker} from '../party/FlightPicker';
 import {PartyCheck} from '../party/PartyCheck';
+import {partyConcerns, type PartyPlan} from '../party/partyConcerns';
 import {type PartyDraft, toChoice} from '../party/partyDraft';
 import {PartyPicker} from '../party/PartyPicker';
 import {useWarnedRequest} from '../../generic/useWarnedRequest';
@@ -36,19 +39,49 @@ function Offer({pack, query, params}: Props): ReactElement {
   const go = useGo();
   const {party} = pack;
   const sessions = useSessions(pack, params.day);
+  // Booking refreshes the seats, which must not change the day shown.
+  const [bookedId, setBookedId] = useState<string>();
   const session = pack.onSale
-    ? chooseSession(sessions, params.session, 1)
+    ? chooseSession(sessions, params.session ?? bookedId, 1)
     : undefined;
   const hold = useOwnHold(session?.id);
   const choice = usePartyChoice(pack, session, hold, params.divers);
   const {divers, draft} = choice;
   const holdSeats = useHoldSeats(hold);
-  const booking = useWarnedRequest<BookingRequest>(async request => {
-    go.to('Checkout', {bookingId: (await holdSeats(request)).id});
+  const upcoming = useKnownTrips('upcoming');
+  const openCheckout = useOpenCheckout();
+  const booking = useWarnedRequest<BookingRequest>(request =>
+    openCheckout(
+      async () => {
+        setBookedId(request.sessionId);
+        return {bookingId: (await holdSeats(request)).id};
+      },
+      request.acknowledged.length === 0 &&
+        session !== undefined &&
+        seemsBookable(session),
+    ),
+  );
+
+  const planFor = (chosen: OfferedSession): PartyPlan => ({
+    party,
+    draft,
+    dive: plannedDive(pack, chosen),
+    clockChanges: pack.clockChanges,
+    own: hold,
   });
+
+  function seemsBookable(chosen: OfferedSession): boolean {
+    const {verdicts, flight} = partyConcerns(planFor(chosen), upcoming);
+    return (
+      divers <= chosen.seatsLeft + (hold?.divers ?? 0) &&
+      flight.length === 0 &&
+      verdicts.every(({concerns}) => concerns.length === 0)
+    );
+  }
 
   function chooseDate(id: string | undefined): void {
     booking.clearError();
+    setBookedId(undefined);
     go.setParams({session: id, day: undefined});
   }
 
@@ -58,8 +91,6 @@ function Offer({pack, query, params}: Props): ReactElement {
   }
 
   function book({id}: OfferedSession): Promise<void> {
-    // A refusal refreshes the seats, which must not change the day shown.
-    go.setParams({session: id});
     return booking.start({
       sessionId: id,
       divers,
@@ -119,14 +150,7 @@ function Offer({pack, query, params}: Props): ReactElement {
             room={MAX_DIVERS}
             onChange={chooseParty}
           />
-          <PartyCheck
-            party={party}
-            draft={draft}
-            divers={divers}
-            dive={plannedDive(pack, session)}
-            clockChanges={pack.clockChanges}
-            own={hold}
-          />
+          <PartyCheck {...planFor(session)} divers={divers} />
           <FlightPicker flight={draft.flight} onChange={choice.chooseFlight} />
         </>
       )}

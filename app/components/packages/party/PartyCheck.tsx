@@ -1,65 +1,29 @@
-import type {Booking} from '@dive/domain/models/booking';
-import type {Companion, Party} from '@dive/domain/models/party';
-import {statusAt} from '@dive/domain/rules/bookingStatus';
-import {
-  concernsFor,
-  type Diver,
-  type PlannedDive,
-} from '@dive/domain/rules/suitability';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {serverNow} from '../../../services/serverClock';
 import {useKnownTrips} from '../../../store/trips';
 import {Stack} from '../../generic/Layout';
 import {Notice} from '../../generic/Notice';
 import {useConcernText} from '../../generic/useConcernText';
 import {useGo} from '../../navigation';
-import {draftOf, flightInstant, type PartyDraft, peopleIn} from './partyDraft';
+import {partyConcerns, type PartyPlan, type Verdict} from './partyConcerns';
 
-interface Props {
-  party: Party;
-  draft: PartyDraft;
-  divers: number;
-  dive: PlannedDive;
-  clockChanges: string[];
-  /** The booking being changed or replaced, which cannot clash with itself. */
-  own?: Booking;
-}
-
-/** "Can we all dive this?", by the rule that the server applies on booking. */
+/** "Can we all dive this?" */
 export function PartyCheck({
-  party,
-  draft,
   divers,
-  dive,
-  clockChanges,
-  own,
-}: Props): ReactElement {
+  ...plan
+}: PartyPlan & {divers: number}): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const concernText = useConcernText();
-  const others = useKnownTrips('upcoming').filter(
-    trip =>
-      trip.id !== own?.id &&
-      statusAt(trip, new Date(serverNow())) !== 'cancelled',
-  );
-  const people = peopleIn(party, draft);
-  const start = dive.meetings?.[0]?.startAt ?? '';
-  const flightAt = flightInstant(draft, start, clockChanges);
-
-  const busyTimes = ({id}: Companion): Diver['busy'] =>
-    others
-      .filter(trip => draftOf(trip, party).personIds.includes(id))
-      .flatMap(({title, meetings}) => meetings.map(span => ({...span, title})));
+  const {verdicts, flight} = partyConcerns(plan, useKnownTrips('upcoming'));
 
   const addCard = {
     label: t('party.addCard'),
     onPress: () => go.to('WalletCertification'),
   };
 
-  function verdict(person: Companion): ReactElement {
-    const concerns = concernsFor({...person, busy: busyTimes(person)}, dive);
-    const isSelf = person.id === party.self.id;
+  function verdict({person, concerns}: Verdict): ReactElement {
+    const isSelf = person.id === plan.party.self.id;
     const lacksCard =
       isSelf &&
       person.certLevel === 'none' &&
@@ -81,13 +45,13 @@ export function PartyCheck({
 
   return (
     <Stack role="group" aria-label={t('party.check')} aria-live="polite">
-      {people.map(verdict)}
-      {divers > people.length && (
+      {verdicts.map(verdict)}
+      {divers > verdicts.length && (
         <Notice icon="user">
-          {t('party.unnamedSeats', {count: divers - people.length})}
+          {t('party.unnamedSeats', {count: divers - verdicts.length})}
         </Notice>
       )}
-      {concernsFor({flightAt}, dive).map(concern => (
+      {flight.map(concern => (
         <Notice key={concern.code} tone="warning">
           {concernText(concern)}
         </Notice>
