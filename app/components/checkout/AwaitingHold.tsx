@@ -2,9 +2,8 @@ import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Page} from '../generic/Page';
 import {Skeleton} from '../generic/Skeleton';
-import {useGo} from '../navigation';
+import {awaitedHold, useGo} from '../navigation';
 import {NothingToPay} from './NothingToPay';
-import {awaitedHold} from './useOpenCheckout';
 
 /** The screen that asked for the hold says why it failed. */
 export function AwaitingHold(): ReactElement {

@@ -12,5 +12,3 @@ export const checkoutScreens = declareScreens(() => import('./screens'), {
   Checkout: {path: 'checkout', title: 'checkout.title'},
   Confirmation: {path: 'confirmation', title: 'confirmation.pageTitle'},
 });
-
-export {useOpenCheckout} from './useOpenCheckout';

@@ -10,3 +10,4 @@ export {
 } from './screenTypes';
 export {type Go, useGo} from './useGo';
 export {useOnReturn} from './useOnReturn';
+export {awaitedHold, useOpenCheckout} from './useOpenCheckout';

@@ -11,7 +11,6 @@ import {
   tripLinkChanged,
 } from '../../../store/cart';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
-import {useOpenCheckout} from '../../checkout';
 import {Button} from '../../generic/Button';
 import {EmptyState} from '../../generic/EmptyState';
 import {ErrorNotice} from '../../generic/ErrorNotice';
@@ -22,7 +21,7 @@ import {Page} from '../../generic/Page';
 import {Section} from '../../generic/Section';
 import {Skeleton} from '../../generic/Skeleton';
 import {useConfirm} from '../../generic/useConfirm';
-import {useGo} from '../../navigation';
+import {useGo, useOpenCheckout} from '../../navigation';
 import {HandoverFields} from '../handover/HandoverFields';
 import {OrderBar} from '../handover/OrderBar';
 import {FeeRow} from '../order/OrderLines';
@@ -33,7 +32,6 @@ function FilledCart({cart, shop}: {cart: Cart; shop: CartShop}): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const go = useGo();
   const {form, quote, quotedFor, coinciding} = useCartOrder(cart);
   const openCheckout = useOpenCheckout();
   const {items} = cart;

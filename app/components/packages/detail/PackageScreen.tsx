@@ -6,14 +6,18 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePackageQuery} from '../../../store/packages';
 import {useKnownTrips} from '../../../store/trips';
-import {useOpenCheckout} from '../../checkout';
 import {Notice} from '../../generic/Notice';
 import {Page} from '../../generic/Page';
 import {dataToShow, type Query} from '../../generic/query';
 import {QueryPage} from '../../generic/QueryPage';
 import {StaleBanner} from '../../generic/StaleBanner';
 import {Stepper} from '../../generic/Stepper';
-import {type ScreenProps, useGo, useOnReturn} from '../../navigation';
+import {
+  type ScreenProps,
+  useGo,
+  useOnReturn,
+  useOpenCheckout,
+} from '../../navigation';
 import {FlightPicker} from '../party/FlightPicker';
 import {PartyCheck} from '../party/PartyCheck';
 import {partyConcerns, type PartyPlan} from '../party/partyConcerns';

@@ -1,7 +1,7 @@
 import type {PaymentTargets} from '@dive/domain/models/payment';
 import {afterNextFrame} from '../../services/afterNextFrame';
 import {useOnline} from '../../store/hooks';
-import {useGo} from '../navigation';
+import {useGo} from './useGo';
 
 /** Rejects, or gives nothing, when nothing was held. */
 type Hold = Promise<PaymentTargets | undefined>;
