@@ -12,7 +12,7 @@ import {Touchable} from './Touchable';
 interface Props {
   label: string;
   /** Shown in a pill after the label. */
-  count?: number;
+  count?: number | string;
   selected?: boolean;
   /** Struck out, as a size that is sold out. */
   struck?: boolean;

@@ -7,7 +7,7 @@ import {
 } from '@dive/domain/models/destination';
 import type {SitePage} from '@dive/domain/models/site';
 import {nearest, turnAmong} from '@dive/domain/rules/nearby';
-import {and, eq, type SQL, sql} from 'drizzle-orm';
+import {and, eq, type Placeholder, sql, type SQL} from 'drizzle-orm';
 import type {Context} from '../../context';
 import {prepared} from '../../database/statements';
 import {found} from '../../refusal';
@@ -59,7 +59,7 @@ const destinationById = prepared<{id: string}>()('guide_destination', (db, p) =>
   db.select().from(destinations).where(eq(destinations.id, p.id)),
 );
 
-const publishedIn = (destinationId: string): SQL | undefined =>
+const publishedIn = (destinationId: Placeholder): SQL | undefined =>
   and(
     eq(sites.destinationId, destinationId),
     sql`${sites.status} = 'published'`,
