@@ -51,7 +51,7 @@ test('a diver signs in, books, adds gear and pays by keyboard alone', async ({
   await expect(button(page, 'Type')).toHaveCSS('outline-style', 'solid');
 
   await activate(button(page, 'Dates'));
-  await field(page, 'From').fill(inHours(0).slice(0, 10));
+  await field(page, 'From').fill(inHours(24).slice(0, 10));
   await field(page, 'To').fill(inHours(240).slice(0, 10));
   await keyboard.press('Enter');
   await expect(page.getByRole('dialog')).toHaveCount(0);

@@ -53,7 +53,10 @@ function BrowserPicker({
             {...(mode === 'date' && {min, max})}
             value={value ?? ''}
             onChange={event => onChange(event.target.value || null)}
-            onKeyDown={({key}) => key === 'Enter' && onEnter?.()}
+            onKeyDown={event => {
+if (event.key === 'Enter' && onEnter) {
+// Or it would press whatever takes the focus from a closing sheet.
+event.preventDefault(); onEnter();}}}
             onFocus={() => setFocused(true)}
             onBlur={() => setFocused(false)}
             style={{...BARE_INPUT, ...theme}}
