@@ -54,9 +54,12 @@ function BrowserPicker({
             value={value ?? ''}
             onChange={event => onChange(event.target.value || null)}
             onKeyDown={event => {
-if (event.key === 'Enter' && onEnter) {
-// Or it would press whatever takes the focus from a closing sheet.
-event.preventDefault(); onEnter();}}}
+              if (event.key === 'Enter' && onEnter) {
+                // Or it would press whatever takes the focus from a closing sheet.
+                event.preventDefault();
+                onEnter();
+              }
+            }}
             onFocus={() => setFocused(true)}
             onBlur={() => setFocused(false)}
             style={{...BARE_INPUT, ...theme}}
