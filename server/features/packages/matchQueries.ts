@@ -69,7 +69,8 @@ export function candidates(p: Params, used: Indexed[], walking = false): SQL {
     then p.operator_id not in (select id from closed)
     end`;
   return sql`
-    select id, currency, price_per_diver, cutoff_min, ctid as package_row
+    select id, operator_id, currency, price_per_diver, cutoff_min,
+      ctid as package_row
     from packages p
     where ${sql.join([others, ...used.map(name => indexed[name])], sql` and `)}`;
 }

@@ -81,7 +81,8 @@ describe('search', () => {
     const drawn = fc
       .sample(
         fc.record({
-          centre: fc.constantFrom(...centres),
+          // One place has more matches than a search samples.
+          centre: fc.constantFrom(...centres, centres[1]!, centres[1]!),
           type: fc.constantFrom(...PACKAGE_TYPES),
           requiredCertLevel: fc.constantFrom(...CERT_LEVELS),
           pricePerDiver: fc.nat(9),
@@ -91,7 +92,7 @@ describe('search', () => {
             {maxLength: 6},
           ),
         }),
-        {seed: 7, numRuns: 200, unbiased: true},
+        {seed: 7, numRuns: 260, unbiased: true},
       )
       .map(offer => ({
         ...offer,
@@ -185,6 +186,8 @@ describe('search', () => {
       examples: [
         [{sort: 'date', limit: 11}],
         [{sort: 'price', limit: 11}],
+        [{sort: 'date', limit: 11, destination: centres[1]!.destinationId}],
+        [{sort: 'price', limit: 11, destination: centres[1]!.destinationId}],
         [{sort: 'date', limit: 11, seats: 3, from: '2027-03-03'}],
       ],
     });

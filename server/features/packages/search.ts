@@ -22,8 +22,7 @@ import {wordPatterns} from './searchText';
 
 /** The count reaches this far past the page; further where a place narrows it. */
 const COUNT_AHEAD = 30;
-/** By date, sorting all of a place's packages beats a walk past every other place's sessions. */
-const COUNT_AHEAD_IN_PLACE = {date: 980, price: 80};
+const COUNT_AHEAD_IN_PLACE = 80;
 
 const position = z.tuple([
   z.int().min(0).max(1_000_000),
@@ -45,7 +44,7 @@ function paramsOf(
   const {from = '1900-01-01', to = '2200-01-01'} = search;
   const words = search.q ? wordPatterns(search.q) : [];
   const ahead = PLACES.some(place => search[place])
-    ? COUNT_AHEAD_IN_PLACE[search.sort]
+    ? COUNT_AHEAD_IN_PLACE
     : COUNT_AHEAD;
   const earliest = new Date(
     Math.max(now.getTime(), Date.parse(from) - WIDEST_OFFSET_MS - 1),

@@ -29,6 +29,9 @@ interface Found {
   total: number;
 }
 
+const isInPlace = (used: Indexed[]): boolean =>
+  PLACES.some(place => used.includes(place));
+
 interface Order {
   key: SQL;
   /** The key that the last page ended on. */
@@ -44,7 +47,7 @@ const BY_PRICE: Order = {
   walk(p, used, when) {
     const found = candidates(p, used, true);
     // A place has few packages: `offset 0` has them found first, and then sorted.
-    const inOrder = PLACES.some(place => used.includes(place))
+    const inOrder = isInPlace(used)
       ? sql`select * from (${found} offset 0) m order by ${BY_PRICE.key}`
       : found;
     return sql`
@@ -54,6 +57,24 @@ const BY_PRICE: Order = {
   },
 };
 
+/**
+ * Sessions that the page may lie among: it ends no later than the sample's own
+ * would. A place's are found through its centres, not among everyone's.
+ */
+function sessionsToWalk(p: Params, used: Indexed[]): SQL {
+  const lastStart = sql`(select max(start_at) from sample_page)`;
+  return isInPlace(used)
+    ? sql`
+      select start_at, package_id, day, cancelled_at from sessions
+      where operator_id = any(array(
+          select distinct operator_id from (${candidates(p, used)}) p))
+        and day between (select ${p.afterStart}::timestamptz::date - 1)
+          and ${lastStart}::date + 1
+        and start_at between ${opaque(p.afterStart, 'timestamptz')} and ${lastStart}
+      offset 0`
+    : sql`select * from sessions where start_at <= ${lastStart}`;
+}
+
 const BY_DATE: Order = {
   key: sql`m.start_at, m.id`,
   last: p =>
@@ -61,9 +82,8 @@ const BY_DATE: Order = {
   // Without a limit of unknown size, the planner fetches and sorts the whole range.
   walk: (p, used, when) => sql`
     select m.* from (
-      select distinct start_at, package_id from sessions
+      select distinct start_at, package_id from (${sessionsToWalk(p, used)}) s
       where (start_at, package_id) > (${BY_DATE.last(p)})
-        and start_at <= (select max(start_at) from sample)
         and cancelled_at is null and day >= ${opaque(p.from, 'date')}
       order by start_at, package_id limit (select null::int)
     ) walked cross join lateral (
@@ -87,10 +107,11 @@ function sampleThenPage(p: Params, used: Indexed[], order: Order): SQL {
       where ${anySession(p)} limit ${opaque(p.sample, 'int')}
     ), counted as materialized (
       select count(*)::int as total from sample
+    ), sample_page as materialized (
+      select * from sample m where (${order.key}) > (${order.last(p)})
+      order by ${order.key} limit ${limit}
     ), page as (
-      (select * from sample m
-        where not ${isPartial} and (${order.key}) > (${order.last(p)})
-        order by ${order.key} limit ${limit})
+      select * from sample_page where not ${isPartial}
       union all (${order.walk(p, used, isPartial)} limit ${limit})
     )`;
 }
