@@ -174,7 +174,7 @@ test('a party of three books, drops one and moves', async ({
   await field(page, 'Birth date').fill(inHours(-11.2 * 8766).slice(0, 10));
   await field(page, 'Wetsuit').fill('XS');
   await press(page, 'Save');
-  await shows(page, /Child: At 11, junior divers stay above 12 m/);
+  await shows(page, /Child: At 11, junior divers stay above 12\sm/);
   await press(page, 'Book');
   await inDialog(page, 'Confirm and continue');
   await shows(page, 'Test Diver, Child and Partner');

@@ -36,7 +36,7 @@ test('acceptance 7: a depth of 150 m blocks Save; case 15: "18,5" is 18.5', asyn
   await openEmptyLogbook(page, diver);
   await enterDive(page, 'House reef', '150');
   await button(page, 'Save').click();
-  await expect(visibleText(page, /130 m/)).toBeVisible();
+  await expect(visibleText(page, '130 m')).toBeVisible();
   await expectAccessible(page);
   expect(await logsOf(diver)).toEqual([]);
 

@@ -53,23 +53,23 @@ test.each([
 });
 
 test('freezing water is a value, and only a missing one is missing', () => {
-  expect(metric.temperature(0)).toBe('0 °C');
-  expect(imperial.temperature(0)).toBe('32 °F');
-  expect(metric.temperature(-0.04)).toBe('0 °C');
+  expect(metric.temperature(0)).toBe('0\u00a0°C');
+  expect(imperial.temperature(0)).toBe('32\u00a0°F');
+  expect(metric.temperature(-0.04)).toBe('0\u00a0°C');
   expect(metric.temperature(null)).toBeUndefined();
 });
 
 test('measures follow the units and the language', () => {
-  expect(german.depth(18.5)).toBe('18,5 m');
-  expect(imperial.depthRange(5, 30)).toBe('16–98 ft');
+  expect(german.depth(18.5)).toBe('18,5\u00a0m');
+  expect(imperial.depthRange(5, 30)).toBe('16–98\u00a0ft');
   expect([12, 18, 30, 40].map(imperial.depthLimit).join()).toBe(
-    '40 ft,60 ft,100 ft,130 ft',
+    '40\u00a0ft,60\u00a0ft,100\u00a0ft,130\u00a0ft',
   );
-  expect(german.depthLimit(18)).toBe('18 m');
-  expect(imperial.height(0.4)).toBe('1.3 ft');
-  expect(imperial.speed(100)).toBe('62 mph');
-  expect(imperial.distance(10)).toBe('6.2 mi');
-  expect(imperial.weight(6)).toBe('13.2 lb');
+  expect(german.depthLimit(18)).toBe('18\u00a0m');
+  expect(imperial.height(0.4)).toBe('1.3\u00a0ft');
+  expect(imperial.speed(100)).toBe('62\u00a0mph');
+  expect(imperial.distance(10)).toBe('6.2\u00a0mi');
+  expect(imperial.weight(6)).toBe('13.2\u00a0lb');
 });
 
 test('whole imperial readings survive metric storage', () => {
@@ -107,8 +107,8 @@ test.each([
 });
 
 test('Swiss German has a decimal point', () => {
-  expect(german.depth(18.5)).toBe('18,5 m');
-  expect(createFormat('de-CH', 'metric', t).depth(18.5)).toBe('18.5 m');
+  expect(german.depth(18.5)).toBe('18,5\u00a0m');
+  expect(createFormat('de-CH', 'metric', t).depth(18.5)).toBe('18.5\u00a0m');
 });
 
 test('a device on 12 hours gets its times that way, and reads them back', () => {

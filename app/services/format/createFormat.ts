@@ -73,7 +73,7 @@ export function createFormat(
     );
   const measured = (measure: Measure): Formatter<number> =>
     optional(
-      (stored: number) => `${reading(stored, measure)} ${unit(measure)}`,
+      (stored: number) => `${reading(stored, measure)}\u00a0${unit(measure)}`,
     );
 
   function duration(totalMinutes: number): string {
@@ -115,7 +115,7 @@ export function createFormat(
     depthLimit: limitM =>
       measured('depth')(units === 'imperial' ? imperialLimitM(limitM) : limitM),
     depthRange: (fromM, toM) =>
-      `${reading(fromM, 'depth')}–${reading(toM, 'depth')} ${unit('depth')}`,
+      `${reading(fromM, 'depth')}–${reading(toM, 'depth')}\u00a0${unit('depth')}`,
     duration: optional(duration),
     month: dates.month,
     weekday: dates.weekday,

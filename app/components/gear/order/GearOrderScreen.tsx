@@ -101,10 +101,12 @@ function Details({order}: Props): ReactElement {
               label: t('gear.handover.when'),
               value: handover?.to && format.timeSpan(handover),
             },
-            {label: t('gear.handover.meet'), value: order.meetingNote},
           ]}
         />
       </WithPlaque>
+      <Facts
+        items={[{label: t('gear.handover.meet'), value: order.meetingNote}]}
+      />
       <Standing order={order} />
       <TripChangeOffer order={order} />
       <Timeline steps={steps} />

@@ -224,7 +224,7 @@ export const gear = {
       pickup: 'Abholung',
       showReference: 'Zeige bei der Übergabe die Nummer {{reference}}.',
       due: 'fällig {{when}}',
-      dueBack: 'Rückgabe bis',
+      dueBack: 'Rückgabe',
       overdue: 'Überfällig',
       overdueSince:
         'Die Rückgabe ist überfällig ({{day}}). Bitte gib die Ausrüstung zurück oder ruf die Basis an.',

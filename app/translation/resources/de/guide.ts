@@ -193,7 +193,7 @@ export const guide = {
     rating: 'Bewertung',
     stars_one: '{{count}} Stern',
     stars_other: '{{count}} Sterne',
-    date: 'Datum des Tauchgangs',
+    date: 'Tauchtag',
     visibility: 'Sichtweite',
     animals: 'Gesichtete Tiere',
     animalsHint: 'Trenne die Namen mit Kommas.',
