@@ -153,18 +153,16 @@ test.each([
 ])('in %s, the totals of any range equal its entries', async timeZone => {
   const {id: operatorId, staff} = await newCentre(server, {timeZone});
   const paymentId = randomUUID();
-  await server.db
-    .insert(payments)
-    .values({
-      id: paymentId,
-      operatorId,
-      method: 'card',
-      state: 'paid',
-      amount: 0,
-      currency: 'USD',
-      test: true,
-      createdAt: server.clock.now(),
-    });
+  await server.db.insert(payments).values({
+    id: paymentId,
+    operatorId,
+    method: 'card',
+    state: 'paid',
+    amount: 0,
+    currency: 'USD',
+    test: true,
+    createdAt: server.clock.now(),
+  });
   // Half hours meet every midnight, and St John's moves its clocks on the 14th.
   const at = fc
     .tuple(fc.nat(6 * 48), fc.constantFrom(0, -1))
