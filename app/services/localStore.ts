@@ -80,6 +80,10 @@ function removeWhere(belongs: (key: string) => boolean): Promise<void> {
 /** JSON values of any size. Keys start with `device/` or `accountPrefix`. */
 export const localStore = {
   async read<Value>(key: string): Promise<Value | undefined> {
+    const row = await inTurn(() => storage.getItem(key));
+    if (row === null || row.length < ROW_LENGTH) {
+      return row === null ? undefined : JSON.parse(row);
+    }
     const [entry] = await readWhere<Value>(other => other === key);
     return entry?.[1];
   },

@@ -31,6 +31,8 @@ function restore(replies: SavedReplies): UnknownAction {
   const queries: Record<string, object> = {};
   const keys: Record<string, unknown> = {};
   for (const [key, {tags, ...entry}] of Object.entries(replies)) {
+    // Frozen, or Immer would walk all of it to freeze each part.
+    Object.freeze(entry.data);
     queries[key] = {...entry, status: 'fulfilled', requestId: key};
     keys[key] = tags;
   }

@@ -2,7 +2,7 @@ import {CERT_LEVELS, type CertLevel} from '../models/common';
 import type {Concern} from '../models/warning';
 import {dayOf} from './days';
 import {HOUR_MS} from './time';
-import {METRES_PER_FOOT} from './units';
+import {imperialLimitM} from './units';
 
 /** The usual limit of each card. Rescue training adds no depth. */
 export const DEPTH_LIMITS_M = {
@@ -16,12 +16,6 @@ export const DEPTH_LIMITS_M = {
 export const JUNIOR_DEPTH_LIMIT_M = 12;
 const OLDEST_JUNIOR_AGE = 11;
 export const NO_FLY_HOURS = 24;
-
-/** The same limit as it is taught in feet (40, 60, 100 or 130), given in metres. */
-export function imperialLimitM(limitM: number): number {
-  const tenFeet = 10 * METRES_PER_FOOT;
-  return Math.round(limitM / tenFeet) * tenFeet;
-}
 
 /** A plan to 60 ft is within an 18 m card, though it is 29 cm deeper. */
 export function isBeyondLimit(depthM: number, limitM: number): boolean {

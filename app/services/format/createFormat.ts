@@ -1,6 +1,6 @@
 import type {TFunction} from 'i18next';
 import type {Units} from '@dive/domain/models/account';
-import {imperialLimitM} from '@dive/domain/rules/suitability';
+import {imperialLimitM} from '@dive/domain/rules/units';
 import {
   type DateFormat,
   dateFormat,
