@@ -73,6 +73,10 @@ main:focus-visible {
   outline: 0;
 }
 
+svg {
+  flex-shrink: 0;
+}
+
 input {
   text-overflow: ellipsis;
 }

@@ -1,4 +1,5 @@
-import {type ReactNode, useDeferredValue} from 'react';
+import {type ReactNode, startTransition, useEffect, useState} from 'react';
+import {afterNextFrame} from '../../services/afterNextFrame';
 
 /** Renders its children in the background, so that they hold up no frame or tap. */
 export function AfterFirstFrame({
@@ -8,5 +9,10 @@ export function AfterFirstFrame({
   placeholder?: ReactNode;
   children: ReactNode;
 }): ReactNode {
-  return useDeferredValue(true, false) ? children : placeholder;
+  const [isDue, setDue] = useState(false);
+  useEffect(
+    () => afterNextFrame(() => startTransition(() => setDue(true))),
+    [],
+  );
+  return isDue ? children : placeholder;
 }

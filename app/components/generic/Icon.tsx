@@ -21,23 +21,24 @@ function PlainIcon({
   label,
 }: Props): ReactElement {
   const color = useToneColor(tone);
-  return (
-    <View
-      accessible={Boolean(label)}
-      role={label ? 'img' : undefined}
-      aria-label={label}
-      aria-hidden={!label}>
-      <Svg width={size} height={size} viewBox="0 0 24 24">
-        <Path
-          d={ICON_PATHS[name]}
-          fill={filled ? color : 'none'}
-          stroke={color}
-          strokeWidth={2}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      </Svg>
+  const drawing = (
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
+      <Path
+        d={ICON_PATHS[name]}
+        fill={filled ? color : 'none'}
+        stroke={color}
+        strokeWidth={2}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+  return label ? (
+    <View accessible role="img" aria-label={label}>
+      {drawing}
     </View>
+  ) : (
+    drawing
   );
 }
 

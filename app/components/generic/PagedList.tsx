@@ -1,6 +1,6 @@
 import {memo, type ReactElement, type ReactNode, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet} from 'react-native';
+import {FlatList, Platform, StyleSheet} from 'react-native';
 import {space} from '../../stylesheets/metrics';
 import {Button} from './Button';
 import {type Emptiness, EmptyState} from './EmptyState';
@@ -51,7 +51,8 @@ const BATCHES = {
   initialNumToRender: 10,
   maxToRenderPerBatch: 3,
   updateCellsBatchingPeriod: 16,
-  windowSize: 9,
+  // A browser lays out and paints all of its rows at each step of a scroll.
+  windowSize: Platform.OS === 'web' ? 4 : 9,
 };
 
 interface CellProps<Item> {
