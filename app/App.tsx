@@ -6,7 +6,7 @@ import {Screens} from './components';
 import {ErrorBoundary} from './components/generic/ErrorBoundary';
 import {createAppStore, runStore} from './store';
 import {SchemeContext} from './stylesheets/theme';
-import './translation';
+import {TranslationProvider} from './translation/useTranslation';
 
 export function App({startAt}: {startAt?: string}): ReactElement {
   const [store] = useState(createAppStore);
@@ -17,9 +17,11 @@ export function App({startAt}: {startAt?: string}): ReactElement {
       <SafeAreaProvider>
         <StatusBar barStyle="dark-content" />
         <SchemeContext value={scheme}>
-          <ErrorBoundary>
-            <Screens startAt={startAt} />
-          </ErrorBoundary>
+          <TranslationProvider>
+            <ErrorBoundary>
+              <Screens startAt={startAt} />
+            </ErrorBoundary>
+          </TranslationProvider>
         </SchemeContext>
       </SafeAreaProvider>
     </Provider>

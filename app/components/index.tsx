@@ -19,12 +19,10 @@ const inside = [
 const linking = buildLinking(outside, inside);
 
 const SIGNED_OUT = {
-  screens: outside,
   linking: linking.signedOut,
   navigator: signedOutNavigator(outside),
 };
 const SIGNED_IN = {
-  screens: inside,
   linking: linking.signedIn,
   navigator: signedInNavigator(inside),
 };

@@ -106,6 +106,11 @@ const nativeAlert = {
   importNames: ['Alert'],
   message: 'It shows nothing in a browser. Use the app’s own dialog.',
 };
+const slowTranslation = {
+  regex: '^react-i18next$',
+  importNames: ['useTranslation'],
+  message: 'Use translation/useTranslation, which is quicker in long lists.',
+};
 const needsTwin = {
   group: phoneOnlyLibraries,
   allowTypeImports: true,
@@ -142,13 +147,13 @@ export const importRules = [
   },
   {
     files: ['app/**/*.{ts,tsx}'],
-    ignores: testFiles,
-    rules: restrict(nativeAlert, needsTwin, needsWrapper),
+    ignores: [...testFiles, 'app/translation/useTranslation.tsx'],
+    rules: restrict(nativeAlert, slowTranslation, needsTwin, needsWrapper),
   },
   {
     files: wrapperFolders.map(folder => `${folder}/**/*.{ts,tsx}`),
     ignores: [...testFiles, ...filesWithTwins],
-    rules: restrict(nativeAlert, needsTwin),
+    rules: restrict(nativeAlert, slowTranslation, needsTwin),
   },
   ...filesWithTwins.map(file => ({
     files: [file],

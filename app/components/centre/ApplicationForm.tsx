@@ -3,9 +3,9 @@ import {
   type CentreDetails,
 } from '@dive/domain/models/centre';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useApplyForCentreMutation} from '../../store/centres';
 import {useDestinationMatches} from '../../store/guideOffline';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {FormError} from '../generic/form/FormError';
 import {SelectField} from '../generic/form/SelectField';

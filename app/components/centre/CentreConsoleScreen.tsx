@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useOwnCentreQuery} from '../../store/centres';
+import {useTranslation} from '../../translation/useTranslation';
 import {CentreBookingsMenu} from '../centreBookings';
 import {CentreGearMenu} from '../centreGear';
 import {ErrorNotice} from '../generic/ErrorNotice';

@@ -1,7 +1,7 @@
 import {CURRENCIES} from '@dive/domain/models/currency';
 import type {ReactElement} from 'react';
 import type {Control, FieldPath, FieldValues} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../translation/useTranslation';
 import {SelectField} from '../generic/form/SelectField';
 import {TextField} from '../generic/form/TextField';
 import {Notice} from '../generic/Notice';

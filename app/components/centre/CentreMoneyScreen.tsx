@@ -5,9 +5,9 @@ import {
 } from '@dive/domain/models/ledger';
 import {addDays} from '@dive/domain/rules/days';
 import {memo, type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {useLedgerInfiniteQuery} from '../../store/centres';
+import {useTranslation} from '../../translation/useTranslation';
 import {DownloadButton} from '../downloads';
 import {Chip, ChipRow} from '../generic/Chip';
 import {DateRangeFilter} from '../generic/filters/DateRangeFilter';

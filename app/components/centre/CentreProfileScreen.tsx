@@ -1,7 +1,7 @@
 import {centreProfile, type OwnCentre} from '@dive/domain/models/centre';
 import {type ReactElement, useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useChangeCentreMutation, useOwnCentreQuery} from '../../store/centres';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {Facts} from '../generic/Facts';
 import {FormError} from '../generic/form/FormError';

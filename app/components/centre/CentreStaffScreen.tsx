@@ -4,7 +4,6 @@ import {
   INVITATION_DAYS,
 } from '@dive/domain/models/centre';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {
   useInviteMutation,
@@ -13,6 +12,7 @@ import {
   useTeamQuery,
 } from '../../store/centres';
 import {useUser} from '../../store/hooks';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {ErrorNotice} from '../generic/ErrorNotice';
 import {IconButton} from '../generic/IconButton';

@@ -1,7 +1,7 @@
 import {joinRequest} from '@dive/domain/models/centre';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useJoinCentreMutation} from '../../store/centres';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {FormError} from '../generic/form/FormError';
 import {TextField} from '../generic/form/TextField';

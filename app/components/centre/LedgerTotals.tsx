@@ -1,7 +1,7 @@
 import type {LedgerTotals as Totals} from '@dive/domain/models/ledger';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
+import {useTranslation} from '../../translation/useTranslation';
 import {Panel, Row, Stack} from '../generic/Layout';
 import {Notice} from '../generic/Notice';
 import {Text} from '../generic/Text';

@@ -1,12 +1,12 @@
 import type {CentreDetails} from '@dive/domain/models/centre';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   useApplicationQuery,
   useWithdrawApplicationMutation,
 } from '../../store/centres';
 import {useUser} from '../../store/hooks';
 import {useMeQuery} from '../../store/me';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {ErrorNotice} from '../generic/ErrorNotice';
 import {Notice} from '../generic/Notice';

@@ -1,7 +1,7 @@
 import type {Attendance, Seat} from '@dive/domain/models/booking';
 import {SIZED_CATEGORIES} from '@dive/domain/models/gearSizes';
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../translation/useTranslation';
 import {joinFacts} from '../generic/joinFacts';
 import {ListRow} from '../generic/ListRow';
 import {Notice} from '../generic/Notice';

@@ -1,6 +1,6 @@
 import type {Warning} from '@dive/domain/models/warning';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../translation/useTranslation';
 import {Stack} from '../generic/Layout';
 import {Notice} from '../generic/Notice';
 import {useConcernText} from '../generic/useConcernText';

@@ -1,6 +1,6 @@
 import type {Shortage} from '@dive/domain/models/gearConsole';
-import {useTranslation} from 'react-i18next';
 import {isApiError} from '../../services/apiError';
+import {useTranslation} from '../../translation/useTranslation';
 import {useConfirm} from '../generic/useConfirm';
 import {countOrders, useConsoleWords} from './useConsoleWords';
 

@@ -1,5 +1,5 @@
 import {type ReactElement, useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../translation/useTranslation';
 import {Page} from '../generic/Page';
 import {Skeleton} from '../generic/Skeleton';
 import {awaitedHold, useGo} from '../navigation';

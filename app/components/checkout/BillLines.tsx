@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
+import {useTranslation} from '../../translation/useTranslation';
 import {BilledGear, ExtensionLines} from '../gear';
 import {joinFacts} from '../generic/joinFacts';
 import {Stack} from '../generic/Layout';

@@ -1,7 +1,7 @@
 import type {Card} from '@dive/domain/models/payment';
 import type {ReactElement} from 'react';
 import type {Control} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../translation/useTranslation';
 import {TextBox, TextField} from '../generic/form/TextField';
 import {useField} from '../generic/form/useField';
 import {Columns} from '../generic/Layout';

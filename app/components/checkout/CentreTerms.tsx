@@ -1,7 +1,7 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {paymentsApi} from '../../store/payments';
+import {useTranslation} from '../../translation/useTranslation';
 import {FoldedText} from '../generic/FoldedText';
 import {Section} from '../generic/Section';
 import {Text} from '../generic/Text';

@@ -1,8 +1,8 @@
 import {card, type PaymentTargets} from '@dive/domain/models/payment';
 import {useIsFocused} from '@react-navigation/native';
 import {type ReactElement, useEffect, useEffectEvent} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
+import {useTranslation} from '../../translation/useTranslation';
 import {AddKit, OrderHandover} from '../gear';
 import {Facts} from '../generic/Facts';
 import {useZodForm} from '../generic/form/useZodForm';

@@ -1,10 +1,10 @@
 import type {PaymentTargets} from '@dive/domain/models/payment';
 import {type ReactElement, useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {downloadDestination} from '../../store/guideDownloads';
 import {useAppDispatch} from '../../store/hooks';
 import {paymentsApi} from '../../store/payments';
+import {useTranslation} from '../../translation/useTranslation';
 import {OrderHandover} from '../gear';
 import {ActionBar} from '../generic/ActionBar';
 import {Button} from '../generic/Button';

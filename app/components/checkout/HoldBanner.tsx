@@ -1,6 +1,6 @@
 import {MINUTE_MS} from '@dive/domain/rules/time';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../translation/useTranslation';
 import {Banner} from '../generic/Banner';
 import {type Bill, holdEndOf} from './bill';
 

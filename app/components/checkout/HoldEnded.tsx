@@ -1,7 +1,7 @@
 import type {GearOrderLine} from '@dive/domain/models/gearOrder';
 import {dayOf} from '@dive/domain/rules/days';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../translation/useTranslation';
 import {ActionBar} from '../generic/ActionBar';
 import {Button} from '../generic/Button';
 import {Notice} from '../generic/Notice';

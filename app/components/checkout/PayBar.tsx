@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
+import {useTranslation} from '../../translation/useTranslation';
 import {ActionBar} from '../generic/ActionBar';
 import {Button} from '../generic/Button';
 import {type Bill, deadlineOf, totalOf} from './bill';

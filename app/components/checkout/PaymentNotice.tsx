@@ -1,6 +1,6 @@
 import {DECLINE_REASONS} from '@dive/domain/models/payment';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../translation/useTranslation';
 import {ErrorNotice} from '../generic/ErrorNotice';
 import {Notice} from '../generic/Notice';
 import type {Bill} from './bill';

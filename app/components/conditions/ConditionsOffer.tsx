@@ -1,7 +1,7 @@
 import {hasAnyValue} from '@dive/domain/models/conditions';
 import {conditionsOn} from '@dive/domain/rules/conditions';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../translation/useTranslation';
 import {Notice} from '../generic/Notice';
 import {useConditions} from './useConditions';
 import {useWording} from './useWording';

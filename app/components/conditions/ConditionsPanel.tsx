@@ -1,7 +1,7 @@
 import type {SiteConditions} from '@dive/domain/models/conditions';
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useTranslation} from '../../translation/useTranslation';
 import {AfterFirstFrame} from '../generic/AfterFirstFrame';
 import {Notice} from '../generic/Notice';
 import {Section} from '../generic/Section';

@@ -6,9 +6,9 @@ import {
 import {dayOf} from '@dive/domain/rules/days';
 import {HOUR_MS} from '@dive/domain/rules/time';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {serverNow} from '../../services/serverClock';
+import {useTranslation} from '../../translation/useTranslation';
 import {Stack} from '../generic/Layout';
 import {Footnote} from './Footnote';
 import {GaugeNote} from './GaugeNote';

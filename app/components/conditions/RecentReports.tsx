@@ -1,8 +1,8 @@
 import type {ReportingDesk} from '@dive/domain/models/conditions';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {useWithdrawConditionsMutation} from '../../store/conditions';
+import {useTranslation} from '../../translation/useTranslation';
 import {ErrorNotice} from '../generic/ErrorNotice';
 import {IconButton} from '../generic/IconButton';
 import {joinFacts} from '../generic/joinFacts';

@@ -9,8 +9,8 @@ import {
 import {FORECAST_LEAD_HOURS} from '@dive/domain/rules/conditions';
 import {addDays} from '@dive/domain/rules/days';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {usePostConditionsMutation} from '../../store/conditions';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {DateField} from '../generic/form/DateField';
 import {FormError} from '../generic/form/FormError';

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useReportingDeskQuery} from '../../store/conditions';
+import {useTranslation} from '../../translation/useTranslation';
 import {MenuRow} from '../generic/MenuRow';
 import {Page} from '../generic/Page';
 import {QueryView} from '../generic/QueryView';

@@ -4,13 +4,13 @@ import {
   type Station,
 } from '@dive/domain/models/conditions';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {
   useAddStationMutation,
   useRevokeStationMutation,
   useStationsQuery,
 } from '../../store/conditions';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {ErrorNotice} from '../generic/ErrorNotice';
 import {FormError} from '../generic/form/FormError';

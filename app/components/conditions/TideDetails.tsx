@@ -1,7 +1,7 @@
 import type {Tide} from '@dive/domain/models/conditions';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {Facts} from '../generic/Facts';
 import {Stack} from '../generic/Layout';

@@ -1,6 +1,6 @@
 import type {TideConstants} from '@dive/domain/models/tide';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {Facts} from '../generic/Facts';
 import {Columns, Stack} from '../generic/Layout';

@@ -6,8 +6,8 @@ import {
 } from '@dive/domain/models/tide';
 import {readTideTable, writeTideTable} from '@dive/domain/rules/tideTable';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {FormError} from '../generic/form/FormError';
 import {NumberField} from '../generic/form/NumberField';

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Download} from '../../services/files/transfer';
 import {useSaveDownloadMutation} from '../../store/downloads';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {ErrorNotice} from '../generic/ErrorNotice';
 import {Notice} from '../generic/Notice';

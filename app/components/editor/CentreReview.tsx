@@ -1,10 +1,10 @@
 import {type CentreInReview, statusReason} from '@dive/domain/models/centre';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   type CentreDecision,
   useDecideOnCentreMutation,
 } from '../../store/editorQueues';
+import {useTranslation} from '../../translation/useTranslation';
 import {CentreFacts} from '../centre';
 import {Button} from '../generic/Button';
 import {ErrorNotice} from '../generic/ErrorNotice';

@@ -4,8 +4,8 @@ import {
   type CentreStatus,
 } from '@dive/domain/models/centre';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useCentresInReviewInfiniteQuery} from '../../store/editorQueues';
+import {useTranslation} from '../../translation/useTranslation';
 import {Chip, ChipRow} from '../generic/Chip';
 import {ListRow} from '../generic/ListRow';
 import {PagedList} from '../generic/PagedList';

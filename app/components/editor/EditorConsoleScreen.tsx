@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useEditorQueuesQuery} from '../../store/editorQueues';
+import {useTranslation} from '../../translation/useTranslation';
 import {GuideMenu, GuideQueueRow} from '../editorGuide';
 import {ErrorNotice} from '../generic/ErrorNotice';
 import {Stack} from '../generic/Layout';

@@ -4,12 +4,12 @@ import {
   LOOSE_ENDS,
 } from '@dive/domain/models/privacy';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {
   useCompleteDeletionMutation,
   useDeletionRequestsInfiniteQuery,
 } from '../../store/editorQueues';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {ErrorNotice} from '../generic/ErrorNotice';
 import {ListRow} from '../generic/ListRow';

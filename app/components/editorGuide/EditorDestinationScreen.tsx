@@ -8,12 +8,12 @@ import {
 import {skipToken} from '@reduxjs/toolkit/query';
 import type {ReactElement} from 'react';
 import {useFieldArray, useFormContext} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {today} from '../../services/format/dates';
 import {
   useDestinationToEditQuery,
   useSaveDestinationMutation,
 } from '../../store/guideEditing';
+import {useTranslation} from '../../translation/useTranslation';
 import {CountryField} from '../generic/form/CountryField';
 import {DateField} from '../generic/form/DateField';
 import {MeasureField} from '../generic/form/MeasureField';

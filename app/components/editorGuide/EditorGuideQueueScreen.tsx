@@ -1,11 +1,11 @@
 import type {QueueItem} from '@dive/domain/models/siteReport';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {
   useDecideOnFeedbackMutation,
   useGuideQueueInfiniteQuery,
 } from '../../store/guideEditing';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {Facts} from '../generic/Facts';
 import {IconButton} from '../generic/IconButton';

@@ -1,8 +1,8 @@
 import {PLACE_STATUSES, type PlaceStatus} from '@dive/domain/models/place';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useCountryName} from '../../services/format/useCountries';
 import {usePlacesToEditInfiniteQuery} from '../../store/guideEditing';
+import {useTranslation} from '../../translation/useTranslation';
 import {ChipRow} from '../generic/Chip';
 import {ChoiceFilter} from '../generic/filters/ChoiceFilter';
 import {IconButton} from '../generic/IconButton';

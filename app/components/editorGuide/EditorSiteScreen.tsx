@@ -10,11 +10,11 @@ import {
 import {skipToken} from '@reduxjs/toolkit/query';
 import type {ReactElement} from 'react';
 import {useFormContext} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {
   useSaveSiteMutation,
   useSiteToEditQuery,
 } from '../../store/guideEditing';
+import {useTranslation} from '../../translation/useTranslation';
 import {MeasureField} from '../generic/form/MeasureField';
 import {SelectField} from '../generic/form/SelectField';
 import {SwitchField} from '../generic/form/SwitchField';

@@ -1,5 +1,5 @@
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../translation/useTranslation';
 import {DownloadButton} from '../downloads';
 import {SelectInput} from '../generic/form/SelectField';
 import {Page} from '../generic/Page';

@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {Panel} from '../generic/Layout';
 import {Section} from '../generic/Section';

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useGuideQueueCountQuery} from '../../store/guideEditing';
+import {useTranslation} from '../../translation/useTranslation';
 import {MenuRow} from '../generic/MenuRow';
 import {useGo, useOnReturn} from '../navigation';
 

@@ -1,7 +1,7 @@
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {type FieldValues, FormProvider} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {isApiError} from '../../services/apiError';
+import {useTranslation} from '../../translation/useTranslation';
 import {ActionBar} from '../generic/ActionBar';
 import {Button} from '../generic/Button';
 import {Facts} from '../generic/Facts';

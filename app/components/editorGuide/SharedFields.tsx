@@ -6,9 +6,9 @@ import {
 import type {TideConstants} from '@dive/domain/models/tide';
 import type {ReactElement, ReactNode} from 'react';
 import {useFormContext} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {today} from '../../services/format/dates';
 import {useFormat} from '../../services/format/useFormat';
+import {useTranslation} from '../../translation/useTranslation';
 import {TideFields} from '../conditions';
 import {ChipsField} from '../generic/form/ChipsField';
 import {DateField} from '../generic/form/DateField';

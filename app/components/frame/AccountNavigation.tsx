@@ -5,13 +5,13 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useScheme} from '../../stylesheets/theme';
-import type {DeclaredScreen} from '../navigation';
 import type {Linking, RootRoutes} from './linking';
 
+/** Each screen sets it, after its first frame. */
+const NO_TITLE = {enabled: false};
+
 interface Props {
-  screens: DeclaredScreen[];
   linking: Linking;
   navigator: ReactElement;
   /** Where to start; when undefined, the address that opened the app. */
@@ -21,13 +21,11 @@ interface Props {
 
 /** The navigation of one account, or of nobody. It is remade on each change. */
 export function AccountNavigation({
-  screens,
   linking,
   navigator,
   getStart,
   onAddress,
 }: Props): ReactElement {
-  const {t} = useTranslation();
   const container = useNavigationContainerRef<RootRoutes>();
   const [initialState] = useState(() => {
     const start = getStart();
@@ -39,17 +37,13 @@ export function AccountNavigation({
       onAddress(linking.getPathFromState(state));
     }
   };
-  const titleOf = (name?: string): string => {
-    const screen = screens.find(each => each.name === name);
-    return screen ? t('app.pageTitle', {page: t(screen.title)}) : t('app.name');
-  };
   return (
     <NavigationContainer
       ref={container}
       theme={useScheme() === 'dark' ? DarkTheme : DefaultTheme}
       linking={linking}
       initialState={initialState}
-      documentTitle={{formatter: (_options, route) => titleOf(route?.name)}}
+      documentTitle={NO_TITLE}
       onReady={reportAddress}
       onStateChange={reportAddress}>
       {navigator}

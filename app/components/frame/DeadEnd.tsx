@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useMeQuery} from '../../store/me';
+import {useTranslation} from '../../translation/useTranslation';
 import {EmptyState} from '../generic/EmptyState';
 import {Page} from '../generic/Page';
 import {type DeclaredScreen, useGo} from '../navigation';

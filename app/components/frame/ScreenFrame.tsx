@@ -1,10 +1,10 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {type ReactElement, useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Platform, View} from 'react-native';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {setAsideSavedReplies} from '../../store/offlineReplies';
 import {themedStyles} from '../../stylesheets/theme';
+import {useTranslation} from '../../translation/useTranslation';
 import {Banner} from '../generic/Banner';
 import {ErrorBoundary} from '../generic/ErrorBoundary';
 import {AboveTabBar} from '../generic/PageFrame';
@@ -50,7 +50,8 @@ export function ScreenFrame({screen, params = NO_PARAMS}: Props): ReactElement {
   const styles = useStyles();
   const role = useAppSelector(state => state.session.user?.role ?? 'signedOut');
   const unsaved = useAppSelector(state => state.session.unsaved);
-  const focusTarget = useScreenFocus();
+  const title = t(screen.title);
+  const focusTarget = useScreenFocus(t('app.pageTitle', {page: title}));
   const content = useMemo(
     () => (
       <CalmWhileCovered>
@@ -63,7 +64,7 @@ export function ScreenFrame({screen, params = NO_PARAMS}: Props): ReactElement {
     <View
       ref={focusTarget}
       role="main"
-      aria-label={Platform.OS === 'web' ? t(screen.title) : undefined}
+      aria-label={Platform.OS === 'web' ? title : undefined}
       style={styles.frame}>
       {unsaved && <Banner tone="danger">{t('problem.notSaved')}</Banner>}
       <ErrorBoundary
@@ -72,9 +73,7 @@ export function ScreenFrame({screen, params = NO_PARAMS}: Props): ReactElement {
         {screen.access && screen.access !== role ? (
           <DeadEnd reason="forbidden" />
         ) : (
-          <ScreenTitleContext value={t(screen.title)}>
-            {content}
-          </ScreenTitleContext>
+          <ScreenTitleContext value={title}>{content}</ScreenTitleContext>
         )}
       </ErrorBoundary>
     </View>

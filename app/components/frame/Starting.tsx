@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useAppDispatch} from '../../store/hooks';
 import {startApp} from '../../store/session';
 import {space} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {Text} from '../generic/Text';
 import {Wordmark} from '../generic/Wordmark';

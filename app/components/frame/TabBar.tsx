@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {column, space, TOUCH_SIZE} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
+import {useTranslation} from '../../translation/useTranslation';
 import {Icon} from '../generic/Icon';
 import {Text} from '../generic/Text';
 import {Touchable} from '../generic/Touchable';

@@ -4,8 +4,8 @@ import type {View} from 'react-native';
 import {afterNextFrame} from '../../services/afterNextFrame';
 import type * as Native from './useScreenFocus';
 
-/** A screen that is shown takes the focus, where it was last if it can. */
-export const useScreenFocus: typeof Native.useScreenFocus = () => {
+/** A screen that is shown names the page and takes the focus, where it was last if it can. */
+export const useScreenFocus: typeof Native.useScreenFocus = pageTitle => {
   const content = useRef<View & HTMLElement>(null);
   const last = useRef<HTMLElement>(null);
   useFocusEffect(
@@ -25,6 +25,7 @@ export const useScreenFocus: typeof Native.useScreenFocus = () => {
       screen.addEventListener('focusin', remember);
       // Focusing lays the page out, which would hold up its first frame.
       const cancel = afterNextFrame(() => {
+        document.title = pageTitle;
         main.tabIndex = -1;
         for (const target of [last.current, main]) {
           if (!screen.contains(document.activeElement)) {
@@ -36,7 +37,7 @@ export const useScreenFocus: typeof Native.useScreenFocus = () => {
         cancel();
         screen.removeEventListener('focusin', remember);
       };
-    }, []),
+    }, [pageTitle]),
   );
   return content;
 };

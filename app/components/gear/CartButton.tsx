@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {selectCart} from '../../store/cart';
 import {useAppSelector} from '../../store/hooks';
+import {useTranslation} from '../../translation/useTranslation';
 import {IconButton} from '../generic/IconButton';
 import {useGo} from '../navigation';
 

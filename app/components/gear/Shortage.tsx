@@ -1,8 +1,8 @@
 import type {QuotedLine} from '@dive/domain/models/gearQuote';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import type {CartItem} from '../../store/cart';
+import {useTranslation} from '../../translation/useTranslation';
 import {Chip, ChipRow} from '../generic/Chip';
 import {Stack} from '../generic/Layout';
 import {Notice} from '../generic/Notice';

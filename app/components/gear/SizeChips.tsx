@@ -1,6 +1,6 @@
 import type {GearOffer} from '@dive/domain/models/gearItem';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../translation/useTranslation';
 import {Chip, ChipRow} from '../generic/Chip';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {space} from '../../stylesheets/metrics';
+import {useTranslation} from '../../translation/useTranslation';
 import {heading} from './aria';
 import {Button} from './Button';
 import {Columns} from './Layout';

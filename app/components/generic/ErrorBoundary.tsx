@@ -1,7 +1,7 @@
 import {Component, type ReactElement, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {reloadApp} from '../../services/reloadApp';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
 import {Row} from './Layout';

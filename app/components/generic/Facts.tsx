@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {space} from '../../stylesheets/metrics';
+import {useTranslation} from '../../translation/useTranslation';
 import {Text} from './Text';
 import type {Tone} from './tone';
 import {Touchable} from './Touchable';

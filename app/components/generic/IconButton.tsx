@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {RADIUS, TOUCH_SIZE} from '../../stylesheets/metrics';
+import {useTranslation} from '../../translation/useTranslation';
 import {toggled} from './aria';
 import {Badge} from './Badge';
 import type {Action} from './Button';

@@ -1,8 +1,8 @@
 import {dayOf} from '@dive/domain/rules/days';
 import type {Span} from '@dive/domain/rules/suitability';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
+import {useTranslation} from '../../translation/useTranslation';
 import {Facts} from './Facts';
 
 /** When something starts and ends, a line for each time that it meets. */

@@ -1,7 +1,7 @@
 import type {MoneyMovement} from '@dive/domain/models/payment';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
+import {useTranslation} from '../../translation/useTranslation';
 import {joinFacts} from './joinFacts';
 import {Stack} from './Layout';
 import {ListRow} from './ListRow';

@@ -1,9 +1,9 @@
 import {MONTHS} from '@dive/domain/models/place';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useFormat} from '../../services/format/useFormat';
 import {themedStyles} from '../../stylesheets/theme';
+import {useTranslation} from '../../translation/useTranslation';
 import {Text} from './Text';
 
 export function MonthStrip({

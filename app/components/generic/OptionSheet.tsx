@@ -1,9 +1,9 @@
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {foldText} from '@dive/domain/rules/text';
 import {space, TOUCH_SIZE} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
+import {useTranslation} from '../../translation/useTranslation';
 import {radio} from './aria';
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';

@@ -1,7 +1,7 @@
 import {memo, type ReactElement, type ReactNode, useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {FlatList, Platform, StyleSheet} from 'react-native';
 import {space} from '../../stylesheets/metrics';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from './Button';
 import {type Emptiness, EmptyState} from './EmptyState';
 import {Stack} from './Layout';

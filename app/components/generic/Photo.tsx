@@ -1,8 +1,8 @@
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Image, View} from 'react-native';
 import {RADIUS} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
+import {useTranslation} from '../../translation/useTranslation';
 import {Icon} from './Icon';
 import {Stack} from './Layout';
 import {Text} from './Text';

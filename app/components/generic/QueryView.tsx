@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../translation/useTranslation';
 import {EmptyState} from './EmptyState';
 import {dataToShow, type Query} from './query';
 import {Skeleton} from './Skeleton';

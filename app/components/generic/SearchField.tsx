@@ -1,7 +1,7 @@
 import {type ReactElement, useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {TextInput, View} from 'react-native';
 import {useColors} from '../../stylesheets/theme';
+import {useTranslation} from '../../translation/useTranslation';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {useInputStyles} from './inputStyles';

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {isUnreachable} from '../../services/apiError';
+import {useTranslation} from '../../translation/useTranslation';
 import {ErrorNotice} from './ErrorNotice';
 import {dataToShow, type Query} from './query';
 import {Skeleton} from './Skeleton';

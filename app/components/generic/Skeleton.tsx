@@ -1,6 +1,6 @@
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useTranslation} from '../../translation/useTranslation';
 import {SkeletonRows} from './SkeletonRows';
 
 function PlainSkeleton({rows = 5}: {rows?: number}): ReactElement {

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {dayOf} from '@dive/domain/rules/days';
 import {isUnreachable} from '../../services/apiError';
 import {onThisPhone, today} from '../../services/format/dates';
 import {useFormat} from '../../services/format/useFormat';
+import {useTranslation} from '../../translation/useTranslation';
 import {Banner} from './Banner';
 import {Icon} from './Icon';
 import {Row, Stack} from './Layout';

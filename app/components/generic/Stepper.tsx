@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {RADIUS} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
+import {useTranslation} from '../../translation/useTranslation';
 import {IconButton} from './IconButton';
 import {Row} from './Layout';
 import {Text} from './Text';

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {callPhone} from '../../services/links';
+import {useTranslation} from '../../translation/useTranslation';
 import {useToast} from './useToast';
 
 /** Dials a number, or shows it where the device cannot make calls. */

@@ -1,7 +1,7 @@
 import type {Concern} from '@dive/domain/models/warning';
 import {NO_FLY_HOURS} from '@dive/domain/rules/suitability';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
+import {useTranslation} from '../../translation/useTranslation';
 
 /** Words what speaks against a dive, to follow a person's name. */
 export function useConcernText(): (concern: Concern) => string {

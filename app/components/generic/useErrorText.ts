@@ -1,6 +1,6 @@
 import {useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
 import {type ApiError, isApiError} from '../../services/apiError';
+import {useTranslation} from '../../translation/useTranslation';
 
 /** For keys that arrive at run time, from a schema or from the server. */
 export type TranslateKey = (

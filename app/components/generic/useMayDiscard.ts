@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../translation/useTranslation';
 import {useConfirm} from './useConfirm';
 
 /** Asks whether unsaved changes may be lost. */

@@ -1,9 +1,9 @@
 import type {AnimalPage} from '@dive/domain/models/guideSearch';
 import {animalKey} from '@dive/domain/rules/animals';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {useAnimalPage} from '../../store/guideOffline';
+import {useTranslation} from '../../translation/useTranslation';
 import {Banner} from '../generic/Banner';
 import {BarChart} from '../generic/BarChart';
 import {joinFacts} from '../generic/joinFacts';

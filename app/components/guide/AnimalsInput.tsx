@@ -1,7 +1,7 @@
 import {animalKey, distinctAnimals} from '@dive/domain/rules/animals';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useAnimalsNamedQuery} from '../../store/guide';
+import {useTranslation} from '../../translation/useTranslation';
 import {Chip, ChipRow} from '../generic/Chip';
 import {TextBox} from '../generic/form/TextField';
 import type {Editable} from '../generic/form/useField';

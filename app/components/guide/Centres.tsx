@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {
   useCentresAtDestinationQuery,
   useCentresDeliveringToQuery,
 } from '../../store/guideCentres';
+import {useTranslation} from '../../translation/useTranslation';
 import {IconButton} from '../generic/IconButton';
 import {Stack} from '../generic/Layout';
 import {ListRow} from '../generic/ListRow';

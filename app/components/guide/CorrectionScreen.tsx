@@ -1,7 +1,7 @@
 import {correctionFields} from '@dive/domain/models/siteReport';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useSuggestCorrectionMutation} from '../../store/siteReports';
+import {useTranslation} from '../../translation/useTranslation';
 import {ActionBar} from '../generic/ActionBar';
 import {Button} from '../generic/Button';
 import {FormError} from '../generic/form/FormError';

@@ -1,9 +1,9 @@
 import type {DestinationPage} from '@dive/domain/models/destination';
 import {suitFor} from '@dive/domain/rules/wetsuit';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useCountryName} from '../../services/format/useCountries';
 import {useDestinationPage} from '../../store/guideOffline';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {CountPill} from '../generic/CountPill';
 import {Facts} from '../generic/Facts';

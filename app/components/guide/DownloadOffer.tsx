@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {isUnreachable} from '../../services/apiError';
 import {
   downloadDestination,
   selectGuideDownloads,
 } from '../../store/guideDownloads';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {Notice} from '../generic/Notice';
 import {useErrorText} from '../generic/useErrorText';

@@ -6,13 +6,13 @@ import {
 import {MONTHS} from '@dive/domain/models/place';
 import {asksForSites} from '@dive/domain/rules/siteFilter';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {
   type ListAnswer,
   useDestinationList,
   useGuideSearch,
 } from '../../store/guideOffline';
+import {useTranslation} from '../../translation/useTranslation';
 import {Banner} from '../generic/Banner';
 import {IconButton} from '../generic/IconButton';
 import {Notice} from '../generic/Notice';

@@ -7,10 +7,10 @@ import {
   usualRouteDepth,
 } from '@dive/domain/rules/siteFit';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {today} from '../../services/format/dates';
 import {useFormat} from '../../services/format/useFormat';
 import {useUser} from '../../store/hooks';
+import {useTranslation} from '../../translation/useTranslation';
 import {Chip, ChipRow} from '../generic/Chip';
 import {Notice} from '../generic/Notice';
 import {toggleValue} from '../generic/option';

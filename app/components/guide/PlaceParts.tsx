@@ -1,8 +1,8 @@
 import type {Destination} from '@dive/domain/models/destination';
 import type {Hazard, Site} from '@dive/domain/models/site';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
+import {useTranslation} from '../../translation/useTranslation';
 import {Stack} from '../generic/Layout';
 import {MenuRow} from '../generic/MenuRow';
 import {MonthStrip} from '../generic/MonthStrip';

@@ -1,11 +1,11 @@
 import {FLAG_REASONS, type SiteReport} from '@dive/domain/models/siteReport';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   useDeleteSiteReportMutation,
   useFlagSiteReportMutation,
   useHideAuthorMutation,
 } from '../../store/siteReports';
+import {useTranslation} from '../../translation/useTranslation';
 import {Stack} from '../generic/Layout';
 import {MenuRow} from '../generic/MenuRow';
 import {Sheet} from '../generic/Sheet';

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {useWishListQuery} from '../../store/guide';
 import {removeDownload, selectGuideDownloads} from '../../store/guideDownloads';
@@ -8,6 +7,7 @@ import {
   useHiddenAuthorsQuery,
   useShowAuthorMutation,
 } from '../../store/siteReports';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {ErrorNotice} from '../generic/ErrorNotice';
 import {IconButton} from '../generic/IconButton';

@@ -6,7 +6,6 @@ import {
 } from '@dive/domain/models/siteReport';
 import {skipToken} from '@reduxjs/toolkit/query';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {today} from '../../services/format/dates';
 import {useSitePage} from '../../store/guideOffline';
 import {useUser} from '../../store/hooks';
@@ -14,6 +13,7 @@ import {
   useOwnSiteReportQuery,
   useSaveSiteReportMutation,
 } from '../../store/siteReports';
+import {useTranslation} from '../../translation/useTranslation';
 import {ActionBar} from '../generic/ActionBar';
 import {Button} from '../generic/Button';
 import {DateField} from '../generic/form/DateField';

@@ -1,8 +1,8 @@
 import type {ReportPage, SiteReport} from '@dive/domain/models/siteReport';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {useSiteReportsInfiniteQuery} from '../../store/siteReports';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {Facts} from '../generic/Facts';
 import {IconButton} from '../generic/IconButton';

@@ -1,7 +1,7 @@
 import {MAX_RATING} from '@dive/domain/models/siteReport';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useTranslation} from '../../translation/useTranslation';
 import {FieldFrame} from '../generic/form/FieldFrame';
 import type {Editable} from '../generic/form/useField';
 import {Icon} from '../generic/Icon';

@@ -1,8 +1,8 @@
 import type {Role} from '@dive/domain/models/account';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useUser} from '../../store/hooks';
 import {useUpcomingTrips} from '../../store/trips';
+import {useTranslation} from '../../translation/useTranslation';
 import {ErrorBoundary} from '../generic/ErrorBoundary';
 import {Page} from '../generic/Page';
 import {StaleBanner} from '../generic/StaleBanner';

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useUnreadCount} from '../../store/inbox';
+import {useTranslation} from '../../translation/useTranslation';
 import {IconButton} from '../generic/IconButton';
 import {useGo} from '../navigation';
 

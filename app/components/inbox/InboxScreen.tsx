@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   useInboxInfiniteQuery,
   useMarkRead,
   useMarkReadMutation,
 } from '../../store/inbox';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {ErrorNotice} from '../generic/ErrorNotice';
 import {PagedList} from '../generic/PagedList';

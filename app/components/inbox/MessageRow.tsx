@@ -5,13 +5,13 @@ import type {
 } from '@dive/domain/models/inbox';
 import {dayOf} from '@dive/domain/rules/days';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Format} from '../../services/format/createFormat';
 import {useFormat} from '../../services/format/useFormat';
 import {useUser} from '../../store/hooks';
 import {space} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
+import {useTranslation} from '../../translation/useTranslation';
 import {Icon} from '../generic/Icon';
 import type {IconName} from '../generic/iconPaths';
 import {Stack} from '../generic/Layout';

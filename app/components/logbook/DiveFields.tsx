@@ -1,7 +1,7 @@
 import {CURRENTS, type EnteredDive} from '@dive/domain/models/diveLog';
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../translation/useTranslation';
 import {ConditionsOffer} from '../conditions';
 import {DateField} from '../generic/form/DateField';
 import {MeasureField} from '../generic/form/MeasureField';

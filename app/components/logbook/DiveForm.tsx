@@ -1,11 +1,11 @@
 import {type DiveDetails, enteredDiveUpTo} from '@dive/domain/models/diveLog';
 import {toDetails} from '@dive/domain/rules/logbook/details';
 import {type ReactElement, useEffect, useEffectEvent, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {today} from '../../services/format/dates';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {changeDive} from '../../store/logbook';
 import {selectQueue} from '../../store/logbookStorage';
+import {useTranslation} from '../../translation/useTranslation';
 import {ActionBar} from '../generic/ActionBar';
 import {Button} from '../generic/Button';
 import {FormError} from '../generic/form/FormError';

@@ -1,10 +1,10 @@
 import {id, localDate, localTime} from '@dive/domain/models/common';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {today} from '../../services/format/dates';
 import {randomId} from '../../services/randomId';
 import {useAppSelector} from '../../store/hooks';
 import {selectDives, selectSync} from '../../store/logbook';
+import {useTranslation} from '../../translation/useTranslation';
 import {EmptyState} from '../generic/EmptyState';
 import {Page} from '../generic/Page';
 import {Skeleton} from '../generic/Skeleton';

@@ -1,10 +1,10 @@
 import {placeOf} from '@dive/domain/rules/logbook/details';
 import type {ShownDive} from '@dive/domain/rules/logbook/device';
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {useAppSelector} from '../../store/hooks';
 import {selectQueue} from '../../store/logbookStorage';
+import {useTranslation} from '../../translation/useTranslation';
 import {DepthThumb} from '../generic/DepthThumb';
 import {joinFacts} from '../generic/joinFacts';
 import {ListRow} from '../generic/ListRow';

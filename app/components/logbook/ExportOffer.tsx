@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../translation/useTranslation';
 import {DownloadButton} from '../downloads';
 import {Stack} from '../generic/Layout';
 import {Notice} from '../generic/Notice';

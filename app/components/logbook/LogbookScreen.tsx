@@ -1,8 +1,8 @@
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {useAppSelector} from '../../store/hooks';
 import {selectQueue} from '../../store/logbookStorage';
+import {useTranslation} from '../../translation/useTranslation';
 import {ActionBar} from '../generic/ActionBar';
 import {Button} from '../generic/Button';
 import {IconButton} from '../generic/IconButton';

@@ -1,9 +1,9 @@
 import {foldText} from '@dive/domain/rules/text';
 import {useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../store/hooks';
 import {selectDives} from '../../store/logbook';
 import {useSiteMatches} from '../../store/guideOffline';
+import {useTranslation} from '../../translation/useTranslation';
 import type {OptionSource} from '../generic/OptionSheet';
 
 const OWN_SITES_SHOWN = 10;

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useUser} from '../../store/hooks';
+import {useTranslation} from '../../translation/useTranslation';
 import {Notice} from '../generic/Notice';
 import {lazyPart, useGo} from '../navigation';
 

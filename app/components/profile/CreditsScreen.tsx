@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {openLink} from '../../services/links';
+import {useTranslation} from '../../translation/useTranslation';
 import {Stack} from '../generic/Layout';
 import {MenuRow} from '../generic/MenuRow';
 import {Page} from '../generic/Page';

@@ -4,7 +4,6 @@ import {
   LOOSE_ENDS,
 } from '@dive/domain/models/privacy';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   useDeletionSummaryQuery,
   useRequestDeletionMutation,
@@ -12,6 +11,7 @@ import {
 import {selectUnsyncedCount} from '../../store/accountWork';
 import {useUser, useAppDispatch, useAppSelector} from '../../store/hooks';
 import {signOut} from '../../store/session';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {ErrorNotice} from '../generic/ErrorNotice';
 import {Notice} from '../generic/Notice';

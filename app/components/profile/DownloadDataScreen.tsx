@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useVerifyPasswordMutation} from '../../store/account';
 import {selectUnsyncedCount} from '../../store/accountWork';
 import {useAppSelector} from '../../store/hooks';
+import {useTranslation} from '../../translation/useTranslation';
 import {DownloadButton} from '../downloads';
 import {Notice} from '../generic/Notice';
 import {Page} from '../generic/Page';

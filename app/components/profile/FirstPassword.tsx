@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {space} from '../../stylesheets/metrics';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {Stack} from '../generic/Layout';
 import {Page} from '../generic/Page';

@@ -1,9 +1,9 @@
 import {MIN_PASSWORD_LENGTH, passwordChange} from '@dive/domain/models/account';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useChangePasswordMutation} from '../../store/account';
 import {passwordAccepted} from '../../store/accountWork';
 import {useAppDispatch} from '../../store/hooks';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {FormError} from '../generic/form/FormError';
 import {TextField} from '../generic/form/TextField';

@@ -1,6 +1,6 @@
 import {type PasswordCheck, passwordCheck} from '@dive/domain/models/account';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {FormError} from '../generic/form/FormError';
 import {TextField} from '../generic/form/TextField';

@@ -1,10 +1,10 @@
 import {DELETION_DAYS} from '@dive/domain/models/privacy';
 import {addDays, dayOf} from '@dive/domain/rules/days';
 import {type ReactElement, useEffect, useEffectEvent} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {useWithdrawDeletionMutation} from '../../store/account';
 import {useUser} from '../../store/hooks';
+import {useTranslation} from '../../translation/useTranslation';
 import {ErrorNotice} from '../generic/ErrorNotice';
 import {Notice} from '../generic/Notice';
 import {useConfirm} from '../generic/useConfirm';

@@ -1,10 +1,10 @@
 import {UNITS} from '@dive/domain/models/account';
 import {type ReactElement, useState, useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {chooseLanguage, readLanguageSetting} from '../../services/language';
 import {useUser} from '../../store/hooks';
 import {useChangeProfileMutation} from '../../store/me';
 import {type Language, LANGUAGES} from '../../translation/resources';
+import {useTranslation} from '../../translation/useTranslation';
 import {ErrorNotice} from '../generic/ErrorNotice';
 import {SelectInput} from '../generic/form/SelectField';
 import {Section} from '../generic/Section';

@@ -1,8 +1,8 @@
 import {profile, UNKNOWN_COUNTRY} from '@dive/domain/models/account';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useUser} from '../../store/hooks';
 import {useChangeProfileMutation} from '../../store/me';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {CountryField} from '../generic/form/CountryField';
 import {FormError} from '../generic/form/FormError';

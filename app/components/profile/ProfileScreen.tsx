@@ -1,9 +1,9 @@
 import {UNKNOWN_COUNTRY} from '@dive/domain/models/account';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useCountryName} from '../../services/format/useCountries';
 import {useUser} from '../../store/hooks';
 import {useMeQuery} from '../../store/me';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {Facts} from '../generic/Facts';
 import {Stack} from '../generic/Layout';

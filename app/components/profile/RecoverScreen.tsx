@@ -1,10 +1,10 @@
 import {MIN_PASSWORD_LENGTH, recovery} from '@dive/domain/models/account';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useRecoverMutation} from '../../store/account';
 import {passwordAccepted} from '../../store/accountWork';
 import {useAppDispatch} from '../../store/hooks';
 import {openAccount} from '../../store/session';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {FormError} from '../generic/form/FormError';
 import {TextField} from '../generic/form/TextField';

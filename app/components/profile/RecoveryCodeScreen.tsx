@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useMakeRecoveryCodeMutation} from '../../store/account';
 import {useUser} from '../../store/hooks';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {Notice} from '../generic/Notice';
 import {Page} from '../generic/Page';

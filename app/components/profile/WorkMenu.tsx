@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useApplicationQuery} from '../../store/centres';
 import {useUser} from '../../store/hooks';
+import {useTranslation} from '../../translation/useTranslation';
 import {Stack} from '../generic/Layout';
 import {MenuRow} from '../generic/MenuRow';
 import {Section} from '../generic/Section';

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {selectUnsyncedCount} from '../../store/accountWork';
 import {useAppDispatch, useAppStore} from '../../store/hooks';
 import {signOut} from '../../store/session';
+import {useTranslation} from '../../translation/useTranslation';
 import {useConfirm} from '../generic/useConfirm';
 
 /** Asks first when signing out would lose changes that aren't synced. */

@@ -1,9 +1,9 @@
 import {type Credentials, credentials} from '@dive/domain/models/account';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {isApiError, isUnreachable} from '../../services/apiError';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {signIn} from '../../store/session';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {FormError} from '../generic/form/FormError';
 import {TextField} from '../generic/form/TextField';

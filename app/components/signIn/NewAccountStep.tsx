@@ -5,9 +5,9 @@ import {
   profile,
 } from '@dive/domain/models/account';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useAppDispatch} from '../../store/hooks';
 import {signIn} from '../../store/session';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {CountryField} from '../generic/form/CountryField';
 import {FormError} from '../generic/form/FormError';

@@ -1,7 +1,7 @@
 import type {Booking} from '@dive/domain/models/booking';
 import {MINUTE_MS} from '@dive/domain/rules/time';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../translation/useTranslation';
 import {Notice} from '../generic/Notice';
 import {useServerNow} from '../generic/useServerNow';
 import {useResumeCheckout} from './useResumeCheckout';

@@ -1,9 +1,9 @@
 import type {Booking} from '@dive/domain/models/booking';
 import {dayOf} from '@dive/domain/rules/days';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {usePackageSessionsInfiniteQuery} from '../../store/packages';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {Stack} from '../generic/Layout';
 import {MenuRow} from '../generic/MenuRow';

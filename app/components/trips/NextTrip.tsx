@@ -1,9 +1,9 @@
 import type {Booking} from '@dive/domain/models/booking';
 import {DAY_MS} from '@dive/domain/rules/time';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {useKnownTrips, useUpcomingTrips} from '../../store/trips';
+import {useTranslation} from '../../translation/useTranslation';
 import {ConditionsPanel} from '../conditions';
 import {GearFact} from '../gear';
 import {Button} from '../generic/Button';

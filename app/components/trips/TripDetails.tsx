@@ -1,7 +1,7 @@
 import type {Booking} from '@dive/domain/models/booking';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
+import {useTranslation} from '../../translation/useTranslation';
 import {Facts} from '../generic/Facts';
 import {FoldedText} from '../generic/FoldedText';
 import {Stack} from '../generic/Layout';

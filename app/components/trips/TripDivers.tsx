@@ -1,8 +1,8 @@
 import type {Booking, DiverAction, Seat} from '@dive/domain/models/booking';
 import {marksOf} from '@dive/domain/rules/attendance';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {Facts} from '../generic/Facts';
 import {joinFacts} from '../generic/joinFacts';

@@ -1,7 +1,7 @@
 import type {Booking} from '@dive/domain/models/booking';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
+import {useTranslation} from '../../translation/useTranslation';
 import {Panel} from '../generic/Layout';
 import {Section} from '../generic/Section';
 import {Text} from '../generic/Text';

@@ -1,7 +1,7 @@
 import type {Booking, DiverAction} from '@dive/domain/models/booking';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {Columns} from '../generic/Layout';
 import {Section} from '../generic/Section';

@@ -1,7 +1,7 @@
 import type {Booking} from '@dive/domain/models/booking';
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
+import {useTranslation} from '../../translation/useTranslation';
 import {DepthThumb} from '../generic/DepthThumb';
 import {joinFacts} from '../generic/joinFacts';
 import {ListRow} from '../generic/ListRow';

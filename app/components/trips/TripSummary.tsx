@@ -1,8 +1,8 @@
 import type {Booking} from '@dive/domain/models/booking';
 import {dayOf} from '@dive/domain/rules/days';
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
+import {useTranslation} from '../../translation/useTranslation';
 import {WithPlaque} from '../generic/DatePlaque';
 import {Facts} from '../generic/Facts';
 import {Stack} from '../generic/Layout';

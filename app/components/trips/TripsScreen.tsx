@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {TRIP_LISTS} from '../../store/bookings';
+import {useTranslation} from '../../translation/useTranslation';
 import {OrderRow} from '../gear';
 import {PagedList} from '../generic/PagedList';
 import {Segmented} from '../generic/Segmented';

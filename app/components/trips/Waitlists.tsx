@@ -1,8 +1,8 @@
 import {dayOf} from '@dive/domain/rules/days';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {useWaitForMutation, useWaitlistQuery} from '../../store/bookings';
+import {useTranslation} from '../../translation/useTranslation';
 import {ErrorNotice} from '../generic/ErrorNotice';
 import {IconButton} from '../generic/IconButton';
 import {joinFacts} from '../generic/joinFacts';

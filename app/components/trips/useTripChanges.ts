@@ -1,12 +1,12 @@
 import type {Booking, Seat} from '@dive/domain/models/booking';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../services/format/useFormat';
 import {
   useCancelTripMutation,
   useDropDiverMutation,
 } from '../../store/bookings';
 import {useUpcomingOrders} from '../../store/gearOrders';
+import {useTranslation} from '../../translation/useTranslation';
 import {useConfirm} from '../generic/useConfirm';
 import {useToast} from '../generic/useToast';
 

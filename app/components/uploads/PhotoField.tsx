@@ -1,11 +1,11 @@
 import {MEGABYTE} from '@dive/domain/rules/units';
 import {type ReactElement, useState} from 'react';
 import type {FieldValues} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {deviceFiles} from '../../services/files/deviceFiles';
 import type {FileChoice} from '../../services/files/types';
 import {photoUrl} from '../../services/photoUrl';
 import {useUploadPhotoMutation} from '../../store/uploads';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {ErrorNotice} from '../generic/ErrorNotice';
 import {type InForm, type Labelled, useField} from '../generic/form/useField';

@@ -1,10 +1,10 @@
 import type {ImportOutcome} from '@dive/domain/models/sheetImport';
 import {type ComponentType, type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {deviceFiles} from '../../services/files/deviceFiles';
 import type {FileChoice} from '../../services/files/types';
 import {useFormat} from '../../services/format/useFormat';
 import {type SheetTarget, useImportSheetMutation} from '../../store/uploads';
+import {useTranslation} from '../../translation/useTranslation';
 import {Button} from '../generic/Button';
 import {ErrorNotice} from '../generic/ErrorNotice';
 import {Figures} from '../generic/Figures';

@@ -1,8 +1,8 @@
 import type {Wallet} from '@dive/domain/models/wallet';
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {isUnreachable} from '../../services/apiError';
 import {useSavedWalletQuery, useWalletQuery} from '../../store/wallet';
+import {useTranslation} from '../../translation/useTranslation';
 import {EmptyState} from '../generic/EmptyState';
 import {Page} from '../generic/Page';
 import type {Query} from '../generic/query';

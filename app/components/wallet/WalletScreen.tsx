@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../store/hooks';
 import {selectWallet} from '../../store/wallet';
+import {useTranslation} from '../../translation/useTranslation';
 import {Notice} from '../generic/Notice';
 import {Page} from '../generic/Page';
 import {StaleBanner} from '../generic/StaleBanner';

@@ -1,5 +1,5 @@
 import {useCallback, useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../translation/useTranslation';
 
 type CountryNames = Record<string, string>;
 

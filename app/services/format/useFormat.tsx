@@ -5,9 +5,9 @@ import {
   useContext,
   useMemo,
 } from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Units} from '@dive/domain/models/account';
 import {i18n} from '../../translation';
+import {useTranslation} from '../../translation/useTranslation';
 import {uses12Hours} from './clockSetting';
 import {createFormat, type Format} from './createFormat';
 

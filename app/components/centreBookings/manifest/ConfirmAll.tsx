@@ -1,7 +1,7 @@
 import type {Manifest} from '@dive/domain/models/bookingConsole';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useConfirmBookingsMutation} from '../../../store/centreBookings';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Button} from '../../generic/Button';
 import {ErrorNotice} from '../../generic/ErrorNotice';
 import {useConfirm} from '../../generic/useConfirm';

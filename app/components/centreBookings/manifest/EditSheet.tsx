@@ -7,11 +7,11 @@ import {clockOf} from '@dive/domain/rules/days';
 import {MINUTE_MS} from '@dive/domain/rules/time';
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {
   useChangeSessionsMutation,
   useRemoveSessionsMutation,
 } from '../../../store/centreBookings';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Button} from '../../generic/Button';
 import {ErrorNotice} from '../../generic/ErrorNotice';
 import {NumberField} from '../../generic/form/NumberField';

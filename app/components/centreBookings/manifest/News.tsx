@@ -1,7 +1,7 @@
 import type {Manifest} from '@dive/domain/models/bookingConsole';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
+import {useTranslation} from '../../../translation/useTranslation';
 import {joinFacts} from '../../generic/joinFacts';
 import {Stack} from '../../generic/Layout';
 import {ListRow} from '../../generic/ListRow';

@@ -5,7 +5,6 @@ import {
 } from '@dive/domain/models/session';
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {
   useCancelSessionMutation,
@@ -13,6 +12,7 @@ import {
   useSendNoticeMutation,
   useSwapSiteMutation,
 } from '../../../store/centreBookings';
+import {useTranslation} from '../../../translation/useTranslation';
 import {SelectField} from '../../generic/form/SelectField';
 import {TextField} from '../../generic/form/TextField';
 import {useZodForm} from '../../generic/form/useZodForm';

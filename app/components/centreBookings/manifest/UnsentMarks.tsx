@@ -1,6 +1,5 @@
 import type {Manifest} from '@dive/domain/models/bookingConsole';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   markForgotten,
   markKey,
@@ -9,6 +8,7 @@ import {
   sendMarks,
 } from '../../../store/attendance';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {useTranslation} from '../../../translation/useTranslation';
 import {ActionBar} from '../../generic/ActionBar';
 import {Stack} from '../../generic/Layout';
 import {Notice} from '../../generic/Notice';

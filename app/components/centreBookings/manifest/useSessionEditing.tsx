@@ -1,7 +1,7 @@
 import type {Manifest} from '@dive/domain/models/bookingConsole';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Button} from '../../generic/Button';
 import {Sheet} from '../../generic/Sheet';
 import {Text} from '../../generic/Text';

@@ -8,8 +8,8 @@ import {
 import type {Named} from '@dive/domain/models/session';
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Chip, ChipRow} from '../../generic/Chip';
 import {ChipsField} from '../../generic/form/ChipsField';
 import {MeasureField} from '../../generic/form/MeasureField';

@@ -6,11 +6,11 @@ import {
 } from '@dive/domain/models/package';
 import {type ReactElement, useEffect} from 'react';
 import {useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {
   useRemovePackageMutation,
   useSavePackageMutation,
 } from '../../../store/centreBookings';
+import {useTranslation} from '../../../translation/useTranslation';
 import {ActionBar} from '../../generic/ActionBar';
 import {Button} from '../../generic/Button';
 import {ErrorNotice} from '../../generic/ErrorNotice';

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {usePackageOptionsQuery} from '../../../store/centreBookings';
 import {usePackageQuery} from '../../../store/packages';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Page} from '../../generic/Page';
 import {QueryPending} from '../../generic/QueryView';
 import type {ScreenProps} from '../../navigation';

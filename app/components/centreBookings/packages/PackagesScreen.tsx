@@ -1,8 +1,8 @@
 import type {CentrePackage} from '@dive/domain/models/package';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {useCentrePackagesInfiniteQuery} from '../../../store/centreBookings';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Button} from '../../generic/Button';
 import {IconButton} from '../../generic/IconButton';
 import {joinFacts} from '../../generic/joinFacts';

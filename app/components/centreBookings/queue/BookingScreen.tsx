@@ -1,9 +1,9 @@
 import type {Booking} from '@dive/domain/models/booking';
 import {nextStatuses} from '@dive/domain/rules/bookingStatus';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {useBookingQuery} from '../../../store/bookings';
+import {useTranslation} from '../../../translation/useTranslation';
 import {BookingGear} from '../../centreGear';
 import {ActionBar} from '../../generic/ActionBar';
 import {WithPlaque} from '../../generic/DatePlaque';

@@ -1,11 +1,11 @@
 import {QUEUE_ORDER, type QueueEntry} from '@dive/domain/models/bookingConsole';
 import {memo, type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {
   type QueueFilter,
   useBookingQueueInfiniteQuery,
 } from '../../../store/centreBookings';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Chip, ChipRow} from '../../generic/Chip';
 import {DateInput} from '../../generic/form/DateField';
 import {joinFacts} from '../../generic/joinFacts';

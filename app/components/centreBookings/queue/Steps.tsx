@@ -2,12 +2,12 @@ import {cancelRequest} from '@dive/domain/models/booking';
 import type {QueueEntry} from '@dive/domain/models/bookingConsole';
 import {nextStatuses} from '@dive/domain/rules/bookingStatus';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {
   useConfirmBookingsMutation,
   useRefuseBookingMutation,
 } from '../../../store/centreBookings';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Button} from '../../generic/Button';
 import {ErrorNotice} from '../../generic/ErrorNotice';
 import {TextField} from '../../generic/form/TextField';

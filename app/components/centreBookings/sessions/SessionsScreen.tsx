@@ -1,9 +1,9 @@
 import type {CentreSession} from '@dive/domain/models/session';
 import {dayOf} from '@dive/domain/rules/days';
 import {memo, type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {useCentreSessionsInfiniteQuery} from '../../../store/centreBookings';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Chip, ChipRow} from '../../generic/Chip';
 import {DateInput} from '../../generic/form/DateField';
 import {IconButton} from '../../generic/IconButton';

@@ -5,8 +5,8 @@ import {
   type FieldValues,
   useWatch,
 } from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
+import {useTranslation} from '../../../translation/useTranslation';
 import {NumberField} from '../../generic/form/NumberField';
 import {TimeField} from '../../generic/form/TimeField';
 import {Columns} from '../../generic/Layout';

@@ -7,7 +7,6 @@ import type {GearShop} from '@dive/domain/models/gearShop';
 import {skipToken} from '@reduxjs/toolkit/query';
 import {type ReactElement, useState} from 'react';
 import {useController, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {useFormat} from '../../../services/format/useFormat';
 import {
@@ -16,6 +15,7 @@ import {
   useSellAtCounterMutation,
 } from '../../../store/centreGear';
 import {useUser} from '../../../store/hooks';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Button} from '../../generic/Button';
 import {ErrorNotice} from '../../generic/ErrorNotice';
 import {Facts} from '../../generic/Facts';

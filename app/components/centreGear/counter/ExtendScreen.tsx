@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   useCentreGearOrderQuery,
   useExtendAtCounterMutation,
 } from '../../../store/centreGear';
 import type {Extension} from '../../../store/gearOrders';
+import {useTranslation} from '../../../translation/useTranslation';
 import {ExtendForm} from '../../gear';
 import {EmptyState} from '../../generic/EmptyState';
 import {QueryPage} from '../../generic/QueryPage';

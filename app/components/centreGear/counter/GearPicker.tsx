@@ -1,9 +1,9 @@
 import {GEAR_MODES, type GearMode} from '@dive/domain/models/gearItem';
 import {unitPriceOf} from '@dive/domain/rules/gearPrices';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {useCounterGearQuery} from '../../../store/centreGear';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Button} from '../../generic/Button';
 import {Chip, ChipRow} from '../../generic/Chip';
 import {EmptyState} from '../../generic/EmptyState';

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useGearQueueInfiniteQuery} from '../../../store/centreGear';
+import {useTranslation} from '../../../translation/useTranslation';
 import {ErrorNotice} from '../../generic/ErrorNotice';
 import {Stack} from '../../generic/Layout';
 import {Section} from '../../generic/Section';

@@ -1,9 +1,9 @@
 import type {CentreGearOrder, GearDay} from '@dive/domain/models/gearConsole';
 import {addDays} from '@dive/domain/rules/days';
 import {type ReactElement, type ReactNode, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {useGearDayQuery} from '../../../store/centreGear';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Button} from '../../generic/Button';
 import {EmptyState} from '../../generic/EmptyState';
 import {IconButton} from '../../generic/IconButton';

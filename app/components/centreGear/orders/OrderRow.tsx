@@ -1,7 +1,7 @@
 import type {CentreGearOrder} from '@dive/domain/models/gearConsole';
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Facts} from '../../generic/Facts';
 import {IconButton} from '../../generic/IconButton';
 import {joinFacts} from '../../generic/joinFacts';

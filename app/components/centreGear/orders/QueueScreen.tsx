@@ -3,11 +3,11 @@ import {
   OPEN_GEAR_STATUSES,
 } from '@dive/domain/models/gearConsole';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   type QueueFilter,
   useGearQueueInfiniteQuery,
 } from '../../../store/centreGear';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Chip, ChipRow} from '../../generic/Chip';
 import {DateInput} from '../../generic/form/DateField';
 import {IconButton} from '../../generic/IconButton';

@@ -1,8 +1,8 @@
 import type {GearOrderLine} from '@dive/domain/models/gearOrder';
 import {isStillInShop} from '@dive/domain/rules/gearStatus';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useTakeGearStepMutation} from '../../../store/centreGear';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Button} from '../../generic/Button';
 import {ErrorNotice} from '../../generic/ErrorNotice';
 import {TextBox} from '../../generic/form/TextField';

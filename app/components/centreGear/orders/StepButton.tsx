@@ -1,8 +1,8 @@
 import type {CentreGearOrder} from '@dive/domain/models/gearConsole';
 import type {GearStep} from '@dive/domain/models/gearOrder';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useTakeGearStepMutation} from '../../../store/centreGear';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Button} from '../../generic/Button';
 import {ErrorNotice} from '../../generic/ErrorNotice';
 import {useToast} from '../../generic/useToast';

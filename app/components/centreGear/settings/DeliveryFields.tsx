@@ -2,7 +2,7 @@ import type {ShopSetup} from '@dive/domain/models/gearConsole';
 import {shopSettings} from '@dive/domain/models/gearShop';
 import {type ReactElement, useState} from 'react';
 import {useController, useFieldArray} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Button} from '../../generic/Button';
 import {MoneyField} from '../../generic/form/MoneyField';
 import {SwitchField} from '../../generic/form/SwitchField';

@@ -1,11 +1,11 @@
 import type {ShopSetup} from '@dive/domain/models/gearConsole';
 import {shopSettings} from '@dive/domain/models/gearShop';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   useGearSetupQuery,
   useSaveGearSetupMutation,
 } from '../../../store/centreGear';
+import {useTranslation} from '../../../translation/useTranslation';
 import {ActionBar} from '../../generic/ActionBar';
 import {Button} from '../../generic/Button';
 import {FormError} from '../../generic/form/FormError';

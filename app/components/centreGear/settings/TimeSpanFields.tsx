@@ -5,8 +5,8 @@ import {
 import {WEEKDAYS} from '@dive/domain/rules/days';
 import type {ReactElement} from 'react';
 import {useFieldArray} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Button} from '../../generic/Button';
 import {TimeField} from '../../generic/form/TimeField';
 import type {ZodForm} from '../../generic/form/useZodForm';

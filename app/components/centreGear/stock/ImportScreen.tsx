@@ -1,7 +1,7 @@
 import type {StockImport, StockRow} from '@dive/domain/models/gearImport';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
+import {useTranslation} from '../../../translation/useTranslation';
 import {DownloadButton} from '../../downloads';
 import {joinFacts} from '../../generic/joinFacts';
 import {Notice} from '../../generic/Notice';

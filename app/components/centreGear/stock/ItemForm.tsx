@@ -4,8 +4,8 @@ import {
 } from '@dive/domain/models/gearConsole';
 import {GEAR_CATEGORIES} from '@dive/domain/models/gearSizes';
 import {type ReactElement, type ReactNode, useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useSaveGearMutation} from '../../../store/centreGear';
+import {useTranslation} from '../../../translation/useTranslation';
 import {ActionBar} from '../../generic/ActionBar';
 import {Button} from '../../generic/Button';
 import {FormError} from '../../generic/form/FormError';

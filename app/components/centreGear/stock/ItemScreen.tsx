@@ -1,11 +1,11 @@
 import type {StockedProduct} from '@dive/domain/models/gearConsole';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   useArchiveGearMutation,
   useGearSetupQuery,
   useStockedGearQuery,
 } from '../../../store/centreGear';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Button} from '../../generic/Button';
 import {ErrorNotice} from '../../generic/ErrorNotice';
 import {Page} from '../../generic/Page';

@@ -4,12 +4,12 @@ import {
   type StockedProduct,
 } from '@dive/domain/models/gearConsole';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {
   useEndGearServiceMutation,
   useStartGearServiceMutation,
 } from '../../../store/centreGear';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Button} from '../../generic/Button';
 import {ErrorNotice} from '../../generic/ErrorNotice';
 import {DateField} from '../../generic/form/DateField';

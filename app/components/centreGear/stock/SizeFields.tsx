@@ -2,7 +2,7 @@ import type {ProductDraft, StockedSize} from '@dive/domain/models/gearConsole';
 import {MAX_SIZES} from '@dive/domain/models/gearItem';
 import type {ReactElement} from 'react';
 import {useFieldArray} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Button} from '../../generic/Button';
 import {Facts} from '../../generic/Facts';
 import {MoneyField} from '../../generic/form/MoneyField';

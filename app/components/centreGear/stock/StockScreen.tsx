@@ -4,9 +4,9 @@ import {
   type GearCategory,
 } from '@dive/domain/models/gearSizes';
 import {memo, type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {useGearStockInfiniteQuery} from '../../../store/centreGear';
+import {useTranslation} from '../../../translation/useTranslation';
 import {GearPicture} from '../../gear';
 import {Button} from '../../generic/Button';
 import {ChipRow} from '../../generic/Chip';

@@ -2,7 +2,6 @@ import {MAX_LINE_QTY} from '@dive/domain/models/gearOrder';
 import type {QuotedLine} from '@dive/domain/models/gearQuote';
 import {lineTotal} from '@dive/domain/rules/gearPrices';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {
   type CartItem,
@@ -13,6 +12,7 @@ import {
   lineKey,
 } from '../../../store/cart';
 import {useAppDispatch} from '../../../store/hooks';
+import {useTranslation} from '../../../translation/useTranslation';
 import {IconButton} from '../../generic/IconButton';
 import {Row} from '../../generic/Layout';
 import {ListRow} from '../../generic/ListRow';

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   type Cart,
   cartSent,
@@ -11,6 +10,7 @@ import {
   tripLinkChanged,
 } from '../../../store/cart';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Button} from '../../generic/Button';
 import {EmptyState} from '../../generic/EmptyState';
 import {ErrorNotice} from '../../generic/ErrorNotice';

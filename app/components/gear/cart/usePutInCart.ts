@@ -1,6 +1,5 @@
 import type {GearProduct} from '@dive/domain/models/gearItem';
 import {MAX_ORDER_LINES} from '@dive/domain/models/gearOrder';
-import {useTranslation} from 'react-i18next';
 import {
   type CartItem,
   editCart,
@@ -9,6 +8,7 @@ import {
   selectCart,
 } from '../../../store/cart';
 import {useAppDispatch, useAppStore} from '../../../store/hooks';
+import {useTranslation} from '../../../translation/useTranslation';
 import {useConfirm} from '../../generic/useConfirm';
 import {useToast} from '../../generic/useToast';
 

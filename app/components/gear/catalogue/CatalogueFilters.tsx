@@ -4,9 +4,9 @@ import {
   type GearCategory,
 } from '@dive/domain/models/gearSizes';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useGearShopsQuery} from '../../../store/gearCatalogue';
 import {useDestinationMatches} from '../../../store/guideOffline';
+import {useTranslation} from '../../../translation/useTranslation';
 import {ChipRow} from '../../generic/Chip';
 import {ChoiceFilter} from '../../generic/filters/ChoiceFilter';
 import {DateRangeFilter} from '../../generic/filters/DateRangeFilter';

@@ -4,10 +4,10 @@ import {
 } from '@dive/domain/models/gearItem';
 import {addDays} from '@dive/domain/rules/days';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {RADIUS, space} from '../../../stylesheets/metrics';
 import {themedStyles} from '../../../stylesheets/theme';
+import {useTranslation} from '../../../translation/useTranslation';
 import {toggled} from '../../generic/aria';
 import {ChipRow} from '../../generic/Chip';
 import type {DayRange} from '../../generic/form/dayRange';

@@ -6,9 +6,9 @@ import {
 import {MAX_LINE_QTY} from '@dive/domain/models/gearOrder';
 import {lineTotal} from '@dive/domain/rules/gearPrices';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {photoUrl} from '../../../services/photoUrl';
+import {useTranslation} from '../../../translation/useTranslation';
 import {ActionBar} from '../../generic/ActionBar';
 import {Button} from '../../generic/Button';
 import {DateRangeInput} from '../../generic/form/DateRangeField';

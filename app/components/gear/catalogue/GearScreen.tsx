@@ -1,13 +1,13 @@
 import {id} from '@dive/domain/models/common';
 import type {GearMode} from '@dive/domain/models/gearItem';
 import {type ReactElement, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {today} from '../../../services/format/dates';
 import {
   type CatalogueFilter,
   useGearProductsInfiniteQuery,
 } from '../../../store/gearCatalogue';
 import {usePartyQuery} from '../../../store/party';
+import {useTranslation} from '../../../translation/useTranslation';
 import {PagedList} from '../../generic/PagedList';
 import {Text} from '../../generic/Text';
 import {type ScreenProps, useOnReturn} from '../../navigation';

@@ -1,6 +1,6 @@
 import {GEAR_MODES, type GearMode} from '@dive/domain/models/gearItem';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Segmented} from '../../generic/Segmented';
 
 export function ModeChoice(props: {

@@ -1,8 +1,9 @@
 import type {GearOffer} from '@dive/domain/models/gearItem';
 import {countDays} from '@dive/domain/rules/days';
 import type {ReactElement} from 'react';
-import {Trans, useTranslation} from 'react-i18next';
+import {Trans} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
+import {useTranslation} from '../../../translation/useTranslation';
 import type {DayRange} from '../../generic/form/dayRange';
 import {Facts} from '../../generic/Facts';
 import {Text} from '../../generic/Text';

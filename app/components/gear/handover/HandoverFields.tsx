@@ -1,8 +1,8 @@
 import {RETURN_METHODS} from '@dive/domain/models/gearShop';
 import {rentalPeriod} from '@dive/domain/rules/gearPrices';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
+import {useTranslation} from '../../../translation/useTranslation';
 import {SelectInput} from '../../generic/form/SelectField';
 import {TextBox} from '../../generic/form/TextField';
 import {Stack} from '../../generic/Layout';

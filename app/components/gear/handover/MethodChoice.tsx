@@ -1,6 +1,6 @@
 import {type Fulfilment, FULFILMENTS} from '@dive/domain/models/gearShop';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Segmented} from '../../generic/Segmented';
 
 export function MethodChoice(props: {

@@ -1,8 +1,8 @@
 import type {GearOrder} from '@dive/domain/models/gearOrder';
 import type {Fulfilment} from '@dive/domain/models/gearShop';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Facts} from '../../generic/Facts';
 import {Section} from '../../generic/Section';
 import {useGo} from '../../navigation';

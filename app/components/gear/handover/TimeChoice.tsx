@@ -1,9 +1,9 @@
 import type {GearShop} from '@dive/domain/models/gearShop';
 import {clockOf, dayOf} from '@dive/domain/rules/days';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import type {HandoverDraft} from '../../../store/cart';
+import {useTranslation} from '../../../translation/useTranslation';
 import {SelectInput} from '../../generic/form/SelectField';
 import {Columns} from '../../generic/Layout';
 import {Notice} from '../../generic/Notice';

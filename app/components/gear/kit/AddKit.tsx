@@ -1,13 +1,13 @@
 import type {Booking} from '@dive/domain/models/booking';
 import type {GearOrder} from '@dive/domain/models/gearOrder';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useGearKitQuery} from '../../../store/gearCatalogue';
 import {
   useChangeGearOrderMutation,
   useUpcomingOrders,
 } from '../../../store/gearOrders';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Button} from '../../generic/Button';
 import {ErrorNotice} from '../../generic/ErrorNotice';
 import {Columns, Panel, Row, Stack} from '../../generic/Layout';

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useGearKitQuery} from '../../../store/gearCatalogue';
 import {
   UPCOMING_ORDERS,
   useGearOrderListQuery,
 } from '../../../store/gearOrders';
 import {useTrip} from '../../../store/trips';
+import {useTranslation} from '../../../translation/useTranslation';
 import {EmptyState} from '../../generic/EmptyState';
 import {Page} from '../../generic/Page';
 import {QueryPending} from '../../generic/QueryView';

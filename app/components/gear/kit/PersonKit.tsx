@@ -1,8 +1,8 @@
 import type {KitProposal} from '@dive/domain/models/gearQuote';
 import {isSized} from '@dive/domain/rules/gearKit';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Stack} from '../../generic/Layout';
 import {Section} from '../../generic/Section';
 import {Text} from '../../generic/Text';

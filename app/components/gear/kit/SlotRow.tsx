@@ -1,6 +1,6 @@
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
+import {useTranslation} from '../../../translation/useTranslation';
 import {IconButton} from '../../generic/IconButton';
 import {ListRow} from '../../generic/ListRow';
 import {OptionSheet} from '../../generic/OptionSheet';

@@ -1,8 +1,8 @@
 import type {GearOrder} from '@dive/domain/models/gearOrder';
 import {rentalPeriod} from '@dive/domain/rules/gearPrices';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
+import {useTranslation} from '../../../translation/useTranslation';
 import {joinFacts} from '../../generic/joinFacts';
 import {Stack} from '../../generic/Layout';
 import {ListRow} from '../../generic/ListRow';

@@ -4,12 +4,12 @@ import type {GearOrder} from '@dive/domain/models/gearOrder';
 import {addDays} from '@dive/domain/rules/days';
 import {skipToken} from '@reduxjs/toolkit/query';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {
   type Extension,
   useExtensionQuoteQuery,
 } from '../../../store/gearOrders';
+import {useTranslation} from '../../../translation/useTranslation';
 import {ActionBar} from '../../generic/ActionBar';
 import {Button} from '../../generic/Button';
 import {DateInput} from '../../generic/form/DateField';

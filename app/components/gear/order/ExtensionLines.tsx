@@ -1,8 +1,8 @@
 import type {GearExtension} from '@dive/domain/models/gearOrder';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {useGearOrderQuery} from '../../../store/gearOrders';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Facts} from '../../generic/Facts';
 import {joinFacts} from '../../generic/joinFacts';
 import {Stack} from '../../generic/Layout';

@@ -1,11 +1,11 @@
 import type {GearOrder} from '@dive/domain/models/gearOrder';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   type Extension,
   useGearOrderQuery,
   useHoldExtensionMutation,
 } from '../../../store/gearOrders';
+import {useTranslation} from '../../../translation/useTranslation';
 import {EmptyState} from '../../generic/EmptyState';
 import {QueryPage} from '../../generic/QueryPage';
 import {type ScreenProps, useGo} from '../../navigation';

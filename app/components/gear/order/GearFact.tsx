@@ -1,7 +1,7 @@
 import type {Booking} from '@dive/domain/models/booking';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useUpcomingOrders} from '../../../store/gearOrders';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Facts} from '../../generic/Facts';
 import {useOrderSummary} from './useOrderSummary';
 

@@ -1,11 +1,11 @@
 import type {GearOrder, GearOrderLine} from '@dive/domain/models/gearOrder';
 import {isInShop} from '@dive/domain/rules/gearStatus';
 import {type ReactElement, useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {useGearOrderQuery} from '../../../store/gearOrders';
 import {useMarkRead} from '../../../store/inbox';
 import {useKnownTrips} from '../../../store/trips';
+import {useTranslation} from '../../../translation/useTranslation';
 import {ActionBar} from '../../generic/ActionBar';
 import {Button} from '../../generic/Button';
 import {WithPlaque} from '../../generic/DatePlaque';

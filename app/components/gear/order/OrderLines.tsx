@@ -1,7 +1,7 @@
 import type {GearOrder, GearOrderLine} from '@dive/domain/models/gearOrder';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Stack} from '../../generic/Layout';
 import {ListRow} from '../../generic/ListRow';
 import {Text} from '../../generic/Text';

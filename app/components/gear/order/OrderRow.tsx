@@ -1,8 +1,8 @@
 import type {GearOrder, GearStatus} from '@dive/domain/models/gearOrder';
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormat} from '../../../services/format/useFormat';
+import {useTranslation} from '../../../translation/useTranslation';
 import {ListRow} from '../../generic/ListRow';
 import type {Tone} from '../../generic/Text';
 import {useGo} from '../../navigation';

@@ -5,11 +5,11 @@ import type {
 } from '@dive/domain/models/gearOrder';
 import {canResize} from '@dive/domain/rules/gearStatus';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   useChangeGearOrderMutation,
   useGearSizesQuery,
 } from '../../../store/gearOrders';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Button} from '../../generic/Button';
 import {Chip, ChipRow} from '../../generic/Chip';
 import {ErrorNotice} from '../../generic/ErrorNotice';

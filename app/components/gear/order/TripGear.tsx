@@ -1,10 +1,10 @@
 import type {Booking} from '@dive/domain/models/booking';
 import {Fragment, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   useGearOrderListQuery,
   useUpcomingOrders,
 } from '../../../store/gearOrders';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Notice} from '../../generic/Notice';
 import {Section} from '../../generic/Section';
 import {AddKit} from '../kit/AddKit';

@@ -1,7 +1,7 @@
 import type {GearOrder} from '@dive/domain/models/gearOrder';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {useChangeGearOrderMutation} from '../../../store/gearOrders';
+import {useTranslation} from '../../../translation/useTranslation';
 import {useConfirm} from '../../generic/useConfirm';
 import {useToast} from '../../generic/useToast';
 

@@ -1,6 +1,6 @@
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Button} from '../Button';
 import {DateRangeInput} from '../form/DateRangeField';
 import {

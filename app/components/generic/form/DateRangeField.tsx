@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import type {Control, FieldPath, FieldValues} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Columns, Stack} from '../Layout';
 import {Text} from '../Text';
 import {DateInput} from './DateField';

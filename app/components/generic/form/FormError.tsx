@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {type FieldValues, useFormState} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../../translation/useTranslation';
 import {ErrorNotice} from '../ErrorNotice';
 import {Notice} from '../Notice';
 import type {ZodForm} from './useZodForm';

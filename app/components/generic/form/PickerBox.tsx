@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {space, TOUCH_SIZE} from '../../../stylesheets/metrics';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Icon} from '../Icon';
 import {IconButton} from '../IconButton';
 import type {IconName} from '../iconPaths';

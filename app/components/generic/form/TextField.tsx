@@ -1,8 +1,8 @@
 import {type ReactElement, useState} from 'react';
 import type {FieldValues} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {TextInput, type TextInputProps, View} from 'react-native';
 import {useColors} from '../../../stylesheets/theme';
+import {useTranslation} from '../../../translation/useTranslation';
 import {KEEP_FOCUS_ON_ENTER} from '../aria';
 import {IconButton} from '../IconButton';
 import {useInputStyles} from '../inputStyles';

@@ -1,11 +1,11 @@
 import moment from 'moment';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import DatePicker from 'react-native-date-picker';
 import {clockOf, dayOf} from '@dive/domain/rules/days';
 import {onThisPhone, today} from '../../../services/format/dates';
 import {useFormat} from '../../../services/format/useFormat';
 import {useScheme} from '../../../stylesheets/theme';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Button} from '../Button';
 import {Stack} from '../Layout';
 import {Sheet} from '../Sheet';

@@ -1,8 +1,8 @@
 import type {PartyChoice} from '@dive/domain/models/booking';
 import {plannedDive} from '@dive/domain/rules/suitability';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useNameSeatsMutation} from '../../../store/bookings';
+import {useTranslation} from '../../../translation/useTranslation';
 import {ActionBar} from '../../generic/ActionBar';
 import {Button} from '../../generic/Button';
 import {MenuRow} from '../../generic/MenuRow';

@@ -1,12 +1,12 @@
 import {CERT_LEVELS} from '@dive/domain/models/common';
 import {type Companion, companionRequest} from '@dive/domain/models/party';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   usePartyQuery,
   useRemoveCompanionMutation,
   useSaveCompanionMutation,
 } from '../../../store/party';
+import {useTranslation} from '../../../translation/useTranslation';
 import {ActionBar} from '../../generic/ActionBar';
 import {Button} from '../../generic/Button';
 import {FormError} from '../../generic/form/FormError';

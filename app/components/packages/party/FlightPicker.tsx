@@ -1,6 +1,6 @@
 import {readTime} from '@dive/domain/rules/typedTime';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Button} from '../../generic/Button';
 import {DateInput} from '../../generic/form/DateField';
 import {TimeInput} from '../../generic/form/TimeField';

@@ -1,7 +1,7 @@
 import {ownDetailsRequest, type Party} from '@dive/domain/models/party';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {usePartyQuery, useSaveOwnDetailsMutation} from '../../../store/party';
+import {useTranslation} from '../../../translation/useTranslation';
 import {ActionBar} from '../../generic/ActionBar';
 import {Button} from '../../generic/Button';
 import {FormError} from '../../generic/form/FormError';

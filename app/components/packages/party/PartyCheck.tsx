@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useKnownTrips} from '../../../store/trips';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Stack} from '../../generic/Layout';
 import {Notice} from '../../generic/Notice';
 import {useConcernText} from '../../generic/useConcernText';

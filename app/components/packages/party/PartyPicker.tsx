@@ -1,6 +1,6 @@
 import type {Party} from '@dive/domain/models/party';
 import {type ReactElement, useEffect, useEffectEvent, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Chip, ChipRow} from '../../generic/Chip';
 import {toggleValue} from '../../generic/option';
 import {useGo} from '../../navigation';

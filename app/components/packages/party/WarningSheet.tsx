@@ -1,7 +1,7 @@
 import type {Warning} from '@dive/domain/models/warning';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Button} from '../../generic/Button';
 import {ErrorNotice} from '../../generic/ErrorNotice';
 import {joinFacts} from '../../generic/joinFacts';

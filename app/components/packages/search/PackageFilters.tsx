@@ -4,9 +4,9 @@ import {
   type PackageCard,
 } from '@dive/domain/models/package';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useUser} from '../../../store/hooks';
 import type {SearchTerms} from '../../../store/packages';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Chip, ChipRow} from '../../generic/Chip';
 import {ChoiceFilter} from '../../generic/filters/ChoiceFilter';
 import {DateRangeFilter} from '../../generic/filters/DateRangeFilter';

@@ -1,8 +1,8 @@
 import type {PackageCard} from '@dive/domain/models/package';
 import {dayOf} from '@dive/domain/rules/days';
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
+import {useTranslation} from '../../../translation/useTranslation';
 import {DepthThumb} from '../../generic/DepthThumb';
 import {joinFacts} from '../../generic/joinFacts';
 import {ListRow} from '../../generic/ListRow';

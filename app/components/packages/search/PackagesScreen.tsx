@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
 import {
   type SearchTerms,
   usePackagesInfiniteQuery,
 } from '../../../store/packages';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Button} from '../../generic/Button';
 import type {Emptiness} from '../../generic/EmptyState';
 import {PagedList} from '../../generic/PagedList';

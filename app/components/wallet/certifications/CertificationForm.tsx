@@ -6,13 +6,13 @@ import {
   type WalletFile,
 } from '@dive/domain/models/wallet';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {today} from '../../../services/format/dates';
 import {
   useDeleteCertificationMutation,
   useSaveCertificationMutation,
 } from '../../../store/wallet';
+import {useTranslation} from '../../../translation/useTranslation';
 import {ActionBar} from '../../generic/ActionBar';
 import {Button} from '../../generic/Button';
 import {DateField} from '../../generic/form/DateField';

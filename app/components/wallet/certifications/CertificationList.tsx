@@ -4,8 +4,8 @@ import type {
   WalletFile,
 } from '@dive/domain/models/wallet';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../services/format/useFormat';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Button} from '../../generic/Button';
 import {IconButton} from '../../generic/IconButton';
 import {Stack} from '../../generic/Layout';

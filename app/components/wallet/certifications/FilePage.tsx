@@ -1,8 +1,8 @@
 import {PDF_TYPE, type WalletFile} from '@dive/domain/models/wallet';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Image, ScrollView, StyleSheet} from 'react-native';
 import {isUnreachable} from '../../../services/apiError';
+import {useTranslation} from '../../../translation/useTranslation';
 import {EmptyState} from '../../generic/EmptyState';
 import {PdfView} from '../../generic/PdfView';
 import {QueryPending} from '../../generic/QueryView';

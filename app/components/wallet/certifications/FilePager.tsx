@@ -1,9 +1,9 @@
 import type {WalletFile} from '@dive/domain/models/wallet';
 import {type ReactElement, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {type LayoutRectangle, StyleSheet, View} from 'react-native';
 import {type Pager, SwiperFlatList} from 'react-native-swiper-flatlist';
 import {column, space} from '../../../stylesheets/metrics';
+import {useTranslation} from '../../../translation/useTranslation';
 import {IconButton} from '../../generic/IconButton';
 import {Row} from '../../generic/Layout';
 import {SCROLL_PROPS} from '../../generic/Page';

@@ -5,7 +5,7 @@ import {
 } from '@dive/domain/models/wallet';
 import {MEGABYTE} from '@dive/domain/rules/units';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from '../../../translation/useTranslation';
 import {IconButton} from '../../generic/IconButton';
 import {Row, Stack} from '../../generic/Layout';
 import {Notice} from '../../generic/Notice';

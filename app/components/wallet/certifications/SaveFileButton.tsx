@@ -1,9 +1,9 @@
 import type {WalletFile} from '@dive/domain/models/wallet';
 import {toByteArray} from 'base64-js';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {deviceFiles} from '../../../services/files/deviceFiles';
 import {asErrand} from '../../../services/wallet/absence';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Button} from '../../generic/Button';
 import {useToast} from '../../generic/useToast';
 import {useFileContent} from './useFileContent';

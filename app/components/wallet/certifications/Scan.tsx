@@ -1,10 +1,10 @@
 import {PDF_TYPE, type WalletFile} from '@dive/domain/models/wallet';
 import {Children, type ReactElement, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Image, View} from 'react-native';
 import type {LocalFile} from '../../../services/files/types';
 import {RADIUS, space} from '../../../stylesheets/metrics';
 import {themedStyles} from '../../../stylesheets/theme';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Icon} from '../../generic/Icon';
 import {Text} from '../../generic/Text';
 import {dataUri} from './cards';

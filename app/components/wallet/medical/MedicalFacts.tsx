@@ -1,8 +1,8 @@
 import type {MedicalRecord} from '@dive/domain/models/wallet';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {today} from '../../../services/format/dates';
 import {useFormat} from '../../../services/format/useFormat';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Facts} from '../../generic/Facts';
 import {Notice} from '../../generic/Notice';
 import {Text} from '../../generic/Text';

@@ -1,7 +1,7 @@
 import type {MedicalRecord} from '@dive/domain/models/wallet';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useChangeMedicalMutation} from '../../../store/wallet';
+import {useTranslation} from '../../../translation/useTranslation';
 import {Button} from '../../generic/Button';
 import {ErrorNotice} from '../../generic/ErrorNotice';
 import {SwitchInput} from '../../generic/form/SwitchField';

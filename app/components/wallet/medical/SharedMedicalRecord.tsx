@@ -1,8 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {isApiError} from '../../../services/apiError';
 import {useSharedMedicalQuery} from '../../../store/wallet';
+import {useTranslation} from '../../../translation/useTranslation';
 import {ErrorNotice} from '../../generic/ErrorNotice';
 import {Notice} from '../../generic/Notice';
 import {Section} from '../../generic/Section';

@@ -1,7 +1,7 @@
 import {medicalChange, type MedicalRecord} from '@dive/domain/models/wallet';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useChangeMedicalMutation} from '../../../store/wallet';
+import {useTranslation} from '../../../translation/useTranslation';
 import {ActionBar} from '../../generic/ActionBar';
 import {Button} from '../../generic/Button';
 import {DateField} from '../../generic/form/DateField';
