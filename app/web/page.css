@@ -53,6 +53,11 @@ body {
   user-select: none;
 }
 
+/* A long list then need not look into its rows to lay them out or paint them. */
+[role='button'] {
+  contain: content;
+}
+
 /* Two rings, so that one shows on the page, on sky and in the dark. */
 :focus-visible:not(input, textarea, main) {
   outline: 2px solid #04283b;
@@ -75,6 +80,7 @@ main:focus-visible {
 
 svg {
   flex-shrink: 0;
+  contain: strict;
 }
 
 input {

@@ -52,7 +52,7 @@ const BATCHES = {
   maxToRenderPerBatch: 3,
   updateCellsBatchingPeriod: 16,
   // A browser lays out and paints all of its rows at each step of a scroll.
-  windowSize: Platform.OS === 'web' ? 4 : 9,
+  windowSize: Platform.OS === 'web' ? 5 : 9,
 };
 
 interface CellProps<Item> {
