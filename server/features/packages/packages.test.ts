@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {Manifest} from '@dive/domain/models/bookingConsole';
 import {CERT_LEVELS} from '@dive/domain/models/common';
 import {PACKAGE_TYPES} from '@dive/domain/models/package';
+import {MAX_NEWS} from '@dive/domain/models/session';
 import {meetsLevel} from '@dive/domain/rules/suitability';
 import {eq} from 'drizzle-orm';
 import fc from 'fast-check';
@@ -299,6 +300,34 @@ describe('packages', () => {
     });
     expect((await ok(diver.get('/inbox'))).items).toMatchObject([
       {kind: 'meeting_changed'},
+    ]);
+  });
+
+  test('a session that is full of notices still takes a new meeting point or site', async () => {
+    const {centre, staff, offer, session} = await newBoat(server);
+    const {destinationId} = centre;
+    const elsewhere = await newSite(server, {destinationId});
+    await book(await newUser(server), session.id);
+    const notice = {
+      kind: 'notice' as const,
+      text: 'Swell',
+      site: null,
+      at: new Date(START).toISOString(),
+    };
+    await server.db
+      .update(sessions)
+      .set({news: Array(MAX_NEWS).fill(notice)})
+      .where(eq(sessions.id, session.id));
+    const url = `/sessions/${session.id}`;
+    expect((await staff.post(`${url}/notices`, notice)).body.code).toBe(
+      'TOO_MANY_NOTICES',
+    );
+    await ok(staff.patch(`/packages/${offer.id}`, {meetingPoint: 'Pier'}));
+    const {news} = await ok(staff.put(`${url}/site`, {siteId: elsewhere.id}));
+    expect(news).toHaveLength(MAX_NEWS);
+    expect(news.slice(-2)).toMatchObject([
+      {kind: 'meeting'},
+      {kind: 'site_swap'},
     ]);
   });
 

@@ -54,18 +54,20 @@ async function publish(
   if (session.cancelledAt) {
     throw sessionCancelled();
   }
-  if (session.news.length >= MAX_NEWS && !change.cancelledAt) {
+  if (news.kind === 'notice' && session.news.length >= MAX_NEWS) {
     throw new Refusal(
       'TOO_MANY_NOTICES',
       'This session has too many notices.',
-      {
-        limit: MAX_NEWS,
-      },
+      {limit: MAX_NEWS},
     );
   }
+  // A change of plan must always get through, so the oldest news makes room.
+  const kept = [...session.news, {...news, at: at.toISOString()}].slice(
+    -MAX_NEWS,
+  );
   await db
     .update(sessions)
-    .set({...change, news: [...session.news, {...news, at: at.toISOString()}]})
+    .set({...change, news: kept})
     .where(eq(sessions.id, session.id));
   return db
     .select()
