@@ -6,7 +6,7 @@ import fc from 'fast-check';
 import {expect, onTestFinished, test, vi} from 'vitest';
 import {expectBooksBalance} from '../../../testing/bookingBooks';
 import {newPackage, newSession, ok} from '../../../testing/bookings';
-import {newGearShop} from '../../../testing/gear';
+import {may, newGearShop, rent} from '../../../testing/gear';
 import {
   DAY,
   HOUR,
@@ -168,4 +168,104 @@ test('the bank, the ledger and the shelf agree with a trip and its kit, whatever
     endOnFailure: true,
   });
   expect([...succeeded].sort()).toEqual([...CHANGES].sort());
+});
+
+const COUNTER_STEPS = ['extend', 'return', 'cancel', 'rival', 'day'] as const;
+const counterStory = fc.record({
+  start: fc.integer({min: 1, max: 2}),
+  steps: fc.array(
+    fc.record({
+      kind: fc.constantFrom(...COUNTER_STEPS, 'extend', 'extend', 'day'),
+      days: fc.integer({min: 1, max: 3}),
+    }),
+    {minLength: 4, maxLength: 7},
+  ),
+});
+
+test('a counter rental pays for each extra day once, and never takes a unit that another has', async () => {
+  const outcomes = new Set<string>();
+  const property = fc.asyncProperty(counterStory, async ({start, steps}) => {
+    let today = 1;
+    server.clock.set(`${may(today)}T01:00:00Z`);
+    const shop = await newGearShop(server);
+    const suit = await shop.list({stock: 2});
+    const sell = (line: object) =>
+      shop.staff.post('/centre/gear-orders', {
+        customerName: 'Zoë',
+        lines: [line],
+      });
+    let order = await ok(sell(rent(suit, start, start, 2)));
+    const gear = `/gear-orders/${order.id}`;
+    const model = {end: start, units: 2, paid: 3000, rivals: [] as number[]};
+
+    async function extend(end: number, key: string) {
+      const send = () =>
+        shop.staff.post(
+          `/centre${gear}/extensions`,
+          {endDate: may(end)},
+          {'Idempotency-Key': key},
+        );
+      const [{status, body}] = await Promise.all([send(), send()]);
+      const isShort = model.rivals.some(
+        day =>
+          day > model.end &&
+          day >= today &&
+          day <= end &&
+          model.units + model.rivals.filter(each => each === day).length > 2,
+      );
+      const isUncollected = order.status === 'confirmed' && today > model.end;
+      const isOver = model.units === 0 || isUncollected;
+      expect(body.code).toBe(isOver ? 'STATUS' : isShort ? 'STOCK' : undefined);
+      outcomes.add(body.code ?? `${model.units} extended`);
+      if (status === 200) {
+        model.paid += 1500 * model.units * (end - model.end);
+        model.end = end;
+      }
+    }
+
+    for (const [index, {kind, days}] of steps.entries()) {
+      const laterDay = Math.max(model.end, today) + days;
+      const [{id: lineId, returnedQty, outQty}] = order.lines;
+      if (kind === 'extend') {
+        await extend(laterDay, `step-${index}`);
+      } else if (kind === 'return' && outQty > 0) {
+        const lines = [{lineId, returnedQty: returnedQty + 1}];
+        await ok(shop.staff.post(`${gear}/return`, {lines}));
+        model.units = Math.max(0, model.units - 1);
+      } else if (kind === 'cancel' && model.units > 0) {
+        await ok(shop.staff.post(`${gear}/cancel`));
+        Object.assign(model, {units: 0, paid: 0});
+      } else if (kind === 'rival') {
+        const {status} = await sell(rent(suit, laterDay, laterDay));
+        model.rivals.push(...(status === 200 ? [laterDay] : []));
+      } else if (kind === 'day') {
+        shop.at((today += 1));
+      }
+      order = await shop.read(order);
+      const {rows} = await server.db.execute(sql`
+        select sum(amount)::int as ledger from ledger where operator_id = ${shop.centre.id}`);
+      expect([
+        order.total - order.refunded,
+        order.lines[0].endDate,
+        rows,
+      ]).toEqual([
+        model.paid,
+        may(model.end),
+        [{ledger: model.paid + 1500 * model.rivals.length}],
+      ]);
+    }
+    await expectBooksBalance(server, shop.centre.id);
+  });
+  await fc.assert(property, {
+    seed: 2027,
+    numRuns: 12,
+    unbiased: true,
+    endOnFailure: true,
+  });
+  expect([...outcomes].sort()).toEqual([
+    '1 extended',
+    '2 extended',
+    'STATUS',
+    'STOCK',
+  ]);
 });
