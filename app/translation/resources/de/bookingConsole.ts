@@ -117,7 +117,7 @@ export const bookingConsole = {
       following: 'Diesen und folgende',
     },
     bookedHint:
-      'Ein gebuchter Termin behält seine Uhrzeit. Sende den Tauchern einen Hinweis oder sage ihn ab.',
+      'Ein gebuchter Termin behält seine Uhrzeit. Um sie zu ändern, lege einen weiteren Termin an und wähle „Alle umbuchen“.',
     remove: {
       one: 'Diesen Termin entfernen',
       following: 'Diesen und folgende entfernen',
@@ -297,7 +297,7 @@ export const bookingConsole = {
     TOO_MANY_NOTICES:
       'Ein Termin kann {{limit}} Hinweise haben. Ruf die Taucher stattdessen an.',
     SESSION_BOOKED:
-      'Dieser Termin ist gebucht und lässt sich weder verschieben noch entfernen. Sende einen Hinweis oder sage ihn ab.',
+      'Dieser Termin ist gebucht, behält seine Uhrzeit und lässt sich nicht entfernen. Wähle „Alle umbuchen“ oder sage ihn ab.',
     CAPACITY_one: '{{count}} Platz ist belegt, weniger geht also nicht.',
     CAPACITY_other: '{{count}} Plätze sind belegt, weniger geht also nicht.',
   },

@@ -110,7 +110,7 @@ export const bookingConsole = {
     scope: 'Apply to',
     scopes: {one: 'This session', following: 'This and following'},
     bookedHint:
-      'A session that divers have booked keeps its time. Send them a notice, or cancel it.',
+      'A booked session keeps its time. To change it, add another session and choose “Move everyone”.',
     remove: {
       one: 'Remove this session',
       following: 'Remove this and following',
@@ -282,7 +282,7 @@ export const bookingConsole = {
     TOO_MANY_NOTICES:
       'A session can have {{limit}} notices. Call the divers instead.',
     SESSION_BOOKED:
-      'Divers have booked this session, so it cannot be moved or removed. Send them a notice, or cancel it.',
+      'Divers have booked this session, so it keeps its time and cannot be removed. Choose “Move everyone”, or cancel it.',
     CAPACITY_one: '{{count}} seat is taken, so there cannot be fewer.',
     CAPACITY_other: '{{count}} seats are taken, so there cannot be fewer.',
   },

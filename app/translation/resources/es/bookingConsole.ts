@@ -116,7 +116,7 @@ export const bookingConsole = {
       following: 'Esta y siguientes',
     },
     bookedHint:
-      'Una sesión con reservas mantiene su hora. Envía un aviso o cancélala.',
+      'Una sesión con reservas mantiene su hora. Para cambiarla, añade otra sesión y elige «Cambiar a todos».',
     remove: {
       one: 'Eliminar esta sesión',
       following: 'Eliminar esta y siguientes',
@@ -297,7 +297,7 @@ export const bookingConsole = {
     TOO_MANY_NOTICES:
       'Una sesión puede tener {{limit}} avisos. Llama a los buceadores.',
     SESSION_BOOKED:
-      'Esta sesión tiene reservas, así que no se puede mover ni eliminar. Envía un aviso o cancélala.',
+      'Esta sesión tiene reservas, así que mantiene su hora y no se puede eliminar. Elige «Cambiar a todos» o cancélala.',
     CAPACITY_one: 'Hay {{count}} plaza ocupada, así que no puede haber menos.',
     CAPACITY_other:
       'Hay {{count}} plazas ocupadas, así que no puede haber menos.',

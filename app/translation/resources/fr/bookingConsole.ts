@@ -116,7 +116,7 @@ export const bookingConsole = {
       following: 'Celle-ci et les suivantes',
     },
     bookedHint:
-      'Une séance réservée garde son horaire. Informez les plongeurs ou annulez-la.',
+      'Une séance réservée garde son horaire. Pour le changer, ajoutez une autre séance et choisissez « Tout reporter ».',
     remove: {
       one: 'Supprimer cette séance',
       following: 'Supprimer avec les suivantes',
@@ -298,7 +298,7 @@ export const bookingConsole = {
     TOO_MANY_NOTICES:
       'Une séance est limitée à {{limit}} messages. Appelez plutôt les plongeurs.',
     SESSION_BOOKED:
-      'Cette séance est réservée : impossible de la déplacer ou de la supprimer. Informez les plongeurs ou annulez-la.',
+      'Cette séance est réservée : elle garde son horaire et ne peut pas être supprimée. Choisissez « Tout reporter » ou annulez-la.',
     CAPACITY_one:
       '{{count}} place est prise : il ne peut pas y en avoir moins.',
     CAPACITY_other:

@@ -115,7 +115,7 @@ export const bookingConsole = {
       following: 'Questa e successive',
     },
     bookedHint:
-      'Una sessione prenotata mantiene il suo orario. Invia un avviso o annullala.',
+      'Una sessione prenotata mantiene il suo orario. Per cambiarlo, aggiungi un’altra sessione e scegli “Sposta tutti”.',
     remove: {
       one: 'Rimuovi questa sessione',
       following: 'Rimuovi questa e successive',
@@ -293,7 +293,7 @@ export const bookingConsole = {
   refusals: {
     TOO_MANY_NOTICES: 'Una sessione può avere {{limit}} avvisi. Chiama i sub.',
     SESSION_BOOKED:
-      'Questa sessione è prenotata, quindi non si può spostare né rimuovere. Invia un avviso o annullala.',
+      'Questa sessione è prenotata, quindi mantiene il suo orario e non si può rimuovere. Scegli “Sposta tutti” o annullala.',
     CAPACITY_one:
       '{{count}} posto è occupato, quindi non possono essere di meno.',
     CAPACITY_other:

@@ -116,7 +116,7 @@ export const bookingConsole = {
       following: 'Deze en volgende',
     },
     bookedHint:
-      'Een geboekte sessie houdt haar tijd. Stuur de duikers een mededeling of annuleer de sessie.',
+      'Een geboekte sessie houdt haar tijd. Voeg voor een andere tijd een sessie toe en kies ‘Iedereen omboeken’.',
     remove: {
       one: 'Deze sessie verwijderen',
       following: 'Deze en volgende verwijderen',
@@ -296,7 +296,7 @@ export const bookingConsole = {
     TOO_MANY_NOTICES:
       'Een sessie kan {{limit}} mededelingen hebben. Bel de duikers.',
     SESSION_BOOKED:
-      'Deze sessie is geboekt en kan niet worden verplaatst of verwijderd. Stuur een mededeling of annuleer de sessie.',
+      'Deze sessie is geboekt, houdt dus haar tijd en kan niet worden verwijderd. Kies ‘Iedereen omboeken’ of annuleer de sessie.',
     CAPACITY_one: 'Er is {{count}} plaats bezet, dus minder kan niet.',
     CAPACITY_other: 'Er zijn {{count}} plaatsen bezet, dus minder kan niet.',
   },
