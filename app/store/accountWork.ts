@@ -21,7 +21,7 @@ export function addAccountWork(work: AccountWork): void {
 
 export const syncAreas: AppThunk = (dispatch, getState) => {
   const {user} = getState().session;
-  // Under a one-time password, the server would refuse it all.
+  // The server keeps the wallet from a one-time password.
   if (user && !user.mustChangePassword) {
     areas.forEach(({sync}) => sync && dispatch(sync));
   }

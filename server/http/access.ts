@@ -12,8 +12,6 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Defaults to `account`: any signed-in user. */
     access?: Access;
-    /** Whether it serves an account that has yet to replace a one-time password. */
-    underOneTimePassword?: boolean;
   }
   interface FastifyRequest {
     /** Not set on public routes. */
@@ -24,7 +22,6 @@ declare module 'fastify' {
 export const PUBLIC = {access: 'public'} as const;
 export const OPERATORS = {access: 'operator'} as const;
 export const EDITORS = {access: 'editor'} as const;
-export const EVEN_UNDER_ONE_TIME_PASSWORD = {underOneTimePassword: true};
 
 export function bearerToken(request: FastifyRequest): string {
   return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
@@ -37,11 +34,20 @@ export function staffOf({user}: {user: User}): Staff {
   return {...user, operatorId: user.operatorId};
 }
 
+/** A hook for what the host, who has seen every one-time password, must not reach. */
+export async function requireOwnPassword({user}: {user: User}): Promise<void> {
+  if (user.mustChangePassword) {
+    throw new Refusal(
+      'PASSWORD_ONE_TIME',
+      'Replace the one-time password first: POST /me/password with password and newPassword.',
+    );
+  }
+}
+
 export function guardRoutes(api: Api, context: Context): void {
   api.decorateRequest('user');
   api.addHook('onRequest', async request => {
-    const {access = 'account', underOneTimePassword} =
-      request.routeOptions.config;
+    const {access = 'account'} = request.routeOptions.config;
     if (access === 'public' || request.is404) {
       return;
     }
@@ -52,12 +58,6 @@ export function guardRoutes(api: Api, context: Context): void {
         ? {accountDeleted: true}
         : {};
       throw new Refusal('UNAUTHENTICATED', 'Sign in first.', details);
-    }
-    if (user.mustChangePassword && !underOneTimePassword) {
-      throw new Refusal(
-        'PASSWORD_ONE_TIME',
-        'Replace the one-time password first: POST /me/password with password and newPassword.',
-      );
     }
     if (access !== 'account' && user.role !== access) {
       throw new Refusal('FORBIDDEN', `This is for ${access}s.`);

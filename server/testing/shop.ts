@@ -11,7 +11,6 @@ export async function openShop(address: string, env: NodeJS.ProcessEnv) {
   const {output} = await runCommand(['editor', 'add', 'ed@example.com'], env);
   const password = /password: (\S+)/.exec(output)![1];
   const editor = await signUp(address, 'ed@example.com', password);
-  await editor.post('/me/password', {password, newPassword: randomUUID()});
   const owner = await signUp(address, 'owner@example.com');
   const centre = await owner.post('/operators', {
     name: 'Sample Centre',

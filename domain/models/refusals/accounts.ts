@@ -3,7 +3,7 @@ export const accountsRefusals = {
   WRONG_PASSWORD: 401,
   PASSWORD_EXPIRED: 401,
   WRONG_RECOVERY_CODE: 401,
-  /** Nothing else is served until it has been replaced. */
+  /** It opens no wallet, medical record or export, and makes no recovery code. */
   PASSWORD_ONE_TIME: 403,
   EMAIL_TAKEN: 409,
   ALREADY_APPLIED: 409,

@@ -124,12 +124,7 @@ test('the host adds an editor under a new address only, with a password to be ch
   const {body} = await signIn({email: 'editor@example.com', password: once});
   expect(body.user).toMatchObject({role: 'editor', mustChangePassword: true});
   const editor = server.client(body.token);
-  const refused = {status: 403, body: {code: 'PASSWORD_ONE_TIME'}};
-  expect(await editor.get('/editor/operators')).toMatchObject(refused);
-  expect(
-    await editor.post('/me/recovery-code', {password: once}),
-  ).toMatchObject(refused);
-  expect((await editor.get('/me')).status).toBe(200);
+  expect((await editor.get('/editor/operators')).status).toBe(200);
   expect(
     (await editor.post('/me/password', {password: once, newPassword: once}))
       .status,
@@ -138,10 +133,10 @@ test('the host adds an editor under a new address only, with a password to be ch
     (await editor.post('/me/password', {password: once, newPassword})).body
       .mustChangePassword,
   ).toBe(false);
-  expect((await editor.get('/editor/operators')).status).toBe(200);
+  expect((await editor.get('/me/wallet')).status).toBe(200);
 });
 
-test("the host's reset signs out every device", async () => {
+test("the host's reset signs out every device, and opens nothing private", async () => {
   const email = 'locked@example.com';
   const phone = await signUp(email);
   await expect(
@@ -152,14 +147,25 @@ test("the host's reset signs out every device", async () => {
   expect((await signIn({email, password})).status).toBe(401);
   const {user, token} = (await signIn({email, password: once})).body;
   expect(user.mustChangePassword).toBe(true);
-  expect((await server.client(token).get('/me/medical')).status).toBe(403);
+  const holder = server.client(token);
+  expect((await holder.get('/bookings')).status).toBe(200);
+  for (const reply of [
+    await holder.get('/me/wallet'),
+    await holder.get('/me/medical'),
+    await holder.put('/me/medical', {}),
+    await holder.get('/certifications'),
+    await holder.get(`/files/${user.id}`),
+    await holder.get('/me/export'),
+    await holder.post('/me/recovery-code', {password: once}),
+  ]) {
+    expect(reply).toMatchObject({
+      status: 403,
+      body: {code: 'PASSWORD_ONE_TIME'},
+    });
+  }
   server.clock.advance(7 * DAY);
   expect(
-    (
-      await server
-        .client(token)
-        .post('/me/password', {password: once, newPassword})
-    ).status,
+    (await holder.post('/me/password', {password: once, newPassword})).status,
   ).toBe(401);
   expect((await signIn({email, password: once})).body.code).toBe(
     'PASSWORD_EXPIRED',

@@ -9,11 +9,7 @@ import {
 import {done} from '@dive/domain/models/common';
 import type {FastifyRequest} from 'fastify';
 import type {Context} from '../../context';
-import {
-  bearerToken,
-  EVEN_UNDER_ONE_TIME_PASSWORD,
-  PUBLIC,
-} from '../../http/access';
+import {bearerToken, PUBLIC, requireOwnPassword} from '../../http/access';
 import type {Api} from '../../http/api';
 import {networkAddress} from '../../http/networkAddress';
 import {DONE} from '../../http/replies';
@@ -48,7 +44,6 @@ export function passwordRoutes(api: Api, context: Context): void {
   api.post(
     '/me/password',
     {
-      config: EVEN_UNDER_ONE_TIME_PASSWORD,
       schema: {
         summary: 'Change my password, and sign out my other devices',
         body: passwordChange,
@@ -61,6 +56,7 @@ export function passwordRoutes(api: Api, context: Context): void {
   api.post(
     '/me/recovery-code',
     {
+      onRequest: requireOwnPassword,
       schema: {
         summary: 'Make a recovery code, which is shown this once',
         body: passwordCheck,

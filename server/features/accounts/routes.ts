@@ -8,11 +8,7 @@ import {
 import {done} from '@dive/domain/models/common';
 import {digest} from '../../adapters/secrets';
 import type {Context} from '../../context';
-import {
-  bearerToken,
-  EVEN_UNDER_ONE_TIME_PASSWORD,
-  PUBLIC,
-} from '../../http/access';
+import {bearerToken, PUBLIC} from '../../http/access';
 import type {Api} from '../../http/api';
 import {networkAddress} from '../../http/networkAddress';
 import {DONE} from '../../http/replies';
@@ -36,10 +32,7 @@ export function accountRoutes(api: Api, context: Context): void {
 
   api.delete(
     '/auth/session',
-    {
-      config: EVEN_UNDER_ONE_TIME_PASSWORD,
-      schema: {summary: 'Sign out', response: {200: done}},
-    },
+    {schema: {summary: 'Sign out', response: {200: done}}},
     async request => {
       await revokeToken(context, digest(bearerToken(request)));
       return DONE;
@@ -64,10 +57,7 @@ export function accountRoutes(api: Api, context: Context): void {
 
   api.get(
     '/me',
-    {
-      config: EVEN_UNDER_ONE_TIME_PASSWORD,
-      schema: {summary: 'The signed-in account', response: {200: user}},
-    },
+    {schema: {summary: 'The signed-in account', response: {200: user}}},
     async request => request.user,
   );
 

@@ -7,7 +7,7 @@ import {
   editorQueues,
 } from '@dive/domain/models/privacy';
 import type {Context} from '../../context';
-import {EDITORS} from '../../http/access';
+import {EDITORS, requireOwnPassword} from '../../http/access';
 import type {Api} from '../../http/api';
 import {fileReply, sendDownload} from '../../http/download';
 import {DONE} from '../../http/replies';
@@ -26,6 +26,7 @@ export function privacyRoutes(api: Api, context: Context): void {
   api.get(
     '/me/export',
     {
+      onRequest: requireOwnPassword,
       schema: {
         summary: 'Download everything held about me',
         response: fileReply(JSON_TYPE),

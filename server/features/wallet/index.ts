@@ -1,5 +1,7 @@
 import {HOUR_MS} from '@dive/domain/rules/time';
 import type {Feature} from '../../context';
+import {requireOwnPassword} from '../../http/access';
+import type {Api} from '../../http/api';
 import {certificationRoutes} from './certificationRoutes';
 import {sweepLooseFiles} from './files';
 import {walletRoutes} from './routes';
@@ -7,8 +9,11 @@ import {collectWallet} from './wallet';
 
 export const walletFeature: Feature = {
   routes(api, context) {
-    certificationRoutes(api, context);
-    walletRoutes(api, context);
+    void api.register(async (wallet: Api) => {
+      wallet.addHook('onRequest', requireOwnPassword);
+      certificationRoutes(wallet, context);
+      walletRoutes(wallet, context);
+    });
   },
   jobs: [{name: 'sweep-wallet-files', everyMs: HOUR_MS, run: sweepLooseFiles}],
   personalData: {collect: collectWallet},
