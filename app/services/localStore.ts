@@ -80,7 +80,7 @@ function removeWhere(belongs: (key: string) => boolean): Promise<void> {
 /** JSON values of any size. Keys start with `device/` or `accountPrefix`. */
 export const localStore = {
   async read<Value>(key: string): Promise<Value | undefined> {
-    const row = await inTurn(() => storage.getItem(key));
+    const row = (await inTurn(() => storage.getMany([key])))[key] ?? null;
     if (row === null || row.length < ROW_LENGTH) {
       return row === null ? undefined : JSON.parse(row);
     }

@@ -1,6 +1,5 @@
 export const shell = {
   app: {
-    name: 'Dive Community',
     pageTitle: '{{page}} · Dive Community',
     back: 'Zurück',
   },
