@@ -53,7 +53,12 @@ function openSubject(message: InboxMessage, go: Go, isStaff: boolean): void {
     case 'site':
       return go.to('Site', {id});
     case 'centre':
-      return go.to(isStaff ? 'CentreConsole' : 'Profile');
+      if (!isStaff) {
+        return go.to('Profile');
+      }
+      return go.to(
+        message.kind === 'site_archived' ? 'CentrePackages' : 'CentreConsole',
+      );
     case 'package':
       return go.to('Package', {
         id,

@@ -30,10 +30,6 @@ export function OrderFlags({order}: {order: CentreGearOrder}): ReactElement {
       {tripChange && (
         <Notice tone="warning">{t(`gearQueue.trip.${tripChange}`)}</Notice>
       )}
-      {order.upcoming &&
-        lines.some(line => line.sizeInDoubt && !line.cancelled) && (
-          <Notice tone="warning">{t('gearQueue.sizeInDoubt')}</Notice>
-        )}
       {shortages.map(short => (
         <Notice key={short.lineId} tone="warning">
           {t('gearShort.lacks', {
@@ -86,6 +82,10 @@ function PlainOrderRow({order}: {order: CentreGearOrder}): ReactElement {
               ]}
             />
             <OrderFlags order={order} />
+            {order.upcoming &&
+              order.lines.some(line => line.sizeInDoubt && !line.cancelled) && (
+                <Notice tone="warning">{t('gearQueue.sizeInDoubt')}</Notice>
+              )}
             <StepButton key={step} order={order} step={step} inRow />
           </>
         )
