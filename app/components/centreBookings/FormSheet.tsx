@@ -19,7 +19,8 @@ interface Props<Input extends FieldValues, Output> {
   danger?: boolean;
   /** A failure that `onSave` does not throw. */
   error?: unknown;
-  onSave: (values: Output) => Promise<void>;
+  /** Gives false if nothing was saved after all. */
+  onSave: (values: Output) => Promise<false | void>;
   onClose: () => void;
   children: ReactNode;
 }

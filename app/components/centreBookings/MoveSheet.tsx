@@ -63,9 +63,11 @@ export function MoveSheet({
       form={form}
       action={t(question ? 'centreMove.anyway' : 'centreMove.action')}
       onClose={onClose}
-      onSave={request => {
+      onSave={async request => {
         setSent(values);
-        return question ? question.confirm() : move.start(request);
+        await (question ? question.confirm() : move.start(request));
+        // Had it moved, the sheet would be gone.
+        return false;
       }}
       error={move.error ?? question?.error}>
       {question && <WarningList warnings={question.warnings} />}

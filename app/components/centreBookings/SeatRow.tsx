@@ -1,4 +1,4 @@
-import type {Attendance, Seat} from '@dive/domain/models/booking';
+import type {Seat} from '@dive/domain/models/booking';
 import {SIZED_CATEGORIES} from '@dive/domain/models/gearSizes';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from '../../translation/useTranslation';
@@ -15,11 +15,13 @@ export function useSeatName(): (seat: Seat) => string {
 /** One diver as the centre needs them: level, age, sizes and what they confirmed. */
 export function SeatRow({
   seat,
-  mark,
+  note,
+  noteTone,
   footer,
 }: {
   seat: Seat;
-  mark: Attendance;
+  note: string | null;
+  noteTone?: 'success' | 'danger';
   footer?: ReactNode;
 }): ReactElement {
   const {t} = useTranslation();
@@ -42,8 +44,8 @@ export function SeatRow({
         age !== null && t('centreBookings.age', {age}),
       ])}
       detail={joinFacts(sizes)}
-      note={mark && t(`manifest.marked.${mark}`)}
-      noteTone={mark === 'no_show' ? 'danger' : 'success'}
+      note={note}
+      noteTone={noteTone}
       footer={footer}>
       {warnings.map(warning => (
         <Notice key={warning.code} tone="warning">

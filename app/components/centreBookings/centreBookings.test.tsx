@@ -111,3 +111,54 @@ test("a course opens on the meeting at hand, and keeps each meeting's marks apar
   await screen.findByText(/^2 marks are saved on this device/);
   expect(standIn.calls(route)[0]?.body).toMatchObject({meeting: 2});
 });
+
+test('a refused move still asks before its note is lost', async () => {
+  const later = {
+    ...session,
+    id: booking.id,
+    startAt: hoursAhead(200),
+    seatsLeft: 0,
+  };
+  standIn.reply(`GET /sessions/${session.id}/manifest`, manifest);
+  standIn.reply('GET /centre/sessions', {items: [later], next: null});
+  standIn.force(`POST /sessions/${session.id}/move`, 409, {
+    code: 'SEATS',
+    seatsLeft: 0,
+  });
+  await renderApp(`/centre/sessions/${session.id}`, {role: 'operator'});
+  await press('Move everyone');
+  fireEvent.changeText(screen.getByLabelText('Note to the divers'), 'Swell');
+  fireEvent.press(screen.getByRole('button', {name: /^New session/}));
+  fireEvent.press(await screen.findByRole('radio', {name: /Full/}));
+  await press('Move and tell the divers');
+  await screen.findByRole('alert');
+  await press('Close');
+  expect(await screen.findByText('Keep editing')).toBeOnTheScreen();
+});
+
+test('a session that is over offers nothing that would be refused', async () => {
+  standIn.reply(`GET /sessions/${session.id}/manifest`, {
+    ...manifest,
+    session: {...session, startAt: hoursAhead(-28), endAt: hoursAhead(-25)},
+  });
+  await renderApp(`/centre/sessions/${session.id}`, {role: 'operator'});
+  expect(
+    await screen.findByRole('button', {name: 'Add a walk-in'}),
+  ).toBeDisabled();
+  expect(screen.queryByText(/^(Move everyone|Cancel session)$/)).toBeNull();
+});
+
+test("a course's booking shows how many meetings each diver came to", async () => {
+  standIn.reply(`GET /bookings/${booking.id}`, {
+    ...booking,
+    meetings: [-24, 1].map(hours => ({
+      startAt: hoursAhead(hours),
+      endAt: hoursAhead(hours + 3),
+    })),
+    seats: [{...booking.seats[0], laterAttendance: ['checked_in']}],
+  });
+  await renderApp(`/centre/bookings/${booking.id}`, {role: 'operator'});
+  expect(
+    await screen.findByText('Meetings attended: 1 of 2'),
+  ).toBeOnTheScreen();
+});

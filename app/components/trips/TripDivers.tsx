@@ -1,5 +1,4 @@
 import type {Booking, DiverAction, Seat} from '@dive/domain/models/booking';
-import {marksOf} from '@dive/domain/rules/attendance';
 import type {ReactElement} from 'react';
 import {useFormat} from '../../services/format/useFormat';
 import {useTranslation} from '../../translation/useTranslation';
@@ -10,6 +9,7 @@ import {Stack} from '../generic/Layout';
 import {ListRow} from '../generic/ListRow';
 import {Section} from '../generic/Section';
 import {Text} from '../generic/Text';
+import {useAttendanceText} from '../generic/useAttendanceText';
 import {useConcernText} from '../generic/useConcernText';
 import {useGo} from '../navigation';
 import type {TripChanges} from './useTripChanges';
@@ -25,11 +25,10 @@ export function TripDivers({booking, actions, onDrop}: Props): ReactElement {
   const format = useFormat();
   const go = useGo();
   const concernText = useConcernText();
+  const attendanceText = useAttendanceText(booking);
 
   function row(seat: Seat): ReactElement {
-    const {number, certLevel, age, attendance} = seat;
-    const marks = marksOf(seat, booking.meetings);
-    const attended = marks.filter(mark => mark === 'checked_in').length;
+    const {number, certLevel, age} = seat;
     const name = seat.name ?? t('trips.unnamedSeat', {number});
     return (
       <ListRow
@@ -38,10 +37,7 @@ export function TripDivers({booking, actions, onDrop}: Props): ReactElement {
         detail={joinFacts([
           certLevel && t(`levels.${certLevel}`),
           age !== null && t('party.age', {age}),
-          marks.length > 1
-            ? marks.some(Boolean) &&
-              t('trips.attended', {attended, meetings: marks.length})
-            : attendance && t(`trips.attendance.${attendance}`),
+          attendanceText(seat),
         ])}
         trailing={
           actions.includes('drop') && (

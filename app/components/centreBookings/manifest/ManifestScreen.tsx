@@ -1,5 +1,5 @@
 import type {Manifest} from '@dive/domain/models/bookingConsole';
-import {centreCanMove} from '@dive/domain/rules/bookingStatus';
+import {centreCanMove, completionOf} from '@dive/domain/rules/bookingStatus';
 import {dayOf} from '@dive/domain/rules/days';
 import {type ReactElement, useState} from 'react';
 import {useFormat} from '../../../services/format/useFormat';
@@ -13,6 +13,7 @@ import {Columns} from '../../generic/Layout';
 import {MeetingTimes} from '../../generic/MeetingTimes';
 import {Notice} from '../../generic/Notice';
 import {QueryPage} from '../../generic/QueryPage';
+import {useServerNow} from '../../generic/useServerNow';
 import {type ScreenProps, useGo, useOnReturn} from '../../navigation';
 import {Divers} from './Divers';
 import {MoveSessionSheet} from './MoveSessionSheet';
@@ -68,7 +69,10 @@ function Actions({manifest}: {manifest: Manifest}): ReactElement {
   const go = useGo();
   const [open, setOpen] = useState<keyof typeof SHEETS>();
   const OpenSheet = open && SHEETS[open];
-  const {id, cancelled, seatsLeft} = manifest.session;
+  const {id, cancelled, seatsLeft, endAt} = manifest.session;
+  const now = useServerNow();
+  const hasEnded = Date.parse(endAt) <= now;
+  const canCallOff = now < completionOf({endAt}).getTime();
   return (
     <>
       {cancelled ? (
@@ -77,7 +81,7 @@ function Actions({manifest}: {manifest: Manifest}): ReactElement {
         </Notice>
       ) : (
         <>
-          {manifest.site?.archived && (
+          {manifest.site?.archived && !hasEnded && (
             <Notice tone="warning" boxed>
               {t('manifest.siteArchived')}
             </Notice>
@@ -85,7 +89,7 @@ function Actions({manifest}: {manifest: Manifest}): ReactElement {
           <Columns>
             <Button
               label={t('walkIn.title')}
-              disabled={seatsLeft === 0}
+              disabled={seatsLeft === 0 || hasEnded}
               onPress={() => go.to('CentreWalkIn', {id})}
             />
             <Button
@@ -100,18 +104,21 @@ function Actions({manifest}: {manifest: Manifest}): ReactElement {
               label={t('sessionNews.swap')}
               onPress={() => setOpen('swap')}
             />
-            {manifest.bookings.some(({status}) => centreCanMove(status)) && (
+            {canCallOff &&
+              manifest.bookings.some(({status}) => centreCanMove(status)) && (
+                <Button
+                  kind="secondary"
+                  label={t('centreMove.everyone')}
+                  onPress={() => setOpen('move')}
+                />
+              )}
+            {canCallOff && (
               <Button
                 kind="secondary"
-                label={t('centreMove.everyone')}
-                onPress={() => setOpen('move')}
+                label={t('sessionNews.cancel')}
+                onPress={() => setOpen('cancel')}
               />
             )}
-            <Button
-              kind="secondary"
-              label={t('sessionNews.cancel')}
-              onPress={() => setOpen('cancel')}
-            />
           </Columns>
         </>
       )}

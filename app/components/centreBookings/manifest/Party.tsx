@@ -111,18 +111,22 @@ export function Party({
           />
         </Row>
       </Panel>
-      {entry.seats.map(seat => (
-        <SeatRow
-          key={seat.number}
-          seat={seat}
-          mark={attendanceAt(seat, meeting)}
-          footer={
-            aboard && (
-              <AttendanceChips entry={entry} seat={seat} meeting={meeting} />
-            )
-          }
-        />
-      ))}
+      {entry.seats.map(seat => {
+        const mark = attendanceAt(seat, meeting);
+        return (
+          <SeatRow
+            key={seat.number}
+            seat={seat}
+            note={mark && t(`manifest.marked.${mark}`)}
+            noteTone={mark === 'no_show' ? 'danger' : 'success'}
+            footer={
+              aboard && (
+                <AttendanceChips entry={entry} seat={seat} meeting={meeting} />
+              )
+            }
+          />
+        );
+      })}
     </Stack>
   );
 }

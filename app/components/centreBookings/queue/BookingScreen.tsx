@@ -14,6 +14,7 @@ import {MoneyMovements} from '../../generic/MoneyMovements';
 import {Notice} from '../../generic/Notice';
 import {QueryPage} from '../../generic/QueryPage';
 import {Section} from '../../generic/Section';
+import {useAttendanceText} from '../../generic/useAttendanceText';
 import {useCall} from '../../generic/useCall';
 import {type ScreenProps, useGo, useOnReturn} from '../../navigation';
 import {TripTimeline} from '../../trips';
@@ -25,6 +26,7 @@ import {Steps} from './Steps';
 function BookingDetails({booking}: {booking: Booking}): ReactElement {
   const {t} = useTranslation();
   const call = useCall();
+  const attendanceText = useAttendanceText(booking);
   const format = useFormat();
   const go = useGo();
   const {status, startAt, bookerPhone, cancelReason, movedToId} = booking;
@@ -103,7 +105,7 @@ function BookingDetails({booking}: {booking: Booking}): ReactElement {
             <SeatRow
               key={seat.number}
               seat={seat}
-              mark={booking.meetings.length > 1 ? null : seat.attendance}
+              note={attendanceText(seat)}
             />
           ))}
         </Stack>
