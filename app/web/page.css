@@ -53,9 +53,9 @@ body {
   user-select: none;
 }
 
-/* A long list then need not look into its rows to lay them out or paint them. */
+/* A long list then need not look into its rows to lay them out. */
 [role='button'] {
-  contain: content;
+  contain: layout;
 }
 
 /* Two rings, so that one shows on the page, on sky and in the dark. */
