@@ -30,10 +30,11 @@ export function ChangeHandover({
   onClose,
 }: Props): ReactElement {
   const {t} = useTranslation();
-  const [handover, setHandover] = useState<HandoverDraft>({
+  const [opened] = useState<HandoverDraft>({
     ...draftOf(order),
     ...(fulfilment !== order.fulfilment && {fulfilment, time: undefined}),
   });
+  const [handover, setHandover] = useState(opened);
   const {data: trip} = useBookingQuery(order.bookingId ?? skipToken);
   const quote = useGearQuoteQuery({
     lines: order.lines.map(toLine),
@@ -67,6 +68,7 @@ export function ChangeHandover({
     <Sheet
       visible
       title={t('gear.handover.method')}
+      dirty={handover !== opened}
       onClose={onClose}
       footer={
         <>
