@@ -234,6 +234,9 @@ describe('holding seats', () => {
     // The booked session still goes to the old site.
     expect(await onSale()).toMatchObject([{id: later.id}]);
     expect(
+      (await ok(diver.get(`/packages?operator=${centre.id}`))).items,
+    ).toMatchObject([{sessionId: later.id}]);
+    expect(
       (await diver.post('/bookings', {sessionId: session.id, divers: 1})).body
         .code,
     ).toBe('NOT_ON_SALE');

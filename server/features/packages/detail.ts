@@ -17,7 +17,7 @@ import {partyOf} from '../bookings/party';
 import {operators} from '../centres/tables';
 import {destinations} from '../guide/tables';
 import {presentSession, swappedSite} from './presentSession';
-import {closedUntil, seatsLeftOf} from './seats';
+import {AT_ARCHIVED_SITE, closedUntil, seatsLeftOf} from './seats';
 import {packages, sessions} from './tables';
 
 const packageById = prepared<{id: string}>()('package_by_id', (db, p) =>
@@ -81,8 +81,7 @@ const sessionsOnSale = prepared<{
       and(
         eq(sessions.packageId, p.packageId),
         isNull(sessions.cancelledAt),
-        sql`(select status from sites where id = ${sessions.swappedSiteId})
-          is distinct from 'archived'`,
+        sql`not ${AT_ARCHIVED_SITE}`,
         gt(sessions.startAt, p.closedUntil),
         gte(sessions.startAt, p.afterStart),
         sql`(${sessions.startAt}, ${sessions.id}) > (${p.afterStart}, ${p.afterId})`,

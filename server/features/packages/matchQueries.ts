@@ -1,6 +1,6 @@
 import {type Placeholder, type SQL, sql} from 'drizzle-orm';
 import {operators} from '../centres/tables';
-import {seatsLeftOf} from './seats';
+import {AT_ARCHIVED_SITE, seatsLeftOf} from './seats';
 
 export const PLACES = ['destination', 'site', 'operator'] as const;
 
@@ -99,7 +99,8 @@ export function matches(p: Params, packages: SQL): SQL {
     from (${packages}) p cross join lateral (
       select start_at, ctid as session_row from sessions
       where package_id = p.id and ${inDates(p, onSaleAfter)}
-        and case when capacity - seats_taken >= ${p.seats}::int then true
+        and case when ${AT_ARCHIVED_SITE} then false
+          when capacity - seats_taken >= ${p.seats}::int then true
           else ${seatsLeftOf(p.now)} >= ${p.seats}::int end
       order by start_at, id limit 1
     ) first`;

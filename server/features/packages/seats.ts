@@ -13,6 +13,10 @@ export function seatsLeftOf(now: SQLWrapper | Date): SQL<number> {
       and lapsed.hold_expires_at <= ${now}::timestamptz))`;
 }
 
+/** A row of `sessions` keeps a site that has since been archived, and is off sale. */
+export const AT_ARCHIVED_SITE = sql`(sessions.swapped_site_id is not null and (
+  select status = 'archived' from sites where id = sessions.swapped_site_id))`;
+
 /** Sessions that start by then are past their cut-off. */
 export function closedUntil(offer: {cutoffMin: number}, now: Date): Date {
   return new Date(now.getTime() + offer.cutoffMin * MINUTE_MS);
