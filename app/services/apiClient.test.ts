@@ -50,6 +50,12 @@ test('only a rejected token ends the sign-in, not a wrong password', async () =>
   expect(standIn.calls('GET /me')[0].headers.authorization).toBe(
     'Bearer secret',
   );
+
+  standIn.force('GET /files/card', 401, {accountDeleted: true});
+  await request({url: '/files/card', binary: true});
+  expect(onRejected).toHaveBeenLastCalledWith(
+    expect.objectContaining({accountDeleted: true}),
+  );
 });
 
 test('a reply to the previous account is thrown away', async () => {

@@ -41,6 +41,16 @@ export function setBearer(next: Bearer | null): void {
   bearer = next;
 }
 
+/** A download's refusal arrives as bytes. Its code and flags are ASCII. */
+function refusalIn(bytes: ArrayBuffer): unknown {
+  try {
+    return JSON.parse(String.fromCharCode(...new Uint8Array(bytes)));
+  } catch {
+    // A proxy's error page.
+    return undefined;
+  }
+}
+
 async function sendOnce<Data>(call: ApiRequest): Promise<ApiResult<Data>> {
   try {
     const {status, data, headers} = await http.request<Data>({
@@ -60,7 +70,12 @@ async function sendOnce<Data>(call: ApiRequest): Promise<ApiResult<Data>> {
     });
     noteServerTime(String(headers.date));
     if (status >= 300) {
-      return {error: errorFromReply(status, data)};
+      return {
+        error: errorFromReply(
+          status,
+          call.binary ? refusalIn(data as ArrayBuffer) : data,
+        ),
+      };
     }
     if (typeof data === 'string' && data !== '') {
       // A Wi-Fi login page answers 200 in place of the server.
