@@ -65,8 +65,11 @@ test("the browser's Back and Forward follow tabs and screens", async ({
   await expect(page.getByRole('main')).toHaveCount(1);
   await page.goBack();
   await expect(page).toHaveTitle('Gear · Dive Community');
+  await button(page, 'Category').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
   await page.goBack();
   await expect(page).toHaveTitle('Guide · Dive Community');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await page.goForward();
   await expect(page).toHaveTitle('Gear · Dive Community');
 });

@@ -1,4 +1,12 @@
-import {type ReactElement, type ReactNode, useEffect, useId} from 'react';
+import {NavigationContext} from '@react-navigation/native';
+import {
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useId,
+} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {space} from '../../stylesheets/metrics';
 import {useTranslation} from '../../translation/useTranslation';
@@ -44,6 +52,13 @@ function OpenSheet({
       onClose();
     }
   }
+  // A covered screen stays mounted, and its sheet would lie over the next one.
+  const navigation = useContext(NavigationContext);
+  const onCovered = useEffectEvent(close);
+  useEffect(
+    () => navigation?.addListener('blur', () => onCovered()),
+    [navigation],
+  );
   return (
     <ModalFrame label={title} tall={tall} onClose={close}>
       <Row spread align="start" style={styles.title}>
