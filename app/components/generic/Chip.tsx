@@ -43,7 +43,7 @@ export function Chip({
         styles.pill,
         count !== undefined && styles.counted,
         selected && styles.selected,
-        onRemove && styles.removable,
+        onRemove && [styles.removable, styles.joinedRight],
       ]}>
       <Text variant="label" tone={tone} center style={struck && styles.struck}>
         {label}
@@ -59,7 +59,7 @@ export function Chip({
           {...toggled(selected)}
           disabled={disabled}
           onPress={() => onPress()}
-          style={styles.target}>
+          style={[styles.target, onRemove && styles.joinedRight]}>
           {pill}
         </Touchable>
       ) : (
@@ -69,9 +69,14 @@ export function Chip({
         <Touchable
           aria-label={t('common.removeNamed', {label})}
           onPress={() => onRemove()}
-          style={[styles.target, styles.crossTarget]}>
+          style={[styles.target, styles.crossTarget, styles.joinedLeft]}>
           <View
-            style={[styles.pill, styles.cross, selected && styles.selected]}>
+            style={[
+              styles.pill,
+              styles.cross,
+              styles.joinedLeft,
+              selected && styles.selected,
+            ]}>
             <Icon name="close" tone={tone} size={16} />
           </View>
         </Touchable>
@@ -124,18 +129,12 @@ const useStyles = themedStyles(colors => ({
   selected: {backgroundColor: colors.sky},
   counted: {flexDirection: 'row', gap: 6, paddingRight: 6},
   struck: {textDecorationLine: 'line-through'},
-  removable: {
-    minWidth: 0,
-    paddingRight: 2,
-    borderTopRightRadius: 0,
-    borderBottomRightRadius: 0,
-  },
+  removable: {minWidth: 0, paddingRight: 2},
   crossTarget: {flexShrink: 0, marginLeft: -1},
-  cross: {
-    paddingHorizontal: 0,
-    borderTopLeftRadius: 0,
-    borderBottomLeftRadius: 0,
-  },
+  cross: {paddingHorizontal: 0},
+  // On the targets too, since a browser's button clips to its own corners.
+  joinedRight: {borderTopRightRadius: 0, borderBottomRightRadius: 0},
+  joinedLeft: {borderTopLeftRadius: 0, borderBottomLeftRadius: 0},
   wrapped: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
   scroller: {flexGrow: 0, marginHorizontal: -space.m, marginVertical: -3},
   scrolled: {gap: 6, paddingHorizontal: space.m, paddingVertical: 3},
