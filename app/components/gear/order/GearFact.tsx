@@ -1,4 +1,5 @@
 import type {Booking} from '@dive/domain/models/booking';
+import type {GearOrder} from '@dive/domain/models/gearOrder';
 import type {ReactElement} from 'react';
 import {useUpcomingOrders} from '../../../store/gearOrders';
 import {useTranslation} from '../../../translation/useTranslation';
@@ -8,12 +9,22 @@ import {useOrderSummary} from './useOrderSummary';
 export function GearFact({booking}: {booking: Booking}): ReactElement {
   const {t} = useTranslation();
   const summaryOf = useOrderSummary();
-  const summaries = useUpcomingOrders()
-    .filter(
-      order =>
-        order.bookingId === booking.id && order.status !== 'pending_payment',
-    )
-    .map(order => summaryOf(order, booking.site?.id));
+  const orders = useUpcomingOrders().filter(
+    order =>
+      order.bookingId === booking.id && order.status !== 'pending_payment',
+  );
+  // Orders that go to one place are counted together.
+  const byPlace = new Map<string | null, GearOrder>();
+  for (const order of orders) {
+    const earlier = byPlace.get(order.deliverySiteId)?.lines ?? [];
+    byPlace.set(order.deliverySiteId, {
+      ...order,
+      lines: [...earlier, ...order.lines],
+    });
+  }
+  const summaries = [...byPlace.values()].map(order =>
+    summaryOf(order, booking.site?.id),
+  );
   return (
     <Facts
       items={[{label: t('gear.order.fact'), value: summaries.join(' · ')}]}
