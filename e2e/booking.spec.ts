@@ -117,7 +117,13 @@ test('acceptance 6: cancelling is refunded at 72 hours, and not offered at 24', 
   const {id, sessions} = await newOuting(operator, [inHours(24), inHours(72)]);
   const soon = await paidBooking(diver, sessions[0]);
   const later = await paidBooking(diver, sessions[1]!, 2);
-  await openAs(page, diver, `/trips/${later.id}`);
+  await openAs(page, diver, '/trips');
+  await press(page, /2 divers/);
+  await press(page, 'Cancel booking');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.goForward();
   await press(page, 'Cancel booking');
   await inDialog(page, 'Cancel booking');
   await shows(page, `Cancelled · ${later.reference}`);
@@ -136,16 +142,20 @@ test('acceptance 12: an Open Water diver must confirm an advanced dive', async (
   diver,
   operator,
 }) => {
-  await diver.post('/certifications', {
-    agency: 'Test Agency',
-    level: 'open_water',
-    number: '1',
-    issuedOn: '2020-01-01',
-  });
   const {id} = await newOuting(operator, undefined, {
     requiredCertLevel: 'advanced',
   });
   await openAs(page, diver, `/packages/${id}`);
+  await press(page, 'Certified? Add your card');
+  await field(page, 'Password').fill(PASSWORD);
+  await press(page, 'Unlock');
+  await field(page, 'Agency').fill('Test Agency');
+  await press(page, /^Level:/);
+  await page.getByRole('radio', {name: 'Open Water'}).click();
+  await field(page, 'Card number').fill('1');
+  await field(page, 'Issue date').fill('2020-01-01');
+  await press(page, 'Save');
+  await shows(page, /Open Water is below/);
   await press(page, 'Book');
   const warning = page.getByRole('dialog');
   await expect(warning).toContainText('below the required certification');

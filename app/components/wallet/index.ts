@@ -5,7 +5,8 @@ declare global {
   // The lock takes a name that starts with "Wallet" as being inside it.
   interface ScreenParams {
     Wallet: object;
-    WalletCertification: {id?: string};
+    /** With `aside`, saving returns to the screen that asked for a card. */
+    WalletCertification: {id?: string; aside?: string};
     WalletFiles: {id: string; file?: string};
     WalletMedical: object;
   }

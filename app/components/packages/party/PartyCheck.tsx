@@ -19,7 +19,7 @@ export function PartyCheck({
 
   const addCard = {
     label: t('party.addCard'),
-    onPress: () => go.to('WalletCertification'),
+    onPress: () => go.to('WalletCertification', {aside: 'yes'}),
   };
 
   function verdict({person, concerns}: Verdict): ReactElement {

@@ -40,9 +40,14 @@ const draft = certificationInput.extend({
 interface Props {
   card?: Certification;
   stored: WalletFile[];
+  isAside: boolean;
 }
 
-export function CertificationForm({card, stored}: Props): ReactElement {
+export function CertificationForm({
+  card,
+  stored,
+  isAside,
+}: Props): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const toast = useToast();
@@ -71,7 +76,11 @@ export function CertificationForm({card, stored}: Props): ReactElement {
       throw error;
     }
     toast(t('common.saved'));
-    go.backTo('Wallet');
+    if (isAside) {
+      go.back();
+    } else {
+      go.backTo('Wallet');
+    }
   });
 
   async function remove(id: string): Promise<void> {

@@ -17,6 +17,7 @@ export function WalletCertificationScreen({
           <CertificationForm
             key={params.id}
             card={card}
+            isAside={params.aside !== undefined}
             stored={wallet.files}
           />
         );
