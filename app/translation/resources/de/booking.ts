@@ -1,7 +1,7 @@
 export const booking = {
   packages: {
     package: 'Paket',
-    search: 'Tauchplatz, Basis oder Tier',
+    search: 'Ort, Basis oder Tier',
     filters: {
       q: 'Suchbegriffe',
       type: 'Art',
@@ -144,7 +144,7 @@ export const booking = {
       'In der Ortszeit des Reiseziels. Deine anderen Tauchgänge davor werden auch geprüft.',
   },
   concerns: {
-    title: 'Vor dem Buchen prüfen',
+    title: 'Bitte zuerst prüfen',
     CERT_LEVEL: '{{level}} liegt unter dem geforderten Brevet {{required}}.',
     noCard: 'Es ist kein Brevet hinterlegt, gefordert ist {{required}}.',
     DEPTH:

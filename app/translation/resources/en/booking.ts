@@ -137,7 +137,7 @@ export const booking = {
       'In the destination’s local time. Your other dives before it are checked too.',
   },
   concerns: {
-    title: 'Check before you book',
+    title: 'Check before you go on',
     CERT_LEVEL: '{{level}} is below the required certification, {{required}}.',
     noCard: 'No certification is on record, and this asks for {{required}}.',
     DEPTH: 'The plan goes to {{depth}}, beyond this card’s usual {{limit}}.',

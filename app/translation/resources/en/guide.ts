@@ -2,7 +2,7 @@ export const guide = {
   guide: {
     destination: 'Destination',
     site: 'Dive site',
-    search: 'Place, site, country or animal',
+    search: 'Place, country or animal',
     places: 'Places',
     month: 'Month',
     level: 'Level',

@@ -142,7 +142,7 @@ export const booking = {
       'En la hora local del destino. También se comprueban tus otras inmersiones anteriores al vuelo.',
   },
   concerns: {
-    title: 'Revisa antes de reservar',
+    title: 'Revisa antes de seguir',
     CERT_LEVEL:
       '{{level}} está por debajo de la titulación exigida, {{required}}.',
     noCard: 'No consta ninguna titulación y se pide {{required}}.',

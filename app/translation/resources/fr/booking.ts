@@ -143,7 +143,7 @@ export const booking = {
       'À l’heure locale de la destination. Vos autres plongées avant ce vol sont aussi vérifiées.',
   },
   concerns: {
-    title: 'À vérifier avant de réserver',
+    title: 'À vérifier avant de continuer',
     CERT_LEVEL: '{{level}} est inférieur au brevet requis, {{required}}.',
     noCard:
       'Aucun brevet n’est enregistré, et le niveau {{required}} est demandé.',

@@ -2,7 +2,7 @@ export const guide = {
   guide: {
     destination: 'Destination',
     site: 'Site de plongée',
-    search: 'Lieu, site, pays ou animal',
+    search: 'Lieu, pays ou animal',
     places: 'Lieux',
     month: 'Mois',
     level: 'Niveau',

@@ -142,7 +142,7 @@ export const booking = {
       'Nell’ora locale della destinazione. Si controllano anche le tue altre immersioni prima del volo.',
   },
   concerns: {
-    title: 'Controlla prima di prenotare',
+    title: 'Controlla prima di continuare',
     CERT_LEVEL: '{{level}} è inferiore al brevetto richiesto, {{required}}.',
     noCard: 'Non risulta alcun brevetto, ed è richiesto {{required}}.',
     DEPTH:

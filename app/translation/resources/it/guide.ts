@@ -2,7 +2,7 @@ export const guide = {
   guide: {
     destination: 'Destinazione',
     site: 'Sito d’immersione',
-    search: 'Luogo, sito, paese o animale',
+    search: 'Luogo, paese o animale',
     places: 'Luoghi',
     month: 'Mese',
     level: 'Livello',

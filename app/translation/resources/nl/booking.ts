@@ -1,7 +1,7 @@
 export const booking = {
   packages: {
     package: 'Pakket',
-    search: 'Duikstek, centrum of dier',
+    search: 'Plek, centrum of dier',
     filters: {
       q: 'Zoekwoorden',
       type: 'Soort',
@@ -143,7 +143,7 @@ export const booking = {
       'In de lokale tijd van de bestemming. Je andere duiken ervoor worden ook gecontroleerd.',
   },
   concerns: {
-    title: 'Controleer voor je boekt',
+    title: 'Controleer voor je verdergaat',
     CERT_LEVEL: '{{level}} ligt onder het vereiste brevet, {{required}}.',
     noCard: 'Er is geen brevet bekend, en hiervoor is {{required}} nodig.',
     DEPTH:
