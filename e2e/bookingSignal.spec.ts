@@ -60,7 +60,8 @@ test('a checkout closed while paying resumes, and finds out first', async ({
   });
   // The countdown must not believe a phone that is a day fast.
   await page.clock.install({time: Date.now() + 24 * 3_600_000});
-  await openAs(page, diver, '/trips');
+  // The address that a reload finds while the hold is on its way.
+  await openAs(page, diver, '/checkout');
   await press(page, 'Finish checkout');
   await shows(page, /Seats held: 1\d min left/);
 

@@ -203,6 +203,10 @@ test('seats and kit for the party are paid together, and sizes follow their dive
   await kitOf('Test Diver').getByRole('button', {name: 'Size M'}).click();
   await press(page, 'Go to checkout');
   await shows(page, /Seats and gear held/);
+  await openAs(page, diver, `/packages/${booking.packageId}`);
+  await shows(page, /2 unpaid seats are held/);
+  await press(page, 'Book');
+  await shows(page, /Seats and gear held/);
   await payOnCheckout(page);
   await press(page, 'Done');
   await shows(page, 'Gear: 4 items, delivered to the site');

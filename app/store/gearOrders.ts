@@ -176,6 +176,7 @@ export function useUpcomingOrders(): GearOrder[] {
 
 export const {
   useGearOrderQuery,
+  useLazyGearOrderQuery,
   useGearOrdersInfiniteQuery,
   useGearOrderListQuery,
   useHoldGearMutation,

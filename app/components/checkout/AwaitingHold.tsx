@@ -2,8 +2,8 @@ import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from '../../translation/useTranslation';
 import {Page} from '../generic/Page';
 import {Skeleton} from '../generic/Skeleton';
+import {Text} from '../generic/Text';
 import {awaitedHold, useGo} from '../navigation';
-import {NothingToPay} from './NothingToPay';
 
 /** The screen that asked for the hold says why it failed. */
 export function AwaitingHold(): ReactElement {
@@ -11,6 +11,10 @@ export function AwaitingHold(): ReactElement {
   const go = useGo();
   const hold = awaitedHold();
   useEffect(() => {
+    if (!hold) {
+      // A reload lost the reply. If the hold was made, Trips offers to finish it.
+      go.to('Trips');
+    }
     let isOpen = true;
     hold
       ?.catch(() => undefined)
@@ -19,11 +23,12 @@ export function AwaitingHold(): ReactElement {
       isOpen = false;
     };
   }, [go, hold]);
-  return hold ? (
+  return (
     <Page title={t('checkout.title')}>
       <Skeleton />
+      <Text tone="muted" center>
+        {t('checkout.holding')}
+      </Text>
     </Page>
-  ) : (
-    <NothingToPay />
   );
 }

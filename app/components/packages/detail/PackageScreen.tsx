@@ -56,9 +56,9 @@ function Offer({pack, query, params}: Props): ReactElement {
   const openCheckout = useOpenCheckout();
   const booking = useWarnedRequest<BookingRequest>(request =>
     openCheckout(
-      async () => {
+      () => {
         setBookedId(request.sessionId);
-        return {bookingId: (await holdSeats(request)).id};
+        return holdSeats(request);
       },
       request.acknowledged.length === 0 &&
         session !== undefined &&

@@ -1,10 +1,15 @@
 import type {Booking, BookingRequest} from '@dive/domain/models/booking';
+import type {PaymentTargets} from '@dive/domain/models/payment';
 import {statusAt} from '@dive/domain/rules/bookingStatus';
 import {
   useBookMutation,
   useLazyBookingQuery,
   useNameSeatsMutation,
 } from '../../../store/bookings';
+import {
+  useLazyGearOrderQuery,
+  useUpcomingOrders,
+} from '../../../store/gearOrders';
 import {useKnownTrips} from '../../../store/trips';
 import {useServerNow} from '../../generic/useServerNow';
 
@@ -20,16 +25,27 @@ export function useOwnHold(sessionId: string | undefined): Booking | undefined {
 /** Coming back from Checkout to book again changes the hold, never adds one. */
 export function useHoldSeats(
   earlier: Booking | undefined,
-): (request: BookingRequest) => Promise<Booking> {
+): (request: BookingRequest) => Promise<PaymentTargets> {
   const [book] = useBookMutation();
   const [fetchBooking] = useLazyBookingQuery();
   const [nameSeats] = useNameSeatsMutation();
+  const [fetchOrder] = useLazyGearOrderQuery();
+  const kit = useUpcomingOrders().find(
+    order =>
+      order.bookingId === earlier?.id && order.status === 'pending_payment',
+  );
   return async ({sessionId, ...party}) => {
     // It may have been paid on another device since the list was fetched.
     const held = earlier && (await fetchBooking(earlier.id).unwrap());
-    if (held?.status === 'pending_payment') {
-      return nameSeats({id: held.id, ...party}).unwrap();
+    if (held?.status !== 'pending_payment') {
+      return {bookingId: (await book({sessionId, ...party}).unwrap()).id};
     }
-    return book({sessionId, ...party}).unwrap();
+    await nameSeats({id: held.id, ...party}).unwrap();
+    // The kit may have gone with a dropped seat.
+    const left = kit && (await fetchOrder(kit.id)).data;
+    return {
+      bookingId: held.id,
+      gearOrderId: left?.status === 'pending_payment' ? left.id : undefined,
+    };
   };
 }
