@@ -2,7 +2,7 @@ export const guide = {
   guide: {
     destination: 'Destination',
     site: 'Dive site',
-    search: 'Place, country or animal',
+    search: 'Place, site or animal',
     places: 'Places',
     month: 'Month',
     level: 'Level',

@@ -2,7 +2,7 @@ export const guide = {
   guide: {
     destination: 'Destinazione',
     site: 'Sito d’immersione',
-    search: 'Luogo, paese o animale',
+    search: 'Luogo, sito o animale',
     places: 'Luoghi',
     month: 'Mese',
     level: 'Livello',
