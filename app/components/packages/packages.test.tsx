@@ -10,7 +10,11 @@ import {
 const HOLD = 'POST /bookings';
 const address = `/packages/${samplePackage.id}`;
 
-beforeEach(() => standIn.reply(`GET ${address}`, samplePackage));
+beforeEach(() => {
+  const held = sampleBooking();
+  standIn.reply(`GET ${address}`, samplePackage);
+  standIn.reply(`GET /bookings/${held.id}`, held);
+});
 
 test('a search drops nonsense from its address, and offers the filter to relax', async () => {
   standIn.reply('GET /packages', {items: [], next: null, relax: ['price']});
