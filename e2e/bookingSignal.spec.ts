@@ -24,8 +24,11 @@ test('lost replies neither double a hold nor a charge, nor clear the card', asyn
   await page.route(at('/bookings'), route =>
     route.request().method() === 'POST' ? loseReply(route) : route.abort(),
   );
+  const visited: string[] = [];
+  page.on('framenavigated', frame => visited.push(frame.url()));
   await press(page, 'Book');
   await expect(page.getByRole('alert')).toContainText('cannot be reached');
+  expect(visited.join()).not.toContain('/checkout');
   await page.unrouteAll({behavior: 'wait'});
   await press(page, 'Book');
 
@@ -60,8 +63,7 @@ test('a checkout closed while paying resumes, and finds out first', async ({
   });
   // The countdown must not believe a phone that is a day fast.
   await page.clock.install({time: Date.now() + 24 * 3_600_000});
-  // The address that a reload finds while the hold is on its way.
-  await openAs(page, diver, '/checkout');
+  await openAs(page, diver, '/trips');
   await press(page, 'Finish checkout');
   await shows(page, /Seats held: 1\d min left/);
 

@@ -9,13 +9,13 @@ import {useZodForm} from '../generic/form/useZodForm';
 import {QueryPage} from '../generic/QueryPage';
 import {useServerNow} from '../generic/useServerNow';
 import {type ScreenProps, useGo} from '../navigation';
-import {AwaitingHold} from './AwaitingHold';
 import {type Bill, holdEndOf, totalOf} from './bill';
 import {BillLines} from './BillLines';
 import {CardFields} from './CardFields';
 import {CentreTerms} from './CentreTerms';
 import {HoldBanner} from './HoldBanner';
 import {HoldEnded} from './HoldEnded';
+import {NothingToPay} from './NothingToPay';
 import {PayBar} from './PayBar';
 import {readTargets, useBill} from './useBill';
 import {usePayment} from './usePayment';
@@ -123,5 +123,5 @@ export function CheckoutScreen({
   params,
 }: ScreenProps<'Checkout'>): ReactElement {
   const targets = readTargets(params);
-  return targets ? <Checkout targets={targets} /> : <AwaitingHold />;
+  return targets ? <Checkout targets={targets} /> : <NothingToPay />;
 }

@@ -10,4 +10,3 @@ export {
 } from './screenTypes';
 export {type Go, useGo} from './useGo';
 export {useOnReturn} from './useOnReturn';
-export {awaitedHold, useOpenCheckout} from './useOpenCheckout';

@@ -21,7 +21,7 @@ import {Page} from '../../generic/Page';
 import {Section} from '../../generic/Section';
 import {Skeleton} from '../../generic/Skeleton';
 import {useConfirm} from '../../generic/useConfirm';
-import {useGo, useOpenCheckout} from '../../navigation';
+import {useGo} from '../../navigation';
 import {HandoverFields} from '../handover/HandoverFields';
 import {OrderBar} from '../handover/OrderBar';
 import {FeeRow} from '../order/OrderLines';
@@ -33,7 +33,7 @@ function FilledCart({cart, shop}: {cart: Cart; shop: CartShop}): ReactElement {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const {form, quote, quotedFor, coinciding} = useCartOrder(cart);
-  const openCheckout = useOpenCheckout();
+  const go = useGo();
   const {items} = cart;
   const hasProblem = items.some(item => quotedFor(item)?.problem);
   const repriced = form.lines.some(
@@ -53,12 +53,13 @@ function FilledCart({cart, shop}: {cart: Cart; shop: CartShop}): ReactElement {
     }
   }
 
-  const checkOut = (): Promise<void> =>
-    openCheckout(async () => {
-      dispatch(cartSent());
-      const order = await form.hold();
-      return order && {gearOrderId: order.id};
-    }, form.isComplete);
+  async function checkOut(): Promise<void> {
+    dispatch(cartSent());
+    const order = await form.hold();
+    if (order) {
+      go.to('Checkout', {gearOrderId: order.id});
+    }
+  }
 
   return (
     <Page

@@ -30,7 +30,6 @@ export interface OrderForm extends OrderDraft {
   plan: HandoverPlan | undefined;
   /** Empty until the diver has tried to go on. */
   problems: HandoverProblems;
-  isComplete: boolean;
   fee: number;
   total: number;
   error: unknown;
@@ -45,7 +44,6 @@ export function useOrderForm(draft: OrderDraft): OrderForm {
   const [tried, setTried] = useState(false);
   const plan = offer && planHandover(handover, offer, trip);
   const problems = plan ? problemsOf(plan, trip) : {};
-  const isComplete = plan !== undefined && Object.keys(problems).length === 0;
   const fee = lines.length > 0 ? (plan?.site?.fee ?? 0) : 0;
   const total = lines.reduce(
     (sum, line) => sum + lineTotal(line.unitPrice, line),
@@ -59,7 +57,7 @@ export function useOrderForm(draft: OrderDraft): OrderForm {
 
   async function hold(): Promise<GearOrder | undefined> {
     setTried(true);
-    if (!isComplete) {
+    if (!plan || Object.keys(problems).length > 0) {
       return undefined;
     }
     const {data} = await holdGear({
@@ -76,7 +74,6 @@ export function useOrderForm(draft: OrderDraft): OrderForm {
     ...draft,
     plan,
     problems: tried ? problems : {},
-    isComplete,
     fee,
     total,
     error: isSameOrder ? holding.error : undefined,

@@ -4,7 +4,6 @@ import type {OfferedSession} from '@dive/domain/models/session';
 import {plannedDive} from '@dive/domain/rules/suitability';
 import {type ReactElement, useState} from 'react';
 import {usePackageQuery} from '../../../store/packages';
-import {useKnownTrips} from '../../../store/trips';
 import {useTranslation} from '../../../translation/useTranslation';
 import {Notice} from '../../generic/Notice';
 import {Page} from '../../generic/Page';
@@ -12,15 +11,9 @@ import {dataToShow, type Query} from '../../generic/query';
 import {QueryPage} from '../../generic/QueryPage';
 import {StaleBanner} from '../../generic/StaleBanner';
 import {Stepper} from '../../generic/Stepper';
-import {
-  type ScreenProps,
-  useGo,
-  useOnReturn,
-  useOpenCheckout,
-} from '../../navigation';
+import {type ScreenProps, useGo, useOnReturn} from '../../navigation';
 import {FlightPicker} from '../party/FlightPicker';
 import {PartyCheck} from '../party/PartyCheck';
-import {partyConcerns, type PartyPlan} from '../party/partyConcerns';
 import {type PartyDraft, toChoice} from '../party/partyDraft';
 import {PartyPicker} from '../party/PartyPicker';
 import {useWarnedRequest} from '../../generic/useWarnedRequest';
@@ -52,36 +45,10 @@ function Offer({pack, query, params}: Props): ReactElement {
   const choice = usePartyChoice(pack, session, hold, params.divers);
   const {divers, draft} = choice;
   const holdSeats = useHoldSeats(hold);
-  const upcoming = useKnownTrips('upcoming');
-  const openCheckout = useOpenCheckout();
-  const booking = useWarnedRequest<BookingRequest>(request =>
-    openCheckout(
-      () => {
-        setBookedId(request.sessionId);
-        return holdSeats(request);
-      },
-      request.acknowledged.length === 0 &&
-        session !== undefined &&
-        seemsBookable(session),
-    ),
-  );
-
-  const planFor = (chosen: OfferedSession): PartyPlan => ({
-    party,
-    draft,
-    dive: plannedDive(pack, chosen),
-    clockChanges: pack.clockChanges,
-    own: hold,
+  const booking = useWarnedRequest<BookingRequest>(async request => {
+    setBookedId(request.sessionId);
+    go.to('Checkout', await holdSeats(request));
   });
-
-  function seemsBookable(chosen: OfferedSession): boolean {
-    const {verdicts, flight} = partyConcerns(planFor(chosen), upcoming);
-    return (
-      divers <= chosen.seatsLeft + (hold?.divers ?? 0) &&
-      flight.length === 0 &&
-      verdicts.every(({concerns}) => concerns.length === 0)
-    );
-  }
 
   function chooseDate(id: string | undefined): void {
     booking.clearError();
@@ -154,7 +121,14 @@ function Offer({pack, query, params}: Props): ReactElement {
             room={MAX_DIVERS}
             onChange={chooseParty}
           />
-          <PartyCheck {...planFor(session)} divers={divers} />
+          <PartyCheck
+            party={party}
+            draft={draft}
+            divers={divers}
+            dive={plannedDive(pack, session)}
+            clockChanges={pack.clockChanges}
+            own={hold}
+          />
           <FlightPicker flight={draft.flight} onChange={choice.chooseFlight} />
         </>
       )}

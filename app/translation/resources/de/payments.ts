@@ -2,7 +2,6 @@ export const payments = {
   checkout: {
     title: 'Kasse',
     nothing: 'Hier gibt es nichts zu bezahlen.',
-    holding: 'Wir reservieren für dich. Noch wird nichts abgebucht.',
     held: {
       seats: 'Plätze reserviert: {{left}}',
       gear: 'Ausrüstung reserviert: {{left}}',

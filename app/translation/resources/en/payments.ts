@@ -2,7 +2,6 @@ export const payments = {
   checkout: {
     title: 'Checkout',
     nothing: 'There is nothing to pay for here.',
-    holding: 'Holding this for you. Nothing is charged yet.',
     held: {
       seats: 'Seats held: {{left}}',
       gear: 'Gear held: {{left}}',

@@ -2,7 +2,6 @@ export const payments = {
   checkout: {
     title: 'Pago',
     nothing: 'Aquí no hay nada que pagar.',
-    holding: 'Estamos reteniendo tu selección. Aún no se cobra nada.',
     held: {
       seats: 'Plazas retenidas: {{left}}',
       gear: 'Equipo retenido: {{left}}',

@@ -2,7 +2,6 @@ export const payments = {
   checkout: {
     title: 'Paiement',
     nothing: 'Il n’y a rien à payer ici.',
-    holding: 'Nous retenons votre choix. Rien n’est encore débité.',
     held: {
       seats: 'Places retenues : {{left}}',
       gear: 'Matériel retenu : {{left}}',

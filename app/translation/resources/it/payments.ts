@@ -2,7 +2,6 @@ export const payments = {
   checkout: {
     title: 'Pagamento',
     nothing: 'Qui non c’è nulla da pagare.',
-    holding: 'Stiamo bloccando la tua scelta. Per ora nessun addebito.',
     held: {
       seats: 'Posti bloccati: {{left}}',
       gear: 'Attrezzatura bloccata: {{left}}',

@@ -2,7 +2,6 @@ export const payments = {
   checkout: {
     title: 'Afrekenen',
     nothing: 'Hier valt niets te betalen.',
-    holding: 'We reserveren dit voor je. Er wordt nog niets afgeschreven.',
     held: {
       seats: 'Plaatsen gereserveerd: {{left}}',
       gear: 'Uitrusting gereserveerd: {{left}}',
