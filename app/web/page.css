@@ -45,6 +45,21 @@ body {
   }
 }
 
+.list {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-height: 0;
+  overflow: hidden auto;
+  will-change: scroll-position;
+  /* It keeps its own place as rows come and go. */
+  overflow-anchor: none;
+}
+
+.row {
+  contain: layout style;
+}
+
 /* A tap would leave a caret in a control, which each later layout hunts for. */
 [role='button'],
 [role='tab'],

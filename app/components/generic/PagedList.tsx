@@ -1,15 +1,15 @@
-import {memo, type ReactElement, type ReactNode, useMemo} from 'react';
-import {FlatList, Platform, StyleSheet} from 'react-native';
+import {type ReactElement, type ReactNode, useMemo} from 'react';
+import {StyleSheet} from 'react-native';
 import {space} from '../../stylesheets/metrics';
 import {useTranslation} from '../../translation/useTranslation';
 import {Button} from './Button';
 import {type Emptiness, EmptyState} from './EmptyState';
 import {Stack} from './Layout';
-import {SCROLL_PROPS} from './Page';
-import {PageFrame, pageStyles, usePullToRefresh} from './PageFrame';
+import {PageFrame} from './PageFrame';
 import {PageTitle} from './PageTitle';
 import {dataToShow, type Query} from './query';
 import {QueryPending} from './QueryView';
+import {RowList} from './RowList';
 import {StaleBanner} from './StaleBanner';
 import {Totals} from './Totals';
 
@@ -33,6 +33,7 @@ interface Props<Item> {
   banner?: ReactNode;
   footer?: ReactNode;
   renderItem: (item: Item, index: number) => ReactElement | null;
+  /** For items that have no `key` or `id`. */
   keyOf?: (item: Item) => string;
   empty: Emptiness;
   /** Shown once the whole list has loaded. */
@@ -46,25 +47,10 @@ function itemsOf<Item>(listing: Listing<Item>): readonly Item[] {
   return 'items' in listing ? listing.items : listing;
 }
 
-/** A screenful first, and then few enough rows at a time to fit in a frame or two. */
-const BATCHES = {
-  initialNumToRender: 10,
-  maxToRenderPerBatch: 3,
-  updateCellsBatchingPeriod: 16,
-  // A browser lays out and paints all of its rows at each step of a scroll.
-  windowSize: Platform.OS === 'web' ? 5 : 9,
-};
-
-interface CellProps<Item> {
-  item: Item;
-  index: number;
-  render: Props<Item>['renderItem'];
+function ownKey(item: unknown, index: number): string {
+  const {key, id} = item as {key?: string; id?: string};
+  return key ?? id ?? String(index);
 }
-
-/** A browser's list renders every cell again as it scrolls or adds a batch. */
-const Cell = memo(({item, index, render}: CellProps<unknown>) =>
-  render(item, index),
-) as <Item>(props: CellProps<Item>) => ReactElement | null;
 
 export function PagedList<Item>({
   query,
@@ -74,7 +60,7 @@ export function PagedList<Item>({
   banner,
   footer,
   renderItem,
-  keyOf,
+  keyOf = ownKey,
   empty,
   totals,
 }: Props<Item>): ReactElement {
@@ -100,28 +86,22 @@ export function PagedList<Item>({
         </>
       }
       footer={footer}>
-      <FlatList
-        {...SCROLL_PROPS}
-        data={items}
-        keyExtractor={keyOf}
-        renderItem={({item, index}) => (
-          <Cell item={item} index={index} render={renderItem} />
-        )}
-        {...BATCHES}
-        onEndReached={loadMore}
-        onEndReachedThreshold={1}
-        refreshControl={usePullToRefresh(query.refetch)}
-        contentContainerStyle={pageStyles.content}
-        ListHeaderComponent={
+      <RowList
+        items={items}
+        keyOf={keyOf}
+        renderItem={renderItem}
+        onNearEnd={loadMore}
+        onRefresh={query.refetch}
+        header={
           <Stack style={styles.header}>
             {title ? <PageTitle action={action}>{title}</PageTitle> : null}
             {header}
           </Stack>
         }
-        ListEmptyComponent={
+        empty={
           data ? <EmptyState {...empty} /> : <QueryPending query={query} />
         }
-        ListFooterComponent={
+        footer={
           <Stack style={styles.footer}>
             {hasMore && (
               <Button

@@ -58,7 +58,6 @@ export function LogbookScreen(): ReactElement {
           )}
         </>
       }
-      keyOf={dive => dive.id}
       renderItem={(dive, index) => (
         <DiveRow dive={dive} number={dives.length - index} />
       )}
