@@ -7,6 +7,7 @@ import type {
   WaitlistEntry,
 } from '@dive/domain/models/booking';
 import type {Page} from '@dive/domain/models/common';
+import {afterNextFrame} from '../services/afterNextFrame';
 import {api} from './api';
 import {type Cursor, paged} from './paging';
 import type {AppDispatch, AppThunk} from './slices';
@@ -71,7 +72,19 @@ export const bookingsApi = api.injectEndpoints({
         body,
         idempotent: true,
       }),
-      ...changesBooking,
+      async onQueryStarted(
+        _request,
+        {dispatch, queryFulfilled},
+      ): Promise<void> {
+        const reply = await queryFulfilled.catch(() => null);
+        // Checkout, or the refusal, shows before everything is asked for again.
+        afterNextFrame(() => {
+          dispatch(api.util.invalidateTags([...BOOKING_EFFECTS]));
+          if (reply) {
+            dispatch(rememberBooking(reply.data));
+          }
+        });
+      },
     }),
     cancelTrip: build.mutation<Booking, string>({
       query: id => ({
@@ -154,7 +167,6 @@ export const {
   useTripsInfiniteQuery,
   useBookingQuery,
   useLazyBookingQuery,
-  useBookMutation,
   useCancelTripMutation,
   useDropDiverMutation,
   useMoveTripMutation,

@@ -2,7 +2,7 @@ import type {BookingRequest} from '@dive/domain/models/booking';
 import {MAX_DIVERS, type PackageDetail} from '@dive/domain/models/package';
 import type {OfferedSession} from '@dive/domain/models/session';
 import {plannedDive} from '@dive/domain/rules/suitability';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, startTransition, useState} from 'react';
 import {usePackageQuery} from '../../../store/packages';
 import {useTranslation} from '../../../translation/useTranslation';
 import {Notice} from '../../generic/Notice';
@@ -46,7 +46,7 @@ function Offer({pack, query, params}: Props): ReactElement {
   const {divers, draft} = choice;
   const holdSeats = useHoldSeats(hold);
   const booking = useWarnedRequest<BookingRequest>(async request => {
-    setBookedId(request.sessionId);
+    startTransition(() => setBookedId(request.sessionId));
     go.to('Checkout', await holdSeats(request));
   });
 

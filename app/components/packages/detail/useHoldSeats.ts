@@ -2,7 +2,7 @@ import type {Booking, BookingRequest} from '@dive/domain/models/booking';
 import type {PaymentTargets} from '@dive/domain/models/payment';
 import {statusAt} from '@dive/domain/rules/bookingStatus';
 import {
-  useBookMutation,
+  bookingsApi,
   useLazyBookingQuery,
   useNameSeatsMutation,
 } from '../../../store/bookings';
@@ -10,6 +10,7 @@ import {
   useLazyGearOrderQuery,
   useUpcomingOrders,
 } from '../../../store/gearOrders';
+import {useAppDispatch} from '../../../store/hooks';
 import {useKnownTrips} from '../../../store/trips';
 import {useServerNow} from '../../generic/useServerNow';
 
@@ -26,7 +27,7 @@ export function useOwnHold(sessionId: string | undefined): Booking | undefined {
 export function useHoldSeats(
   earlier: Booking | undefined,
 ): (request: BookingRequest) => Promise<PaymentTargets> {
-  const [book] = useBookMutation();
+  const dispatch = useAppDispatch();
   const [fetchBooking] = useLazyBookingQuery();
   const [nameSeats] = useNameSeatsMutation();
   const [fetchOrder] = useLazyGearOrderQuery();
@@ -38,7 +39,14 @@ export function useHoldSeats(
     // It may have been paid on another device since the list was fetched.
     const held = earlier && (await fetchBooking(earlier.id).unwrap());
     if (held?.status !== 'pending_payment') {
-      return {bookingId: (await book({sessionId, ...party}).unwrap()).id};
+      // The hook would render the whole page at each step of the call.
+      const booking = await dispatch(
+        bookingsApi.endpoints.book.initiate(
+          {sessionId, ...party},
+          {track: false},
+        ),
+      ).unwrap();
+      return {bookingId: booking.id};
     }
     await nameSeats({id: held.id, ...party}).unwrap();
     // The kit may have gone with a dropped seat.
