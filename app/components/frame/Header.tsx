@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import {type ComponentType, memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {column, space, TOUCH_SIZE} from '../../stylesheets/metrics';
@@ -6,14 +6,19 @@ import {themedStyles} from '../../stylesheets/theme';
 import {useTranslation} from '../../translation/useTranslation';
 import {IconButton} from '../generic/IconButton';
 import {Wordmark} from '../generic/Wordmark';
-import {type DeclaredScreen, isTab, useGo} from '../navigation';
+import {useGo} from '../navigation';
 
-function PlainHeader({screen}: {screen: DeclaredScreen}): ReactElement {
+interface Props {
+  back: boolean;
+  Left?: ComponentType;
+  Right?: ComponentType;
+}
+
+function PlainHeader({back, Left, Right}: Props): ReactElement {
   const {t} = useTranslation();
   const go = useGo();
   const styles = useStyles();
   const {top, left, right} = useSafeAreaInsets();
-  const {HeaderLeft, HeaderRight} = screen;
   return (
     <View
       role="banner"
@@ -23,7 +28,7 @@ function PlainHeader({screen}: {screen: DeclaredScreen}): ReactElement {
       ]}>
       <View style={styles.row}>
         <View style={styles.side}>
-          {!isTab(screen.name) && (
+          {back && (
             <IconButton
               icon="back"
               tone="onSky"
@@ -31,12 +36,10 @@ function PlainHeader({screen}: {screen: DeclaredScreen}): ReactElement {
               onPress={go.back}
             />
           )}
-          {HeaderLeft && <HeaderLeft />}
+          {Left && <Left />}
         </View>
         <Wordmark />
-        <View style={[styles.side, styles.end]}>
-          {HeaderRight && <HeaderRight />}
-        </View>
+        <View style={[styles.side, styles.end]}>{Right && <Right />}</View>
       </View>
     </View>
   );

@@ -80,7 +80,13 @@ export function ScreenFrame({screen, params = NO_PARAMS}: Props): ReactElement {
   );
   return (
     <View style={styles.frame}>
-      {screen.name !== 'SignIn' && <Header screen={screen} />}
+      {screen.name !== 'SignIn' && (
+        <Header
+          back={!isTab(screen.name)}
+          Left={screen.HeaderLeft}
+          Right={screen.HeaderRight}
+        />
+      )}
       <AboveTabBar value={isTab(screen.name) || screen.under !== undefined}>
         {main}
       </AboveTabBar>

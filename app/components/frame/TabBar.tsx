@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement, useContext} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {column, space, TOUCH_SIZE} from '../../stylesheets/metrics';
@@ -7,7 +7,7 @@ import {useTranslation} from '../../translation/useTranslation';
 import {Icon} from '../generic/Icon';
 import {Text} from '../generic/Text';
 import {Touchable} from '../generic/Touchable';
-import {TAB_NAMES, type TabName} from '../navigation';
+import {MakeMoveContext, TAB_NAMES, type TabName} from '../navigation';
 
 const TABS = {
   Home: {icon: 'home', label: 'tabs.home'},
@@ -25,8 +25,40 @@ interface Props {
   onChoose: (name: TabName) => void;
 }
 
-export function TabBar({current, onChoose}: Props): ReactElement {
+interface TabProps {
+  name: TabName;
+  isCurrent: boolean;
+  onChoose: Props['onChoose'];
+}
+
+function PlainTab({name, isCurrent, onChoose}: TabProps): ReactElement {
   const {t} = useTranslation();
+  const styles = useStyles();
+  const makeMove = useContext(MakeMoveContext);
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isCurrent}
+      style={styles.tab}
+      onPress={() => makeMove(() => onChoose(name), name)}>
+      <View style={[styles.pill, isCurrent && styles.currentPill]}>
+        <Icon name={TABS[name].icon} tone="onSky" />
+      </View>
+      <Text
+        variant="small"
+        tone="onSky"
+        bold
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+        {t(TABS[name].label)}
+      </Text>
+    </Touchable>
+  );
+}
+
+const Tab = memo(PlainTab);
+
+function PlainTabBar({current, onChoose}: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -35,29 +67,19 @@ export function TabBar({current, onChoose}: Props): ReactElement {
       style={[styles.bar, {paddingBottom: insets.bottom}]}>
       <View role="tablist" style={styles.row}>
         {TAB_NAMES.map(name => (
-          <Touchable
+          <Tab
             key={name}
-            role="tab"
-            aria-selected={name === current}
-            style={styles.tab}
-            onPress={() => onChoose(name)}>
-            <View style={[styles.pill, name === current && styles.currentPill]}>
-              <Icon name={TABS[name].icon} tone="onSky" />
-            </View>
-            <Text
-              variant="small"
-              tone="onSky"
-              bold
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}>
-              {t(TABS[name].label)}
-            </Text>
-          </Touchable>
+            name={name}
+            isCurrent={name === current}
+            onChoose={onChoose}
+          />
         ))}
       </View>
     </View>
   );
 }
+
+export const TabBar = memo(PlainTabBar);
 
 const useStyles = themedStyles(colors => ({
   bar: {backgroundColor: colors.sky},

@@ -1,5 +1,5 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import type {ReactElement} from 'react';
+import {type ReactElement, useCallback} from 'react';
 import {Platform} from 'react-native';
 import {type DeclaredScreen, isTab} from '../navigation';
 import {Stack, Tabs} from './navigatorViews';
@@ -9,18 +9,23 @@ import {TabBar} from './TabBar';
 // Each screen draws its own header, so it is the same on every platform.
 const NO_HEADER = {headerShown: false};
 
-function renderTabBar({state, navigation}: BottomTabBarProps): ReactElement {
-  const current = state.routes[state.index]?.name;
-  return (
-    <TabBar
-      current={current}
-      // Merging keeps the search and filters that the tab was left with.
-      onChoose={name =>
-        name !== current && navigation.navigate(name, undefined, {merge: true})
+function TabsBar({state, navigation}: BottomTabBarProps): ReactElement {
+  const choose = useCallback(
+    (name: string) => {
+      const {routes, index} = navigation.getState();
+      if (name !== routes[index]?.name) {
+        // Merging keeps the search and filters that the tab was left with.
+        navigation.navigate(name, undefined, {merge: true});
       }
-    />
+    },
+    [navigation],
   );
+  return <TabBar current={state.routes[state.index]?.name} onChoose={choose} />;
 }
+
+const renderTabBar = (props: BottomTabBarProps): ReactElement => (
+  <TabsBar {...props} />
+);
 
 function framed(
   screen: DeclaredScreen,

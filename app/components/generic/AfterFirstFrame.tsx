@@ -2,17 +2,11 @@ import {type ReactNode, startTransition, useEffect, useState} from 'react';
 import {afterNextFrame} from '../../services/afterNextFrame';
 
 /** Renders its children in the background, so that they hold up no frame or tap. */
-export function AfterFirstFrame({
-  placeholder = null,
-  children,
-}: {
-  placeholder?: ReactNode;
-  children: ReactNode;
-}): ReactNode {
+export function AfterFirstFrame({children}: {children: ReactNode}): ReactNode {
   const [isDue, setDue] = useState(false);
   useEffect(
     () => afterNextFrame(() => startTransition(() => setDue(true))),
     [],
   );
-  return isDue ? children : placeholder;
+  return isDue ? children : null;
 }

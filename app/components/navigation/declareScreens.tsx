@@ -1,6 +1,5 @@
-import type {ComponentType} from 'react';
+import {type ComponentType, type ReactElement, useDeferredValue} from 'react';
 import {View} from 'react-native';
-import {AfterFirstFrame} from '../generic/AfterFirstFrame';
 import {pageStyles} from '../generic/PageFrame';
 import {Skeleton} from '../generic/Skeleton';
 import {lazyPart} from './lazyPart';
@@ -15,7 +14,7 @@ type ScreenModule<Name extends ScreenName> = {
   [Each in Name as `${Each}Screen`]: ComponentType<ScreenProps<Each>>;
 };
 
-const loadingPage = (
+export const loadingPage = (
   <View style={[pageStyles.content, pageStyles.clipped]}>
     <Skeleton />
   </View>
@@ -32,15 +31,11 @@ export function declareScreens<Name extends ScreenName>(
         Reflect.get(await load(), `${name}Screen`) as DeclaredScreen['Content'],
       loadingPage,
     );
-    return {
-      ...screens[name],
-      name,
-      // A tap is answered at once, however much the screen holds.
-      Content: ({params}) => (
-        <AfterFirstFrame placeholder={loadingPage}>
-          <Screen params={params} />
-        </AfterFirstFrame>
-      ),
-    };
+    function Content({params}: {params: object}): ReactElement {
+      // Rendered in the background, so that it holds up no frame or tap.
+      const isDue = useDeferredValue(true, false);
+      return isDue ? <Screen params={params} /> : loadingPage;
+    }
+    return {...screens[name], name, Content};
   });
 }

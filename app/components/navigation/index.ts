@@ -1,5 +1,6 @@
-export {declareScreens} from './declareScreens';
+export {declareScreens, loadingPage} from './declareScreens';
 export {lazyPart, preloadParts} from './lazyPart';
+export {BELOW, type MakeMove, MakeMoveContext} from './opening';
 export {
   type DeclaredScreen,
   isTab,

@@ -4,7 +4,8 @@ import {
   StackActions,
   useNavigation,
 } from '@react-navigation/native';
-import {useMemo} from 'react';
+import {useContext, useMemo} from 'react';
+import {BELOW, MakeMoveContext} from './opening';
 import {isTab, type ScreenName} from './screenTypes';
 
 type Move = <Name extends ScreenName>(
@@ -30,26 +31,37 @@ export interface Go {
 
 export function useGo(): Go {
   const navigation = useNavigation();
+  const makeMove = useContext(MakeMoveContext);
   return useMemo(() => {
-    const move =
-      (action: (name: string, params?: object) => NavigationAction) =>
+    const send = (action: NavigationAction, opens?: ScreenName): void =>
+      makeMove(() => navigation.dispatch(action), opens);
+    const toward =
+      (
+        action: (name: string, params?: object) => NavigationAction,
+        isAhead = false,
+      ) =>
       (name: ScreenName, params?: object) =>
-        navigation.dispatch(
+        send(
           isTab(name)
             ? StackActions.popTo('Tabs', {screen: name, params})
             : action(name, params),
+          isAhead ? name : undefined,
         );
     return {
-      to: move(CommonActions.navigate),
-      push: move(StackActions.push),
-      replace: move(StackActions.replace),
-      backTo: move(StackActions.popTo),
-      back: () => {
-        if (navigation.canGoBack()) {
-          navigation.goBack();
-        }
-      },
-      setParams: params => navigation.dispatch(CommonActions.setParams(params)),
+      to: toward(CommonActions.navigate, true),
+      push: toward(StackActions.push, true),
+      replace: toward(StackActions.replace),
+      backTo: toward(StackActions.popTo),
+      back: () =>
+        makeMove(
+          () => {
+            if (navigation.canGoBack()) {
+              navigation.goBack();
+            }
+          },
+          navigation.isFocused() ? BELOW : undefined,
+        ),
+      setParams: params => send(CommonActions.setParams(params)),
     };
-  }, [navigation]);
+  }, [navigation, makeMove]);
 }
