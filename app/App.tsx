@@ -1,20 +1,27 @@
 import {type ReactElement, useEffect, useState} from 'react';
 import {StatusBar, useColorScheme} from 'react-native';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {type Metrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {Screens} from './components';
 import {ErrorBoundary} from './components/generic/ErrorBoundary';
-import {createAppStore, runStore} from './store';
+import {type AppStore, createAppStore, runStore} from './store';
 import {SchemeContext} from './stylesheets/theme';
 import {TranslationProvider} from './translation/useTranslation';
 
-export function App({startAt}: {startAt?: string}): ReactElement {
-  const [store] = useState(createAppStore);
+interface Props {
+  startAt?: string;
+  /** A store that has already opened the saved account. */
+  opened?: AppStore;
+  initialMetrics?: Metrics;
+}
+
+export function App({startAt, opened, initialMetrics}: Props): ReactElement {
+  const [store] = useState(opened ?? createAppStore);
   useEffect(() => runStore(store), [store]);
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
     <Provider store={store}>
-      <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialMetrics}>
         <StatusBar barStyle="dark-content" />
         <SchemeContext value={scheme}>
           <TranslationProvider>

@@ -88,8 +88,13 @@ export const localStore = {
     return entry?.[1];
   },
   /** Every value under a prefix, by the rest of its key. */
-  async readAll<Value>(prefix: string): Promise<Record<string, Value>> {
-    const entries = await readWhere<Value>(key => key.startsWith(prefix));
+  async readAll<Value>(
+    prefix: string,
+    isWanted: (rest: string) => boolean = () => true,
+  ): Promise<Record<string, Value>> {
+    const entries = await readWhere<Value>(
+      key => key.startsWith(prefix) && isWanted(key.slice(prefix.length)),
+    );
     return Object.fromEntries(
       entries.map(([key, value]) => [key.slice(prefix.length), value]),
     );

@@ -20,9 +20,9 @@ export function addAccountWork(work: AccountWork): void {
 }
 
 export const syncAreas: AppThunk = (dispatch, getState) => {
-  const {user} = getState().session;
+  const {user, awaitsLarge} = getState().session;
   // The server keeps the wallet from a one-time password.
-  if (user && !user.mustChangePassword) {
+  if (user && !user.mustChangePassword && !awaitsLarge) {
     areas.forEach(({sync}) => sync && dispatch(sync));
   }
 };

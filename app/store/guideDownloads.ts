@@ -4,7 +4,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {request} from '../services/apiClient';
 import type {ApiError} from '../services/apiError';
 import {addAccountWork} from './accountWork';
-import {addStoredSlice, type AppThunk} from './slices';
+import {addLargeSlice, type AppThunk} from './slices';
 
 export interface GuideDownload extends DownloadedDestination {
   savedAt: number;
@@ -44,7 +44,7 @@ const slice = createSlice({
   },
 });
 
-export const selectGuideDownloads = addStoredSlice(slice);
+export const selectGuideDownloads = addLargeSlice(slice);
 export const removeDownload = slice.actions.removed;
 
 const fetchWhole =

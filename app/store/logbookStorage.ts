@@ -4,7 +4,7 @@ import {
   type Queue,
 } from '@dive/domain/rules/logbook/device';
 import {createAction, createSelector, createSlice} from '@reduxjs/toolkit';
-import {addStoredEntries, addStoredSlice} from './slices';
+import {addLargeSlice, addStoredEntries} from './slices';
 
 export const logbookChanged = createAction<DeviceLogbook>('logbook/changed');
 
@@ -39,7 +39,7 @@ const selectQueueRows = addStoredEntries(
 export const selectQueue = createSelector(selectQueueRows, latestOfEachDive);
 
 // Apart from the queue, so that saving a dive does not rewrite every dive.
-export const selectCopy = addStoredSlice(
+export const selectCopy = addLargeSlice(
   createSlice({
     name: 'logbookCopy',
     initialState: EMPTY_LOGBOOK.copy,

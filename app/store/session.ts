@@ -12,8 +12,8 @@ import {api} from './api';
 import {checkAfterUpdate} from './checkAfterUpdate';
 import {forgetSubmissions} from './idempotency';
 import {adoptSavedReplies, readSavedReplies} from './offlineReplies';
-import {accountSwitched, userChanged} from './sessionSlice';
-import type {AppThunk} from './slices';
+import {accountSwitched, largeSlicesRead, userChanged} from './sessionSlice';
+import {type AppThunk, isLarge} from './slices';
 import {readStoredSlices} from './storedSlices';
 
 type AsyncThunk = AppThunk<Promise<void>>;
@@ -65,20 +65,33 @@ function adoptToken(next: string): AppThunk {
   };
 }
 
-function showAccount(signedIn: SignedIn): AsyncThunk {
+function showAccount(
+  signedIn: SignedIn,
+  {awaitsLarge = false} = {},
+): AsyncThunk {
   return async dispatch => {
     const {user} = signedIn;
-    const stored = await readStoredSlices(user.id);
+    const stored = await readStoredSlices(
+      user.id,
+      name => !(awaitsLarge && isLarge(name)),
+    );
     const replies = await readSavedReplies(user.id);
     dispatch(adoptToken(signedIn.token));
     dispatch(api.util.resetApiState());
     dispatch(adoptSavedReplies(replies));
-    dispatch(accountSwitched({status: 'signedIn', user, stored}));
+    dispatch(accountSwitched({status: 'signedIn', user, stored, awaitsLarge}));
   };
 }
 
-/** Needs no network: the saved user goes straight in. */
-export const startApp: AsyncThunk = async dispatch => {
+function couldNotStart(error: unknown): AppThunk {
+  return dispatch => {
+    console.error('The app could not start', error);
+    dispatch(accountSwitched({status: 'failed', user: null}));
+  };
+}
+
+/** Reads what Home needs. It takes no network: the saved user goes straight in. */
+export const openSavedAccount: AsyncThunk = async dispatch => {
   try {
     await migrateLocalStore();
     const [saved] = await Promise.all([
@@ -87,21 +100,44 @@ export const startApp: AsyncThunk = async dispatch => {
       checkAfterUpdate(),
     ]);
     if (saved) {
-      await dispatch(showAccount(saved));
+      await dispatch(showAccount(saved, {awaitsLarge: true}));
     } else {
       dispatch(accountSwitched({status: 'anonymous', user: null}));
     }
-    // A run that was killed may have left some.
-    deviceFiles.discardCopies().catch(console.warn);
-    // What is stored shows first.
-    afterNextFrame(() => {
-      dispatch(syncAreas);
-      sendRevocations();
-    });
   } catch (error) {
-    console.error('The app could not start', error);
-    dispatch(accountSwitched({status: 'failed', user: null}));
+    dispatch(couldNotStart(error));
   }
+};
+
+const readLargeSlices: AsyncThunk = async (dispatch, getState) => {
+  const {user, awaitsLarge} = getState().session;
+  if (!user || !awaitsLarge) {
+    return;
+  }
+  try {
+    const slices = await readStoredSlices(user.id, isLarge);
+    // A sign-out meanwhile ends the wait, and a sign-in reads everything.
+    if (getState().session.awaitsLarge) {
+      dispatch(largeSlicesRead(slices));
+    }
+  } catch (error) {
+    dispatch(couldNotStart(error));
+  }
+};
+
+/** Opens the saved account, unless that is done, and then catches up. */
+export const startApp: AsyncThunk = async (dispatch, getState) => {
+  const {status} = getState().session;
+  if (status === 'starting' || status === 'failed') {
+    await dispatch(openSavedAccount);
+  }
+  // A run that was killed may have left some.
+  deviceFiles.discardCopies().catch(console.warn);
+  // Home shows first.
+  await new Promise<void>(afterNextFrame);
+  await dispatch(readLargeSlices);
+  dispatch(syncAreas);
+  sendRevocations();
 };
 
 /** Takes any reply that issues a token, also a new one for the same account. */

@@ -14,17 +14,27 @@ export interface SessionState {
   user: User | null;
   /** The latest write to the device failed. */
   unsaved: boolean;
+  /** A launch shows Home before it reads the large slices. */
+  awaitsLarge: boolean;
 }
 
 /** Empties every slice, then fills the stored ones from the payload. */
 export const accountSwitched = createAction<
-  Pick<SessionState, 'status' | 'user'> & {stored?: Record<string, object>}
+  Pick<SessionState, 'status' | 'user'> & {
+    stored?: Record<string, object>;
+    awaitsLarge?: boolean;
+  }
 >('session/accountSwitched');
+
+export const largeSlicesRead = createAction<Record<string, object>>(
+  'session/largeSlicesRead',
+);
 
 const initialState: SessionState = {
   status: 'starting',
   user: null,
   unsaved: false,
+  awaitsLarge: false,
 };
 
 export const sessionSlice = createSlice({
@@ -39,10 +49,15 @@ export const sessionSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(accountSwitched, (state, {payload}) => {
-      state.status = payload.status;
-      state.user = payload.user;
-    }),
+    builder
+      .addCase(accountSwitched, (state, {payload}) => {
+        state.status = payload.status;
+        state.user = payload.user;
+        state.awaitsLarge = payload.awaitsLarge ?? false;
+      })
+      .addCase(largeSlicesRead, state => {
+        state.awaitsLarge = false;
+      }),
 });
 
 export const {userChanged, writeFinished} = sessionSlice.actions;

@@ -6,7 +6,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import {api} from './api';
-import {accountSwitched, sessionSlice} from './sessionSlice';
+import {accountSwitched, largeSlicesRead, sessionSlice} from './sessionSlice';
 
 interface AreaSlice<State> {
   name: string;
@@ -20,6 +20,9 @@ const storedReducers = new Map<string, Reducer<object>>();
 const stored: Reducer<Record<string, object>> = (state = {}, action) => {
   if (accountSwitched.match(action)) {
     return action.payload.stored ?? {};
+  }
+  if (largeSlicesRead.match(action)) {
+    return {...state, ...action.payload};
   }
   let next = state;
   storedReducers.forEach((reducer, name) => {
@@ -64,6 +67,18 @@ export function addStoredSlice<State extends object>(
     slice.reducer(state as State, action),
   );
   return state => (state.stored[slice.name] as State) ?? initial;
+}
+
+const large = new Set<string>();
+
+export const isLarge = (name: string): boolean => large.has(name);
+
+/** A stored slice that can grow to megabytes. Only Home shows before it is read. */
+export function addLargeSlice<State extends object>(
+  slice: AreaSlice<State>,
+): (state: RootState) => State {
+  large.add(slice.name);
+  return addStoredSlice(slice);
 }
 
 const storedByEntry = new Set<string>();

@@ -1,7 +1,7 @@
-import type {Middleware} from '@reduxjs/toolkit';
+import {isAnyOf, type Middleware} from '@reduxjs/toolkit';
 import {accountPrefix, localStore} from '../services/localStore';
-import {accountSwitched, writeFinished} from './sessionSlice';
-import {isStoredByEntry, type RootState} from './slices';
+import {accountSwitched, largeSlicesRead, writeFinished} from './sessionSlice';
+import {isLarge, isStoredByEntry, type RootState} from './slices';
 
 type Stored = RootState['stored'];
 
@@ -9,18 +9,27 @@ const prefix = (accountId: string): string =>
   `${accountPrefix(accountId)}slice/`;
 
 /** A row's key is a slice's name, or `name/entry`. */
-function rowsOf(stored: Stored): Map<string, object> {
+function rowsOf(stored: Stored, awaitsLarge: boolean): Map<string, object> {
   return new Map(
-    Object.entries(stored).flatMap(([name, state]): [string, object][] =>
-      isStoredByEntry(name)
-        ? Object.entries(state).map(([key, entry]) => [`${name}/${key}`, entry])
-        : [[name, state]],
-    ),
+    Object.entries(stored)
+      // Writing one that was never read would replace all that it holds.
+      .filter(([name]) => !(awaitsLarge && isLarge(name)))
+      .flatMap(([name, state]): [string, object][] =>
+        isStoredByEntry(name)
+          ? Object.entries(state).map(([key, entry]) => [
+              `${name}/${key}`,
+              entry,
+            ])
+          : [[name, state]],
+      ),
   );
 }
 
-export async function readStoredSlices(accountId: string): Promise<Stored> {
-  const rows = await localStore.readAll<object>(prefix(accountId));
+export async function readStoredSlices(
+  accountId: string,
+  isWanted?: (name: string) => boolean,
+): Promise<Stored> {
+  const rows = await localStore.readAll<object>(prefix(accountId), isWanted);
   const stored: Stored = {};
   for (const [key, value] of Object.entries(rows)) {
     const [name = key, entry] = key.split('/');
@@ -50,6 +59,8 @@ async function saveRows(
   );
 }
 
+const isRead = isAnyOf(accountSwitched, largeSlicesRead);
+
 /** Writes each stored slice as it changes, and reports a failure to do so. */
 export const storeSlices: Middleware<object, RootState> =
   ({getState, dispatch}) =>
@@ -58,13 +69,13 @@ export const storeSlices: Middleware<object, RootState> =
     const before = getState().stored;
     const result = next(action);
     const {stored, session} = getState();
-    if (stored === before || !session.user || accountSwitched.match(action)) {
+    if (stored === before || !session.user || isRead(action)) {
       return result;
     }
     saveRows(
       prefix(session.user.id),
-      rowsOf(before),
-      rowsOf(stored),
+      rowsOf(before, session.awaitsLarge),
+      rowsOf(stored, session.awaitsLarge),
       session.unsaved,
     ).then(
       () => dispatch(writeFinished({ok: true})),

@@ -16,7 +16,9 @@
   </head>
   <body>
     <noscript>Dive Community needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <p class="splash"><b>DIVE</b>community</p>
+    </div>
     <script type="module" src="./main.ts"></script>
   </body>
 </html>

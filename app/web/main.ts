@@ -4,22 +4,39 @@ import {createRoot} from 'react-dom/client';
 import {App} from '../App';
 import {preloadParts} from '../components/navigation';
 import {SIGN_IN_KEY} from '../services/savedSignIn';
+import {createAppStore} from '../store';
+import {openSavedAccount} from '../store/session';
 import {moveWithinGroup} from './arrowKeys';
 import {boundIdleWaits} from './boundIdleWaits';
 
 /** Leaves the first screen the network and the processor to itself. */
 const PRELOAD_DELAY_MS = 1000;
 
-boundIdleWaits();
-createRoot(document.getElementById('root')!).render(createElement(App));
+const UNTIL_MEASURED = {
+  insets: {top: 0, right: 0, bottom: 0, left: 0},
+  frame: {x: 0, y: 0, width: innerWidth, height: innerHeight},
+};
 
-setTimeout(async () => {
+async function preload(): Promise<void> {
   await preloadParts();
   if (import.meta.env.PROD) {
     // Absent over plain HTTP on a local network.
     await navigator.serviceWorker?.register('/app/sw.js');
   }
-}, PRELOAD_DELAY_MS);
+}
+
+async function start(): Promise<void> {
+  const store = createAppStore();
+  // The page's own splash stays meanwhile, so the first render is the screen.
+  await store.dispatch(openSavedAccount);
+  createRoot(document.getElementById('root')!).render(
+    createElement(App, {opened: store, initialMetrics: UNTIL_MEASURED}),
+  );
+  setTimeout(preload, PRELOAD_DELAY_MS);
+}
+
+boundIdleWaits();
+start();
 
 addEventListener('keydown', moveWithinGroup);
 

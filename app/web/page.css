@@ -20,6 +20,25 @@ body {
   flex-direction: column;
 }
 
+/* Until the scripts have run. Meanwhile the browser loads the fonts. */
+.splash {
+  margin: auto;
+  color: #fff;
+  font:
+    33px -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
+    Roboto,
+    Helvetica,
+    Arial,
+    sans-serif;
+}
+
+.splash b {
+  margin-right: 4px;
+  font-weight: 900;
+}
+
 .scenes {
   position: relative;
   flex: 1;

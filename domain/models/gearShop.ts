@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {WEEKDAYS} from '../rules/days';
+import {WEEKDAYS} from '../rules/wallTime';
 import {id, localDate, localTime, pageQuery, price, text} from './common';
 
 export const FULFILMENTS = ['delivery_site', 'pickup'] as const;

@@ -1,5 +1,5 @@
 import type {Booking} from '../models/booking';
-import {clockOf} from './days';
+import {clockOf} from './wallTime';
 import {MINUTE_MS} from './time';
 
 const EVENT_STATUS: Record<Booking['status'], string> = {

@@ -6,7 +6,7 @@ import {
   type SiteConditions,
   type Source,
 } from '../models/conditions';
-import {clockOf, dayOf, minutesOf} from './days';
+import {clockOf, dayOf, minutesOf} from './wallTime';
 import {groupBy} from './groupBy';
 import {HOUR_MS, MINUTE_MS} from './time';
 

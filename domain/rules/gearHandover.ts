@@ -6,7 +6,8 @@ import type {
   ShopSettings,
   TimeWindow,
 } from '../models/gearShop';
-import {addDays, clockOf, dayOf, minutesOf, weekdayOf} from './days';
+import {addDays} from './days';
+import {clockOf, dayOf, minutesOf, weekdayOf} from './wallTime';
 
 const PICKUP_STEP_MIN = 30;
 const TRIP_WINDOW_MIN = 30;

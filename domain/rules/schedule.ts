@@ -1,5 +1,6 @@
 import type {ScheduleRequest} from '../models/session';
-import {addDays, countDays, weekdayOf} from './days';
+import {addDays, countDays} from './days';
+import {weekdayOf} from './wallTime';
 
 /** The local dates on which a weekly pattern starts a session. */
 export function scheduledDays({

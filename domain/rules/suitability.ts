@@ -1,6 +1,6 @@
 import {CERT_LEVELS, type CertLevel} from '../models/common';
 import type {Concern} from '../models/warning';
-import {dayOf} from './days';
+import {dayOf} from './wallTime';
 import {HOUR_MS} from './time';
 import {imperialLimitM} from './units';
 

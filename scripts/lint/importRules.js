@@ -76,8 +76,9 @@ const zones = [
   ...features.map(feature => ({
     target: features.filter(other => other !== feature),
     from: feature,
-    except: ['index.ts', 'index.tsx'],
-    message: 'Use another feature through its index.',
+    except: ['index.ts', 'index.tsx', 'shared.ts'],
+    message:
+      'Use another feature through its index, which loads at launch, or its shared.ts.',
   })),
   {
     target: routeFiles,

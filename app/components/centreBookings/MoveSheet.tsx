@@ -3,7 +3,7 @@ import {
   centreMoveRequest,
 } from '@dive/domain/models/bookingConsole';
 import {localDate} from '@dive/domain/models/common';
-import {dayOf} from '@dive/domain/rules/days';
+import {dayOf} from '@dive/domain/rules/wallTime';
 import {type ReactElement, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useFormat} from '../../services/format/useFormat';

@@ -2,7 +2,7 @@ import type {Shortage} from '@dive/domain/models/gearConsole';
 import type {GearOrder, GearStatus} from '@dive/domain/models/gearOrder';
 import {useFormat} from '../../services/format/useFormat';
 import {useTranslation} from '../../translation/useTranslation';
-import {useGearWords} from '../gear';
+import {useGearWords} from '../gear/shared';
 
 interface Sized {
   name: string;

@@ -1,5 +1,5 @@
 import type {GearOrderLine} from '@dive/domain/models/gearOrder';
-import {dayOf} from '@dive/domain/rules/days';
+import {dayOf} from '@dive/domain/rules/wallTime';
 import type {ReactElement} from 'react';
 import {useTranslation} from '../../translation/useTranslation';
 import {ActionBar} from '../generic/ActionBar';

@@ -3,7 +3,7 @@ import {
   type SiteConditions,
   VISIBILITY_DAYS,
 } from '@dive/domain/models/conditions';
-import {dayOf} from '@dive/domain/rules/days';
+import {dayOf} from '@dive/domain/rules/wallTime';
 import {HOUR_MS} from '@dive/domain/rules/time';
 import type {ReactElement} from 'react';
 import {useFormat} from '../../services/format/useFormat';

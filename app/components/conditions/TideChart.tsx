@@ -1,5 +1,5 @@
 import type {Tide} from '@dive/domain/models/conditions';
-import {clockOf} from '@dive/domain/rules/days';
+import {clockOf} from '@dive/domain/rules/wallTime';
 import type {ReactElement} from 'react';
 import {useFormat} from '../../services/format/useFormat';
 import {serverNow} from '../../services/serverClock';

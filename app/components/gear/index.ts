@@ -50,5 +50,3 @@ export const TripGear = lazyPart(async () => (await parts()).TripGear);
 
 export {CartButton};
 export {GearFact} from './order/GearFact';
-export {GearPicture} from './GearPicture';
-export {useGearWords} from './useGearWords';

@@ -6,8 +6,15 @@ import {heading} from './aria';
 import {Button} from './Button';
 import {Columns} from './Layout';
 import {ModalFrame} from './ModalFrame';
-import type {Question} from './overlays';
 import {Text} from './Text';
+
+export interface Question {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+}
 
 export function Dialog({
   title,

@@ -1,4 +1,4 @@
-import {dayOf} from '@dive/domain/rules/days';
+import {dayOf} from '@dive/domain/rules/wallTime';
 import type {Span} from '@dive/domain/rules/suitability';
 import type {ReactElement} from 'react';
 import {useFormat} from '../../services/format/useFormat';

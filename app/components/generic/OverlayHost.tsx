@@ -3,8 +3,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {RADIUS, space} from '../../stylesheets/metrics';
 import {themedStyles} from '../../stylesheets/theme';
-import {Dialog} from './Dialog';
-import {OverlayStateContext, useOverlayControls} from './overlays';
+import {OverlayStateContext} from './overlays';
 import {Text} from './Text';
 
 const ABOVE_BARS = 140;
@@ -16,8 +15,7 @@ const ABOVE_BARS = 140;
 export function OverlayHost({id}: {id?: string}): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const {answer} = useOverlayControls();
-  const {question, message, host} = useContext(OverlayStateContext);
+  const {dialog, message, host} = useContext(OverlayStateContext);
   if (host !== id) {
     return null;
   }
@@ -34,7 +32,7 @@ export function OverlayHost({id}: {id?: string}): ReactElement | null {
           </View>
         ) : null}
       </View>
-      {question && <Dialog {...question} onAnswer={answer} />}
+      {dialog}
     </>
   );
 }

@@ -12,7 +12,6 @@ import {
   type OverlayControls,
   OverlayControlsContext,
   OverlayStateContext,
-  type Question,
 } from './overlays';
 
 const TOAST_MS = 4000;
@@ -22,7 +21,7 @@ export function OverlayProvider({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const [question, setQuestion] = useState<Question>();
+  const [dialog, setDialog] = useState<ReactElement>();
   const [toast, setToast] = useState<{message: string}>();
   const [hosts, setHosts] = useState<string[]>([]);
   const resolveQuestion = useRef<(confirmed: boolean) => void>(undefined);
@@ -33,11 +32,11 @@ export function OverlayProvider({
         new Promise(resolve => {
           resolveQuestion.current?.(false);
           resolveQuestion.current = resolve;
-          setQuestion(asked);
+          setDialog(asked);
         }),
       answer: confirmed => {
         resolveQuestion.current?.(confirmed);
-        setQuestion(undefined);
+        setDialog(undefined);
       },
       toast: message => setToast({message}),
       addHost: id => {
@@ -58,7 +57,7 @@ export function OverlayProvider({
     <OverlayControlsContext value={controls}>
       <OverlayStateContext
         value={{
-          question,
+          dialog,
           message: toast?.message,
           host: hosts[hosts.length - 1],
         }}>

@@ -34,7 +34,7 @@ interface Props<Item> {
   footer?: ReactNode;
   renderItem: (item: Item, index: number) => ReactElement | null;
   /** For items that have no `key` or `id`. */
-  keyOf?: (item: Item) => string;
+  keyOf?: (item: Item, index: number) => string;
   empty: Emptiness;
   /** Shown once the whole list has loaded. */
   totals?: (items: readonly Item[]) => ReactNode;

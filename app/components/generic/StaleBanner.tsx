@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {dayOf} from '@dive/domain/rules/days';
+import {dayOf} from '@dive/domain/rules/wallTime';
 import {isUnreachable} from '../../services/apiError';
 import {onThisPhone, today} from '../../services/format/dates';
 import {useFormat} from '../../services/format/useFormat';

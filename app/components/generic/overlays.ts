@@ -1,15 +1,7 @@
-import {createContext, useContext} from 'react';
-
-export interface Question {
-  title: string;
-  message?: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  danger?: boolean;
-}
+import {createContext, type ReactElement, useContext} from 'react';
 
 export interface OverlayControls {
-  confirm: (question: Question) => Promise<boolean>;
+  confirm: (dialog: ReactElement) => Promise<boolean>;
   answer: (confirmed: boolean) => void;
   toast: (message: string) => void;
   /** Returns the way to remove the host again. */
@@ -17,7 +9,7 @@ export interface OverlayControls {
 }
 
 export interface OverlayState {
-  question?: Question;
+  dialog?: ReactElement;
   message?: string;
   /** The topmost open sheet; none means the app's root. */
   host?: string;

@@ -3,7 +3,7 @@ import type {
   MessageFacts,
   MessageSubject,
 } from '@dive/domain/models/inbox';
-import {dayOf} from '@dive/domain/rules/days';
+import {dayOf} from '@dive/domain/rules/wallTime';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Format} from '../../services/format/createFormat';

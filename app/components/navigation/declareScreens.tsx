@@ -1,5 +1,6 @@
 import {type ComponentType, type ReactElement, useDeferredValue} from 'react';
 import {View} from 'react-native';
+import {useAppSelector} from '../../store/hooks';
 import {pageStyles} from '../generic/PageFrame';
 import {Skeleton} from '../generic/Skeleton';
 import {lazyPart} from './lazyPart';
@@ -32,8 +33,9 @@ export function declareScreens<Name extends ScreenName>(
       loadingPage,
     );
     function Content({params}: {params: object}): ReactElement {
+      const isRead = useAppSelector(state => !state.session.awaitsLarge);
       // Rendered in the background, so that it holds up no frame or tap.
-      const isDue = useDeferredValue(true, false);
+      const isDue = useDeferredValue(isRead, false);
       return isDue ? <Screen params={params} /> : loadingPage;
     }
     return {...screens[name], name, Content};

@@ -1,5 +1,6 @@
 import {DELETION_DAYS} from '@dive/domain/models/privacy';
-import {addDays, dayOf} from '@dive/domain/rules/days';
+import {addDays} from '@dive/domain/rules/days';
+import {dayOf} from '@dive/domain/rules/wallTime';
 import {type ReactElement, useEffect, useEffectEvent} from 'react';
 import {useFormat} from '../../services/format/useFormat';
 import {useWithdrawDeletionMutation} from '../../store/account';

@@ -1,5 +1,5 @@
 import type {Booking} from '@dive/domain/models/booking';
-import {dayOf} from '@dive/domain/rules/days';
+import {dayOf} from '@dive/domain/rules/wallTime';
 import type {ReactElement} from 'react';
 import {useFormat} from '../../services/format/useFormat';
 import {usePackageSessionsInfiniteQuery} from '../../store/packages';

@@ -1,6 +1,6 @@
 import type {Booking} from '@dive/domain/models/booking';
 import {diverActions} from '@dive/domain/rules/bookingStatus';
-import {clockOf, dayOf} from '@dive/domain/rules/days';
+import {clockOf, dayOf} from '@dive/domain/rules/wallTime';
 import {HOUR_MS} from '@dive/domain/rules/time';
 import {useIsFocused} from '@react-navigation/native';
 import {type ReactElement, useEffect} from 'react';

@@ -1,5 +1,5 @@
 import type {Booking} from '@dive/domain/models/booking';
-import {dayOf} from '@dive/domain/rules/days';
+import {dayOf} from '@dive/domain/rules/wallTime';
 import type {ReactElement, ReactNode} from 'react';
 import {useFormat} from '../../services/format/useFormat';
 import {useTranslation} from '../../translation/useTranslation';

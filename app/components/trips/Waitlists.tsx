@@ -1,4 +1,4 @@
-import {dayOf} from '@dive/domain/rules/days';
+import {dayOf} from '@dive/domain/rules/wallTime';
 import type {ReactElement} from 'react';
 import {useFormat} from '../../services/format/useFormat';
 import {useWaitForMutation, useWaitlistQuery} from '../../store/bookings';

@@ -1,6 +1,6 @@
 import type {Booking} from '@dive/domain/models/booking';
 import type {GearOrder} from '@dive/domain/models/gearOrder';
-import {dayOf} from '@dive/domain/rules/days';
+import {dayOf} from '@dive/domain/rules/wallTime';
 import {type TripList, useTripsInfiniteQuery} from '../../store/bookings';
 import {
   UPCOMING_ORDERS,

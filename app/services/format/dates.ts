@@ -1,6 +1,6 @@
 import type {TFunction} from 'i18next';
-import moment from 'moment';
-import {clockOf, weekdayOf} from '@dive/domain/rules/days';
+import {MINUTE_MS} from '@dive/domain/rules/time';
+import {clockOf, weekdayOf} from '@dive/domain/rules/wallTime';
 
 export type NameWidth = 'long' | 'short' | 'narrow';
 
@@ -35,9 +35,11 @@ function nameIn(
   return (number, width = 'long') => names[width][number - 1] ?? '';
 }
 
-/** The moment in the phone's own zone, shaped like an API timestamp. */
+/** The day and time in the phone's own zone, written as in an API timestamp. */
 export function onThisPhone(instant: number | string | Date): string {
-  return moment(instant).locale('en').format();
+  const date = new Date(instant);
+  const wall = date.getTime() - date.getTimezoneOffset() * MINUTE_MS;
+  return new Date(wall).toISOString().slice(0, 16);
 }
 
 export function today(): string {

@@ -1,4 +1,5 @@
-import {addDays, WEEKDAYS} from '@dive/domain/rules/days';
+import {addDays} from '@dive/domain/rules/days';
+import {WEEKDAYS} from '@dive/domain/rules/wallTime';
 import {scheduledDays} from '@dive/domain/rules/schedule';
 import {eq, max} from 'drizzle-orm';
 import {localDateAt} from '../../adapters/zones';

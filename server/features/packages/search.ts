@@ -8,7 +8,7 @@ import {
   type PackageResults,
   type PackageSearch,
 } from '@dive/domain/models/package';
-import {dayOf} from '@dive/domain/rules/days';
+import {dayOf} from '@dive/domain/rules/wallTime';
 import {levelsUpTo} from '@dive/domain/rules/suitability';
 import {DAY_MS, WIDEST_OFFSET_MS} from '@dive/domain/rules/time';
 import {z} from 'zod';

@@ -3,7 +3,7 @@ import type {
   SessionsChanged,
   SessionScope,
 } from '@dive/domain/models/session';
-import {clockOf} from '@dive/domain/rules/days';
+import {clockOf} from '@dive/domain/rules/wallTime';
 import {MINUTE_MS} from '@dive/domain/rules/time';
 import {and, eq, gt, gte, inArray, isNull, type SQL} from 'drizzle-orm';
 import {zonedTimestamp} from '../../adapters/zones';

@@ -1,6 +1,6 @@
 import type {Manifest} from '@dive/domain/models/bookingConsole';
 import {attendanceAt, currentMeeting} from '@dive/domain/rules/attendance';
-import {dayOf} from '@dive/domain/rules/days';
+import {dayOf} from '@dive/domain/rules/wallTime';
 import {type ReactElement, useState} from 'react';
 import {useFormat} from '../../../services/format/useFormat';
 import {useTranslation} from '../../../translation/useTranslation';

@@ -3,7 +3,7 @@ import {
   sessionChange,
   type SessionsChanged,
 } from '@dive/domain/models/session';
-import {clockOf} from '@dive/domain/rules/days';
+import {clockOf} from '@dive/domain/rules/wallTime';
 import {MINUTE_MS} from '@dive/domain/rules/time';
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';

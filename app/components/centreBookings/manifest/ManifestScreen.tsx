@@ -1,6 +1,6 @@
 import type {Manifest} from '@dive/domain/models/bookingConsole';
 import {centreCanMove, completionOf} from '@dive/domain/rules/bookingStatus';
-import {dayOf} from '@dive/domain/rules/days';
+import {dayOf} from '@dive/domain/rules/wallTime';
 import {type ReactElement, useState} from 'react';
 import {useFormat} from '../../../services/format/useFormat';
 import {useManifestQuery} from '../../../store/manifests';

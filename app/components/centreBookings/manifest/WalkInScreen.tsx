@@ -6,7 +6,7 @@ import {
 import {CERT_LEVELS} from '@dive/domain/models/common';
 import {MAX_DIVERS} from '@dive/domain/models/package';
 import {bookingTotal} from '@dive/domain/rules/bookingStatus';
-import {dayOf} from '@dive/domain/rules/days';
+import {dayOf} from '@dive/domain/rules/wallTime';
 import type {ReactElement} from 'react';
 import {useFieldArray} from 'react-hook-form';
 import {useFormat} from '../../../services/format/useFormat';

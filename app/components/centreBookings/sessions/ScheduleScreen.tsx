@@ -1,6 +1,7 @@
 import type {PackageDetail} from '@dive/domain/models/package';
 import {MAX_SCHEDULE_DAYS, scheduleRequest} from '@dive/domain/models/session';
-import {addDays, clockOf, dayOf, WEEKDAYS} from '@dive/domain/rules/days';
+import {addDays} from '@dive/domain/rules/days';
+import {clockOf, dayOf, WEEKDAYS} from '@dive/domain/rules/wallTime';
 import {type ReactElement, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useFormat} from '../../../services/format/useFormat';

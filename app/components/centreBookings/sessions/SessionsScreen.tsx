@@ -1,5 +1,5 @@
 import type {CentreSession} from '@dive/domain/models/session';
-import {dayOf} from '@dive/domain/rules/days';
+import {dayOf} from '@dive/domain/rules/wallTime';
 import {memo, type ReactElement, useState} from 'react';
 import {useFormat} from '../../../services/format/useFormat';
 import {useCentreSessionsInfiniteQuery} from '../../../store/centreBookings';

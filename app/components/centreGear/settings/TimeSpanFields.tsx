@@ -2,7 +2,7 @@ import {
   MAX_DELIVERY_WINDOWS,
   type ShopSettings,
 } from '@dive/domain/models/gearShop';
-import {WEEKDAYS} from '@dive/domain/rules/days';
+import {WEEKDAYS} from '@dive/domain/rules/wallTime';
 import type {ReactElement} from 'react';
 import {useFieldArray} from 'react-hook-form';
 import {useFormat} from '../../../services/format/useFormat';

@@ -7,7 +7,7 @@ import {memo, type ReactElement, useState} from 'react';
 import {useFormat} from '../../../services/format/useFormat';
 import {useGearStockInfiniteQuery} from '../../../store/centreGear';
 import {useTranslation} from '../../../translation/useTranslation';
-import {GearPicture} from '../../gear';
+import {GearPicture} from '../../gear/shared';
 import {Button} from '../../generic/Button';
 import {ChipRow} from '../../generic/Chip';
 import {Facts} from '../../generic/Facts';

@@ -1,6 +1,6 @@
 import type {Booking} from '@dive/domain/models/booking';
 import type {QuotedLine} from '@dive/domain/models/gearQuote';
-import {dayOf} from '@dive/domain/rules/days';
+import {dayOf} from '@dive/domain/rules/wallTime';
 import {rentalPeriod} from '@dive/domain/rules/gearPrices';
 import {
   type Cart,

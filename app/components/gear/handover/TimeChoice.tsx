@@ -1,5 +1,5 @@
 import type {GearShop} from '@dive/domain/models/gearShop';
-import {clockOf, dayOf} from '@dive/domain/rules/days';
+import {clockOf, dayOf} from '@dive/domain/rules/wallTime';
 import type {ReactElement} from 'react';
 import {useFormat} from '../../../services/format/useFormat';
 import type {HandoverDraft} from '../../../store/cart';

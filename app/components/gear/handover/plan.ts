@@ -8,7 +8,7 @@ import type {
   HandoverDay,
   ReturnMethod,
 } from '@dive/domain/models/gearShop';
-import {dayOf} from '@dive/domain/rules/days';
+import {dayOf} from '@dive/domain/rules/wallTime';
 import {timeBeforeTrip, timesFor} from '@dive/domain/rules/gearHandover';
 import type {HandoverDraft} from '../../../store/cart';
 

@@ -1,6 +1,7 @@
 import {localDate} from '@dive/domain/models/common';
 import type {GearOrder} from '@dive/domain/models/gearOrder';
-import {addDays, countDays, dayOf} from '@dive/domain/rules/days';
+import {addDays, countDays} from '@dive/domain/rules/days';
+import {dayOf} from '@dive/domain/rules/wallTime';
 import {rentalPeriod} from '@dive/domain/rules/gearPrices';
 import {type ReactElement, useState} from 'react';
 import {useFormat} from '../../../services/format/useFormat';

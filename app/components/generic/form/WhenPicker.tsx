@@ -1,7 +1,7 @@
 import moment from 'moment';
 import {type ReactElement, useState} from 'react';
 import DatePicker from 'react-native-date-picker';
-import {clockOf, dayOf} from '@dive/domain/rules/days';
+import {clockOf, dayOf} from '@dive/domain/rules/wallTime';
 import {onThisPhone, today} from '../../../services/format/dates';
 import {useFormat} from '../../../services/format/useFormat';
 import {useScheme} from '../../../stylesheets/theme';

@@ -1,5 +1,5 @@
 import type {MoveRequest} from '@dive/domain/models/booking';
-import {dayOf} from '@dive/domain/rules/days';
+import {dayOf} from '@dive/domain/rules/wallTime';
 import {plannedDive} from '@dive/domain/rules/suitability';
 import {type ReactElement, useState} from 'react';
 import {useFormat} from '../../../services/format/useFormat';

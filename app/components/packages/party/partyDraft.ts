@@ -1,7 +1,7 @@
 import type {Booking, PartyChoice} from '@dive/domain/models/booking';
 import type {Companion, Party} from '@dive/domain/models/party';
 import {withLocalOffset} from '@dive/domain/rules/clockChanges';
-import {clockOf, dayOf} from '@dive/domain/rules/days';
+import {clockOf, dayOf} from '@dive/domain/rules/wallTime';
 
 /** A party as it is being put together. The booker's own id may be among it. */
 export interface PartyDraft {

@@ -1,5 +1,5 @@
 import type {PackageCard} from '@dive/domain/models/package';
-import {dayOf} from '@dive/domain/rules/days';
+import {dayOf} from '@dive/domain/rules/wallTime';
 import {memo, type ReactElement} from 'react';
 import {useFormat} from '../../../services/format/useFormat';
 import {useTranslation} from '../../../translation/useTranslation';

@@ -1,5 +1,5 @@
 import type {OfferedSession} from '@dive/domain/models/session';
-import {dayOf} from '@dive/domain/rules/days';
+import {dayOf} from '@dive/domain/rules/wallTime';
 import {groupBy} from '@dive/domain/rules/groupBy';
 import {type ReactElement, useEffect, useRef} from 'react';
 import {Platform, ScrollView, useWindowDimensions, View} from 'react-native';

@@ -1,6 +1,6 @@
 import type {PackageDetail} from '@dive/domain/models/package';
 import type {OfferedSession} from '@dive/domain/models/session';
-import {dayOf} from '@dive/domain/rules/days';
+import {dayOf} from '@dive/domain/rules/wallTime';
 import {type ReactElement, useState} from 'react';
 import {useFormat} from '../../../services/format/useFormat';
 import {useTranslation} from '../../../translation/useTranslation';

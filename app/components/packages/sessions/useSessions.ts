@@ -1,7 +1,7 @@
 import {localDate} from '@dive/domain/models/common';
 import type {PackageDetail} from '@dive/domain/models/package';
 import type {OfferedSession} from '@dive/domain/models/session';
-import {dayOf} from '@dive/domain/rules/days';
+import {dayOf} from '@dive/domain/rules/wallTime';
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useState} from 'react';
 import {usePackageSessionsInfiniteQuery} from '../../../store/packages';

@@ -6,7 +6,7 @@ import {
   type SiteSwapRequest,
 } from '@dive/domain/models/session';
 import {completionOf} from '@dive/domain/rules/bookingStatus';
-import {clockOf} from '@dive/domain/rules/days';
+import {clockOf} from '@dive/domain/rules/wallTime';
 import {and, eq, gt, isNull, sql} from 'drizzle-orm';
 import {zonedTimestamp} from '../../../adapters/zones';
 import type {Context} from '../../../context';

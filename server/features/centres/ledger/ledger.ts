@@ -7,7 +7,8 @@ import {
   type LedgerRange,
   MAX_LEDGER_DAYS,
 } from '@dive/domain/models/ledger';
-import {addDays, clockOf, dayOf} from '@dive/domain/rules/days';
+import {addDays} from '@dive/domain/rules/days';
+import {clockOf, dayOf} from '@dive/domain/rules/wallTime';
 import {amountAsDecimal} from '@dive/domain/rules/money';
 import {z} from 'zod';
 import {type Cell, writeCsv} from '../../../adapters/csv/write';

@@ -1,9 +1,10 @@
 import {NavigationContainerRefContext} from '@react-navigation/native';
 import {useCallback, useContext} from 'react';
-import {type OverlayControls, useOverlayControls} from './overlays';
+import {Dialog, type Question} from './Dialog';
+import {useOverlayControls} from './overlays';
 
 /** Leaving the screen, as by a browser's Back, declines its question. */
-export function useConfirm(): OverlayControls['confirm'] {
+export function useConfirm(): (question: Question) => Promise<boolean> {
   const {confirm, answer} = useOverlayControls();
   const root = useContext(NavigationContainerRefContext);
   return useCallback(
@@ -14,7 +15,7 @@ export function useConfirm(): OverlayControls['confirm'] {
           answer(false);
         }
       });
-      return confirm(question).finally(stop);
+      return confirm(<Dialog {...question} onAnswer={answer} />).finally(stop);
     },
     [confirm, answer, root],
   );
