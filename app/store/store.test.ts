@@ -9,8 +9,8 @@ import {standIn} from '../testing/standIn';
 import {type AppStore, createAppStore} from '.';
 import {api} from './api';
 import {type Cursor, paged} from './paging';
-import {openAccount, signOut, startApp} from './session';
-import {addStoredSlice} from './slices';
+import {openAccount, openSavedAccount, signOut, startApp} from './session';
+import {addLargeSlice, addStoredSlice} from './slices';
 
 const {endpoints} = api.injectEndpoints({
   endpoints: build => ({
@@ -36,6 +36,12 @@ const notes = createSlice({
   reducers: {added: (state, {payload}) => [...state, payload]},
 });
 const selectNotes = addStoredSlice(notes);
+const album = createSlice({
+  name: 'album',
+  initialState: [] as string[],
+  reducers: {added: (state, {payload}) => [...state, payload]},
+});
+const selectAlbum = addLargeSlice(album);
 
 const diver = {token: 'one', user: sampleUser};
 const buddy = {token: 'two', user: {...sampleUser, id: 'buddy'}};
@@ -79,6 +85,51 @@ test('a launch with no signal has the user, slices and marked replies', async ()
     data: {id: 'a'},
     error: {code: 'NETWORK'},
     fulfilledTimeStamp,
+  });
+});
+
+describe('a large slice', () => {
+  beforeEach(async () => {
+    store.dispatch(notes.actions.added('Manta'));
+    store.dispatch(album.actions.added('Mola'));
+    store = createAppStore();
+    await store.dispatch(openSavedAccount);
+  });
+
+  test('is read after the rest, and nothing overwrites it meanwhile', async () => {
+    expect(selectNotes(store.getState())).toEqual(['Manta']);
+    expect(selectAlbum(store.getState())).toEqual([]);
+    store.dispatch(album.actions.added('Too early'));
+    store.dispatch(notes.actions.added('Turtle'));
+
+    await launch();
+    expect(store.getState().session.awaitsLarge).toBe(false);
+    expect(selectAlbum(store.getState())).toEqual(['Mola']);
+    expect(selectNotes(store.getState())).toEqual(['Manta', 'Turtle']);
+  });
+
+  test('never reaches an account that signs in while it is read', async () => {
+    const {readAll} = localStore;
+    jest
+      .spyOn(localStore, 'readAll')
+      .mockImplementationOnce(async (...args) => {
+        const rows = await readAll(...args);
+        await store.dispatch(openAccount(buddy));
+        return rows;
+      });
+    await store.dispatch(startApp);
+    expect(store.getState().session.user?.id).toBe('buddy');
+    expect(selectAlbum(store.getState())).toEqual([]);
+  });
+
+  test('that cannot be read stops the start, which can be tried again', async () => {
+    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+    jest.spyOn(localStore, 'readAll').mockRejectedValueOnce(new Error('I/O'));
+    await store.dispatch(startApp);
+    expect(store.getState().session.status).toBe('failed');
+
+    await store.dispatch(startApp);
+    expect(selectAlbum(store.getState())).toEqual(['Mola']);
   });
 });
 
