@@ -89,6 +89,55 @@ test('a tab keeps its search, also when reached from a page for reading', async 
   await expect(page).toHaveURL('/app/packages?q=wreck');
 });
 
+test('Back pressed twice within a frame closes one screen', async ({
+  page,
+  diver,
+}) => {
+  await openAs(page, diver, '/logbook');
+  await button(page, 'Add dive').click();
+  await expect(page).toHaveURL('/app/logbook/dive');
+  await button(page, 'Back').evaluate((back: HTMLElement) => {
+    back.click();
+    back.click();
+  });
+  await expect(page).toHaveURL('/app/logbook');
+  await button(page, 'Add dive').click();
+  await expect(page).toHaveURL('/app/logbook/dive');
+});
+
+test('a tap shows a skeleton before it moves, but a form that asks stays in view', async ({
+  page,
+  diver,
+}) => {
+  // What the next frame would draw after a press.
+  const shownAfter = (name: string) =>
+    button(page, name).evaluate(async (target: HTMLElement) => {
+      target.click();
+      await Promise.resolve();
+      const [main, ...others] = [...document.querySelectorAll('main')].filter(
+        each => each.checkVisibility(),
+      );
+      return {
+        others: others.length,
+        isSkeleton: main?.querySelector('[role=progressbar]') !== null,
+        title: main?.querySelector('h1')?.textContent,
+        path: location.pathname,
+      };
+    });
+  await openAs(page, diver, '/logbook');
+  await expect(page.getByText('No dives logged')).toBeVisible();
+  expect(await shownAfter('Add dive')).toEqual({
+    others: 0,
+    isSkeleton: true,
+    path: '/app/logbook',
+  });
+
+  await page.getByLabel('Buddy note').pressSequentially('Sam');
+  const form = await page.getByRole('heading', {level: 1}).textContent();
+  expect(await shownAfter('Back')).toMatchObject({others: 0, title: form});
+  await expect(page.getByRole('dialog')).toBeVisible();
+});
+
 test('a reload asks before typed text is lost', async ({page, diver}) => {
   await openAs(page, diver, '/logbook/dive');
   await page.getByLabel('Buddy note').pressSequentially('Sam');

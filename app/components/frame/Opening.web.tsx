@@ -13,7 +13,6 @@ import {
   useState,
   useSyncExternalStore,
 } from 'react';
-import {afterNextFrame} from '../../services/afterNextFrame';
 import {BELOW, isTab, type MakeMove, MakeMoveContext} from '../navigation';
 import {createWaitingMove} from './waitingMove';
 

@@ -33,35 +33,41 @@ export function useGo(): Go {
   const navigation = useNavigation();
   const makeMove = useContext(MakeMoveContext);
   return useMemo(() => {
-    const send = (action: NavigationAction, opens?: ScreenName): void =>
-      makeMove(() => navigation.dispatch(action), opens);
-    const toward =
+    const move =
       (
         action: (name: string, params?: object) => NavigationAction,
-        isAhead = false,
+        {isAhead = false} = {},
       ) =>
       (name: ScreenName, params?: object) =>
-        send(
-          isTab(name)
-            ? StackActions.popTo('Tabs', {screen: name, params})
-            : action(name, params),
+        makeMove(
+          () =>
+            navigation.dispatch(
+              isTab(name)
+                ? StackActions.popTo('Tabs', {screen: name, params})
+                : action(name, params),
+            ),
           isAhead ? name : undefined,
         );
+    function back(): void {
+      const wasShown = navigation.isFocused();
+      makeMove(
+        () => {
+          // Asked twice before the first is made, it still goes back once.
+          if (navigation.canGoBack() && navigation.isFocused() === wasShown) {
+            navigation.goBack();
+          }
+        },
+        wasShown ? BELOW : undefined,
+      );
+    }
     return {
-      to: toward(CommonActions.navigate, true),
-      push: toward(StackActions.push, true),
-      replace: toward(StackActions.replace),
-      backTo: toward(StackActions.popTo),
-      back: () =>
-        makeMove(
-          () => {
-            if (navigation.canGoBack()) {
-              navigation.goBack();
-            }
-          },
-          navigation.isFocused() ? BELOW : undefined,
-        ),
-      setParams: params => send(CommonActions.setParams(params)),
+      to: move(CommonActions.navigate, {isAhead: true}),
+      push: move(StackActions.push, {isAhead: true}),
+      replace: move(StackActions.replace),
+      backTo: move(StackActions.popTo),
+      back,
+      setParams: params =>
+        makeMove(() => navigation.dispatch(CommonActions.setParams(params))),
     };
   }, [navigation, makeMove]);
 }
