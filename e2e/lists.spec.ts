@@ -70,6 +70,13 @@ test('a long logbook shows every dive in order, and keeps its place', async ({
   await button(page, 'Back').click();
   await expect(page).toHaveURL('/app/logbook');
   expect(await inView(page)).toMatchObject({numbers, isFull: true});
+
+  await expect(
+    page.getByRole('button', {name: `Reef ${numbers[2]},`}),
+  ).toBeFocused();
+  await page.keyboard.press('Home');
+  await expect(listOf(page)).toBeFocused();
+  await expect(button(page, new RegExp(`Reef ${DIVES},`))).toBeInViewport();
 });
 
 test('a list asks for its next page only once it is scrolled near its end', async ({

@@ -1,7 +1,14 @@
 // A browser's FlatList lays the page out to measure each row, and renders all
 // of its cells again at every step of a scroll.
 import {useVirtualizer} from '@tanstack/react-virtual';
-import {memo, type ReactElement, useCallback, useEffect, useState} from 'react';
+import {
+  memo,
+  type ReactElement,
+  type RefCallback,
+  useCallback,
+  useEffect,
+  useState,
+} from 'react';
 import {View} from 'react-native';
 import {pageStyles} from './PageFrame';
 import type {RowListProps, RowsProps} from './RowList.types';
@@ -14,11 +21,11 @@ interface CellProps<Item> {
   item: Item;
   index: number;
   render: RowsProps<Item>['renderItem'];
-  measure: (row: Element | null) => void;
+  attach: RefCallback<Element>;
 }
 
-const Cell = memo(({item, index, render, measure}: CellProps<unknown>) => (
-  <div ref={measure} data-index={index} className="row">
+const Cell = memo(({item, index, render, attach}: CellProps<unknown>) => (
+  <div ref={attach} data-index={index} className="row">
     {render(item, index)}
   </div>
 )) as <Item>(props: CellProps<Item>) => ReactElement;
@@ -44,6 +51,19 @@ function Rows<Item>({
     estimateSize: () => USUAL_ROW_HEIGHT,
     useFlushSync: false,
   });
+  const attach = useCallback(
+    (row: Element) => {
+      list.measureElement(row);
+      return () => {
+        // The keyboard goes on scrolling the list once its row has gone.
+        if (row.contains(document.activeElement)) {
+          row.closest<HTMLElement>('.list')?.focus({preventScroll: true});
+        }
+        list.measureElement(null);
+      };
+    },
+    [list],
+  );
   const rows = list.getVirtualItems();
   const last = rows.at(-1);
 
@@ -66,7 +86,7 @@ function Rows<Item>({
           item={items[index]!}
           index={index}
           render={renderItem}
-          measure={list.measureElement}
+          attach={attach}
         />
       ))}
     </div>
