@@ -7,7 +7,7 @@ import type {
   WaitlistEntry,
 } from '@dive/domain/models/booking';
 import type {Page} from '@dive/domain/models/common';
-import {afterNextFrame} from '../services/afterNextFrame';
+import {afterHold} from './afterHold';
 import {api} from './api';
 import {type Cursor, paged} from './paging';
 import type {AppDispatch, AppThunk} from './slices';
@@ -72,19 +72,7 @@ export const bookingsApi = api.injectEndpoints({
         body,
         idempotent: true,
       }),
-      async onQueryStarted(
-        _request,
-        {dispatch, queryFulfilled},
-      ): Promise<void> {
-        const reply = await queryFulfilled.catch(() => null);
-        // Checkout, or the refusal, shows before everything is asked for again.
-        afterNextFrame(() => {
-          dispatch(api.util.invalidateTags([...BOOKING_EFFECTS]));
-          if (reply) {
-            dispatch(rememberBooking(reply.data));
-          }
-        });
-      },
+      onQueryStarted: afterHold(BOOKING_EFFECTS, rememberBooking),
     }),
     cancelTrip: build.mutation<Booking, string>({
       query: id => ({

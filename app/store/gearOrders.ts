@@ -10,6 +10,7 @@ import type {
   ResizeRequest,
   SizeOption,
 } from '@dive/domain/models/gearOrder';
+import {afterHold} from './afterHold';
 import {api} from './api';
 import {type Cursor, paged} from './paging';
 import type {AppDispatch, AppThunk} from './slices';
@@ -105,7 +106,10 @@ export const gearOrdersApi = api.injectEndpoints({
         body,
         idempotent: true,
       }),
-      invalidatesTags: ['GearOrder', 'GearItem', 'Party'],
+      onQueryStarted: afterHold(
+        ['GearOrder', 'GearItem', 'Party'],
+        (order: GearOrder) => fileOrders(Promise.resolve([order])),
+      ),
     }),
     changeGearOrder: build.mutation<GearOrder, OrderChange>({
       query: ({id, step, body}) => ({
