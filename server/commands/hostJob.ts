@@ -1,5 +1,3 @@
-import {existsSync} from 'node:fs';
-import {HostError} from '../hostError';
 import {askRunningServer} from '../hosting/control';
 import {HOST_JOBS, type HostJob} from '../hosting/hostJobs';
 import {locationOf, openInstallation} from '../hosting/installation';
@@ -13,17 +11,15 @@ export async function hostJob(
 ): Promise<string> {
   const {databaseUrl, dataDir} = locationOf(settings);
   if (!databaseUrl) {
-    if (job !== 'addEditor' && !existsSync(dataDir)) {
-      throw new HostError(
-        `There is no database in ${dataDir}. Set DATA_DIR or DATABASE_URL as for the server.`,
-      );
-    }
     const output = await askRunningServer(dataDir, {job, argument});
     if (output) {
       return output;
     }
   }
-  const installation = await openInstallation(settings);
+  // A backup of a database that was made just for it would look like a good one.
+  const installation = await openInstallation(settings, {
+    mayCreate: job === 'addEditor',
+  });
   return HOST_JOBS[job](installation, argument).finally(
     installation.database.close,
   );

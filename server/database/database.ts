@@ -1,7 +1,11 @@
+import {join} from 'node:path';
 import type {PgDatabase, PgQueryResultHKT} from 'drizzle-orm/pg-core';
 
 /** How our connections show in `pg_stat_activity`. */
 export const APPLICATION_NAME = 'dive-community';
+
+export const embeddedFolderOf = (dataDir: string): string =>
+  join(dataDir, 'database');
 
 interface RowsOf<Row> {
   rows: Row[];

@@ -5,7 +5,7 @@ import {
   resetAccount,
 } from '../features/accounts/hostJobs';
 import {ONE_TIME_DAYS} from '../features/accounts/passwords';
-import type {Installation} from './installation';
+import {type Installation, nameOf} from './installation';
 
 const handOver = (password: string): string =>
   `Sign in within ${ONE_TIME_DAYS} days, and choose a new password.\nOne-time password: ${password}`;
@@ -23,9 +23,9 @@ export const HOST_JOBS = {
     const password = await resetAccount(context, address);
     return `Reset ${address} and signed out its devices.\n${handOver(password)}`;
   },
-  async backup({database, key}, file) {
+  async backup({database, key, location}, file) {
     const rows = await writeBackup(database, key, file);
-    return `Wrote ${rows} rows to ${file}.\nThe backup is unreadable without the key in ${key.source}. Keep that key, apart from the backup.`;
+    return `Wrote ${rows} rows from ${nameOf(location)} to ${file}.\nThe backup is unreadable without the key in ${key.source}. Keep that key, apart from the backup.`;
   },
 } satisfies Record<
   string,

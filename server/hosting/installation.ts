@@ -1,17 +1,18 @@
+import {existsSync} from 'node:fs';
 import {resolve} from 'node:path';
 import {MEGABYTE} from '@dive/domain/rules/units';
 import {systemClock} from '../adapters/clock';
 import type {PaymentGateway} from '../adapters/paymentGateway';
 import {createTestGateway} from '../adapters/testGateway';
 import type {Context} from '../context';
-import type {OpenDatabase} from '../database/database';
+import {embeddedFolderOf, type OpenDatabase} from '../database/database';
 import {type DatabaseLocation, openDatabase} from '../database/open';
 import {FEATURES} from '../features';
 import {HostError} from '../hostError';
 import {createLog} from '../log';
 import type {Settings} from '../settings';
 import {cipherOf, type DataKey, dataKeyFor, type KeyLocation} from './dataKey';
-import {establishFact} from './facts';
+import {establishFact, readFact} from './facts';
 
 export type Kind = 'demo' | 'real';
 
@@ -39,14 +40,40 @@ export function locationOf(settings: Settings, kind: Kind = 'real'): Location {
   };
 }
 
+/** For the host's messages, so without a password. */
+export function nameOf({databaseUrl, dataDir}: DatabaseLocation): string {
+  return databaseUrl ? 'the PostgreSQL database of DATABASE_URL' : dataDir;
+}
+
+const nothingIn = (location: Location): HostError =>
+  new HostError(
+    `There is no installation in ${nameOf(location)}. Set DATA_DIR or DATABASE_URL as for the server.`,
+  );
+
+interface Options {
+  kind?: Kind;
+  gateway?: PaymentGateway;
+  mayCreate?: boolean;
+}
+
 /** With no `kind`, either is accepted, and a new database becomes a real one. */
 export async function openInstallation(
   settings: Settings,
-  {kind, gateway}: {kind?: Kind; gateway?: PaymentGateway} = {},
+  {kind, gateway, mayCreate = true}: Options = {},
 ): Promise<Installation> {
   const location = locationOf(settings, kind);
+  if (
+    !mayCreate &&
+    !location.databaseUrl &&
+    !existsSync(embeddedFolderOf(location.dataDir))
+  ) {
+    throw nothingIn(location);
+  }
   const database = await openDatabase(location);
   try {
+    if (!mayCreate && !(await readFact(database.db, 'kind'))) {
+      throw nothingIn(location);
+    }
     // A start that fails on its key leaves the database unclaimed.
     const key = await database.transaction(async () => {
       const actual = await establishFact(database.db, 'kind', kind ?? 'real');
