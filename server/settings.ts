@@ -41,6 +41,10 @@ const environment = z.object({
       value => value === undefined || namesProxies(value),
       "must be true, a number of proxies, or the proxies' addresses",
     )
+    .refine(
+      value => !/\/0\b/.test(value ?? ''),
+      'a range of all addresses would let any client name its own; use true for one proxy',
+    )
     .optional(),
   MAX_FILES_GB: z.coerce
     .number('must be a number of gigabytes, such as 20')

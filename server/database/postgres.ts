@@ -27,6 +27,14 @@ async function migrateOnce(connectionString: string): Promise<void> {
   });
   await client.connect();
   try {
+    const {rows} = await client.query('show server_encoding');
+    const encoding: string = rows[0].server_encoding;
+    // SQL_ASCII keeps whatever bytes it is given.
+    if (encoding !== 'UTF8' && encoding !== 'SQL_ASCII') {
+      throw new Error(
+        `the database's encoding is ${encoding}, and must be UTF8.`,
+      );
+    }
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
     await migrate(drizzle({client}), MIGRATIONS);
   } finally {

@@ -1,5 +1,7 @@
 import {execFileSync} from 'node:child_process';
+import {generateKeyPairSync} from 'node:crypto';
 import {once} from 'node:events';
+import {existsSync} from 'node:fs';
 import {readFile, rm, stat, writeFile} from 'node:fs/promises';
 import {get} from 'node:https';
 import {join} from 'node:path';
@@ -40,6 +42,14 @@ describe.each(Object.entries(EMPTY_INSTALLATIONS))('on %s', (_, empty) => {
     expect(await runCommand(['demo'], env)).toEqual(refusal(/real data/));
   });
 
+  test('a backup refuses a place that holds no installation', async () => {
+    const file = join(await scratchFolder(), 'dive.backup');
+    expect(await runCommand(['backup', file], await empty())).toEqual(
+      refusal(/no installation/),
+    );
+    expect(existsSync(file)).toBe(false);
+  });
+
   test('serve refuses a demo database', async () => {
     const env = await empty();
     await (await startProcess(env, ['demo'])).stop();
@@ -70,6 +80,7 @@ describe.each(Object.entries(EMPTY_INSTALLATIONS))('on %s', (_, empty) => {
     const keyFile = join(source.DATA_DIR, 'data.key');
     const backup = await runCommand(['backup', file], source);
     expect(backup.output).toContain(keyFile);
+    expect(backup.output).toContain(`from ${source.DATA_DIR} to`);
     expect((await stat(keyFile)).mode & 0o077).toBe(0);
     expect(await runCommand(['backup', file], source)).toEqual(
       refusal(/exists already/),
@@ -127,4 +138,15 @@ test('with a certificate, it speaks TLS and sends HSTS', async () => {
   expect(reply.resume().headers['strict-transport-security']).toMatch(
     /max-age/,
   );
+
+  const {privateKey} = generateKeyPairSync('ec', {namedCurve: 'P-256'});
+  await writeFile(TLS_KEY, privateKey.export({type: 'pkcs8', format: 'pem'}));
+  expect(
+    await runCommand(['serve'], {
+      DATA_DIR,
+      TLS_CERT,
+      TLS_KEY,
+      PAYMENT_GATEWAY: 'test',
+    }),
+  ).toEqual(refusal(/does not belong/));
 });

@@ -1,3 +1,4 @@
+import {createPrivateKey, X509Certificate} from 'node:crypto';
 import {readFile} from 'node:fs/promises';
 import {createSecureContext} from 'node:tls';
 import type {NetworkOptions} from '../app';
@@ -18,7 +19,15 @@ async function readTls({
     cert: await blaming('TLS_CERT', () => readFile(TLS_CERT)),
     key: await blaming('TLS_KEY', () => readFile(TLS_KEY)),
   };
-  await blaming('TLS_CERT and TLS_KEY', () => createSecureContext(tls));
+  await blaming('TLS_CERT and TLS_KEY', () => {
+    createSecureContext(tls);
+    // That accepts a key of another type, and then fails every handshake.
+    if (
+      !new X509Certificate(tls.cert).checkPrivateKey(createPrivateKey(tls.key))
+    ) {
+      throw new Error('the key does not belong to the certificate.');
+    }
+  });
   return tls;
 }
 

@@ -13,6 +13,8 @@ test.each([
   [{...gateway, HOST: '0.0.0.0'}, /needs TLS/],
   [{...gateway, HOST: '0.0.0.0', TRUST_PROXY: 'false'}, /needs TLS/],
   [{...gateway, TRUST_PROXY: 'the proxy'}, /^TRUST_PROXY: /],
+  [{...gateway, TRUST_PROXY: '0.0.0.0/0'}, /^TRUST_PROXY: /],
+  [{...gateway, TRUST_PROXY: '::/0, 10.0.0.1'}, /^TRUST_PROXY: /],
   [{...gateway, TRUST_PROXY: '1', RATE_LIMITS: 'off'}, /loopback only/],
   [{...gateway, TLS_CERT: 'package.json'}, /both TLS_CERT and TLS_KEY/],
   [{...gateway, TLS_CERT: 'package.json', TLS_KEY: 'none'}, /^TLS_KEY: /],

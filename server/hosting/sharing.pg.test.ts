@@ -1,12 +1,13 @@
 import {AsyncResource} from 'node:async_hooks';
 import {randomUUID} from 'node:crypto';
 import {eq, sql} from 'drizzle-orm';
-import {expect, test} from 'vitest';
+import {expect, onTestFinished, test} from 'vitest';
 import {GUESS_LIMITS} from '../features/accounts/guesses';
 import {startJobs} from '../features/housekeeping/jobs';
 import {takeAtCounter} from '../features/payments/counter';
 import {ledgerDays} from '../features/payments/tables';
 import {openDatabase} from '../database/open';
+import {emptyPostgres} from '../testing/database';
 import {signUp} from '../testing/hosting';
 import {twoProcesses} from '../testing/processes';
 import {serverForTests} from '../testing/server';
@@ -81,4 +82,14 @@ test('a plan that is made while a table is small uses its index', async () => {
     sql`explain select * from users where email = 'a@example.com'`,
   );
   expect(rows[0]?.['QUERY PLAN']).toMatch(/^Index Scan using users_email/);
+});
+
+test('a database that cannot hold every script is refused in one line', async () => {
+  const {url, drop} = await emptyPostgres(
+    "encoding 'LATIN1' locale 'C' template template0",
+  );
+  onTestFinished(drop);
+  await expect(openDatabase({databaseUrl: url, dataDir: ''})).rejects.toThrow(
+    /^DATABASE_URL: .*LATIN1.*UTF8\.$/,
+  );
 });

@@ -1,8 +1,10 @@
+import {MEGABYTE} from '@dive/domain/rules/units';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import {hasZodFastifySchemaValidationErrors} from 'fastify-type-provider-zod';
 import {isDatabaseUnavailable} from '../database/errors';
 import {Refusal} from '../refusal';
 import type {Api} from './api';
+import {MAX_BODY_BYTES} from './limits';
 
 const MAX_ISSUES = 20;
 
@@ -29,7 +31,10 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   }
   switch (error.statusCode ?? 500) {
     case 413:
-      return new Refusal('TOO_LARGE', 'The request is too large.');
+      return new Refusal(
+        'TOO_LARGE',
+        `A request's body may be up to ${MAX_BODY_BYTES / MEGABYTE} MB.`,
+      );
     case 429:
       return new Refusal('RATE_LIMIT', error.message);
     case 400:

@@ -14,9 +14,9 @@ async function administer(command: string) {
 }
 
 /** An empty database on the PostgreSQL server at TEST_DATABASE_URL. */
-export async function emptyPostgres() {
+export async function emptyPostgres(options = '') {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await administer(`create database ${name}`);
+  await administer(`create database ${name} ${options}`);
   const url = new URL(serverUrl!);
   url.pathname = name;
   return {
