@@ -1,6 +1,6 @@
 import {id} from '@dive/domain/models/common';
 import type {GearMode} from '@dive/domain/models/gearItem';
-import {type ReactElement, useMemo, useState} from 'react';
+import {type ReactElement, useCallback, useMemo, useState} from 'react';
 import {today} from '../../../services/format/dates';
 import {
   type CatalogueFilter,
@@ -51,6 +51,12 @@ function Catalogue({operator}: {operator: string | undefined}): ReactElement {
   const {mode, q, operator: centre, destination, category, dates} = filters;
   const ofCentre = firstPage?.items.find(item => item.operatorId === centre);
   const [centreName, setCentreName] = useState<string>();
+  const [tapped, setTapped] = useState<Record<string, string>>({});
+  const tapSize = useCallback(
+    (productId: string, sizeId: string) =>
+      setTapped(all => ({...all, [productId]: sizeId})),
+    [],
+  );
   const narrowed = q || centre || destination || category;
 
   return (
@@ -87,6 +93,8 @@ function Catalogue({operator}: {operator: string | undefined}): ReactElement {
           dates={dates}
           showCentre={!centre}
           savedSizes={party?.self.gearSizes}
+          tappedId={tapped[product.id]}
+          onTapSize={tapSize}
         />
       )}
       empty={

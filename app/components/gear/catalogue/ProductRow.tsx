@@ -2,7 +2,7 @@ import type {GearMode, GearProduct} from '@dive/domain/models/gearItem';
 import type {GearSizes} from '@dive/domain/models/gearSizes';
 import {isSized} from '@dive/domain/rules/gearKit';
 import {sizeFits} from '@dive/domain/rules/gearSizeLabels';
-import {memo, type ReactElement, useState} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {selectCart} from '../../../store/cart';
 import {useAppSelector} from '../../../store/hooks';
@@ -29,6 +29,9 @@ interface Props {
   dates: DayRange | undefined;
   showCentre: boolean;
   savedSizes: GearSizes | undefined;
+  /** The screen keeps it, since a row that scrolls away is unmounted. */
+  tappedId: string | undefined;
+  onTapSize: (productId: string, sizeId: string) => void;
 }
 
 function PlainProductRow({
@@ -37,6 +40,8 @@ function PlainProductRow({
   dates,
   showCentre,
   savedSizes,
+  tappedId,
+  onTapSize,
 }: Props): ReactElement | null {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -44,11 +49,10 @@ function PlainProductRow({
   const stockText = useStockWords();
   const putInCart = usePutInCart();
   const go = useGo();
-  const [tappedId, setTappedId] = useState<string>();
   const offers = offersIn(product, mode);
   const saved = isSized(product.category) && savedSizes?.[product.category];
   const chosenId =
-    tappedId ??
+    offers.find(({id}) => id === tappedId)?.id ??
     offers.find(({size}) => size && saved && sizeFits(size, saved))?.id;
   const offer = offerToShow(offers, mode, chosenId);
   const inCart = useAppSelector(state =>
@@ -95,7 +99,7 @@ function PlainProductRow({
           sizes={offers}
           chosenId={offer.id}
           isFree={size => freeIn(size, mode) > 0}
-          onChoose={size => setTappedId(size.id)}
+          onChoose={size => onTapSize(product.id, size.id)}
         />
         <Text tone={stockTone(free)}>
           {stockText(
