@@ -107,8 +107,9 @@ div:not([role]):focus-visible {
   z-index: 0;
 }
 
-/* It takes the focus only to start the keyboard and screen readers there. */
-main:focus-visible {
+/* They take the focus only to start the keyboard and screen readers there. */
+main:focus-visible,
+div.rows:focus-visible {
   outline: 0;
 }
 

@@ -55,9 +55,9 @@ function Rows<Item>({
     (row: Element) => {
       list.measureElement(row);
       return () => {
-        // The keyboard goes on scrolling the list once its row has gone.
+        // The keyboard goes on from here once its row has gone.
         if (row.contains(document.activeElement)) {
-          row.closest<HTMLElement>('.list')?.focus({preventScroll: true});
+          row.parentElement?.focus({preventScroll: true});
         }
         list.measureElement(null);
       };
@@ -79,7 +79,7 @@ function Rows<Item>({
     paddingBottom: list.getTotalSize() - ((last?.end ?? top) - top),
   };
   return (
-    <div style={unrendered}>
+    <div className="rows" tabIndex={-1} style={unrendered}>
       {rows.map(({key, index}) => (
         <Cell
           key={key}
