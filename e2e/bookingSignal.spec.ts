@@ -3,7 +3,7 @@ import type {Booking} from '@dive/domain/models/booking';
 import type {Route} from '@playwright/test';
 import {expect, openAs, test} from './support';
 import {newOuting, paidBooking, payOnCheckout} from './support/outings';
-import {field, press, shows} from './support/steps';
+import {button, field, press, shows} from './support/steps';
 
 const at = (path: string) => (url: URL) => url.pathname === path;
 
@@ -49,6 +49,25 @@ test('lost replies neither double a hold nor a charge, nor clear the card', asyn
   expect(await diver.get('/bookings')).toMatchObject({
     items: [{divers: 2, status: 'paid', movements: [{amount: 24000}]}],
   });
+});
+
+test('a diver who leaves while the hold is on its way is not pulled to Checkout', async ({
+  page,
+  diver,
+  operator,
+}) => {
+  const {id} = await newOuting(operator);
+  await openAs(page, diver, `/packages/${id}`);
+  await page.route(at('/bookings'), async route => {
+    if (route.request().method() === 'POST') {
+      await press(page, 'Back');
+      await page.waitForURL('/app/');
+    }
+    await route.continue();
+  });
+  await press(page, 'Book');
+  await expect(button(page, 'Finish checkout')).toBeVisible();
+  await expect(page).toHaveURL('/app/');
 });
 
 test('a checkout closed while paying resumes, and finds out first', async ({

@@ -15,6 +15,7 @@ type Move = <Name extends ScreenName>(
     : [params: ScreenParams[Name]]
 ) => void;
 
+/** Only the screen that is shown can move. From any other, a move does nothing. */
 export interface Go {
   /** Opens a screen. Opening a tab closes the screens above the tabs. */
   to: Move;
@@ -33,13 +34,19 @@ export function useGo(): Go {
   const navigation = useNavigation();
   const makeMove = useContext(MakeMoveContext);
   return useMemo(() => {
+    // A diver who left during a slow request must not be moved when it ends.
+    const ifShown = (move: () => void, shows?: string): void => {
+      if (navigation.isFocused()) {
+        makeMove(() => navigation.isFocused() && move(), shows);
+      }
+    };
     const move =
       (
         action: (name: string, params?: object) => NavigationAction,
         {isAhead = false} = {},
       ) =>
       (name: ScreenName, params?: object) =>
-        makeMove(
+        ifShown(
           () =>
             navigation.dispatch(
               isTab(name)
@@ -48,24 +55,13 @@ export function useGo(): Go {
             ),
           isAhead ? name : undefined,
         );
-    function back(): void {
-      const wasShown = navigation.isFocused();
-      makeMove(
-        () => {
-          // Asked twice before the first is made, it still goes back once.
-          if (navigation.canGoBack() && navigation.isFocused() === wasShown) {
-            navigation.goBack();
-          }
-        },
-        wasShown ? BELOW : undefined,
-      );
-    }
     return {
       to: move(CommonActions.navigate, {isAhead: true}),
       push: move(StackActions.push, {isAhead: true}),
       replace: move(StackActions.replace),
       backTo: move(StackActions.popTo),
-      back,
+      back: () =>
+        ifShown(() => navigation.canGoBack() && navigation.goBack(), BELOW),
       setParams: params =>
         makeMove(() => navigation.dispatch(CommonActions.setParams(params))),
     };
