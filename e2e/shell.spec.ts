@@ -89,6 +89,20 @@ test('a tab keeps its search, also when reached from a page for reading', async 
   await expect(page).toHaveURL('/app/packages?q=wreck');
 });
 
+test("the browser's Back returns to the tab that a page for reading was under", async ({
+  page,
+  diver,
+}) => {
+  await openAs(page, diver, '/guide');
+  await page.getByRole('button', {name: /Bali/}).first().click();
+  await expect(page).toHaveURL(/destinations/);
+  await tab(page, 'Gear').click();
+  await expect(page).toHaveURL('/app/gear');
+  await page.goBack();
+  await expect(page).toHaveURL('/app/guide');
+  await expect(tab(page, 'Guide')).toHaveAttribute('aria-selected', 'true');
+});
+
 test('Back pressed twice within a frame closes one screen', async ({
   page,
   diver,

@@ -1,7 +1,4 @@
-import {
-  type NavigationState,
-  usePreventRemoveContext,
-} from '@react-navigation/native';
+import {usePreventRemoveContext} from '@react-navigation/native';
 import {
   createContext,
   type ReactElement,
@@ -20,7 +17,10 @@ import {createWaitingMove} from './waitingMove';
 export const OpeningContext = createContext<string | undefined>(undefined);
 
 interface Props {
-  stack: NavigationState;
+  /** No screen covers the first. */
+  isOnTabs: boolean;
+  /** Closes those that do. */
+  closeAll: () => void;
   children: ReactNode;
 }
 
@@ -28,38 +28,39 @@ interface Props {
  * A move renders the navigators and a new screen, and writes to the history.
  * So it waits for a frame, in which what is already built is shown.
  */
-export function Opening({stack, children}: Props): ReactElement {
+export function Opening({isOnTabs, closeAll, children}: Props): ReactElement {
   // Plain state could be rendered too late for that frame, unless a tap set it.
   const [waiting] = useState(createWaitingMove);
   const opening = useSyncExternalStore(waiting.subscribe, waiting.shows);
   useEffect(() => waiting.drop, [waiting]);
 
   const {preventedRoutes} = usePreventRemoveContext();
-  const top = useRef({isFirst: true, asksToLeave: false});
+  const stack = useRef({isOnTabs, asksToLeave: false});
   useLayoutEffect(() => {
-    const key = stack.routes[stack.index]?.key ?? '';
-    top.current = {
-      isFirst: stack.index === 0,
-      asksToLeave: preventedRoutes[key]?.preventRemove === true,
-    };
+    const asksToLeave = Object.values(preventedRoutes).some(
+      route => route.preventRemove,
+    );
+    stack.current = {isOnTabs, asksToLeave};
   });
 
   const makeMove = useCallback<MakeMove>(
-    (move, shows) => {
-      const {isFirst, asksToLeave} = top.current;
-      const isSure =
-        shows === BELOW
-          ? !isFirst && !asksToLeave
-          : shows !== undefined && (isFirst || !isTab(shows));
-      if (shows && isSure && !waiting.shows()) {
-        waiting.putOff(move, shows);
-      } else {
+    (move, shows = '') => {
+      const now = stack.current;
+      const closesScreens = shows === BELOW || (isTab(shows) && !now.isOnTabs);
+      const isSure = !closesScreens || !(now.asksToLeave || now.isOnTabs);
+      if (!shows || !isSure || waiting.shows()) {
         // Moves keep their order.
         waiting.finish();
         move();
+        return;
       }
+      if (closesScreens && isTab(shows)) {
+        // In one step, the new tab would replace the last one in the history.
+        closeAll();
+      }
+      waiting.putOff(move, shows);
     },
-    [waiting],
+    [waiting, closeAll],
   );
 
   return (

@@ -3,6 +3,7 @@
 import {
   createNavigatorFactory,
   type NavigationState,
+  StackActions,
   StackRouter,
   TabRouter,
   useNavigationBuilder,
@@ -11,6 +12,7 @@ import {
   memo,
   type ReactElement,
   type ReactNode,
+  useCallback,
   useContext,
   useState,
 } from 'react';
@@ -75,9 +77,16 @@ function StackScenes({state, descriptors}: ScenesProps): ReactElement {
 }
 
 function StackView(props: {children: ReactNode}): ReactElement {
-  const {state, descriptors, render} = useNavigationBuilder(StackRouter, props);
+  const {state, descriptors, navigation, render} = useNavigationBuilder(
+    StackRouter,
+    props,
+  );
+  const closeAll = useCallback(
+    () => navigation.dispatch(StackActions.popToTop()),
+    [navigation],
+  );
   return render(
-    <Opening stack={state}>
+    <Opening isOnTabs={state.index === 0} closeAll={closeAll}>
       <StackScenes state={state} descriptors={descriptors} />
     </Opening>,
   );

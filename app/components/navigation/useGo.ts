@@ -37,7 +37,11 @@ export function useGo(): Go {
     // A diver who left during a slow request must not be moved when it ends.
     const ifShown = (move: () => void, shows?: string): void => {
       if (navigation.isFocused()) {
-        makeMove(() => navigation.isFocused() && move(), shows);
+        // On the way to a tab, the move itself may close this screen first.
+        makeMove(
+          () => (navigation.isFocused() || isTab(shows ?? '')) && move(),
+          shows,
+        );
       }
     };
     const move =
