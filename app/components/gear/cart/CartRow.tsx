@@ -1,7 +1,7 @@
 import {MAX_LINE_QTY} from '@dive/domain/models/gearOrder';
 import type {QuotedLine} from '@dive/domain/models/gearQuote';
 import {lineTotal} from '@dive/domain/rules/gearPrices';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useFormat} from '../../../services/format/useFormat';
 import {
   type CartItem,
@@ -29,7 +29,7 @@ interface Props {
   quoted: QuotedLine | undefined;
 }
 
-export function CartRow({shop, item, quoted}: Props): ReactElement {
+function PlainCartRow({shop, item, quoted}: Props): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const words = useGearWords();
@@ -109,3 +109,5 @@ export function CartRow({shop, item, quoted}: Props): ReactElement {
     />
   );
 }
+
+export const CartRow = memo(PlainCartRow);
