@@ -183,7 +183,6 @@ export const {
   useLazyGearOrderQuery,
   useGearOrdersInfiniteQuery,
   useGearOrderListQuery,
-  useHoldGearMutation,
   useChangeGearOrderMutation,
   useGearSizesQuery,
   useExtensionQuoteQuery,

@@ -2,7 +2,8 @@ import type {CartLine, GearOrder} from '@dive/domain/models/gearOrder';
 import {lineTotal} from '@dive/domain/rules/gearPrices';
 import {useState} from 'react';
 import {type HandoverDraft, toLine} from '../../../store/cart';
-import {useHoldGearMutation} from '../../../store/gearOrders';
+import {gearOrdersApi} from '../../../store/gearOrders';
+import {useAppDispatch} from '../../../store/hooks';
 import {
   type HandoverOffer,
   type HandoverPlan,
@@ -28,7 +29,7 @@ export interface OrderDraft {
 
 export interface OrderForm extends OrderDraft {
   plan: HandoverPlan | undefined;
-  /** Empty until the diver has tried to go on. */
+  /** Empty until they have stopped the diver from going on. */
   problems: HandoverProblems;
   fee: number;
   total: number;
@@ -40,7 +41,8 @@ export interface OrderForm extends OrderDraft {
 /** The last step of the cart, of a kit, and of a change at Checkout. */
 export function useOrderForm(draft: OrderDraft): OrderForm {
   const {lines, offer, trip, handover, replaces} = draft;
-  const [holdGear, holding] = useHoldGearMutation();
+  const dispatch = useAppDispatch();
+  const [refused, setRefused] = useState<{lines: string; error: unknown}>();
   const [tried, setTried] = useState(false);
   const plan = offer && planHandover(handover, offer, trip);
   const problems = plan ? problemsOf(plan, trip) : {};
@@ -52,21 +54,30 @@ export function useOrderForm(draft: OrderDraft): OrderForm {
 
   const wanted = lines.map(toLine);
   // A refusal says nothing about lines that have been changed since.
-  const isSameOrder =
-    JSON.stringify(holding.originalArgs?.lines) === JSON.stringify(wanted);
+  const isSameOrder = refused?.lines === JSON.stringify(wanted);
 
   async function hold(): Promise<GearOrder | undefined> {
-    setTried(true);
     if (!plan || Object.keys(problems).length > 0) {
+      setTried(true);
       return undefined;
     }
-    const {data} = await holdGear({
-      ...orderFieldsOf(plan),
-      lines: wanted,
-      bookingId: trip?.id,
-      replaces,
-      expectedTotal: total,
-    });
+    setRefused(undefined);
+    // The mutation's hook would render the whole form at each step of the call.
+    const {data, error} = await dispatch(
+      gearOrdersApi.endpoints.holdGear.initiate(
+        {
+          ...orderFieldsOf(plan),
+          lines: wanted,
+          bookingId: trip?.id,
+          replaces,
+          expectedTotal: total,
+        },
+        {track: false},
+      ),
+    );
+    if (error) {
+      setRefused({lines: JSON.stringify(wanted), error});
+    }
     return data;
   }
 
@@ -76,7 +87,7 @@ export function useOrderForm(draft: OrderDraft): OrderForm {
     problems: tried ? problems : {},
     fee,
     total,
-    error: isSameOrder ? holding.error : undefined,
+    error: isSameOrder ? refused.error : undefined,
     hold,
   };
 }
