@@ -57,7 +57,9 @@ function Rows<Item>({
       return () => {
         // The keyboard goes on from here once its row has gone.
         if (row.contains(document.activeElement)) {
-          row.parentElement?.focus({preventScroll: true});
+          const holder = row.parentElement;
+          // Focusing now would lay out half a list, and clamp the scroll to it.
+          queueMicrotask(() => holder?.focus({preventScroll: true}));
         }
         list.measureElement(null);
       };
